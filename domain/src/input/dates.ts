@@ -1,0 +1,41 @@
+/** A calendar day, `YYYY-MM-DD`. It has no time zone, and compares as text. */
+export type PlainDate = string;
+
+/** A moment: epoch milliseconds, an ISO timestamp or a Date. */
+export type Instant = number | string | Date;
+
+const DAY_MS = 86_400_000;
+
+// Brazil has had no daylight saving since 2019, and a fixed offset keeps Intl off the card's path.
+const SAO_PAULO_OFFSET_MS = -3 * 3_600_000;
+
+const saoPauloClock = (at: Instant) => new Date(new Date(at).getTime() + SAO_PAULO_OFFSET_MS).toISOString();
+
+/** The day that it is in São Paulo at a moment. This is the product's only "today". */
+export const dayOf = (at: Instant): PlainDate => saoPauloClock(at).slice(0, 10);
+
+export const addDays = (date: PlainDate, days: number): PlainDate =>
+  new Date(Date.parse(date) + days * DAY_MS).toISOString().slice(0, 10);
+
+export const daysBetween = (from: PlainDate, to: PlainDate) => (Date.parse(to) - Date.parse(from)) / DAY_MS;
+
+export const formatDate = (date: PlainDate) => date.split('-').reverse().join('/');
+
+export const formatTime = (at: Instant) => saoPauloClock(at).slice(11, 16);
+export const formatInstant = (at: Instant) => `${formatDate(dayOf(at))} ${formatTime(at)}`;
+
+const SPELLINGS = [
+  /^(?<year>\d{4})[-/.](?<month>\d{1,2})[-/.](?<day>\d{1,2})$/,
+  /^(?<day>\d{1,2})[-/. ](?<month>\d{1,2})[-/. ](?<year>\d{4})$/,
+  /^(?<day>\d{2})(?<month>\d{2})(?<year>\d{4})$/,
+];
+
+/** A real day from `10/03/2027`, `1-3-2027`, `10032027` or `2027-03-10`; otherwise null. */
+export function parseDate(typed: string): PlainDate | null {
+  const parts = SPELLINGS.map((spelling) => spelling.exec(typed.trim())?.groups).find(Boolean);
+  if (!parts) return null;
+  const { year = '', month = '', day = '' } = parts;
+  const date = `${year}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`;
+  const isReal = year >= '1900' && !Number.isNaN(Date.parse(date)) && addDays(date, 0) === date;
+  return isReal ? date : null;
+}

@@ -1,0 +1,32 @@
+/** Money is whole centavos inside the product, and reais on the wire. */
+export const toCentavos = (reais: number) => Math.round(reais * 100);
+export const toReais = (centavos: number) => centavos / 100;
+
+export const isWholeCentavos = (reais: number) => toReais(toCentavos(reais)) === reais;
+
+// A dot before three digits groups thousands; a mark before one or two digits starts the centavos.
+// `1,850` fits none: it is 1850 in English and a typo in Portuguese.
+const SPELLINGS = [
+  /^(\d+)(?:[.,](\d{0,2}))?$/,
+  /^([1-9]\d{0,2}(?:\.\d{3})+)(?:,(\d{0,2}))?$/,
+  /^([1-9]\d{0,2}(?:,\d{3})+)\.(\d{1,2})$/,
+];
+
+/** Centavos from an amount as people type or paste it, or null when it is no amount or is ambiguous. */
+export function parseMoney(typed: string): number | null {
+  const text = typed.replace(/^\s*(?:R\$?|BRL)|\s/gi, '');
+  const match = SPELLINGS.map((spelling) => spelling.exec(text)).find(Boolean);
+  if (!match) return null;
+  const [, whole = '', fraction = ''] = match;
+  const centavos = Number(whole.replace(/\D/g, '') + fraction.padEnd(2, '0'));
+  return Number.isSafeInteger(centavos) ? centavos : null;
+}
+
+/** `1.850,00`, as a field holds it. */
+export function formatAmount(centavos: number) {
+  const digits = String(centavos).padStart(3, '0');
+  return `${digits.slice(0, -2).replace(/\B(?=(\d{3})+$)/g, '.')},${digits.slice(-2)}`;
+}
+
+export const formatMoney = (centavos: number) => `R$\u00a0${formatAmount(centavos)}`;
+export const formatReais = (reais: number) => formatMoney(toCentavos(reais));

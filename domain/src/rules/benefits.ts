@@ -1,0 +1,52 @@
+import { addDays, type PlainDate } from '../input/dates';
+import { toCentavos } from '../input/money';
+import type { Coverage, Usage } from '../wire/coverage';
+
+/** All that decides what one beneficiary may still use. */
+export type Benefits = {
+  coverageStart: PlainDate | null;
+  capBRL: number | null;
+  usage: Usage[];
+};
+
+/** The first and last day of the plan year that holds `date`; the calendar year where no start is known. */
+export function planYear(coverageStart: PlainDate | null, date: PlainDate) {
+  const [month = 1, day = 1] = coverageStart?.split('-').slice(1).map(Number) ?? [];
+  // 29 February rolls over to 1 March in other years.
+  const anniversary = (year: number) => new Date(Date.UTC(year, month - 1, day)).toISOString().slice(0, 10);
+  const thisYear = Number(date.slice(0, 4));
+  const firstYear = anniversary(thisYear) <= date ? thisYear : thisYear - 1;
+  return { from: anniversary(firstYear), to: addDays(anniversary(firstYear + 1), -1) };
+}
+
+function usageInYear({ coverageStart, usage }: Benefits, date: PlainDate) {
+  const { from, to } = planYear(coverageStart, date);
+  return usage.filter((use) => use.date >= from && use.date <= to);
+}
+
+/** Centavos left of the cap in the plan year of `date`; null when the plan has no cap. */
+export function capLeft(benefits: Benefits, date: PlainDate): number | null {
+  if (benefits.capBRL === null) return null;
+  const spent = usageInYear(benefits, date).reduce((sum, use) => sum + toCentavos(use.reimbursedBRL), 0);
+  return Math.max(0, toCentavos(benefits.capBRL) - spent);
+}
+
+export type ProcedureStanding = {
+  /** The day the waiting period ends, while it still runs. Unknown without a coverage start. */
+  availableFrom: PlainDate | null;
+  timesUsed: number;
+  /** Null when the procedure has no yearly limit. */
+  timesLeft: number | null;
+};
+
+export function procedureStanding(item: Coverage, benefits: Benefits, date: PlainDate): ProcedureStanding {
+  const waitEnds = benefits.coverageStart && addDays(benefits.coverageStart, item.waitingDays);
+  const timesUsed = usageInYear(benefits, date)
+    .flatMap((use) => use.procedureCodes)
+    .filter((code) => code === item.procedureCode).length;
+  return {
+    availableFrom: waitEnds && waitEnds > date ? waitEnds : null,
+    timesUsed,
+    timesLeft: item.yearlyLimit === null ? null : Math.max(0, item.yearlyLimit - timesUsed),
+  };
+}

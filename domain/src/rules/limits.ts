@@ -1,0 +1,10 @@
+export const MAX_AMOUNT_BRL = 50_000;
+export const MAX_SERVICE_AGE_DAYS = 365;
+export const MAX_PROCEDURES = 50;
+export const MAX_ATTACHMENTS = 10;
+export const MAX_UPLOAD_BYTES = 10 * 1024 * 1024;
+export const MAX_PENDING_DOCUMENTS = 20;
+export const MAX_COMMENT_LENGTH = 500;
+export const MAX_MESSAGE_LENGTH = 2000;
+export const PAGE_SIZE = 50;
+export const SEARCH_RADIUS_KM = 50;

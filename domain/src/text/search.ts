@@ -1,0 +1,17 @@
+/** Text as it is compared: no accents, lower case, single spaces. */
+export const fold = (text: string) =>
+  text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase()
+    .replace(/\s+/g, ' ')
+    .trim();
+
+/** The items whose text holds every word of the query, in any order. */
+export function searchBy<Item>(items: Item[], query: string, textOf: (item: Item) => string): Item[] {
+  const words = fold(query).split(' ');
+  return items.filter((item) => {
+    const text = fold(textOf(item));
+    return words.every((word) => text.includes(word));
+  });
+}
