@@ -1,0 +1,6 @@
+/** Someone signed in with a CPF. `memberId` is null when no member has that CPF. */
+export type Account = { kind: 'account'; id: string; cpf: string; memberId: string | null };
+
+export type Staff = { kind: 'staff'; id: string; name: string; role: 'agent' | 'admin' };
+
+export type Caller = Account | Staff;

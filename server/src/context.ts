@@ -1,0 +1,40 @@
+import path from 'node:path';
+import type { Logger } from 'pino';
+import type { Config } from './config';
+import type { Database, Db } from './db/database';
+import { openDatabase } from './db/open';
+import { createLog } from './log';
+import { createHub, type Hub } from './sockets/hub';
+
+/** What every service works with. */
+export type Context = {
+  config: Config;
+  db: Db;
+  hub: Hub;
+  log: Logger;
+  filesDir: string;
+  now: () => Date;
+};
+
+export type OpenContext = Context & { database: Database; close: () => Promise<void> };
+
+export async function openContext(config: Config, now = () => new Date()): Promise<OpenContext> {
+  const log = createLog(config);
+  const onError = (err: unknown) => log.error({ err }, 'database');
+  const database = await openDatabase(config, onError);
+  const hub = createHub(database.pool, onError);
+  const close = async () => {
+    await hub.close();
+    await database.close();
+  };
+  return {
+    config,
+    db: database.db,
+    database,
+    hub,
+    log,
+    filesDir: path.join(config.dataDir, 'files'),
+    now,
+    close,
+  };
+}

@@ -1,0 +1,34 @@
+import { drizzle } from 'drizzle-orm/node-postgres';
+import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import pg from 'pg';
+import { MIGRATIONS_DIR } from '../paths';
+import { DRIZZLE_OPTIONS, type Database } from './database';
+
+const POOL_SIZE = 16;
+const CONNECT_TIMEOUT_MS = 10_000;
+
+/** Servers that start together take turns. The lock ends with its connection. */
+async function migrateAlone(pool: pg.Pool) {
+  const client = await pool.connect();
+  try {
+    await client.query(`select pg_advisory_lock(hashtext('dental-member migrations'))`);
+    await migrate(drizzle(client), { migrationsFolder: MIGRATIONS_DIR });
+  } finally {
+    client.release(true);
+  }
+}
+
+export async function openPostgres(url: string, onError: (error: unknown) => void): Promise<Database> {
+  const pool = new pg.Pool({
+    connectionString: url,
+    max: POOL_SIZE,
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    // Dates are read as ISO text, whatever the server's own style; compiling a short query costs more than it saves.
+    options: '-c DateStyle=ISO -c jit=off',
+  });
+  // A cut connection emits an error, idle or not, and an unheard one would end the process.
+  pool.on('error', () => undefined);
+  pool.on('connect', (client) => client.on('error', onError));
+  await migrateAlone(pool);
+  return { db: drizzle(pool, DRIZZLE_OPTIONS), pool, close: () => pool.end() };
+}

@@ -1,0 +1,17 @@
+import type { AuditAction } from '@dental/domain/wire/staff';
+import { bigserial, index, pgTable, text } from 'drizzle-orm/pg-core';
+import { instant } from '../columns';
+
+export const audit = pgTable(
+  'audit',
+  {
+    id: bigserial({ mode: 'number' }).primaryKey(),
+    at: instant().notNull(),
+    staffId: text().notNull(),
+    staffName: text().notNull(),
+    action: text().$type<AuditAction>().notNull(),
+    memberId: text(),
+    target: text(),
+  },
+  (table) => [index('audit_member').on(table.memberId, table.id)],
+);
