@@ -1,0 +1,3 @@
+import { runExpo } from './expo.mjs';
+
+runExpo(['start', ...process.argv.slice(2)]);

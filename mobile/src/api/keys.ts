@@ -1,0 +1,26 @@
+/** Every query's key. Its first word is its subject, which decides what is kept offline and what is read again. */
+export const KEYS = {
+  insurer: ['insurer'],
+  membership: ['membership'],
+  coverage: (memberId: string) => ['coverage', memberId],
+  usage: (memberId: string) => ['usage', memberId],
+  requests: {
+    all: ['requests'],
+    list: (...scope: unknown[]) => ['requests', 'list', ...scope],
+    detail: (id: string) => ['requests', 'detail', id],
+  },
+  treatments: {
+    all: ['treatments'],
+    list: (memberId: string, ...scope: unknown[]) => ['treatments', 'list', memberId, ...scope],
+    detail: (id: string) => ['treatments', 'detail', id],
+  },
+  notifications: ['notifications'],
+  glossary: ['glossary'],
+  network: {
+    all: ['network'],
+    search: (filters: object) => ['network', 'search', filters],
+    specialties: ['network', 'specialties'],
+    provider: (id: string) => ['network', 'provider', id],
+  },
+  chat: ['chat'],
+} as const;

@@ -1,0 +1,20 @@
+import { ChoiceChips } from '@/components/ui/Choices';
+import { useBeneficiary, useMembership } from '@/hooks/members';
+import { HOME_WORDS } from '@/locales/home';
+import { chooseBeneficiary } from '@/stores/beneficiary';
+import { shortName } from '@/utils/names';
+
+/** Chooses whose card, coverage and history the whole app shows. Someone on their own sees nothing. */
+export function BeneficiarySwitcher() {
+  const { beneficiaries } = useMembership();
+  const chosen = useBeneficiary();
+  if (beneficiaries.length < 2) return null;
+  return (
+    <ChoiceChips
+      label={HOME_WORDS.beneficiary}
+      options={beneficiaries.map((person) => ({ value: person.id, label: shortName(person, beneficiaries) }))}
+      value={chosen.id}
+      onChange={chooseBeneficiary}
+    />
+  );
+}

@@ -1,0 +1,46 @@
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { classes } from '@/utils/classes';
+
+const VARIANTS = {
+  caption: 'text-caption',
+  label: 'text-label font-medium',
+  /** A label's size, for running text. */
+  note: 'text-label',
+  body: 'text-body',
+  strong: 'text-body font-semibold',
+  heading: 'text-heading font-semibold',
+  headline: 'text-headline font-semibold',
+  title: 'text-title font-bold',
+};
+
+const TONES = {
+  ink: 'text-ink',
+  muted: 'text-muted',
+  brand: 'text-brand',
+  accent: 'text-accent',
+  success: 'text-success',
+  warning: 'text-warning',
+  alert: 'text-alert',
+  'on-fill': 'text-on-fill',
+  white: 'text-white',
+  black: 'text-black',
+};
+
+const HEADING_LEVELS: Partial<Record<keyof typeof VARIANTS, number>> = { title: 1, heading: 2 };
+
+export type TextTone = keyof typeof TONES;
+export type TextProps = NativeTextProps & { variant?: keyof typeof VARIANTS; tone?: TextTone };
+
+/** `title` and `heading` are headings to a screen reader; `role="none"` makes them plain. */
+export function Text({ variant = 'body', tone = 'ink', className, role, ...props }: TextProps) {
+  const level = role ? undefined : HEADING_LEVELS[variant];
+  return (
+    <NativeText
+      role={level ? 'heading' : role}
+      aria-level={level ?? (role === 'heading' ? 2 : undefined)}
+      maxFontSizeMultiplier={2}
+      className={classes(VARIANTS[variant], TONES[tone], className)}
+      {...props}
+    />
+  );
+}

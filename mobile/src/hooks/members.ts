@@ -1,0 +1,31 @@
+import type { Membership } from '@dental/domain/wire/session';
+import { queryOptions, useQuery } from '@tanstack/react-query';
+import { createContext, use } from 'react';
+import { KEYS } from '@/api/keys';
+import { getInsurer } from '@/api/session';
+import { readMembership } from '@/services/session';
+import { useChosenBeneficiaryId } from '@/stores/beneficiary';
+
+export const membershipQuery = queryOptions({ queryKey: KEYS.membership, queryFn: () => readMembership() });
+export const insurerQuery = queryOptions({ queryKey: KEYS.insurer, queryFn: () => getInsurer() });
+
+export const MembershipContext = createContext<Membership | null>(null);
+
+/** The member, contract, plan and beneficiaries. Every signed-in screen has them, offline too. */
+export function useMembership() {
+  const membership = use(MembershipContext);
+  if (!membership) throw new Error('useMembership is for screens under (member)');
+  return membership;
+}
+
+/** When the server last confirmed the membership. */
+export const useCheckedAt = () => useQuery({ ...membershipQuery, enabled: false }).dataUpdatedAt;
+
+/** The beneficiary chosen in the switcher. */
+export function useBeneficiary() {
+  const { member, beneficiaries } = useMembership();
+  const chosenId = useChosenBeneficiaryId();
+  return beneficiaries.find(({ id }) => id === chosenId) ?? member;
+}
+
+export const useInsurer = () => useQuery(insurerQuery);

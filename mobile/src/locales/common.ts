@@ -1,0 +1,41 @@
+import { localized } from '@dental/domain/text/language';
+import { inDeviceLanguage } from './language';
+
+export const COMMON_WORDS = inDeviceLanguage(
+  localized(
+    {
+      back: 'Voltar',
+      close: 'Fechar',
+      cancel: 'Cancelar',
+      retry: 'Tentar de novo',
+      loading: 'Carregando…',
+      clearSearch: 'Limpar a busca',
+      loadFailed: 'Não foi possível carregar',
+      unreachable: 'Sem conexão com o servidor. Confira sua internet e tente de novo.',
+      timeout: 'O servidor demorou demais para responder. Tente de novo.',
+      unexpected: 'Algo deu errado. Tente de novo.',
+      offline: 'Offline',
+      offlineSince: (time: string) => `Offline – última atualização ${time}`,
+      crashed: 'Esta tela não abriu',
+      noSuchPage: 'Página não encontrada',
+      goHome: 'Ir para o início',
+    },
+    {
+      back: 'Back',
+      close: 'Close',
+      cancel: 'Cancel',
+      retry: 'Try again',
+      loading: 'Loading…',
+      clearSearch: 'Clear the search',
+      loadFailed: 'Could not load this',
+      unreachable: 'No connection to the server. Check your internet and try again.',
+      timeout: 'The server took too long to answer. Try again.',
+      unexpected: 'Something went wrong. Try again.',
+      offline: 'Offline',
+      offlineSince: (time) => `Offline – last updated ${time}`,
+      crashed: 'This screen did not open',
+      noSuchPage: 'Page not found',
+      goHome: 'Go to Home',
+    },
+  ),
+);

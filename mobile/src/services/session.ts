@@ -1,0 +1,98 @@
+import type { Grant, Membership } from '@dental/domain/wire/session';
+import { ServerFailure } from '@/api/failure';
+import { KEYS } from '@/api/keys';
+import { matchMember } from '@/api/session';
+import { removeAccountKeys } from '@/device/keyValue';
+import { chooseBeneficiary } from '@/stores/beneficiary';
+import { currentAccount, setSession, useSession } from '@/stores/session';
+import { readCredentials, readOwner, removeCredentials, saveCredentials } from './credentials';
+import { revokeWhenPossible } from './revocations';
+import { serverData } from './serverData';
+import { openStoredData, removeStoredData } from './storedData';
+
+type Eraser = (accountId: string) => Promise<unknown>;
+
+const erasers = new Set<Eraser>();
+let storedData: ReturnType<typeof openStoredData> | undefined;
+let closing: Promise<unknown> = Promise.resolve();
+
+/** Runs at sign-out, and when another member signs in. A 401 does not run it, so unsent work survives one. */
+export const onAccountErased = (eraser: Eraser) => void erasers.add(eraser);
+
+async function eraseAccount(accountId: string | null) {
+  if (accountId) await Promise.allSettled([...erasers].map(async (erase) => erase(accountId)));
+  await removeAccountKeys();
+}
+
+function dropServerData() {
+  storedData?.close();
+  serverData.clear();
+  chooseBeneficiary(null);
+}
+
+// However a sign-in ends, its token and its cache go with it.
+useSession.subscribe((session, before) => {
+  if (before.status !== 'signedIn' || session.status === 'signedIn') return;
+  dropServerData();
+  closing = Promise.allSettled([removeCredentials(), removeStoredData()]);
+});
+
+const isUnmatched = (error: unknown) =>
+  error instanceof ServerFailure && error.status === 404 && error.code !== 'unexpected';
+
+/** Opens the stored sign-in, with no call to the server. Whatever cannot be read leads to the sign-in screen. */
+export async function restoreSession() {
+  const credentials = await readCredentials();
+  if (credentials) {
+    storedData = openStoredData(credentials.accountId);
+    await storedData.restore();
+    if (serverData.getQueryData<Membership>(KEYS.membership)?.member?.id === credentials.accountId) {
+      return setSession({ status: 'signedIn', ...credentials });
+    }
+    dropServerData();
+  }
+  setSession({ status: 'signedOut' });
+}
+
+export async function openSession({ token, cpf }: Grant) {
+  try {
+    const membership = await matchMember({ token, cpf });
+    const credentials = { accountId: membership.member.id, cpf, token };
+    await closing;
+    const owner = await readOwner();
+    if (owner !== credentials.accountId) await eraseAccount(owner);
+    await saveCredentials(credentials);
+    storedData = openStoredData(credentials.accountId);
+    serverData.setQueryData(KEYS.membership, membership);
+    setSession({ status: 'signedIn', ...credentials });
+  } catch (error) {
+    revokeWhenPossible(token);
+    if (!isUnmatched(error)) throw error;
+    setSession({ status: 'unmatched' });
+  }
+}
+
+/** Reads the membership again. A member whom the insurer has removed keeps no card. */
+export async function readMembership() {
+  const account = currentAccount();
+  if (!account) throw new Error('Nobody is signed in');
+  try {
+    return await matchMember(account);
+  } catch (error) {
+    if (isUnmatched(error) && currentAccount() === account) {
+      setSession({ status: 'unmatched' });
+      revokeWhenPossible(account.token);
+    }
+    throw error;
+  }
+}
+
+/** Works offline, and leaves nothing of the account on the phone. */
+export async function signOut() {
+  const account = currentAccount();
+  setSession({ status: 'signedOut' });
+  if (!account) return;
+  revokeWhenPossible(account.token);
+  closing = Promise.allSettled([closing, eraseAccount(account.accountId)]);
+  await closing;
+}
