@@ -34,6 +34,12 @@ CREATE TABLE "glossary" (
 	"related" text[] NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "installation" (
+	"is_only_row" boolean PRIMARY KEY DEFAULT true NOT NULL,
+	"mode" text NOT NULL,
+	"is_seeded" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "members" (
 	"id" text PRIMARY KEY NOT NULL,
 	"cpf" text NOT NULL,

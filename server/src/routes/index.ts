@@ -1,4 +1,5 @@
 import type { Routes } from '../http/api';
 import { insurerRoutes } from './insurer';
+import { siteRoutes } from './sites';
 
-export const ROUTES: Routes[] = [insurerRoutes];
+export const ROUTES: Routes[] = [insurerRoutes, siteRoutes];

@@ -1,0 +1,75 @@
+import { spawn, type ChildProcess } from 'node:child_process';
+import { once } from 'node:events';
+import fs from 'node:fs/promises';
+import net, { type AddressInfo } from 'node:net';
+import { inRoot } from '../../scripts/lib/run.mjs';
+
+/** Demo data as first seeded. Copying it is far cheaper than seeding again. */
+export const SEEDED_DIR = inRoot('.cache/seeded-demo');
+
+export async function freePort() {
+  const probe = net.createServer().listen(0, '127.0.0.1');
+  await once(probe, 'listening');
+  const { port } = probe.address() as AddressInfo;
+  await once(probe.close(), 'close');
+  return port;
+}
+
+/** A real `dental-member demo` process. It keeps its address and data through a stop and a start. */
+export class DemoServer {
+  readonly url: string;
+  /** All that it has printed. */
+  output = '';
+  private process?: ChildProcess;
+
+  constructor(
+    readonly port: number,
+    readonly dataDir: string,
+  ) {
+    this.url = `http://localhost:${port}`;
+  }
+
+  /** `settings` are environment variables, for this run alone. */
+  async start(settings: Record<string, string> = {}) {
+    if (this.process) return;
+    const command = process.env.E2E_COMMAND ?? inRoot('dist/server/main.js');
+    const env = { PATH: process.env.PATH, PORT: String(this.port), DATA_DIR: this.dataDir, ...settings };
+    const child = spawn(process.execPath, [command, 'demo'], { env });
+    this.process = child;
+    await new Promise<void>((resolve, reject) => {
+      child.stderr.on('data', (text) => (this.output += text));
+      child.stdout.on('data', (text) => {
+        this.output += text;
+        if (String(text).includes('/console')) resolve();
+      });
+      child.on('close', () => {
+        this.process = undefined;
+        reject(new Error(`The server ended:\n${this.output}`));
+      });
+    });
+  }
+
+  async stop(signal: NodeJS.Signals = 'SIGTERM') {
+    if (!this.process) return;
+    const closed = once(this.process, 'close');
+    this.process.kill(signal);
+    await closed;
+  }
+
+  async restart(settings?: Record<string, string>) {
+    await this.stop();
+    await this.start(settings);
+  }
+
+  /** Back to the demo's first state. Every sign-in ends. */
+  async reset() {
+    await this.remove();
+    await fs.cp(SEEDED_DIR, this.dataDir, { recursive: true });
+    await this.start();
+  }
+
+  async remove() {
+    await this.stop('SIGKILL');
+    await fs.rm(this.dataDir, { recursive: true, force: true });
+  }
+}

@@ -1,0 +1,21 @@
+import { spawnSync } from 'node:child_process';
+import path from 'node:path';
+
+export const ROOT = path.resolve(import.meta.dirname, '../..');
+
+export const inRoot = (...parts) => path.join(ROOT, ...parts);
+
+/** Runs a program in the project's root. Its failure ends this script with the same code. */
+export function run(program, args, env = {}) {
+  const { status, error } = spawnSync(program, args, {
+    cwd: ROOT,
+    stdio: 'inherit',
+    env: { ...process.env, ...env },
+    // On Windows npm is a batch file.
+    shell: process.platform === 'win32',
+  });
+  if (error) console.error(`Could not run ${program}: ${error.message}`);
+  if (status !== 0) process.exit(status ?? 1);
+}
+
+export const npm = (args, env) => run('npm', args, env);

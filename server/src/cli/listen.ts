@@ -1,0 +1,58 @@
+import type { AddressInfo } from 'node:net';
+import { buildApp } from '../app';
+import { readConfig, type Mode } from '../config';
+import { openContext, type OpenContext } from '../context';
+import type { Api } from '../http/api';
+import { checkFolder, claimData, seedOnce } from './installation';
+
+const SHUTDOWN_GRACE_MS = 10_000;
+
+/** Never removed: Ctrl-C under npm arrives twice, and the second must not cut the shutdown short. */
+const stopSignal = () =>
+  new Promise((resolve) => {
+    for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, resolve);
+  });
+
+async function listen(api: Api, { host, port }: OpenContext['config']) {
+  try {
+    await api.listen({ host, port });
+  } catch (cause) {
+    if ((cause as NodeJS.ErrnoException).code !== 'EADDRINUSE') throw cause;
+    throw new Error(`Port ${port} is in use. Stop what holds it, or set PORT.`, { cause });
+  }
+  const name = ['127.0.0.1', '0.0.0.0', '::'].includes(host) ? 'localhost' : host;
+  return `http://${name}:${(api.server.address() as AddressInfo).port}`;
+}
+
+function greet(address: string) {
+  console.log(
+    `\n  App      ${address}/app\n  Console  ${address}/console\n  API      ${address}/openapi.json\n`,
+  );
+}
+
+/** Lets calls in progress finish. Sockets are dropped without a farewell, so that apps connect again. */
+async function drain(api: Api, { hub }: OpenContext) {
+  const impatience = setTimeout(() => api.server.closeAllConnections(), SHUTDOWN_GRACE_MS);
+  const closed = api.close();
+  hub.io.engine?.close();
+  await closed;
+  clearTimeout(impatience);
+}
+
+/** Serves until the process is told to stop. */
+export async function runServer(mode: Mode) {
+  const config = readConfig(process.env, mode);
+  checkFolder(config.dataDir, mode);
+  const stopped = stopSignal();
+  const context = await openContext(config);
+  try {
+    await claimData(context);
+    if (mode === 'demo') await seedOnce(context, async () => undefined);
+    const api = await buildApp(context);
+    greet(await listen(api, config));
+    await stopped;
+    await drain(api, context);
+  } finally {
+    await context.close();
+  }
+}
