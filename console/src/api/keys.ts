@@ -1,0 +1,16 @@
+/** Every query's key. */
+export const KEYS = {
+  queues: ['queue'],
+  queue: (filter: object) => ['queue', filter],
+  review: (id: string) => ['review', id],
+  batches: ['batches'],
+  file: (url: string) => ['file', url],
+  members: (search: string) => ['members', search],
+  member: (id: string) => ['member', id],
+  treatments: (memberId: string) => ['treatments', memberId],
+  inbox: ['inbox'],
+  threads: ['thread'],
+  thread: (memberId: string) => ['thread', memberId],
+  accounts: ['accounts'],
+  audit: (search: string) => ['audit', search],
+} as const;

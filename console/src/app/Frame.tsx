@@ -1,0 +1,32 @@
+import { Navigate, Outlet, ScrollRestoration } from 'react-router';
+import { Sidebar } from '@/components/app/Sidebar';
+import { useAccount } from '@/hooks/session';
+import { COMMON_WORDS } from '@/locales/common';
+import { SignInPage } from './SignInPage';
+
+/** Sign-in is drawn in place of any page, so the address that was asked for opens after it. */
+export function Frame() {
+  const account = useAccount();
+  if (!account) return <SignInPage />;
+  return (
+    <div key={account.id} className="flex min-h-dvh max-xl:flex-col">
+      <a
+        href="#content"
+        className="link fixed left-8 top-8 z-20 rounded-control bg-card p-12 [&:not(:focus)]:sr-only"
+      >
+        {COMMON_WORDS.skip}
+      </a>
+      <Sidebar account={account} />
+      <main
+        id="content"
+        tabIndex={-1}
+        className="flex min-w-0 flex-1 flex-col gap-16 p-16 outline-none focus-visible:outline-none md:p-24"
+      >
+        <Outlet />
+      </main>
+      <ScrollRestoration />
+    </div>
+  );
+}
+
+export const AdminOnly = () => (useAccount()?.role === 'admin' ? <Outlet /> : <Navigate to="/" replace />);

@@ -1,0 +1,17 @@
+import clsx from 'clsx';
+import type { LucideIcon } from 'lucide-react';
+import { TONE_CLASSES, type AnyTone } from '@/theme/tones';
+
+type StatusChipProps = { label: string; tone: AnyTone; icon: LucideIcon };
+
+export const StatusChip = ({ label, tone, icon: Icon }: StatusChipProps) => (
+  <span
+    className={clsx(
+      'inline-flex items-center gap-4 whitespace-nowrap rounded-pill bg-[--tint] px-8 py-4 align-middle text-caption font-semibold text-[--tone]',
+      TONE_CLASSES[tone],
+    )}
+  >
+    <Icon size={14} />
+    {label}
+  </span>
+);

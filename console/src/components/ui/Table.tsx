@@ -1,0 +1,65 @@
+import clsx from 'clsx';
+import type { ReactNode } from 'react';
+import { Link, type LinkProps } from 'react-router';
+import { SURFACE } from './Card';
+
+export type Column<Row> = { title: string; cell: (row: Row) => ReactNode; isEnd?: boolean };
+
+type TableProps<Row> = {
+  label: string;
+  columns: Column<Row>[];
+  rows: Row[];
+  keyOf: (row: Row) => string | number;
+};
+
+/** On a narrow screen each row stacks, with its column's title before each value. */
+export function Table<Row>({ label, columns, rows, keyOf }: TableProps<Row>) {
+  return (
+    <div className={clsx(SURFACE, 'overflow-hidden')}>
+      <table aria-label={label} className="w-full tabular-nums max-md:block">
+        <thead className="border-b bg-recessed text-caption text-muted max-md:hidden">
+          <tr>
+            {columns.map(({ title, isEnd }) => (
+              <th key={title} className={clsx('px-12 py-8 font-medium', isEnd ? 'text-right' : 'text-left')}>
+                {title}
+              </th>
+            ))}
+          </tr>
+        </thead>
+        <tbody className="divide-y max-md:block">
+          {rows.map((row) => (
+            <tr
+              key={keyOf(row)}
+              className="relative has-[[data-row]:hover]:bg-recessed max-md:block max-md:p-12 md:h-48"
+            >
+              {columns.map(({ title, cell, isEnd }, index) => (
+                <td
+                  key={title}
+                  data-title={title}
+                  className={clsx(
+                    'py-2 empty:max-md:hidden md:px-12 md:py-4',
+                    isEnd && 'text-right',
+                    index === 0
+                      ? 'max-md:block max-md:font-semibold'
+                      : 'items-center justify-between gap-16 before:mr-auto before:shrink-0 before:text-muted max-md:flex max-md:text-right max-md:before:content-[attr(data-title)]',
+                  )}
+                >
+                  {cell(row)}
+                </td>
+              ))}
+            </tr>
+          ))}
+        </tbody>
+      </table>
+    </div>
+  );
+}
+
+/** A link that its whole row follows. */
+export const RowLink = (props: LinkProps) => (
+  <Link
+    data-row
+    className="font-semibold [overflow-wrap:anywhere] after:absolute after:inset-0 focus-visible:outline-none focus-visible:after:outline focus-visible:after:outline-2 focus-visible:after:-outline-offset-2 focus-visible:after:outline-brand"
+    {...props}
+  />
+);
