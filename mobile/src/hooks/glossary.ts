@@ -1,0 +1,20 @@
+import { fold, searchBy } from '@dental/domain/text/search';
+import type { GlossaryTerm } from '@dental/domain/wire/glossary';
+import { queryOptions, useQuery } from '@tanstack/react-query';
+import { getGlossary } from '@/api/glossary';
+import { KEYS } from '@/api/keys';
+
+export const glossaryQuery = queryOptions({ queryKey: KEYS.glossary, queryFn: () => getGlossary() });
+
+export const useGlossary = () => useQuery(glossaryQuery);
+
+/** Matching names come first, then the terms that only explain the word: "obturação" finds "Restauração". */
+export const searchTerms = (terms: GlossaryTerm[], query: string) => [
+  ...new Set([
+    ...searchBy(terms, query, ({ term }) => term),
+    ...searchBy(terms, query, ({ term, definition }) => `${term} ${definition}`),
+  ]),
+];
+
+export const relatedTerms = ({ related }: GlossaryTerm, terms: GlossaryTerm[]) =>
+  related.flatMap((name) => terms.find(({ term }) => fold(term) === fold(name)) ?? []);
