@@ -1,8 +1,10 @@
-import type { Benefits } from '@dental/domain/rules/benefits';
+import { procedureStanding, type Benefits } from '@dental/domain/rules/benefits';
+import { searchBy } from '@dental/domain/text/search';
 import { queryOptions, useQuery } from '@tanstack/react-query';
 import { getCoverage, getUsage } from '@/api/coverage';
 import { KEYS } from '@/api/keys';
 import { useMembership } from './members';
+import { useToday } from './useToday';
 
 export const coverageQuery = (memberId: string) =>
   queryOptions({ queryKey: KEYS.coverage(memberId), queryFn: () => getCoverage(memberId) });
@@ -20,4 +22,27 @@ export function useBenefits(memberId: string) {
     ...usageQuery(memberId),
     select: (usage): Benefits => ({ coverageStart, capBRL: plan.reimbursementCapBRL, usage }),
   });
+}
+
+/** The procedures that match a search, each with its standing today. The first of a category carries its heading. */
+export function useCoverageSearch(memberId: string, search: string) {
+  const coverage = useCoverage(memberId);
+  const usage = useBenefits(memberId);
+  const today = useToday();
+  const benefits = usage.data;
+  const matches = searchBy(
+    coverage.data ?? [],
+    search,
+    (item) => `${item.name} ${item.procedureCode} ${item.category}`,
+  );
+  const rows = benefits
+    ? matches.map((item, index) => ({
+        item,
+        standing: procedureStanding(item, benefits, today),
+        heading: item.category === matches[index - 1]?.category ? null : item.category,
+      }))
+    : [];
+  const refetch = () => Promise.all([coverage.refetch(), usage.refetch()]);
+  const { data, error, isFetching, dataUpdatedAt } = coverage.data ? usage : coverage;
+  return { rows, benefits, query: { data, error, isFetching, dataUpdatedAt, refetch } };
 }

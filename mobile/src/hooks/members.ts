@@ -1,3 +1,5 @@
+import { cardFault } from '@dental/domain/rules/card';
+import type { Member } from '@dental/domain/wire/members';
 import type { Membership } from '@dental/domain/wire/session';
 import { queryOptions, useQuery } from '@tanstack/react-query';
 import { createContext, use } from 'react';
@@ -5,6 +7,7 @@ import { KEYS } from '@/api/keys';
 import { getInsurer } from '@/api/session';
 import { readMembership } from '@/services/session';
 import { useChosenBeneficiaryId } from '@/stores/beneficiary';
+import { useToday } from './useToday';
 
 export const membershipQuery = queryOptions({ queryKey: KEYS.membership, queryFn: () => readMembership() });
 export const insurerQuery = queryOptions({ queryKey: KEYS.insurer, queryFn: () => getInsurer() });
@@ -27,5 +30,8 @@ export function useBeneficiary() {
   const chosenId = useChosenBeneficiaryId();
   return beneficiaries.find(({ id }) => id === chosenId) ?? member;
 }
+
+/** Why a card is not valid today, or null. It is judged on the phone, so offline too. */
+export const useCardFault = (person: Member) => cardFault(person, useMembership().contract, useToday());
 
 export const useInsurer = () => useQuery(insurerQuery);

@@ -17,8 +17,6 @@ export const COMMON_WORDS = inDeviceLanguage(
       offline: 'Offline',
       offlineSince: (time: string) => `Offline – última atualização ${time}`,
       crashed: 'Esta tela não abriu',
-      noSuchPage: 'Página não encontrada',
-      goHome: 'Ir para o início',
     },
     {
       back: 'Back',
@@ -34,8 +32,6 @@ export const COMMON_WORDS = inDeviceLanguage(
       offline: 'Offline',
       offlineSince: (time) => `Offline – last updated ${time}`,
       crashed: 'This screen did not open',
-      noSuchPage: 'Page not found',
-      goHome: 'Go to Home',
     },
   ),
 );

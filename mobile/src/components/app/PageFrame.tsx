@@ -13,6 +13,7 @@ export const IsTabContext = createContext(false);
 
 /** A column that stays readable on a tablet. */
 export const PAGE_COLUMN = 'w-full max-w-[640px] self-center';
+export const PAGE_WIDTH_PT = 640;
 
 /** A screen opened by a link has nothing behind it. */
 export const goBack = () => (router.canGoBack() ? router.back() : router.replace('/'));

@@ -1,0 +1,43 @@
+import { router } from 'expo-router';
+import Bell from 'lucide-react-native/icons/bell';
+import { View } from 'react-native';
+import { Page } from '@/components/app/Page';
+import { whenOpened } from '@/components/app/whenOpened';
+import { CompactCard } from '@/components/card/CompactCard';
+import { HomeTiles } from '@/components/home/HomeTiles';
+import { BeneficiarySwitcher } from '@/components/members/BeneficiarySwitcher';
+import { IconButton } from '@/components/ui/IconButton';
+import { useBeneficiary, useInsurer, useMembership } from '@/hooks/members';
+import { HOME_WORDS as words } from '@/locales/home';
+import { serverData } from '@/services/serverData';
+import { firstName } from '@/utils/names';
+
+function HomeScreen() {
+  const { member, plan } = useMembership();
+  const beneficiary = useBeneficiary();
+  const insurer = useInsurer().data;
+  const unreadCount = 0;
+  return (
+    <Page
+      eyebrow={insurer?.name ?? plan.name}
+      title={words.greeting(firstName(member))}
+      onRefresh={() => serverData.invalidateQueries()}
+      action={
+        <IconButton
+          icon={Bell}
+          label={words.notifications(unreadCount)}
+          badgeCount={unreadCount}
+          onPress={() => router.push('/notifications')}
+        />
+      }
+    >
+      <View className="-mt-12 gap-8">
+        <BeneficiarySwitcher />
+        <CompactCard person={beneficiary} onPress={() => router.navigate('/card')} />
+      </View>
+      <HomeTiles />
+    </Page>
+  );
+}
+
+export default whenOpened(HomeScreen);

@@ -1,0 +1,60 @@
+import { router } from 'expo-router';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useState } from 'react';
+import { ListPage } from '@/components/app/ListPage';
+import { FaultBanner } from '@/components/card/FaultStrip';
+import { CapSummary } from '@/components/coverage/CapSummary';
+import { ProcedureCard } from '@/components/coverage/ProcedureCard';
+import { BeneficiarySwitcher } from '@/components/members/BeneficiarySwitcher';
+import { Button } from '@/components/ui/Button';
+import { SearchField } from '@/components/ui/SearchField';
+import { EmptyState } from '@/components/ui/States';
+import { Text } from '@/components/ui/Text';
+import { useCoverageSearch } from '@/hooks/coverage';
+import { useBeneficiary, useCardFault, useMembership } from '@/hooks/members';
+import { COVERAGE_WORDS as words } from '@/locales/coverage';
+
+export default function CoverageRoute() {
+  const { plan } = useMembership();
+  const person = useBeneficiary();
+  const fault = useCardFault(person);
+  const [search, setSearch] = useState('');
+  const { query, benefits, rows } = useCoverageSearch(person.id, search);
+
+  return (
+    <ListPage
+      eyebrow={plan.name}
+      title={words.title}
+      hint={words.hint}
+      query={query}
+      updatedAt={query.dataUpdatedAt}
+      items={rows}
+      keyOf={({ item }) => item.id}
+      renderItem={({ item, standing, heading }) => (
+        <>
+          {heading && (
+            <Text variant="heading" className="pb-8 pt-8">
+              {heading}
+            </Text>
+          )}
+          <ProcedureCard
+            item={item}
+            standing={standing}
+            isStartKnown={person.coverageStart !== null}
+            isCardValid={!fault}
+          />
+        </>
+      )}
+      empty={
+        <EmptyState icon={SearchX} title={words.noMatch} message={words.noMatchHint}>
+          <Button label={words.contact} variant="soft" onPress={() => router.push('/contact')} />
+        </EmptyState>
+      }
+    >
+      <BeneficiarySwitcher />
+      <FaultBanner person={person} />
+      <SearchField label={words.search} value={search} onChangeText={setSearch} />
+      {benefits && !search && <CapSummary benefits={benefits} />}
+    </ListPage>
+  );
+}

@@ -1,0 +1,43 @@
+import '../../global.css';
+import { Stack, type ErrorBoundaryProps } from 'expo-router';
+import { useEffect } from 'react';
+import { CrashScreen } from '@/components/app/CrashScreen';
+import { AppProviders } from '@/providers/AppProviders';
+import { restoreFromStorage, startAppServices } from '@/providers/startUp';
+import { useSession } from '@/stores/session';
+import { useStackOptions } from '@/theme/useStackOptions';
+import { afterPaint } from '@/utils/afterPaint';
+
+void restoreFromStorage();
+
+function Screens() {
+  const { status } = useSession();
+  useEffect(() => afterPaint(startAppServices), []);
+  return (
+    <Stack screenOptions={useStackOptions()}>
+      <Stack.Protected guard={status === 'signedIn'}>
+        <Stack.Screen name="(member)" />
+      </Stack.Protected>
+      <Stack.Protected guard={status === 'signedOut'}>
+        <Stack.Screen name="sign-in" />
+        <Stack.Screen name="signed-in" options={{ animation: 'none' }} />
+      </Stack.Protected>
+      <Stack.Protected guard={status === 'unmatched'}>
+        <Stack.Screen name="plan-not-found" />
+      </Stack.Protected>
+    </Stack>
+  );
+}
+
+export default function RootLayout() {
+  const isRestoring = useSession(({ status }) => status === 'restoring');
+  return <AppProviders>{!isRestoring && <Screens />}</AppProviders>;
+}
+
+export function ErrorBoundary({ retry }: ErrorBoundaryProps) {
+  return (
+    <AppProviders>
+      <CrashScreen onRetry={retry} />
+    </AppProviders>
+  );
+}

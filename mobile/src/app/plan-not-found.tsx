@@ -1,0 +1,40 @@
+import { formatPhone } from '@dental/domain/input/display';
+import Phone from 'lucide-react-native/icons/phone';
+import { View } from 'react-native';
+import { Page } from '@/components/app/Page';
+import { Button } from '@/components/ui/Button';
+import { Loaded } from '@/components/ui/States';
+import { dial } from '@/device/dialler';
+import { useInsurer } from '@/hooks/members';
+import { SESSION_WORDS as words } from '@/locales/session';
+import { signOut } from '@/services/session';
+
+export default function PlanNotFoundRoute() {
+  const insurer = useInsurer();
+  return (
+    <Page
+      eyebrow={insurer.data?.name}
+      title={words.planNotFound}
+      hint={words.planNotFoundHint}
+      onBack={signOut}
+      footer={<Button label={words.otherAccount} variant="ghost" onPress={signOut} />}
+    >
+      <Loaded query={insurer}>
+        {({ servicePhone, ombudsmanPhone }) => (
+          <View className="gap-12">
+            <Button
+              label={words.call(formatPhone(servicePhone))}
+              icon={Phone}
+              onPress={() => dial(servicePhone)}
+            />
+            <Button
+              label={words.callOmbudsman(formatPhone(ombudsmanPhone))}
+              variant="soft"
+              onPress={() => dial(ombudsmanPhone)}
+            />
+          </View>
+        )}
+      </Loaded>
+    </Page>
+  );
+}

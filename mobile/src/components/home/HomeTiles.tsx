@@ -1,0 +1,46 @@
+import { router } from 'expo-router';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import CircleUser from 'lucide-react-native/icons/circle-user';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import IdCard from 'lucide-react-native/icons/id-card';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Receipt from 'lucide-react-native/icons/receipt-text';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { Pressable, View } from 'react-native';
+import { Section } from '@/components/ui/Card';
+import { IconTile } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { HOME_WORDS as words } from '@/locales/home';
+
+const TILES = [
+  { subject: 'card', href: '/card', icon: IdCard },
+  { subject: 'network', href: '/network', icon: MapPin },
+  { subject: 'treatments', href: '/treatments', icon: ClipboardList },
+  { subject: 'coverage', href: '/coverage', icon: ShieldCheck },
+  { subject: 'requests', href: '/reimbursement', icon: Receipt },
+  { subject: 'glossary', href: '/glossary', icon: BookOpen },
+  { subject: 'contact', href: '/contact', icon: MessageCircle },
+  { subject: 'profile', href: '/profile', icon: CircleUser },
+] as const;
+
+/** Two to a row. A tile whose name does not fit, as with large text, takes the whole row. */
+export function HomeTiles() {
+  return (
+    <Section title={words.services}>
+      <View className="flex-row flex-wrap gap-8">
+        {TILES.map(({ subject, href, icon }) => (
+          <Pressable
+            key={subject}
+            role="button"
+            onPress={() => router.navigate(href)}
+            className="min-w-[48%] grow gap-8 rounded-card border border-line bg-card p-12 active:bg-brand-tint"
+          >
+            <IconTile icon={icon} />
+            <Text variant="label">{words.tiles[subject]}</Text>
+          </Pressable>
+        ))}
+      </View>
+    </Section>
+  );
+}

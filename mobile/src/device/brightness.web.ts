@@ -1,0 +1,2 @@
+// A page cannot set the screen's brightness.
+export const brightenScreen = () => () => {};
