@@ -16,7 +16,7 @@ export function followReleases() {
 
   const update = () =>
     workers
-      .register('/app/sw.js', { scope: '/app' })
+      .register('/app/sw.js')
       .then((registration) => registration.update())
       .catch(() => undefined);
   void update();

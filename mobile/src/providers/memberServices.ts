@@ -1,5 +1,7 @@
 import { coverageQuery, usageQuery } from '@/hooks/coverage';
+import { glossaryQuery } from '@/hooks/glossary';
 import { insurerQuery, membershipQuery } from '@/hooks/members';
+import { treatmentsQuery } from '@/hooks/treatments';
 import { followServer } from '@/services/liveUpdates';
 import { serverData } from '@/services/serverData';
 import { currentAccountId } from '@/stores/session';
@@ -8,9 +10,11 @@ import { currentAccountId } from '@/stores/session';
 async function keepOffline(accountId: string) {
   await Promise.all([serverData.prefetchQuery(membershipQuery), serverData.prefetchQuery(insurerQuery)]);
   if (currentAccountId() !== accountId) return;
+  void serverData.prefetchQuery(glossaryQuery);
   for (const { id } of serverData.getQueryData(membershipQuery.queryKey)?.beneficiaries ?? []) {
     void serverData.prefetchQuery(coverageQuery(id));
     void serverData.prefetchQuery(usageQuery(id));
+    void serverData.prefetchQuery(treatmentsQuery(id));
   }
 }
 

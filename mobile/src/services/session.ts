@@ -16,11 +16,11 @@ const erasers = new Set<Eraser>();
 let storedData: ReturnType<typeof openStoredData> | undefined;
 let closing: Promise<unknown> = Promise.resolve();
 
-/** Runs at sign-out, and when another member signs in. A 401 does not run it, so unsent work survives one. */
+/** Runs at sign-out alone: unsent work survives a 401, and waits for the same member. */
 export const onAccountErased = (eraser: Eraser) => void erasers.add(eraser);
 
-async function eraseAccount(accountId: string | null) {
-  if (accountId) await Promise.allSettled([...erasers].map(async (erase) => erase(accountId)));
+async function eraseAccount(accountId: string) {
+  await Promise.allSettled([...erasers].map(async (erase) => erase(accountId)));
   await removeAccountKeys();
 }
 
@@ -59,8 +59,7 @@ export async function openSession({ token, cpf }: Grant) {
     const membership = await matchMember({ token, cpf });
     const credentials = { accountId: membership.member.id, cpf, token };
     await closing;
-    const owner = await readOwner();
-    if (owner !== credentials.accountId) await eraseAccount(owner);
+    if ((await readOwner()) !== credentials.accountId) await removeAccountKeys();
     await saveCredentials(credentials);
     storedData = openStoredData(credentials.accountId);
     serverData.setQueryData(KEYS.membership, membership);

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { FlatList, View } from 'react-native';
-import { Loaded, LoadingState, type Loadable } from '@/components/ui/States';
+import { ErrorState, Loaded, LoadingState, type Loadable } from '@/components/ui/States';
 import { PAGE_COLUMN, PageFrame, type FrameProps } from './PageFrame';
 import { PageHeading, type HeadingProps } from './PageHeading';
 import { useRefreshControl } from './useRefreshControl';
@@ -9,6 +9,7 @@ type ListQuery = Loadable<unknown> & {
   refetch: () => Promise<unknown>;
   hasNextPage?: boolean;
   isFetchingNextPage?: boolean;
+  isFetchNextPageError?: boolean;
   fetchNextPage?: () => unknown;
 };
 
@@ -23,6 +24,13 @@ type ListPageProps<Item> = FrameProps &
     /** Points between items. */
     gap?: number;
   };
+
+function NextPage({ query }: { query: ListQuery }) {
+  if (query.isFetchingNextPage) return <LoadingState />;
+  return query.isFetchNextPageError ? (
+    <ErrorState error={query.error} onRetry={() => query.fetchNextPage?.()} />
+  ) : null;
+}
 
 /** A screen around a long list. Its children, such as filters, stand between the heading and the list. */
 export function ListPage<Item>({
@@ -53,7 +61,9 @@ export function ListPage<Item>({
         contentContainerClassName={`${PAGE_COLUMN} px-16 pb-24`}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
-        onEndReached={() => query.hasNextPage && !query.isFetching && query.fetchNextPage?.()}
+        onEndReached={() =>
+          query.hasNextPage && !query.isFetching && !query.isFetchNextPageError && query.fetchNextPage?.()
+        }
         ListHeaderComponent={
           <View className="gap-16 pb-16">
             <PageHeading eyebrow={eyebrow} title={title} hint={hint} action={action} />
@@ -65,7 +75,7 @@ export function ListPage<Item>({
             <Loaded query={query}>{() => empty}</Loaded>
           </View>
         }
-        ListFooterComponent={query.isFetchingNextPage ? <LoadingState /> : null}
+        ListFooterComponent={<NextPage query={query} />}
       />
     </PageFrame>
   );
