@@ -23,4 +23,6 @@ export const KEYS = {
     provider: (id: string) => ['network', 'provider', id],
   },
   chat: ['chat'],
+  file: (...source: string[]) => ['file', ...source],
+  payout: (id: string) => ['payout', id],
 } as const;

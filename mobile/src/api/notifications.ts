@@ -1,0 +1,10 @@
+import type { Notification, NotificationPage } from '@dental/domain/wire/notifications';
+import { memberPath, read, server } from './client';
+
+export const getNotifications = (cursor?: string) => read<NotificationPage>('/notifications', { cursor });
+
+export const savePushToken = (memberId: string, pushToken: string) =>
+  server.patch(memberPath(memberId), { pushToken });
+
+export const markNotificationRead = async (id: string) =>
+  (await server.post<Notification>(`/notifications/${encodeURIComponent(id)}/read`, {})).data;

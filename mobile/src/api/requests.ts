@@ -1,0 +1,21 @@
+import type { Page } from '@dental/domain/wire/common';
+import type { DocumentRound, newRequest, ReimbursementRequest } from '@dental/domain/wire/requests';
+import type { z } from 'zod';
+import { memberPath, read, server } from './client';
+
+export const requestPath = (id: string) => `/requests/${encodeURIComponent(id)}`;
+
+export const getRequests = (memberId: string, cursor?: string) =>
+  read<Page<ReimbursementRequest>>(`${memberPath(memberId)}/requests`, { cursor });
+
+export const getRequest = async (id: string, signal?: AbortSignal) =>
+  (await server.get<ReimbursementRequest>(requestPath(id), { signal })).data;
+
+export const postRequest = async (request: z.input<typeof newRequest>, signal: AbortSignal) =>
+  (await server.post<ReimbursementRequest>('/requests', request, { signal })).data;
+
+export const postDocuments = async (id: string, round: DocumentRound, signal: AbortSignal) =>
+  (await server.post<ReimbursementRequest>(`${requestPath(id)}/documents`, round, { signal })).data;
+
+export const cancelRequest = async (id: string) =>
+  (await server.post<ReimbursementRequest>(`${requestPath(id)}/cancel`, {})).data;

@@ -1,0 +1,2 @@
+/** The library has no web build. Dates are typed there. */
+export const DatePicker = null;

@@ -1,0 +1,60 @@
+import { MEDIA_TYPES } from '@dental/domain/rules/attachments';
+import { getDocumentAsync } from 'expo-document-picker';
+import * as ImagePicker from 'expo-image-picker';
+
+export type FileSource = 'camera' | 'photos' | 'files';
+
+/** A file as a picker gives it, in a cache that the system may clear. */
+export type PickedFile = {
+  uri: string;
+  label: string | null;
+  mediaType: string | null;
+  bytes: number | null;
+};
+
+const fromPhotos = (result: ImagePicker.ImagePickerResult): PickedFile[] =>
+  (result.assets ?? []).map((asset) => ({
+    uri: asset.uri,
+    label: asset.fileName ?? null,
+    mediaType: asset.mimeType ?? 'image/*',
+    bytes: asset.fileSize ?? null,
+  }));
+
+async function pickDocuments(limit: number): Promise<PickedFile[]> {
+  const type = [MEDIA_TYPES.pdf, 'image/*'];
+  const result = await getDocumentAsync({ type, multiple: limit > 1, base64: false });
+  return (result.assets ?? []).map((asset) => ({
+    uri: asset.uri,
+    label: asset.name,
+    mediaType: asset.mimeType ?? null,
+    bytes: asset.size ?? null,
+  }));
+}
+
+async function takePhoto() {
+  const { granted } = await ImagePicker.requestCameraPermissionsAsync();
+  if (!granted) return 'unavailable';
+  // A camera's own file names mean nothing to anyone.
+  return fromPhotos(await ImagePicker.launchCameraAsync()).map((photo) => ({ ...photo, label: null }));
+}
+
+// The system's photo picker runs outside the app, and so asks for no permission.
+const pickPhotos = async (limit: number) =>
+  fromPhotos(
+    await ImagePicker.launchImageLibraryAsync({ allowsMultipleSelection: limit > 1, selectionLimit: limit }),
+  );
+
+/** The chosen files; none when cancelled; `unavailable` when the source is denied or missing. */
+export async function pickFiles(source: FileSource, limit: number): Promise<PickedFile[] | 'unavailable'> {
+  try {
+    return await { camera: takePhoto, photos: pickPhotos, files: pickDocuments }[source](limit);
+  } catch {
+    return 'unavailable';
+  }
+}
+
+/** Android may kill the app behind the camera. It then hands the photos to the next start. */
+export async function photosPickedWhileDead() {
+  const result = await ImagePicker.getPendingResultAsync();
+  return result && 'assets' in result ? fromPhotos(result) : [];
+}

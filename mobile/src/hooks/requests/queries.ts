@@ -1,0 +1,28 @@
+import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
+import { KEYS } from '@/api/keys';
+import { cancelRequest, getRequest } from '@/api/requests';
+import { familyRequestsQuery, rememberRequest } from '@/services/requestCache';
+import { serverData } from '@/services/serverData';
+import { useMembership } from '../members';
+
+export const useRequests = () => useInfiniteQuery(familyRequestsQuery(useMembership().beneficiaries));
+
+/** The list holds whole requests, so any of them opens at once, and offline. The newer copy wins. */
+export function useRequest(id: string) {
+  const list = useRequests();
+  const detail = useQuery({ queryKey: KEYS.requests.detail(id), queryFn: () => getRequest(id) });
+  const listed = list.data?.find((request) => request.id === id);
+  const isListNewer =
+    listed &&
+    (!detail.data || (listed.version - detail.data.version || list.dataUpdatedAt - detail.dataUpdatedAt) > 0);
+  const { data, dataUpdatedAt } = isListNewer ? { data: listed, dataUpdatedAt: list.dataUpdatedAt } : detail;
+  return { data, dataUpdatedAt, error: detail.error, isFetching: detail.isFetching, refetch: detail.refetch };
+}
+
+export const useCancelRequest = (id: string) =>
+  useMutation({
+    mutationFn: () => cancelRequest(id),
+    onSuccess: rememberRequest,
+    // An agent may have started on it first.
+    onError: () => void serverData.invalidateQueries({ queryKey: KEYS.requests.all }),
+  });

@@ -1,0 +1,81 @@
+import { MAX_UPLOAD_BYTES } from '@dental/domain/rules/limits';
+import { localized } from '@dental/domain/text/language';
+import { inDeviceLanguage } from './language';
+
+const MAX_MB = MAX_UPLOAD_BYTES / 2 ** 20;
+
+export const ATTACHMENT_WORDS = inDeviceLanguage(
+  localized(
+    {
+      source: { camera: 'Câmera', photos: 'Fotos', files: 'Arquivos' },
+      rules: (max: number) =>
+        `Até ${max} fotos ou PDFs, de até ${MAX_MB} MB cada. Fotos grandes são reduzidas.`,
+      unavailable: {
+        camera: 'Sem acesso à câmera. Escolha um arquivo, ou libere a câmera nos ajustes do aparelho.',
+        photos: 'Não foi possível abrir as suas fotos. Escolha um arquivo.',
+        files: 'Não foi possível abrir o arquivo. Baixe-o para o aparelho e tente de novo.',
+      },
+      chooseFile: 'Escolher arquivo',
+      fault: {
+        empty: 'O arquivo está vazio.',
+        tooLarge: `O arquivo passa de ${MAX_MB} MB. Divida-o ou fotografe as páginas.`,
+        wrongKind: 'Só aceitamos JPEG, PNG ou PDF.',
+        unreadable:
+          'A imagem está danificada ou num formato que este aparelho não lê, como HEIC. Envie em JPEG, PNG ou PDF.',
+        notKept: 'Não foi possível guardar o arquivo. Libere espaço no aparelho e tente de novo.',
+      },
+      leftOut: (count: number, max: number) =>
+        `O limite é de ${max} arquivos: ${count} ${count === 1 ? 'ficou' : 'ficaram'} de fora.`,
+      gone: 'Este arquivo não está mais no aparelho. Remova-o e anexe de novo.',
+      refused: 'Remova o arquivo recusado para continuar.',
+      photo: 'Foto',
+      numbered: (position: number) => `Documento ${position}`,
+      preparing: 'Preparando arquivos…',
+      uploading: (percent: number) => `Carregando… ${percent}%`,
+      uploaded: 'Pronto',
+      waiting: 'Guardado no aparelho',
+      failed: 'O envio falhou. O arquivo está guardado.',
+      retry: (name: string) => `Tentar de novo: ${name}`,
+      remove: (name: string) => `Remover ${name}`,
+      open: (name: string) => `Abrir ${name}`,
+      zoomIn: 'Ampliar',
+      zoomOut: 'Reduzir',
+      notOpened: 'Não foi possível abrir. Confira a conexão e tente de novo.',
+    },
+    {
+      source: { camera: 'Camera', photos: 'Photos', files: 'Files' },
+      rules: (max) => `Up to ${max} photos or PDFs, of ${MAX_MB} MB at most each. Large photos are shrunk.`,
+      unavailable: {
+        camera: "No access to the camera. Choose a file, or allow the camera in the phone's settings.",
+        photos: 'Your photos could not be opened. Choose a file instead.',
+        files: 'The file could not be opened. Download it to this device and try again.',
+      },
+      chooseFile: 'Choose a file',
+      fault: {
+        empty: 'The file is empty.',
+        tooLarge: `The file is over ${MAX_MB} MB. Split it, or photograph its pages.`,
+        wrongKind: 'Only JPEG, PNG or PDF is accepted.',
+        unreadable:
+          'The image is damaged, or in a format that this device cannot read, such as HEIC. Send a JPEG, PNG or PDF.',
+        notKept: 'The file could not be stored. Free some space on this device and try again.',
+      },
+      leftOut: (count, max) =>
+        `The limit is ${max} files: ${count} ${count === 1 ? 'was' : 'were'} left out.`,
+      gone: 'This file is no longer on this device. Remove it and attach it again.',
+      refused: 'Remove the refused file to continue.',
+      photo: 'Photo',
+      numbered: (position) => `Document ${position}`,
+      preparing: 'Preparing files…',
+      uploading: (percent) => `Uploading… ${percent}%`,
+      uploaded: 'Ready',
+      waiting: 'Kept on this device',
+      failed: 'The upload failed. The file is kept.',
+      retry: (name) => `Try again: ${name}`,
+      remove: (name) => `Remove ${name}`,
+      open: (name) => `Open ${name}`,
+      zoomIn: 'Zoom in',
+      zoomOut: 'Zoom out',
+      notOpened: 'It could not be opened. Check the connection and try again.',
+    },
+  ),
+);

@@ -1,0 +1,60 @@
+import { localized } from '@dental/domain/text/language';
+import { inDeviceLanguage } from '../language';
+
+export const SENDING_WORDS = inDeviceLanguage(
+  localized(
+    {
+      state: {
+        draft: 'Rascunho',
+        waiting: 'Aguardando envio',
+        sending: 'Enviando',
+        refused: 'Precisa de atenção',
+      },
+      untitled: 'Pedido sem dentista',
+      documentsFor: (provider: string) => `Documentos para ${provider}`,
+      sendingTitle: 'Enviando…',
+      sendingHint: (percent: number) => `${percent}% dos arquivos. O envio continua se você sair desta tela.`,
+      waitingHint:
+        'Está guardado neste aparelho e segue sozinho quando houver conexão, com o app aberto. O protocolo sai na chegada.',
+      documentsWaitingHint:
+        'Os documentos estão guardados neste aparelho e seguem sozinhos quando houver conexão, com o app aberto.',
+      sent: { request: 'Pedido enviado', documents: 'Documentos enviados' },
+      sentHint: (protocol: string, dueDate: string) => `Protocolo ${protocol}\nResposta até ${dueDate}.`,
+      follow: 'Acompanhar pedido',
+      gotIt: 'Entendi',
+      sendNow: 'Enviar agora',
+      edit: 'Editar',
+      inDoubt:
+        'Ainda não sabemos se este envio chegou. Para não duplicá-lo, só dá para editar quando o servidor responder.',
+      discard: 'Descartar rascunho',
+      discardTitle: 'Descartar este rascunho?',
+      discardHint: 'O que você digitou e os arquivos anexados serão apagados deste aparelho.',
+      discardConfirm: 'Descartar',
+      keep: 'Manter',
+    },
+    {
+      state: { draft: 'Draft', waiting: 'Waiting to send', sending: 'Sending', refused: 'Needs attention' },
+      untitled: 'Request with no dentist yet',
+      documentsFor: (provider) => `Documents for ${provider}`,
+      sendingTitle: 'Sending…',
+      sendingHint: (percent) => `${percent}% of the files. Sending goes on if you leave this screen.`,
+      waitingHint:
+        'It is kept on this device, and goes by itself once there is a connection and the app is open. The protocol number comes when it arrives.',
+      documentsWaitingHint:
+        'The documents are kept on this device, and go by themselves once there is a connection and the app is open.',
+      sent: { request: 'Request submitted', documents: 'Documents sent' },
+      sentHint: (protocol, dueDate) => `Protocol ${protocol}\nAnswer by ${dueDate}.`,
+      follow: 'Follow the request',
+      gotIt: 'Got it',
+      sendNow: 'Send now',
+      edit: 'Edit',
+      inDoubt:
+        'We do not know yet whether this arrived. So that it is not doubled, it can be edited only once the server answers.',
+      discard: 'Discard draft',
+      discardTitle: 'Discard this draft?',
+      discardHint: 'What you typed and the attached files will be deleted from this device.',
+      discardConfirm: 'Discard',
+      keep: 'Keep',
+    },
+  ),
+);

@@ -1,0 +1,54 @@
+import { isPdf, MEDIA_TYPES, UPLOADS_PATH, type FileExtension } from '@dental/domain/rules/attachments';
+import { requestPath } from '@/api/requests';
+import { downloadFile } from '@/api/uploads';
+import { handOverPdf } from '@/device/files/handOver';
+import { shelfOf } from '@/device/files/shelf';
+import type { ShelfName } from '@/device/files/types';
+import { currentAccountId } from '@/stores/session';
+
+/** A file on the server, or one that a draft holds. */
+export type StoredFile = { url: string } | { draftFile: string };
+
+export const nameOf = (file: StoredFile) =>
+  'url' in file ? file.url.slice(UPLOADS_PATH.length) : file.draftFile;
+
+export const extensionOf = (name: string): FileExtension =>
+  isPdf(name) ? 'pdf' : name.endsWith('.png') ? 'png' : 'jpg';
+
+export function ownShelf(name: ShelfName) {
+  const account = currentAccountId();
+  if (!account) throw new Error('Nobody is signed in');
+  return shelfOf(account, name);
+}
+
+async function fetchOnto(path: string, name: string) {
+  const account = currentAccountId();
+  const bytes = await downloadFile(path);
+  if (account !== currentAccountId()) throw new Error('The sign-in has ended');
+  await ownShelf('viewed').write(name, bytes, MEDIA_TYPES[extensionOf(name)]);
+}
+
+async function uriOn(shelf: ShelfName, name: string) {
+  const uri = await ownShelf(shelf).uriOf(name);
+  if (!uri) throw new Error('The file is not on this device');
+  return uri;
+}
+
+/** Where a file can be read on this device. The server's need the token, so they are fetched once and kept. */
+export async function localUriOf(file: StoredFile) {
+  const name = nameOf(file);
+  if ('draftFile' in file) return uriOn('drafts', name);
+  if (!(await ownShelf('viewed').uriOf(name))) await fetchOnto(file.url, name);
+  return uriOn('viewed', name);
+}
+
+/** Spares the download of a file that this device has just uploaded. */
+export const keepUploaded = (url: string, uri: string) => ownShelf('viewed').copyIn(nameOf({ url }), uri);
+
+export const openPdf = async (file: StoredFile) => handOverPdf(await localUriOf(file), nameOf(file));
+
+export async function saveRequestPdf({ id, protocol }: { id: string; protocol: string }) {
+  const name = `${protocol}.pdf`;
+  await fetchOnto(`${requestPath(id)}/pdf`, name);
+  await handOverPdf(await uriOn('viewed', name), name);
+}

@@ -1,0 +1,50 @@
+import { MAX_ATTACHMENTS } from '@dental/domain/rules/limits';
+import { newId } from '@/device/ids';
+import { photosPickedWhileDead, type PickedFile } from '@/device/pickers/pick';
+import { prepareFile } from '@/device/pickers/prepare';
+import { ATTACHMENT_WORDS } from '@/locales/attachments';
+import { changeDraft, changeFiles } from '@/stores/drafts/actions';
+import { getDraft } from '@/stores/drafts/store';
+import { ownShelf } from '../files';
+
+export const roomLeftIn = (draftId: string) => MAX_ATTACHMENTS - (getDraft(draftId)?.files.length ?? 0);
+
+async function attach(draftId: string, picked: PickedFile) {
+  const shelf = ownShelf('drafts');
+  const ready = await prepareFile(picked);
+  if (typeof ready === 'string') return ready;
+  const name = `${newId()}.${ready.extension}`;
+  await shelf.copyIn(name, ready.uri);
+  // Shrinking takes a while, in which the draft may have been discarded or sent.
+  if (getDraft(draftId)?.stage !== 'editing') await shelf.remove(name);
+  else
+    await changeFiles(draftId, (files) => [...files, { name, label: ready.label, url: null, refusal: null }]);
+  return null;
+}
+
+/** Copies picked files to durable storage, one at a time to bound memory. Gives a line for each that was left out. */
+export async function attachFiles(draftId: string, picked: PickedFile[]) {
+  const problems: string[] = [];
+  for (const [index, file] of picked.entries()) {
+    if (roomLeftIn(draftId) <= 0) {
+      return [...problems, ATTACHMENT_WORDS.leftOut(picked.length - index, MAX_ATTACHMENTS)];
+    }
+    const fault = await attach(draftId, file).catch(() => 'notKept' as const);
+    if (fault) problems.push(`${file.label ?? ATTACHMENT_WORDS.photo}: ${ATTACHMENT_WORDS.fault[fault]}`);
+  }
+  return problems;
+}
+
+export async function detachFile(draftId: string, name: string) {
+  const shelf = ownShelf('drafts');
+  await changeFiles(draftId, (files) => files.filter((file) => file.name !== name));
+  await shelf.remove(name);
+}
+
+/** Gives a draft the photos that were taken while the app was dead. True when there were any. */
+export async function recoverPhotos(draftId: string) {
+  await changeDraft(draftId, { isPicking: false });
+  const photos = await photosPickedWhileDead();
+  await attachFiles(draftId, photos);
+  return photos.length > 0;
+}

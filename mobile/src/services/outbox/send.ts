@@ -1,0 +1,89 @@
+import { problemText } from '@dental/domain/text/problems';
+import type { ReimbursementRequest } from '@dental/domain/wire/requests';
+import type { ServerFailure } from '@/api/failure';
+import { getRequest, postDocuments, postRequest } from '@/api/requests';
+import { LANGUAGE } from '@/locales/language';
+import { changeDraft, changeFiles, removeDraft } from '@/stores/drafts/actions';
+import type { Draft, Refusal } from '@/stores/drafts/format';
+import { readPayout } from '@/stores/drafts/payouts';
+import { getDraft } from '@/stores/drafts/store';
+import { useTransfers } from '@/stores/transfers';
+import { rememberRequest } from '../requestCache';
+import { payoutFacts, serviceFacts } from './filing';
+import { isRefusal, uploadFilesOf } from './uploads';
+
+/** The sign-in that a send belongs to. Its signal fires as that ends, so nothing leaves under the next. */
+export type Sender = { account: string; signal: AbortSignal };
+
+const giveBack = (id: string, { message, fields }: Refusal) =>
+  changeDraft(id, { stage: 'editing', refusal: { message, fields } });
+
+async function settle(id: string, request: ReimbursementRequest) {
+  if (!getDraft(id)) return;
+  rememberRequest(request);
+  useTransfers.setState(({ arrivals }) => ({ arrivals: { ...arrivals, [id]: request } }));
+  await removeDraft(id);
+}
+
+/** Asks the server whether a draft has arrived, and settles it if so. Rejects when the server cannot say. */
+export async function settleIfArrived(draft: Draft, signal: AbortSignal) {
+  const isRequest = draft.kind === 'request';
+  const request = await getRequest(isRequest ? draft.id : draft.requestId, signal).catch((error: unknown) => {
+    if (isRefusal(error)) return null;
+    throw error;
+  });
+  if (!request || !(isRequest || request.history.some(({ roundId }) => roundId === draft.id))) return false;
+  await settle(draft.id, request);
+  return true;
+}
+
+/** Null when a request's payout data is gone from secure storage. */
+async function postingOf(draft: Draft, { account, signal }: Sender) {
+  const round = { id: draft.id, attachmentUrls: draft.files.flatMap((file) => file.url ?? []) };
+  if (draft.kind === 'documents') return () => postDocuments(draft.requestId, round, signal);
+  const payout = await readPayout(account, draft.id);
+  return (
+    payout &&
+    (() => postRequest({ ...round, ...serviceFacts(draft.answers), ...payoutFacts(payout) }, signal))
+  );
+}
+
+async function answerRefusal(draft: Draft, failure: ServerFailure, signal: AbortSignal) {
+  if (failure.code === 'upload_missing') {
+    const isCleared = (index: number) => `attachmentUrls.${index}` in failure.fields;
+    await changeFiles(draft.id, (files) =>
+      files.map((file, at) => (isCleared(at) ? { ...file, url: null } : file)),
+    );
+    return changeDraft(draft.id, { stage: 'queued' });
+  }
+  // An earlier form of this draft got through after all, or left from another browser tab.
+  if (failure.code === 'id_reused' && (await settleIfArrived(draft, signal))) return;
+  await giveBack(draft.id, failure);
+}
+
+/** One try. It ends with the draft sent, given back to the member, or still queued for a later one. */
+export async function sendDraft(queued: Draft, sender: Sender) {
+  const { id } = queued;
+  if (queued.stage === 'in_doubt') {
+    if (await settleIfArrived(queued, sender.signal)) return;
+    if (getDraft(id)?.stage === 'in_doubt') await changeDraft(id, { stage: 'queued' });
+  }
+  await uploadFilesOf(id, sender.signal);
+
+  const draft = getDraft(id);
+  const post = draft && (await postingOf(draft, sender));
+  // The member may have taken it back meanwhile.
+  if (!draft || draft.stage !== 'queued' || draft !== getDraft(id)) return;
+  const fileRefusal = draft.files.find((file) => file.refusal)?.refusal;
+  if (fileRefusal) return giveBack(id, { message: fileRefusal, fields: {} });
+  if (!post) return giveBack(id, { message: problemText('payout.required', LANGUAGE), fields: {} });
+  if (draft.files.some((file) => !file.url)) return;
+
+  await changeDraft(id, { stage: 'in_doubt' });
+  try {
+    await settle(id, await post());
+  } catch (error) {
+    if (!isRefusal(error)) throw error;
+    await answerRefusal(draft, error, sender.signal);
+  }
+}

@@ -1,0 +1,53 @@
+import type { Page } from '@dental/domain/wire/common';
+import type { ReimbursementRequest } from '@dental/domain/wire/requests';
+import { infiniteQueryOptions, type InfiniteData } from '@tanstack/react-query';
+import { KEYS } from '@/api/keys';
+import { getRequests } from '@/api/requests';
+import { serverData } from './serverData';
+
+type Cursor = { memberId: string; cursor?: string };
+type FamilyPage = Pick<Page<ReimbursementRequest>, 'items'> & { next: Cursor[] };
+
+async function getFamilyPage(cursors: Cursor[]): Promise<FamilyPage> {
+  const pages = await Promise.all(
+    cursors.map(async ({ memberId, cursor }) => ({ memberId, ...(await getRequests(memberId, cursor)) })),
+  );
+  return {
+    items: pages.flatMap((page) => page.items),
+    next: pages.flatMap(({ memberId, nextCursor }) => (nextCursor ? [{ memberId, cursor: nextCursor }] : [])),
+  };
+}
+
+const newestFirst = (data: InfiniteData<FamilyPage>) =>
+  data.pages.flatMap((page) => page.items).sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt));
+
+/** The whole family's requests in one list, so that one filed for a child is never out of sight. */
+export function familyRequestsQuery(beneficiaries: { id: string }[]) {
+  const memberIds = beneficiaries.map(({ id }) => id);
+  return infiniteQueryOptions({
+    queryKey: KEYS.requests.list(...memberIds),
+    initialPageParam: memberIds.map((memberId): Cursor => ({ memberId })),
+    queryFn: ({ pageParam }) => getFamilyPage(pageParam),
+    getNextPageParam: (page) => (page.next.length ? page.next : null),
+    select: newestFirst,
+  });
+}
+
+/** Shows the server's answer at once, wherever the request appears. */
+export function rememberRequest(request: ReimbursementRequest) {
+  serverData.setQueryData<ReimbursementRequest>(KEYS.requests.detail(request.id), (known) =>
+    known && known.version > request.version ? known : request,
+  );
+  serverData.setQueriesData<InfiniteData<FamilyPage>>(
+    { queryKey: KEYS.requests.list() },
+    (data) =>
+      data && {
+        ...data,
+        pages: data.pages.map((page, index) => {
+          const others = page.items.filter(({ id }) => id !== request.id);
+          return { ...page, items: index === 0 ? [request, ...others] : others };
+        }),
+      },
+  );
+  void serverData.invalidateQueries({ queryKey: KEYS.requests.all });
+}
