@@ -3,31 +3,48 @@ import Fastify, { LogController, type FastifyBaseLogger } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { Context } from './context';
 import type { Api } from './http/api';
+import { allowDevelopmentOrigins } from './http/cors';
+import { drainOnClose } from './http/drain';
 import { answerFailure } from './http/failures';
 import { guardRoutes } from './http/guard';
+import { addSecurityHeaders } from './http/headers';
 import { describeRoutes } from './http/openapi';
+import { logRequests } from './http/requestLog';
 import { checkInput, checkOutput } from './http/schemas';
+import { createThrottle } from './http/throttle';
 import { notFound } from './refusal';
 import { ROUTES } from './routes';
+import { acceptSockets } from './sockets/connection';
 
 const MAX_JSON_BYTES = 64 * 1024;
+/** Long enough for a 10 MB file on a weak signal. */
+const REQUEST_TIMEOUT_MS = 10 * 60_000;
 
 /** The whole server, not yet listening. */
 export async function buildApp(context: Context): Promise<Api> {
+  const { tls, trustedProxies } = context.config;
   const loggerInstance: FastifyBaseLogger = context.log;
   const api = Fastify({
     loggerInstance,
     // URLs hold names, CPFs and positions.
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: MAX_JSON_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
     frameworkErrors: answerFailure,
+    trustProxy: trustedProxies.length > 0 && trustedProxies,
+    ...(tls && { https: tls }),
   }).withTypeProvider<ZodTypeProvider>();
 
   api.setValidatorCompiler(checkInput);
   api.setSerializerCompiler(checkOutput);
   api.setErrorHandler(answerFailure);
   api.setNotFoundHandler((request, reply) => answerFailure(notFound(), request, reply));
-  guardRoutes(api, context);
+  addSecurityHeaders(api, context.config);
+  await allowDevelopmentOrigins(api, context.config);
+  guardRoutes(api, context, await createThrottle(api, context.config));
+  logRequests(api, context);
+  acceptSockets(api, context);
+  drainOnClose(api);
 
   await api.register(multipart);
   await describeRoutes(api);

@@ -1,34 +1,67 @@
+import fs from 'node:fs';
 import path from 'node:path';
+import { createSecureContext } from 'node:tls';
 import type { Insurer } from '@dental/domain/wire/session';
-import { z } from 'zod';
+import { DEMO_SETTINGS, listOf, settings } from './settings';
 
 export type Mode = 'demo' | 'serve';
 
-const settings = z.object({
-  PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
-  HOST: z.string().default('127.0.0.1'),
-  DATA_DIR: z.string().default('data'),
-  DATABASE_URL: z.string().optional(),
-  LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('info'),
-  INSURER_NAME: z.string(),
-  ANS_REGISTRATION: z.string().regex(/^\d{6}$/),
-  SERVICE_PHONE: z.string(),
-  OMBUDSMAN_PHONE: z.string(),
-  OMBUDSMAN_EMAIL: z.string().optional(),
-  REQUEST_DEADLINE_DAYS: z.coerce.number().int().positive().default(30),
-  UPLOAD_QUOTA_MB: z.coerce.number().positive().default(500),
-});
+type Env = Record<string, string | undefined>;
 
-const DEMO_SETTINGS = {
-  INSURER_NAME: 'Sorriso Demo Odonto',
-  ANS_REGISTRATION: '999999',
-  SERVICE_PHONE: '08000000000',
-  OMBUDSMAN_PHONE: '08000000001',
-  OMBUDSMAN_EMAIL: 'ouvidoria@example.test',
-};
+/** Its message names every setting to mend, and quotes none of their values. */
+export class SettingsError extends Error {
+  constructor(problems: string[]) {
+    super(['Check these settings (see docs/settings.md):', ...problems].join('\n  - '));
+  }
+}
 
-export function readConfig(env: Record<string, string | undefined>, mode: Mode) {
-  const given = settings.parse(mode === 'demo' ? { ...DEMO_SETTINGS, ...env } : env);
+function readCertificate({ TLS_CERT_FILE, TLS_KEY_FILE }: Env) {
+  if (!TLS_CERT_FILE || !TLS_KEY_FILE) return undefined;
+  return { cert: fs.readFileSync(TLS_CERT_FILE), key: fs.readFileSync(TLS_KEY_FILE) };
+}
+
+function certificateProblems(env: Env) {
+  if (!env.TLS_CERT_FILE !== !env.TLS_KEY_FILE) return ['TLS_CERT_FILE and TLS_KEY_FILE must be set together'];
+  try {
+    if (env.TLS_CERT_FILE) createSecureContext(readCertificate(env));
+    return [];
+  } catch (error) {
+    return [`TLS_CERT_FILE and TLS_KEY_FILE must be a PEM certificate and its key (${String(error)})`];
+  }
+}
+
+/** What real members' data needs, and the demo does without. */
+const goingLiveProblems = (env: Env) =>
+  [
+    !/^https:/i.test(env.PUBLIC_URL ?? '') && 'PUBLIC_URL must be the https address that members reach',
+    !env.TLS_CERT_FILE &&
+      !env.TRUSTED_PROXIES &&
+      'https needs TLS_CERT_FILE and TLS_KEY_FILE, or the proxy that serves it in TRUSTED_PROXIES',
+    !env.SMTP_URL && 'SMTP_URL is missing: your mail server, such as smtps://user:password@mail.example.com',
+    env.AUTH_SECRET === DEMO_SETTINGS.AUTH_SECRET && "AUTH_SECRET must not be the demo's",
+  ].filter((problem) => problem !== false);
+
+function readSettings(env: Env, mode: Mode) {
+  const { data, error } = settings.safeParse(env);
+  const problems = [
+    ...(mode === 'serve' ? goingLiveProblems(env) : []),
+    ...certificateProblems(env),
+    ...(error?.issues ?? []).map(({ path: [name], message }) =>
+      env[String(name)] ? `${String(name)} must be ${message}` : `${String(name)} is missing: ${message}`,
+    ),
+  ];
+  if (!data || problems.length) throw new SettingsError([...new Set(problems)]);
+  return data;
+}
+
+/** A blank variable counts as unset. */
+export function readConfig(variables: Env, mode: Mode) {
+  const filled = Object.entries(variables).flatMap(([name, value]) =>
+    value?.trim() ? [[name, value.trim()]] : [],
+  );
+  const env: Env = { ...(mode === 'demo' && DEMO_SETTINGS), ...Object.fromEntries(filled) };
+  const given = readSettings(env, mode);
+  const tls = readCertificate(env);
   const insurer: Insurer = {
     name: given.INSURER_NAME,
     ansRegistration: given.ANS_REGISTRATION,
@@ -40,13 +73,22 @@ export function readConfig(env: Record<string, string | undefined>, mode: Mode) 
   return {
     mode,
     port: given.PORT,
-    host: given.HOST,
+    host: given.HOST ?? (tls && mode === 'serve' ? '0.0.0.0' : '127.0.0.1'),
     dataDir: path.resolve(given.DATA_DIR),
     databaseUrl: given.DATABASE_URL,
     logLevel: given.LOG_LEVEL,
+    publicUrl: given.PUBLIC_URL,
+    tls,
+    trustedProxies: listOf(given.TRUSTED_PROXIES ?? ''),
+    secret: given.AUTH_SECRET,
+    appScheme: given.APP_SCHEME,
+    smtpUrl: given.SMTP_URL,
+    mailFrom: given.MAIL_FROM,
     insurer,
     requestDeadlineDays: given.REQUEST_DEADLINE_DAYS,
     uploadQuotaBytes: given.UPLOAD_QUOTA_MB * 1024 * 1024,
+    requestsPerMinute: given.RATE_LIMIT_PER_MINUTE,
+    loginFailuresPerAddress: given.LOGIN_FAILURES_PER_ADDRESS,
   };
 }
 

@@ -1,10 +1,11 @@
 import path from 'node:path';
 import type { Logger } from 'pino';
+import { createBackground, type Background } from './background';
 import type { Config } from './config';
 import type { Database, Db } from './db/database';
 import { openDatabase } from './db/open';
 import { createLog } from './log';
-import { createHub, type Hub } from './sockets/hub';
+import { openHub, type Hub } from './sockets/hub';
 
 /** What every service works with. */
 export type Context = {
@@ -12,6 +13,7 @@ export type Context = {
   db: Db;
   hub: Hub;
   log: Logger;
+  background: Background;
   filesDir: string;
   now: () => Date;
 };
@@ -22,8 +24,10 @@ export async function openContext(config: Config, now = () => new Date()): Promi
   const log = createLog(config);
   const onError = (err: unknown) => log.error({ err }, 'database');
   const database = await openDatabase(config, onError);
-  const hub = createHub(database.pool, onError);
+  const hub = await openHub(database.pool, onError);
+  const background = createBackground((err) => log.error({ err }, 'background work failed'));
   const close = async () => {
+    await background.finish();
     await hub.close();
     await database.close();
   };
@@ -33,6 +37,7 @@ export async function openContext(config: Config, now = () => new Date()): Promi
     database,
     hub,
     log,
+    background,
     filesDir: path.join(config.dataDir, 'files'),
     now,
     close,

@@ -1,4 +1,5 @@
-import { pino } from 'pino';
+import type { FastifyRequest } from 'fastify';
+import { pino, stdTimeFunctions, type DestinationStream } from 'pino';
 import type { Config } from './config';
 
 type SafeError = { type: string; code?: unknown; frames?: string[]; cause?: SafeError };
@@ -14,5 +15,23 @@ function withoutMessage(error: unknown): SafeError {
   };
 }
 
-export const createLog = ({ logLevel }: Config) =>
-  pino({ level: logLevel, serializers: { err: withoutMessage } });
+/** Fastify's own lines carry the request, whose URL and address are personal. */
+const withoutUrl = (request: FastifyRequest) => ({ method: request.method, route: request.routeOptions?.url });
+
+export const createLog = ({ logLevel }: Pick<Config, 'logLevel'>, destination?: DestinationStream) =>
+  pino(
+    {
+      level: logLevel,
+      serializers: { err: withoutMessage, req: withoutUrl },
+      timestamp: stdTimeFunctions.isoTime,
+      hooks: {
+        // pino and Fastify both fall back on an error's message as the line's own.
+        logMethod([first, ...rest], write) {
+          const error = first instanceof Object && 'err' in first ? first.err : first;
+          const quotesError = error instanceof Error && (rest[0] ?? error.message) === error.message;
+          Reflect.apply(write, this, quotesError ? [first, 'failure'] : [first, ...rest]);
+        },
+      },
+    },
+    destination,
+  );

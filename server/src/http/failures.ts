@@ -76,10 +76,16 @@ export function refusalFor(error: unknown): Refusal {
 
 export const languageFor = (request: FastifyRequest) => languageOf(request.headers['accept-language']);
 
-export function answerFailure(error: unknown, request: FastifyRequest, reply: FastifyReply) {
+/** The refusal for an error. A fault of ours also goes to the log. */
+export function reportFailure(error: unknown, request: FastifyRequest) {
   const answer = refusalFor(error);
   if (answer.status >= 500)
     request.log.error({ err: error, route: request.routeOptions.url }, 'request failed');
+  return answer;
+}
+
+export function answerFailure(error: unknown, request: FastifyRequest, reply: FastifyReply) {
+  const answer = reportFailure(error, request);
   return reply
     .status(answer.status)
     .type('application/json')

@@ -3,6 +3,7 @@ import type { Account, Caller, Staff } from '../callers';
 import type { Context } from '../context';
 import { forbidden, unauthorized } from '../refusal';
 import { identify } from '../services/identity';
+import type { Throttle } from './throttle';
 
 const ADMITS = {
   account: (caller: Caller) => caller.kind === 'account',
@@ -30,15 +31,16 @@ export const bearerToken = (request: FastifyRequest) =>
   /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
 
 /** Runs before the body is read, so a stranger cannot make the server take a file. */
-export function guardRoutes(app: FastifyInstance, context: Context) {
+export function guardRoutes(app: FastifyInstance, context: Context, throttle?: Throttle) {
   app.decorateRequest('caller', null);
   app.addHook('onRequest', async (request, reply) => {
     const { url, config } = request.routeOptions;
     const access = url === undefined ? 'public' : accessOf(url, config.access);
+    const token = access !== 'public' && bearerToken(request);
+    if (token) request.caller = await identify(context, token);
+    if (throttle) await throttle(request, reply);
     if (access === 'public') return;
     reply.header('cache-control', 'no-store');
-    const token = bearerToken(request);
-    request.caller = token ? await identify(context, token) : null;
     if (!request.caller) throw unauthorized();
     if (!ADMITS[access](request.caller)) throw forbidden();
   });

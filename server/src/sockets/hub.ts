@@ -1,9 +1,9 @@
 import type { Language } from '@dental/domain/text/language';
 import type { ChangedSubject, ClientEvents, ServerEvents } from '@dental/domain/wire/socket';
-import { createAdapter } from '@socket.io/postgres-adapter';
 import type { Pool } from 'pg';
 import { Server } from 'socket.io';
 import type { Caller } from '../callers';
+import { openRelay } from './relay';
 
 const MAX_EVENT_BYTES = 32 * 1024;
 
@@ -13,14 +13,18 @@ export type Io = Server<ClientEvents, ServerEvents, Record<string, never>, Socke
 /** A member's room: their chat, and all else that is theirs alone. */
 export const memberRoom = (memberId: string) => `chat:${memberId}`;
 export const STAFF_ROOM = 'staff';
+/** These two exist so that a revocation finds its sockets. */
+export const userRoom = (userId: string) => `user:${userId}`;
+export const tokenRoom = (tokenHash: string) => `token:${tokenHash}`;
 
 /** The live line to open apps and consoles. On PostgreSQL it spans every process on that database. */
-export function createHub(pool: Pool | undefined, errorHandler: (error: Error) => void) {
-  const io: Io = new Server({
-    serveClient: false,
-    maxHttpBufferSize: MAX_EVENT_BYTES,
-    ...(pool && { adapter: createAdapter(pool, { errorHandler }) }),
-  });
+export async function openHub(pool: Pool | undefined, onError: (error: unknown) => void) {
+  const io: Io = new Server({ serveClient: false, maxHttpBufferSize: MAX_EVENT_BYTES });
+
+  /** Clients come back by themselves, show their token again and read everything again. */
+  const dropConnections = () => io.sockets.sockets.forEach((socket) => socket.conn.close());
+
+  const relay = pool && (await openRelay(io, pool, { onError, onGap: dropConnections }));
 
   /** Call after the commit. An app that misses it reads everything again on reconnecting. */
   function announce(rooms: string[], subjects: ChangedSubject[]) {
@@ -28,10 +32,7 @@ export function createHub(pool: Pool | undefined, errorHandler: (error: Error) =
     if (rooms.length) io.to(rooms).emit('changed', subjects);
   }
 
-  // A command never listens, and `io.close` fails on a server that did not.
-  const close = async () => (io.engine ? io.close() : io.sockets.adapter.close());
-
-  return { io, announce, close };
+  return { io, announce, close: async () => relay?.close() };
 }
 
-export type Hub = ReturnType<typeof createHub>;
+export type Hub = Awaited<ReturnType<typeof openHub>>;

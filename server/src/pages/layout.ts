@@ -1,0 +1,69 @@
+import { createHash } from 'node:crypto';
+import { formatPhone } from '@dental/domain/input/display';
+import { MARK } from '@dental/domain/look/mark';
+import { LANGUAGE_TAGS, type Language } from '@dental/domain/text/language';
+import type { Insurer } from '@dental/domain/wire/session';
+import { LOGIN_WORDS } from '../text/login';
+import { html, Markup } from './html';
+import { STYLE } from './style';
+
+export const STYLE_SOURCE = `'sha256-${createHash('sha256').update(STYLE).digest('base64')}'`;
+
+const STYLE_ELEMENT = new Markup(`<style>${STYLE}</style>`);
+
+export type Reader = { insurer: Insurer; language: Language };
+
+type Page = { title: string; hint: string; callHint?: string; body?: Markup };
+
+export function layout({ insurer, language }: Reader, { title, hint, callHint, body }: Page) {
+  const words = LOGIN_WORDS[language];
+  return html`<!doctype html>
+    <html lang="${LANGUAGE_TAGS[language]}">
+      <head>
+        <meta charset="utf-8" />
+        <meta name="viewport" content="width=device-width, initial-scale=1" />
+        <title>${title} · ${insurer.name}</title>
+        <link rel="icon" href="data:," />
+        ${STYLE_ELEMENT}
+      </head>
+      <body>
+        <main>
+          <header>
+            <svg class="mark" viewBox="${MARK.viewBox}" aria-hidden="true">
+              <path d="${MARK.tooth}" />
+              <path class="smile" d="${MARK.smile}" stroke-width="${MARK.smileWidth}" />
+            </svg>
+            <p class="eyebrow">${insurer.name}</p>
+            <h1>${title}</h1>
+            <p class="muted">${hint}</p>
+          </header>
+          ${body}
+          <footer>
+            <p>${callHint ?? words.help}</p>
+            <a href="tel:${insurer.servicePhone}">${formatPhone(insurer.servicePhone)}</a>
+            ${insurer.isDemo && html`<p>${words.demo}</p>`}
+          </footer>
+        </main>
+      </body>
+    </html>`;
+}
+
+export type Field = { name: string; label: string; hint?: string; value?: string; error?: string };
+
+/** The label above, and the error in place of the hint. */
+export function field({ name, label, hint, value, error }: Field, attributes: Markup) {
+  const note = error ?? hint;
+  return html`<div class="field">
+    <label for="${name}">${label}</label>
+    <input
+      id="${name}"
+      name="${name}"
+      value="${value}"
+      required
+      ${attributes}
+      ${note && html`aria-describedby="${name}-note"`}
+      ${error && html`aria-invalid="true" autofocus`}
+    />
+    ${note && html`<p class="note" id="${name}-note">${note}</p>`}
+  </div>`;
+}

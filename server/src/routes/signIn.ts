@@ -1,0 +1,55 @@
+import { codeExchange, grant } from '@dental/domain/wire/session';
+import { staffAccount, staffGrant, staffSignIn } from '@dental/domain/wire/staff';
+import type { FastifyReply, FastifyRequest } from 'fastify';
+import { openProvider } from '../auth/provider';
+import type { Api, Routes } from '../http/api';
+import { bearerToken, staffOf } from '../http/guard';
+import { addressOf } from '../http/throttle';
+import { forgetExpired, revokeToken } from '../services/identity';
+import { exchangeCode } from '../services/session';
+import { readStaffAccount } from '../services/staffAccounts';
+import { signInStaff } from '../services/staffSession';
+import { loginPageRoutes } from './login';
+
+const FORGET_EVERY_MS = 60 * 60_000;
+
+export const signInRoutes: Routes = async (api, base) => {
+  const context = { ...base, provider: await openProvider(base) };
+  const open = { access: 'public' } as const;
+
+  const upkeep = setInterval(() => context.background.run(forgetExpired(context)), FORGET_EVERY_MS).unref();
+  api.addHook('onClose', async () => clearInterval(upkeep));
+  api.addHook('onRequest', async (_request, reply) => void reply.header('cache-control', 'no-store'));
+
+  async function signOut(request: FastifyRequest, reply: FastifyReply) {
+    await revokeToken(context, bearerToken(request) ?? '');
+    return reply.status(204).send();
+  }
+
+  await api.register((pages: Api) => loginPageRoutes(pages, context));
+
+  api.post(
+    '/session/token',
+    {
+      config: open,
+      schema: { summary: "Trade the login page's code for a token", body: codeExchange, response: { 200: grant } },
+    },
+    ({ body }) => exchangeCode(context, body),
+  );
+
+  api.delete('/session', { config: { access: 'account' }, schema: { summary: 'Revoke this token' } }, signOut);
+
+  api.post(
+    '/staff/session',
+    { config: open, schema: { summary: 'Sign in as staff', body: staffSignIn, response: { 200: staffGrant } } },
+    (request) => signInStaff(context, request.body, addressOf(request)),
+  );
+
+  api.get(
+    '/staff/session',
+    { schema: { summary: "The caller's staff account", response: { 200: staffAccount } } },
+    (request) => readStaffAccount(context.db, staffOf(request).id),
+  );
+
+  api.delete('/staff/session', { schema: { summary: 'Revoke this staff token' } }, signOut);
+};

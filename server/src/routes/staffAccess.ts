@@ -1,0 +1,59 @@
+import { idParams, pageOf } from '@dental/domain/wire/common';
+import {
+  accessCode,
+  newStaffAccount,
+  staffAccount,
+  staffAccountChange,
+  staffCredentials,
+} from '@dental/domain/wire/staff';
+import type { Routes } from '../http/api';
+import { staffOf } from '../http/guard';
+import { createStaffAccount } from '../services/accounts';
+import { issueAgentCode, signMemberOut } from '../services/memberAccess';
+import { listStaffAccounts, setStaffDisabled } from '../services/staffAccounts';
+
+export const staffAccessRoutes: Routes = (api, context) => {
+  const config = { access: 'admin' } as const;
+
+  api.post(
+    '/staff/members/:id/access-code',
+    { schema: { summary: 'Issue a first-access or reset code', params: idParams, response: { 200: accessCode } } },
+    (request) => issueAgentCode(context, staffOf(request), request.params.id),
+  );
+
+  api.post(
+    '/staff/members/:id/sign-out',
+    { schema: { summary: "End all of a member's sign-ins", params: idParams } },
+    async (request, reply) => {
+      await signMemberOut(context, staffOf(request), request.params.id);
+      return reply.status(204).send();
+    },
+  );
+
+  api.get(
+    '/staff/accounts',
+    { config, schema: { summary: 'Every staff account', response: { 200: pageOf(staffAccount) } } },
+    async () => ({ items: await listStaffAccounts(context), nextCursor: null }),
+  );
+
+  api.post(
+    '/staff/accounts',
+    { config, schema: { summary: 'Add a staff account', body: newStaffAccount, response: { 201: staffCredentials } } },
+    async (request, reply) =>
+      reply.status(201).send(await createStaffAccount(context, request.body, staffOf(request))),
+  );
+
+  api.patch(
+    '/staff/accounts/:id',
+    {
+      config,
+      schema: {
+        summary: 'Disable or enable a staff account',
+        params: idParams,
+        body: staffAccountChange,
+        response: { 200: staffAccount },
+      },
+    },
+    (request) => setStaffDisabled(context, staffOf(request), request.params.id, request.body.disabled),
+  );
+};

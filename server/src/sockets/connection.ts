@@ -1,0 +1,63 @@
+import { languageOf } from '@dental/domain/text/language';
+import type { Socket } from 'socket.io';
+import { hashOfToken } from '../auth/hashes';
+import type { Caller } from '../callers';
+import type { Context } from '../context';
+import type { Api } from '../http/api';
+import { identify } from '../services/identity';
+import { memberRoom, STAFF_ROOM, tokenRoom, userRoom } from './hub';
+
+const MINUTE_MS = 60_000;
+
+/** A revocation ends a socket at once. This catches a token that expires while its socket is open. */
+const RECHECK_EVERY_MS = 5 * MINUTE_MS;
+
+const homeRoomOf = (caller: Caller) =>
+  caller.kind === 'staff' ? STAFF_ROOM : caller.memberId && memberRoom(caller.memberId);
+
+function recheckToken(context: Context, socket: Socket) {
+  const recheck = async () => {
+    if (!(await identify(context, socket.handshake.auth.token))) socket.disconnect(true);
+  };
+  const timer = setInterval(() => context.background.run(recheck()), RECHECK_EVERY_MS);
+  socket.once('disconnect', () => clearInterval(timer));
+}
+
+function limitEvents({ config, now }: Context, socket: Socket) {
+  let window = { endsAt: 0, events: 0 };
+  socket.use((_event, next) => {
+    const time = now().getTime();
+    if (time >= window.endsAt) window = { endsAt: time + MINUTE_MS, events: 0 };
+    if (++window.events > config.requestsPerMinute) socket.disconnect(true);
+    else next();
+  });
+}
+
+/** Lets in members and staff by their token, each to their own rooms. */
+export function acceptSockets(api: Api, context: Context) {
+  const { io } = context.hub;
+  io.attach(api.server);
+
+  io.use(async (socket, next) => {
+    const { token, language } = socket.handshake.auth;
+    try {
+      const caller = typeof token === 'string' && (await identify(context, token));
+      const homeRoom = caller && homeRoomOf(caller);
+      if (!caller || !homeRoom) return next(new Error('unauthorized'));
+      socket.data = { caller, language: languageOf(typeof language === 'string' ? language : null) };
+      await socket.join([homeRoom, userRoom(caller.id), tokenRoom(hashOfToken(token))]);
+      next();
+    } catch (err) {
+      context.log.error({ err }, 'socket failed');
+      // A refusal would stop the client's retries, and the fault is ours.
+      socket.conn.close();
+    }
+  });
+
+  io.on('connection', (socket) => {
+    recheckToken(context, socket);
+    if (context.config.requestsPerMinute) limitEvents(context, socket);
+  });
+
+  api.addHook('preClose', async () => void io.engine.close());
+}

@@ -1,0 +1,62 @@
+import { createAdapter } from '@socket.io/postgres-adapter';
+import type { Pool, PoolClient } from 'pg';
+import type { Server } from 'socket.io';
+import { createBackground } from '../background';
+
+type RelayEvents = {
+  onError: (error: unknown) => void;
+  /** The relay listens again after a cut, and has missed what was sent meanwhile. */
+  onGap: () => void;
+};
+
+const never = () => new Promise<never>(() => undefined);
+
+/**
+ * Carries events between processes through PostgreSQL, and resolves once it listens. The adapter never
+ * gives back a connection that was cut, and may then ask for two, so it borrows through here.
+ */
+export async function openRelay(io: Pick<Server, 'adapter' | 'sockets'>, pool: Pool, events: RelayEvents) {
+  const sending = createBackground(() => undefined);
+  let listener: Promise<PoolClient> | undefined;
+  let isClosed = false;
+  let onListening: () => void;
+  const isListening = new Promise<void>((resolve) => (onListening = resolve));
+
+  async function borrow() {
+    const client = await pool.connect();
+    const { release } = client;
+    // Always destroyed: a connection that listens is of no use to the next borrower.
+    client.release = () => {
+      client.release = () => undefined;
+      listener = undefined;
+      release(true);
+    };
+    return client.once('end', () => client.release()).once('drain', () => onListening());
+  }
+
+  function connect() {
+    if (isClosed || listener) return never();
+    listener = borrow();
+    listener.catch(() => (listener = undefined));
+    return listener;
+  }
+
+  function query(text: string, values?: unknown[]) {
+    const result = pool.query(text, values);
+    sending.run(result);
+    return result;
+  }
+
+  io.adapter(createAdapter({ connect, query } as Pool, { errorHandler: events.onError }));
+  await isListening;
+  onListening = events.onGap;
+
+  async function close() {
+    isClosed = true;
+    await io.sockets.adapter.close();
+    await sending.finish();
+    const client = await listener?.catch(() => undefined);
+    client?.removeAllListeners('end').release();
+  }
+  return { close };
+}
