@@ -1,4 +1,18 @@
 CREATE SEQUENCE "public"."protocol_sequence" INCREMENT BY 1 MINVALUE 1 MAXVALUE 999999 START WITH 1 CACHE 1 CYCLE;--> statement-breakpoint
+CREATE TABLE "access_codes" (
+	"cpf" text NOT NULL,
+	"source" text NOT NULL,
+	"hash" text NOT NULL,
+	"expires_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "access_codes_cpf_source_pk" PRIMARY KEY("cpf","source")
+);
+--> statement-breakpoint
+CREATE TABLE "attempts" (
+	"key" text PRIMARY KEY NOT NULL,
+	"count" integer NOT NULL,
+	"expires_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "audit" (
 	"id" bigserial PRIMARY KEY NOT NULL,
 	"at" timestamp(3) with time zone NOT NULL,
@@ -7,6 +21,78 @@ CREATE TABLE "audit" (
 	"action" text NOT NULL,
 	"member_id" text,
 	"target" text
+);
+--> statement-breakpoint
+CREATE TABLE "auth_codes" (
+	"id" text PRIMARY KEY NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"updated_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"identifier" text NOT NULL,
+	"value" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "auth_clients" (
+	"client_id" text PRIMARY KEY NOT NULL,
+	"skip_consent" boolean NOT NULL,
+	"token_endpoint_auth_method" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "auth_logins" (
+	"id" text PRIMARY KEY NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"updated_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"user_id" text NOT NULL,
+	"token" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"ip_address" text,
+	"user_agent" text,
+	CONSTRAINT "auth_logins_token_unique" UNIQUE("token")
+);
+--> statement-breakpoint
+CREATE TABLE "auth_passwords" (
+	"id" text PRIMARY KEY NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"updated_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"user_id" text NOT NULL,
+	"account_id" text NOT NULL,
+	"provider_id" text NOT NULL,
+	"password" text NOT NULL,
+	CONSTRAINT "auth_passwords_userId_unique" UNIQUE("user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "auth_tokens" (
+	"id" text PRIMARY KEY NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"updated_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"token" text NOT NULL,
+	"user_id" text NOT NULL,
+	"client_id" text NOT NULL,
+	"session_id" text,
+	"authorization_code_id" text,
+	"scopes" text[],
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"confirmation" jsonb,
+	CONSTRAINT "auth_tokens_token_unique" UNIQUE("token")
+);
+--> statement-breakpoint
+CREATE TABLE "auth_users" (
+	"id" text PRIMARY KEY NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"updated_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"name" text NOT NULL,
+	"email" text NOT NULL,
+	"email_verified" boolean DEFAULT false NOT NULL,
+	"cpf" text,
+	"staff_email" text,
+	"role" text,
+	"disabled" boolean DEFAULT false NOT NULL,
+	"totp_secret" text,
+	"last_totp_step" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "auth_users_email_unique" UNIQUE("email"),
+	CONSTRAINT "auth_users_cpf_unique" UNIQUE("cpf"),
+	CONSTRAINT "auth_users_staffEmail_unique" UNIQUE("staff_email"),
+	CONSTRAINT "auth_users_kind" CHECK ((cpf is null) <> (role is null))
 );
 --> statement-breakpoint
 CREATE TABLE "chat_messages" (
@@ -212,6 +298,10 @@ CREATE TABLE "uploads" (
 	"created_at" timestamp(3) with time zone NOT NULL
 );
 --> statement-breakpoint
+ALTER TABLE "auth_logins" ADD CONSTRAINT "auth_logins_user_id_auth_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."auth_users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "auth_passwords" ADD CONSTRAINT "auth_passwords_user_id_auth_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."auth_users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "auth_tokens" ADD CONSTRAINT "auth_tokens_user_id_auth_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."auth_users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "auth_tokens" ADD CONSTRAINT "auth_tokens_session_id_auth_logins_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."auth_logins"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "chat_messages" ADD CONSTRAINT "chat_messages_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "chat_messages" ADD CONSTRAINT "chat_messages_attachment_url_uploads_url_fk" FOREIGN KEY ("attachment_url") REFERENCES "public"."uploads"("url") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "chats" ADD CONSTRAINT "chats_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -231,6 +321,11 @@ ALTER TABLE "requests" ADD CONSTRAINT "requests_batch_number_batches_number_fk" 
 ALTER TABLE "treatments" ADD CONSTRAINT "treatments_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "treatments" ADD CONSTRAINT "treatments_provider_id_providers_id_fk" FOREIGN KEY ("provider_id") REFERENCES "public"."providers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "audit_member" ON "audit" USING btree ("member_id","id");--> statement-breakpoint
+CREATE INDEX "auth_codes_identifier" ON "auth_codes" USING btree ("identifier");--> statement-breakpoint
+CREATE INDEX "auth_logins_user" ON "auth_logins" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "auth_tokens_user" ON "auth_tokens" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "auth_tokens_login" ON "auth_tokens" USING btree ("session_id");--> statement-breakpoint
+CREATE INDEX "auth_tokens_code" ON "auth_tokens" USING btree ("authorization_code_id");--> statement-breakpoint
 CREATE INDEX "chat_messages_member" ON "chat_messages" USING btree ("member_id","position");--> statement-breakpoint
 CREATE INDEX "chat_messages_attachment" ON "chat_messages" USING btree ("attachment_url") WHERE attachment_url is not null;--> statement-breakpoint
 CREATE INDEX "members_holder" ON "members" USING btree ("holder_id");--> statement-breakpoint

@@ -21,7 +21,8 @@ function readCertificate({ TLS_CERT_FILE, TLS_KEY_FILE }: Env) {
 }
 
 function certificateProblems(env: Env) {
-  if (!env.TLS_CERT_FILE !== !env.TLS_KEY_FILE) return ['TLS_CERT_FILE and TLS_KEY_FILE must be set together'];
+  if (!env.TLS_CERT_FILE !== !env.TLS_KEY_FILE)
+    return ['TLS_CERT_FILE and TLS_KEY_FILE must be set together'];
   try {
     if (env.TLS_CERT_FILE) createSecureContext(readCertificate(env));
     return [];

@@ -16,7 +16,10 @@ function withoutMessage(error: unknown): SafeError {
 }
 
 /** Fastify's own lines carry the request, whose URL and address are personal. */
-const withoutUrl = (request: FastifyRequest) => ({ method: request.method, route: request.routeOptions?.url });
+const withoutUrl = (request: FastifyRequest) => ({
+  method: request.method,
+  route: request.routeOptions?.url,
+});
 
 export const createLog = ({ logLevel }: Pick<Config, 'logLevel'>, destination?: DestinationStream) =>
   pino(

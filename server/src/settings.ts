@@ -8,7 +8,11 @@ import { z } from 'zod';
 const text = (expected: string) => z.string(expected);
 
 const whole = (min: number, max: number) =>
-  z.coerce.number({ error: `a whole number from ${min} to ${max}` }).int().min(min).max(max);
+  z.coerce
+    .number({ error: `a whole number from ${min} to ${max}` })
+    .int()
+    .min(min)
+    .max(max);
 
 const matching = (expected: string, isValid: (value: string) => unknown) =>
   text(expected).refine(isValid, expected);
@@ -37,7 +41,10 @@ export const settings = z.object({
     .enum(['silent', 'error', 'warn', 'info', 'debug'], 'silent, error, warn, info or debug')
     .default('info'),
 
-  PUBLIC_URL: matching('the address that members reach, with no path, such as https://app.example.com', isOrigin)
+  PUBLIC_URL: matching(
+    'the address that members reach, with no path, such as https://app.example.com',
+    isOrigin,
+  )
     .transform((url) => new URL(url).origin)
     .optional(),
   TLS_CERT_FILE: z.string().optional(),

@@ -67,7 +67,9 @@ export async function openProvider(context: Context) {
 
   /** Takes as long for an unknown address as for a wrong password. */
   async function checkPassword(email: string, password: string) {
-    const login = await api.signInEmail({ body: { email, password }, returnHeaders: true }).catch(nullIfRefused);
+    const login = await api
+      .signInEmail({ body: { email, password }, returnHeaders: true })
+      .catch(nullIfRefused);
     if (!login) return null;
     const cookies = login.headers.getSetCookie().map((cookie) => cookie.split(';')[0]);
     return { userId: login.response.user.id, cookie: cookies.join('; ') };
@@ -77,6 +79,7 @@ export async function openProvider(context: Context) {
   async function authorize(cookie: string, { redirectUri, codeChallenge, state }: AuthorizeQuery) {
     const answer = await api.oauth2Authorize({
       headers: new Headers({ cookie, accept: 'application/json' }),
+      body: {},
       query: {
         response_type: 'code',
         client_id: CLIENT_ID,

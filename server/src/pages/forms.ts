@@ -15,9 +15,7 @@ const GUESSABLE = localized(
 );
 
 /** Any post, as typed. */
-export const typedForm = z
-  .object({ cpf: z.string().optional(), code: z.string().optional() })
-  .catch({});
+export const typedForm = z.object({ cpf: z.string().optional(), code: z.string().optional() }).catch({});
 
 export const askCodeForm = z.object({ cpf: field.cpf });
 

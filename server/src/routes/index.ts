@@ -1,5 +1,7 @@
 import type { Routes } from '../http/api';
 import { insurerRoutes } from './insurer';
+import { signInRoutes } from './signIn';
 import { siteRoutes } from './sites';
+import { staffAccessRoutes } from './staffAccess';
 
-export const ROUTES: Routes[] = [insurerRoutes, siteRoutes];
+export const ROUTES: Routes[] = [insurerRoutes, signInRoutes, staffAccessRoutes, siteRoutes];

@@ -9,7 +9,14 @@ import { addressOf } from '../http/throttle';
 import { askCodeForm, readNewPassword, signInForm, typedForm } from '../pages/forms';
 import type { Markup } from '../pages/html';
 import { STYLE_SOURCE } from '../pages/layout';
-import { askCodePage, deadEndPage, LOGIN_PATHS, setPasswordPage, signInPage, type Visit } from '../pages/login';
+import {
+  askCodePage,
+  deadEndPage,
+  LOGIN_PATHS,
+  setPasswordPage,
+  signInPage,
+  type Visit,
+} from '../pages/login';
 import { refusal } from '../refusal';
 import { askForCode, setPassword } from '../services/firstAccess';
 import { signInMember, type AuthContext } from '../services/session';
@@ -86,9 +93,14 @@ export async function loginPageRoutes(api: Api, context: AuthContext) {
     return setPasswordPage({ ...visit, isCodeSent: true });
   });
 
-  addForm(LOGIN_PATHS.setPassword, 'The page that sets a password', setPasswordPage, async (visit, body, address) => {
-    const form = { ...readNewPassword(body), address };
-    await setPassword(context, form);
-    return signInMember(context, form, visit.query);
-  });
+  addForm(
+    LOGIN_PATHS.setPassword,
+    'The page that sets a password',
+    setPasswordPage,
+    async (visit, body, address) => {
+      const form = { ...readNewPassword(body), address };
+      await setPassword(context, form);
+      return signInMember(context, form, visit.query);
+    },
+  );
 }

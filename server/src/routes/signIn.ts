@@ -32,16 +32,27 @@ export const signInRoutes: Routes = async (api, base) => {
     '/session/token',
     {
       config: open,
-      schema: { summary: "Trade the login page's code for a token", body: codeExchange, response: { 200: grant } },
+      schema: {
+        summary: "Trade the login page's code for a token",
+        body: codeExchange,
+        response: { 200: grant },
+      },
     },
     ({ body }) => exchangeCode(context, body),
   );
 
-  api.delete('/session', { config: { access: 'account' }, schema: { summary: 'Revoke this token' } }, signOut);
+  api.delete(
+    '/session',
+    { config: { access: 'account' }, schema: { summary: 'Revoke this token' } },
+    signOut,
+  );
 
   api.post(
     '/staff/session',
-    { config: open, schema: { summary: 'Sign in as staff', body: staffSignIn, response: { 200: staffGrant } } },
+    {
+      config: open,
+      schema: { summary: 'Sign in as staff', body: staffSignIn, response: { 200: staffGrant } },
+    },
     (request) => signInStaff(context, request.body, addressOf(request)),
   );
 

@@ -17,7 +17,13 @@ export const staffAccessRoutes: Routes = (api, context) => {
 
   api.post(
     '/staff/members/:id/access-code',
-    { schema: { summary: 'Issue a first-access or reset code', params: idParams, response: { 200: accessCode } } },
+    {
+      schema: {
+        summary: 'Issue a first-access or reset code',
+        params: idParams,
+        response: { 200: accessCode },
+      },
+    },
     (request) => issueAgentCode(context, staffOf(request), request.params.id),
   );
 
@@ -38,7 +44,10 @@ export const staffAccessRoutes: Routes = (api, context) => {
 
   api.post(
     '/staff/accounts',
-    { config, schema: { summary: 'Add a staff account', body: newStaffAccount, response: { 201: staffCredentials } } },
+    {
+      config,
+      schema: { summary: 'Add a staff account', body: newStaffAccount, response: { 201: staffCredentials } },
+    },
     async (request, reply) =>
       reply.status(201).send(await createStaffAccount(context, request.body, staffOf(request))),
   );

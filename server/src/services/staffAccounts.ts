@@ -41,7 +41,9 @@ export async function setStaffDisabled(context: Context, by: Staff, id: string, 
   if (disabled && id === by.id) throw ownAccount();
   await endSignInsWith(context, async (tx) => {
     // Both are locked, so that two administrators who disable each other leave one.
-    const pair = await selectStaff(tx, inArray(users.id, [id, by.id])).orderBy(users.id).for('no key update');
+    const pair = await selectStaff(tx, inArray(users.id, [id, by.id]))
+      .orderBy(users.id)
+      .for('no key update');
     if (pair.some((account) => account.id === by.id && account.disabled)) throw forbidden();
     const account = found(pair.find((other) => other.id === id));
     if (account.disabled === disabled) return undefined;
@@ -54,7 +56,10 @@ export async function setStaffDisabled(context: Context, by: Staff, id: string, 
 }
 
 /** For a lost password or phone: a new password and TOTP secret. Null when no account has that e-mail. */
-export async function renewStaffCredentials(context: Context, email: string): Promise<StaffCredentials | null> {
+export async function renewStaffCredentials(
+  context: Context,
+  email: string,
+): Promise<StaffCredentials | null> {
   const [account] = await selectStaff(context.db, eq(users.staffEmail, email.trim().toLowerCase()));
   if (!account) return null;
   const password = makePassword();

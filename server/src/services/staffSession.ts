@@ -59,7 +59,13 @@ export async function signInStaff(
   const expiresAt = new Date(context.now().getTime() + SHIFT_MS);
   await context.db
     .insert(tokens)
-    .values({ id: randomUUID(), token: hashOfToken(token), userId: account.id, clientId: 'console', expiresAt });
+    .values({
+      id: randomUUID(),
+      token: hashOfToken(token),
+      userId: account.id,
+      clientId: 'console',
+      expiresAt,
+    });
   context.log.info({ staffId: account.id }, 'staff sign-in');
   return { token, expiresAt: expiresAt.toISOString(), account };
 }

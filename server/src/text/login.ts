@@ -33,7 +33,10 @@ export const LOGIN_WORDS = localized(
       submit: 'Salvar e entrar',
       askAgain: 'Pedir outro código',
     },
-    deadEnd: { title: 'Não foi possível continuar', hint: 'Feche esta página e tente entrar de novo pelo aplicativo.' },
+    deadEnd: {
+      title: 'Não foi possível continuar',
+      hint: 'Feche esta página e tente entrar de novo pelo aplicativo.',
+    },
     back: 'Voltar',
     noAddress: 'Sem e-mail próprio no cadastro? Ligue e peça um código:',
     help: 'Precisa de ajuda? Ligue:',
