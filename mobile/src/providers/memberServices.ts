@@ -2,7 +2,9 @@ import { coverageQuery, usageQuery } from '@/hooks/coverage';
 import { glossaryQuery } from '@/hooks/glossary';
 import { insurerQuery, membershipQuery } from '@/hooks/members';
 import { treatmentsQuery } from '@/hooks/treatments';
+import { startAccountWork } from '@/services/accountWork';
 import { followServer } from '@/services/liveUpdates';
+import { familyRequestsQuery } from '@/services/requestCache';
 import { serverData } from '@/services/serverData';
 import { currentAccountId } from '@/stores/session';
 
@@ -11,7 +13,9 @@ async function keepOffline(accountId: string) {
   await Promise.all([serverData.prefetchQuery(membershipQuery), serverData.prefetchQuery(insurerQuery)]);
   if (currentAccountId() !== accountId) return;
   void serverData.prefetchQuery(glossaryQuery);
-  for (const { id } of serverData.getQueryData(membershipQuery.queryKey)?.beneficiaries ?? []) {
+  const beneficiaries = serverData.getQueryData(membershipQuery.queryKey)?.beneficiaries ?? [];
+  void serverData.prefetchInfiniteQuery(familyRequestsQuery(beneficiaries));
+  for (const { id } of beneficiaries) {
     void serverData.prefetchQuery(coverageQuery(id));
     void serverData.prefetchQuery(usageQuery(id));
     void serverData.prefetchQuery(treatmentsQuery(id));
@@ -20,6 +24,6 @@ async function keepOffline(accountId: string) {
 
 /** What runs while a member is signed in. */
 export function startMemberServices(accountId: string) {
-  const stops = [followServer(() => keepOffline(accountId))];
+  const stops = [followServer(() => keepOffline(accountId)), startAccountWork(accountId)];
   return () => stops.forEach((stop) => stop());
 }

@@ -1,8 +1,9 @@
 import { followReleases } from '@/device/releases';
+import { wipeAccountWork } from '@/services/accountWork';
 import { watchConnection } from '@/services/connectivity';
 import { revokeWaitingTokens } from '@/services/revocations';
 import { startRefetchingOnMount } from '@/services/serverData';
-import { restoreSession } from '@/services/session';
+import { onAccountErased, restoreSession } from '@/services/session';
 import { onReconnect } from '@/stores/connectivity';
 import { setSession, useSession } from '@/stores/session';
 import { restoreTheme } from '@/stores/theme';
@@ -11,6 +12,7 @@ const STORAGE_PATIENCE_MS = 5_000;
 
 /** All that the first screen waits for. Storage that never answers leads to sign-in. */
 export async function restoreFromStorage() {
+  onAccountErased((accountId) => wipeAccountWork(accountId));
   const giveUp = setTimeout(() => {
     if (useSession.getState().status === 'restoring') setSession({ status: 'signedOut' });
   }, STORAGE_PATIENCE_MS);

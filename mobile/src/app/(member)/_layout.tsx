@@ -1,4 +1,5 @@
 import { Stack } from 'expo-router';
+import { PushBanner } from '@/components/notifications/PushBanner';
 import { MemberProvider } from '@/providers/MemberProvider';
 import { useSession } from '@/stores/session';
 import { useStackOptions } from '@/theme/useStackOptions';
@@ -13,6 +14,7 @@ export default function MemberLayout() {
   return (
     <MemberProvider key={session.accountId} accountId={session.accountId}>
       <Stack screenOptions={screenOptions} />
+      <PushBanner />
     </MemberProvider>
   );
 }

@@ -23,6 +23,8 @@ export type FrameProps = {
   onBack?: () => void;
   /** Beside the back arrow, for a screen with no heading of its own. */
   barTitle?: string;
+  /** Beside the back arrow, such as a form's progress. */
+  barContent?: ReactNode;
   /** Pinned under the content, above the keyboard. */
   footer?: ReactNode;
   /** The `dataUpdatedAt` of what is shown, for the offline banner. By default, the card's. */
@@ -31,7 +33,14 @@ export type FrameProps = {
 };
 
 /** Safe areas, back header, offline banner, keyboard and footer, around content that scrolls by itself. */
-export function PageFrame({ onBack = goBack, barTitle, footer, updatedAt, children }: FrameProps) {
+export function PageFrame({
+  onBack = goBack,
+  barTitle,
+  barContent,
+  footer,
+  updatedAt,
+  children,
+}: FrameProps) {
   const insets = useSafeAreaInsets();
   const isTab = use(IsTabContext);
   const isOffline = useIsOffline();
@@ -50,6 +59,7 @@ export function PageFrame({ onBack = goBack, barTitle, footer, updatedAt, childr
                 {barTitle}
               </Text>
             ) : null}
+            {barContent}
           </View>
         )}
         {children}

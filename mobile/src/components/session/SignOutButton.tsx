@@ -5,10 +5,11 @@ import { Button } from '@/components/ui/Button';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { SESSION_WORDS as words } from '@/locales/session';
 import { signOut } from '@/services/session';
+import { useUnsentCount } from '@/stores/drafts/store';
 
 export function SignOutButton({ onSignedOut }: { onSignedOut?: () => void }) {
   const [isAsking, setIsAsking] = useState(false);
-  const unsentCount = 0;
+  const unsentCount = useUnsentCount();
   return (
     <>
       <Button

@@ -13,13 +13,15 @@ export const SENDING_WORDS = inDeviceLanguage(
       untitled: 'Pedido sem dentista',
       documentsFor: (provider: string) => `Documentos para ${provider}`,
       sendingTitle: 'Enviando…',
-      sendingHint: (percent: number) => `${percent}% dos arquivos. O envio continua se você sair desta tela.`,
-      waitingHint:
-        'Está guardado neste aparelho e segue sozinho quando houver conexão, com o app aberto. O protocolo sai na chegada.',
-      documentsWaitingHint:
-        'Os documentos estão guardados neste aparelho e seguem sozinhos quando houver conexão, com o app aberto.',
+      roundState: (state: string) => `Documentos: ${state.toLowerCase()}`,
+      sendingHint: 'O envio continua se você sair desta tela.',
+      waitingHint: {
+        request:
+          'Está guardado neste aparelho e segue sozinho quando houver conexão, com o app aberto. O protocolo sai na chegada.',
+        documents:
+          'Os documentos estão guardados neste aparelho e seguem sozinhos quando houver conexão, com o app aberto.',
+      },
       sent: { request: 'Pedido enviado', documents: 'Documentos enviados' },
-      sentHint: (protocol: string, dueDate: string) => `Protocolo ${protocol}\nResposta até ${dueDate}.`,
       follow: 'Acompanhar pedido',
       gotIt: 'Entendi',
       sendNow: 'Enviar agora',
@@ -37,13 +39,15 @@ export const SENDING_WORDS = inDeviceLanguage(
       untitled: 'Request with no dentist yet',
       documentsFor: (provider) => `Documents for ${provider}`,
       sendingTitle: 'Sending…',
-      sendingHint: (percent) => `${percent}% of the files. Sending goes on if you leave this screen.`,
-      waitingHint:
-        'It is kept on this device, and goes by itself once there is a connection and the app is open. The protocol number comes when it arrives.',
-      documentsWaitingHint:
-        'The documents are kept on this device, and go by themselves once there is a connection and the app is open.',
+      roundState: (state) => `Documents: ${state.toLowerCase()}`,
+      sendingHint: 'Sending goes on if you leave this screen.',
+      waitingHint: {
+        request:
+          'It is kept on this device, and goes by itself once there is a connection and the app is open. The protocol number comes when it arrives.',
+        documents:
+          'The documents are kept on this device, and go by themselves once there is a connection and the app is open.',
+      },
       sent: { request: 'Request submitted', documents: 'Documents sent' },
-      sentHint: (protocol, dueDate) => `Protocol ${protocol}\nAnswer by ${dueDate}.`,
       follow: 'Follow the request',
       gotIt: 'Got it',
       sendNow: 'Send now',

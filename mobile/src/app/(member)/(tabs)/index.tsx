@@ -6,8 +6,10 @@ import { whenOpened } from '@/components/app/whenOpened';
 import { CompactCard } from '@/components/card/CompactCard';
 import { HomeTiles } from '@/components/home/HomeTiles';
 import { BeneficiarySwitcher } from '@/components/members/BeneficiarySwitcher';
+import { NeedsYou } from '@/components/requests/NeedsYou';
 import { IconButton } from '@/components/ui/IconButton';
 import { useBeneficiary, useInsurer, useMembership } from '@/hooks/members';
+import { useUnreadCount } from '@/hooks/notifications';
 import { HOME_WORDS as words } from '@/locales/home';
 import { serverData } from '@/services/serverData';
 import { firstName } from '@/utils/names';
@@ -16,7 +18,7 @@ function HomeScreen() {
   const { member, plan } = useMembership();
   const beneficiary = useBeneficiary();
   const insurer = useInsurer().data;
-  const unreadCount = 0;
+  const unreadCount = useUnreadCount();
   return (
     <Page
       eyebrow={insurer?.name ?? plan.name}
@@ -35,6 +37,7 @@ function HomeScreen() {
         <BeneficiarySwitcher />
         <CompactCard person={beneficiary} onPress={() => router.navigate('/card')} />
       </View>
+      <NeedsYou />
       <HomeTiles />
     </Page>
   );

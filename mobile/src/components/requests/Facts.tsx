@@ -1,0 +1,63 @@
+import { formatDate } from '@dental/domain/input/dates';
+import { formatPhone, formatTaxId } from '@dental/domain/input/display';
+import { formatReais } from '@dental/domain/input/money';
+import { displayName } from '@dental/domain/rules/card';
+import { PIX_KEY_TYPE_NAMES, REQUEST_TYPE_NAMES } from '@dental/domain/text/requests';
+import { ValueRow } from '@/components/ui/ValueRow';
+import { useCoverage } from '@/hooks/coverage';
+import { useMembership } from '@/hooks/members';
+import { LANGUAGE } from '@/locales/language';
+import { FILING_WORDS } from '@/locales/requests/filing';
+import { PAYOUT_WORDS } from '@/locales/requests/payout';
+import { TRACKING_WORDS } from '@/locales/requests/tracking';
+import type { PayoutFacts, ServiceFacts } from '@/services/outbox/filing';
+import { countEach } from '@/utils/countEach';
+
+// A request's data in rows, the same before it is sent and after.
+
+type FactsProps = { facts: ServiceFacts };
+
+export function StartFacts({ facts }: FactsProps) {
+  const person = useMembership().beneficiaries.find(({ id }) => id === facts.memberId);
+  return (
+    <>
+      <ValueRow label={FILING_WORDS.type} value={REQUEST_TYPE_NAMES[LANGUAGE][facts.type]} />
+      <ValueRow label={FILING_WORDS.beneficiary} value={person && displayName(person)} />
+      <ValueRow label={FILING_WORDS.serviceDate} value={facts.serviceDate && formatDate(facts.serviceDate)} />
+    </>
+  );
+}
+
+export function DentistFacts({ facts: { providerName, providerCro, providerTaxId } }: FactsProps) {
+  const registration = [providerCro, providerTaxId && formatTaxId(providerTaxId)].filter(Boolean).join(' · ');
+  return <ValueRow label={FILING_WORDS.steps.dentist.title} value={`${providerName}\n${registration}`} />;
+}
+
+export function ProcedureFacts({ facts }: FactsProps) {
+  const coverage = useCoverage(useMembership().member.id).data;
+  const lines = countEach(facts.procedureCodes).map(({ item: code, count }) => {
+    const name = coverage?.find((item) => item.procedureCode === code)?.name ?? code;
+    return count > 1 ? `${count} × ${name}` : name;
+  });
+  return (
+    <>
+      <ValueRow label={FILING_WORDS.steps.procedures.title} value={lines.join('\n')} />
+      <ValueRow label={TRACKING_WORDS.teeth} value={facts.teeth.join(', ')} />
+    </>
+  );
+}
+
+export const AmountFact = ({ facts }: FactsProps) => (
+  <ValueRow label={TRACKING_WORDS.asked} value={formatReais(facts.amountBRL)} />
+);
+
+export function describePayout({ bank, pixKey, pixKeyType }: PayoutFacts) {
+  if (bank) return PAYOUT_WORDS.describeBank(bank.code, bank.branch, bank.account);
+  if (!pixKey || !pixKeyType) return undefined;
+  const key = pixKeyType === 'phone' ? formatPhone(pixKey) : formatTaxId(pixKey);
+  return `Pix (${PIX_KEY_TYPE_NAMES[LANGUAGE][pixKeyType]}) ${key}`;
+}
+
+export const PayoutFact = ({ facts }: { facts: PayoutFacts }) => (
+  <ValueRow label={FILING_WORDS.steps.payout.title} value={describePayout(facts)} />
+);

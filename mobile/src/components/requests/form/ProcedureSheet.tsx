@@ -1,0 +1,80 @@
+import { formatReais } from '@dental/domain/input/money';
+import { searchBy } from '@dental/domain/text/search';
+import type { Coverage } from '@dental/domain/wire/coverage';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+import { RowGroup } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { ListRow } from '@/components/ui/ListRow';
+import { SearchField } from '@/components/ui/SearchField';
+import { Sheet } from '@/components/ui/Sheet';
+import { Loaded } from '@/components/ui/States';
+import { Text } from '@/components/ui/Text';
+import { useCoverage } from '@/hooks/coverage';
+import { useMembership } from '@/hooks/members';
+import { FILING_WORDS } from '@/locales/requests/filing';
+
+/** A plan may list hundreds, and a search finds the rest. */
+const MOST_SHOWN = 60;
+
+export const describeProcedure = ({ procedureCode, referenceValueBRL }: Coverage) =>
+  referenceValueBRL === null
+    ? procedureCode
+    : `${procedureCode} · ${FILING_WORDS.reference(formatReais(referenceValueBRL))}`;
+
+type ProcedureSheetProps = { onPick: (code: string) => void; onClose: () => void };
+
+export function ProcedureSheet({ onPick, onClose }: ProcedureSheetProps) {
+  const coverage = useCoverage(useMembership().member.id);
+  const [query, setQuery] = useState('');
+  const reimbursable = coverage.data?.filter((item) => item.reimbursable) ?? [];
+  // Receipts often print a code with dots: 8.100.006-5.
+  const words = query.replace(/(\d)[.-](?=\d)/g, '$1');
+  const found = searchBy(
+    reimbursable,
+    words,
+    (item) => `${item.name} ${item.procedureCode} ${item.category}`,
+  );
+  const [only] = found.length === 1 ? found : [];
+
+  return (
+    <Sheet
+      isOpen
+      isTall
+      title={FILING_WORDS.addProcedure}
+      onClose={onClose}
+      header={
+        <SearchField
+          autoFocus
+          label={FILING_WORDS.searchProcedure}
+          value={query}
+          onChangeText={setQuery}
+          onSubmitEditing={() => only && onPick(only.procedureCode)}
+        />
+      }
+    >
+      <Loaded query={coverage}>
+        {() =>
+          found.length ? (
+            <RowGroup>
+              {found.slice(0, MOST_SHOWN).map((item) => (
+                <ListRow
+                  key={item.procedureCode}
+                  title={item.name}
+                  detail={describeProcedure(item)}
+                  trailing={<Icon icon={Plus} tone="brand" />}
+                  onPress={() => onPick(item.procedureCode)}
+                />
+              ))}
+            </RowGroup>
+          ) : (
+            <Text tone="muted" role="status">
+              {FILING_WORDS.noProcedure}
+            </Text>
+          )
+        }
+      </Loaded>
+      {found.length > MOST_SHOWN && <Text tone="muted">{FILING_WORDS.moreProcedures}</Text>}
+    </Sheet>
+  );
+}
