@@ -23,6 +23,9 @@ export async function openPostgres(url: string, onError: (error: unknown) => voi
     connectionString: url,
     max: POOL_SIZE,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    // A connection that only listens would never notice a silent cut.
+    keepAlive: true,
+    keepAliveInitialDelayMillis: CONNECT_TIMEOUT_MS,
     // Dates are read as ISO text, whatever the server's own style; compiling a short query costs more than it saves.
     options: '-c DateStyle=ISO -c jit=off',
   });

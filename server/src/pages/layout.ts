@@ -5,11 +5,20 @@ import { LANGUAGE_TAGS, type Language } from '@dental/domain/text/language';
 import type { Insurer } from '@dental/domain/wire/session';
 import { LOGIN_WORDS } from '../text/login';
 import { html, Markup } from './html';
+import { SCRIPT } from './script';
 import { STYLE } from './style';
 
-export const STYLE_SOURCE = `'sha256-${createHash('sha256').update(STYLE).digest('base64')}'`;
+const sourceOf = (inline: string) => `'sha256-${createHash('sha256').update(inline).digest('base64')}'`;
+
+/** What a content policy must allow for these pages. */
+export const LAYOUT_DIRECTIVES = [
+  `style-src ${sourceOf(STYLE)}`,
+  `script-src ${sourceOf(SCRIPT)}`,
+  'img-src data:',
+];
 
 const STYLE_ELEMENT = new Markup(`<style>${STYLE}</style>`);
+const SCRIPT_ELEMENT = new Markup(`<script>${SCRIPT}</script>`);
 
 export type Reader = { insurer: Insurer; language: Language };
 
@@ -44,6 +53,7 @@ export function layout({ insurer, language }: Reader, { title, hint, callHint, b
             ${insurer.isDemo && html`<p>${words.demo}</p>`}
           </footer>
         </main>
+        ${SCRIPT_ELEMENT}
       </body>
     </html>`;
 }

@@ -23,17 +23,25 @@ export type Visit = Reader & {
 /** The app's request travels in each link, so the pages need no cookie. */
 const urlOf = (step: Step, { query }: Visit) => `${LOGIN_PATHS[step]}?${new URLSearchParams(query)}`;
 
+/** A shown password is plain text, which a keyboard would otherwise correct and learn. */
+const AS_TYPED = html`autocapitalize="none" autocorrect="off" spellcheck="false"`;
+
 const cpfField = ({ language, typed, failure }: Visit) =>
   field(
     { name: 'cpf', label: LOGIN_WORDS[language].cpf, value: typed.cpf, error: failure?.fields?.cpf },
     html`inputmode="numeric" autocomplete="username" placeholder="000.000.000-00"`,
   );
 
+const revealBox = ({ language }: Visit) =>
+  html`<label class="reveal" hidden
+    ><input id="reveal" type="checkbox" />${LOGIN_WORDS[language].reveal}</label
+  >`;
+
 const form = (step: Step, visit: Visit, fields: Markup[], links: [Step, string][]) =>
   html`<form method="post" action="${urlOf(step, visit)}">
       ${visit.failure && !visit.failure.fields && html`<p class="banner" role="alert">${visit.failure.message}</p>`}
       ${cpfField(visit)} ${fields}
-      <button>${LOGIN_WORDS[visit.language][step].submit}</button>
+      <button type="submit">${LOGIN_WORDS[visit.language][step].submit}</button>
     </form>
     <nav>${links.map(([to, label]) => html`<a href="${urlOf(to, visit)}">${label}</a>`)}</nav>`;
 
@@ -41,13 +49,13 @@ export function signInPage(visit: Visit) {
   const words = LOGIN_WORDS[visit.language].signIn;
   const password = field(
     { name: 'password', label: words.password, error: visit.failure?.fields?.password },
-    html`type="password" autocomplete="current-password"`,
+    html`type="password" autocomplete="current-password" ${AS_TYPED}`,
   );
   const links: [Step, string][] = [
     ['askCode', words.firstAccess],
     ['askCode', words.forgot],
   ];
-  return layout(visit, { ...words, body: form('signIn', visit, [password], links) });
+  return layout(visit, { ...words, body: form('signIn', visit, [password, revealBox(visit)], links) });
 }
 
 export function askCodePage(visit: Visit) {
@@ -69,8 +77,9 @@ export function setPasswordPage(visit: Visit) {
     ),
     field(
       { name: 'password', label: words.password, hint: words.passwordHint, error: errors?.password },
-      html`type="password" autocomplete="new-password" minlength="${MIN_PASSWORD_LENGTH}"`,
+      html`type="password" autocomplete="new-password" ${AS_TYPED} minlength="${MIN_PASSWORD_LENGTH}"`,
     ),
+    revealBox(visit),
   ];
   const links: [Step, string][] = [
     ['askCode', words.askAgain],

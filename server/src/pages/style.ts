@@ -9,7 +9,7 @@ const colors = (scheme: ColorScheme) =>
 /** In rem, so that the page follows the reader's text size. */
 function font(variant: keyof typeof TYPE_SCALE) {
   const { size, line, weight } = TYPE_SCALE[variant];
-  return `font: ${weight} ${size / 16}rem/${line / 16}rem system-ui, -apple-system, Roboto, sans-serif;`;
+  return `font: ${weight} ${size / 16}rem/${line / size} system-ui, -apple-system, Roboto, sans-serif;`;
 }
 
 export const STYLE = `
@@ -24,7 +24,7 @@ form { display: grid; gap: 16px; }
 .mark { width: 48px; height: 48px; margin: 0 0 8px -6px; fill: ${TEAL}; }
 .smile { fill: none; stroke: var(--page); stroke-linecap: round; }
 .eyebrow { ${font('label')} color: var(--brand); }
-h1 { ${font('title')} }
+h1 { ${font('title')} font-size: min(${TYPE_SCALE.title.size / 16}rem, 13vw); }
 label { ${font('label')} }
 .muted, .note, footer { color: var(--muted); }
 .note, footer { ${font('label')} font-weight: 400; }
@@ -35,14 +35,18 @@ input::placeholder { color: var(--muted); }
 input[aria-invalid] { border-color: var(--alert); }
 input[aria-invalid] + .note { color: var(--alert); }
 :focus-visible { outline: 2px solid var(--brand); outline-offset: 2px; }
-input:focus-visible { outline-offset: -1px; }
-input[aria-invalid]:focus-visible { outline-color: var(--alert); }
+.field input:focus-visible { outline-offset: -1px; }
+.field input[aria-invalid]:focus-visible { outline-color: var(--alert); }
+.reveal:not([hidden]) { display: flex; align-items: center; gap: 8px; min-height: ${TOUCH_TARGET_PT}px; margin: -12px 0;
+  font-weight: 400; color: var(--muted); }
+.reveal input { flex: none; width: 20px; height: 20px; min-height: 0; accent-color: var(--brand); }
 button { margin-top: 8px; background: var(--brand); color: var(--on-fill); font-weight: 600; cursor: pointer; }
 a { color: var(--brand); }
 nav { margin-top: -12px; }
 nav a { display: grid; place-content: center; text-align: center; font-weight: 600; text-decoration: none; }
 nav a:first-child, nav a:hover { background: var(--brand-tint); }
 button:active, a:active { opacity: 0.8; }
+button[aria-busy] { opacity: 0.6; cursor: progress; }
 .banner { ${font('label')} padding: 12px; border-radius: ${RADII.card}px; background: var(--brand-tint); }
 .banner[role='alert'] { background: var(--alert-tint); color: var(--alert); }
 footer { justify-items: center; gap: 0; padding-top: 16px; border-top: 1px solid var(--line); text-align: center; }

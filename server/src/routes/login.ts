@@ -8,7 +8,7 @@ import { policyAllowing } from '../http/headers';
 import { addressOf } from '../http/throttle';
 import { askCodeForm, readNewPassword, signInForm, typedForm } from '../pages/forms';
 import type { Markup } from '../pages/html';
-import { STYLE_SOURCE } from '../pages/layout';
+import { LAYOUT_DIRECTIVES } from '../pages/layout';
 import {
   askCodePage,
   deadEndPage,
@@ -40,12 +40,12 @@ function returnSourceOf({ redirectUri }: AuthorizeQuery) {
 function sendPage(reply: FastifyReply, page: Markup, query?: AuthorizeQuery) {
   const formAction = `form-action 'self' ${query ? returnSourceOf(query) : ''}`;
   return reply
-    .headers(policyAllowing(`style-src ${STYLE_SOURCE}`, 'img-src data:', formAction))
+    .headers(policyAllowing(...LAYOUT_DIRECTIVES, formAction))
     .type('text/html; charset=utf-8')
     .send(page.text);
 }
 
-/** The hosted pages: plain forms, with no script and no cookie. */
+/** The hosted pages: plain forms, with no cookie. */
 export async function loginPageRoutes(api: Api, context: AuthContext) {
   const { config } = context;
   await api.register(formbody);
