@@ -1,0 +1,11 @@
+import type { Page } from '@dental/domain/wire/common';
+import type { NewRating, Provider, ProviderDetail, ProviderQuery, Rating } from '@dental/domain/wire/network';
+import { read, readItems, server } from './client';
+
+export const searchProviders = (query: ProviderQuery) => read<Page<Provider>>('/providers', query);
+
+export const getProvider = (id: string) => read<ProviderDetail>(`/providers/${encodeURIComponent(id)}`);
+
+export const getSpecialties = () => readItems<string>('/specialties');
+
+export const rateProvider = async (rating: NewRating) => (await server.post<Rating>('/ratings', rating)).data;

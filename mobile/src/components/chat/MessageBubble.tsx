@@ -1,0 +1,34 @@
+import { formatTime } from '@dental/domain/input/dates';
+import type { ChatMessage } from '@dental/domain/wire/chat';
+import { View } from 'react-native';
+import { Thumbnail } from '@/components/attachments/Thumbnail';
+import { Text } from '@/components/ui/Text';
+import { CHAT_WORDS as WORDS } from '@/locales/chat';
+import { classes } from '@/utils/classes';
+
+export function MessageBubble({ message }: { message: ChatMessage }) {
+  const { sender, text, attachmentUrl, sentAt, read } = message;
+  const isMine = sender === 'member';
+  const time = formatTime(sentAt);
+  return (
+    <View
+      testID="message"
+      className={classes(
+        'max-w-[85%] gap-4 rounded-overlay px-12 py-8',
+        isMine
+          ? 'self-end rounded-br-control bg-brand-tint'
+          : 'self-start rounded-bl-control border border-line bg-card',
+      )}
+    >
+      {attachmentUrl && (
+        <View className="pt-4">
+          <Thumbnail file={{ url: attachmentUrl }} label={WORDS.attachment} size={128} />
+        </View>
+      )}
+      {text ? <Text selectable>{text}</Text> : null}
+      <Text variant="caption" tone="muted" className={classes(isMine && 'text-right')}>
+        {isMine ? `${time} · ${read ? WORDS.read : WORDS.sent}` : `${WORDS.agent} · ${time}`}
+      </Text>
+    </View>
+  );
+}
