@@ -50,5 +50,7 @@ test('a waiting period ends on the day that it names', () => {
   const item = procedure('A', { waitingDays: 30 });
   expect(procedureStanding(item, benefits, '2025-04-10').availableFrom).toBe('2025-04-11');
   expect(procedureStanding(item, benefits, '2025-04-11').availableFrom).toBeNull();
-  expect(procedureStanding(item, { ...benefits, coverageStart: null }, '2025-04-10').availableFrom).toBeNull();
+  expect(
+    procedureStanding(item, { ...benefits, coverageStart: null }, '2025-04-10').availableFrom,
+  ).toBeNull();
 });

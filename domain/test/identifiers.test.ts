@@ -20,9 +20,12 @@ describeParser('CPF', read.parseCpf, { '00000010154': ['000.000.101-54', ' 000 0
   '10154',
 ]);
 
-describeParser('CPF or CNPJ', read.parseTaxId, { '12ABC34501DE35': ['12.ABC.345/01DE-35', '12abc34501de35'] }, [
-  '12.ABC.345/01DE-36',
-]);
+describeParser(
+  'CPF or CNPJ',
+  read.parseTaxId,
+  { '12ABC34501DE35': ['12.ABC.345/01DE-35', '12abc34501de35'] },
+  ['12.ABC.345/01DE-36'],
+);
 
 describeParser('CEP', read.parseCep, { '04022020': ['04022-020', '04.022-020', ' 04022 020', '04022–020'] }, [
   '4022020',
@@ -34,32 +37,51 @@ describeParser(
   'phone',
   read.parsePhone,
   {
-    '11993740395': ['+55 11 99374-0395', '(11) 99374-0395', '5511993740395', '011 99374 0395', '\u202a+55 11 99374\u20110395\u202c'],
+    '11993740395': [
+      '+55 11 99374-0395',
+      '(11) 99374-0395',
+      '5511993740395',
+      '011 99374 0395',
+      '\u202a+55 11 99374\u20110395\u202c',
+    ],
     '1133334444': ['(11) 3333-4444', '+55 (11) 3333-4444', '551133334444'],
     '55999887766': ['(55) 99988-7766', '+55 55 99988-7766'],
   },
   ['99374-0395', '119937403955', '+1 415 555 0100', '(00) 99374-0395'],
 );
 
-describeParser('e-mail', read.parseEmail, { 'ana.lima+plano@example.com.br': [' Ana.Lima+plano@Example.com.BR '] }, [
-  'ana@',
-  'ana@example',
-  'ana lima@example.com',
-  'a@example.com, b@example.com',
-]);
+describeParser(
+  'e-mail',
+  read.parseEmail,
+  { 'ana.lima+plano@example.com.br': [' Ana.Lima+plano@Example.com.BR '] },
+  ['ana@', 'ana@example', 'ana lima@example.com', 'a@example.com, b@example.com'],
+);
 
 describeParser(
   'CRO',
   read.parseCro,
-  { 'CRO-SP 12345': ['12345/SP', 'sp12345', 'CRO/SP nº 12.345', 'crosp 12345', 'SP-CD-12345'], 'CRO-RO 987': ['ro 987'] },
+  {
+    'CRO-SP 12345': ['12345/SP', 'sp12345', 'CRO/SP nº 12.345', 'crosp 12345', 'SP-CD-12345'],
+    'CRO-RO 987': ['ro 987'],
+  },
   ['12345', 'CRO-SP', 'XX 12345', 'SP RJ 12345'],
 );
 
-describeParser('tooth', read.parseTooth, { 11: [' 11'], 48: [], 51: [], 85: [] }, ['10', '19', '49', '56', '86', '1']);
+describeParser('tooth', read.parseTooth, { 11: [' 11'], 48: [], 51: [], 85: [] }, [
+  '10',
+  '19',
+  '49',
+  '56',
+  '86',
+  '1',
+]);
 
 describeParser('bank code', payout.parseBankCode, { '001': ['1', ' 01 '], 341: [] }, ['1234', 'Itaú']);
 
-describeParser('branch', payout.parseBranch, { '0123': [], '0123-X': ['0123x', '0123 - x'] }, ['123456', 'X']);
+describeParser('branch', payout.parseBranch, { '0123': [], '0123-X': ['0123x', '0123 - x'] }, [
+  '123456',
+  'X',
+]);
 
 describeParser(
   'account',

@@ -1,13 +1,27 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { formatMoney, formatReais, isWholeCentavos, parseMoney, toCentavos, toReais } from '../src/input/money';
+import {
+  formatMoney,
+  formatReais,
+  isWholeCentavos,
+  parseMoney,
+  toCentavos,
+  toReais,
+} from '../src/input/money';
 import { typedAmountBRL } from '../src/wire/fields';
 import { anyCentavos } from './support/records';
 
-test.each(['1850', '1.850', '1850,00', '1850.00', 'R$ 1.850,00', 'R$\u00a01.850,00', 'r$1850', '1,850.00', ' 1 850,0 '])(
-  '%j is R$ 1.850,00',
-  (typed) => expect(parseMoney(typed)).toBe(185_000),
-);
+test.each([
+  '1850',
+  '1.850',
+  '1850,00',
+  '1850.00',
+  'R$ 1.850,00',
+  'R$\u00a01.850,00',
+  'r$1850',
+  '1,850.00',
+  ' 1 850,0 ',
+])('%j is R$ 1.850,00', (typed) => expect(parseMoney(typed)).toBe(185_000));
 
 test.each(['', 'R$', 'abc', '-10', '1,850', '1.85.0', '10,999', '1e3', '0.850', '9'.repeat(30)])(
   '%j is no amount, or is ambiguous',

@@ -29,7 +29,8 @@ test('whatever is tried, a request is paid once at most, after approval, and can
       const path = ['draft'];
       for (const [to, actor] of attempts) if (canMove(path.at(-1), to, actor)) path.push(to);
       endings.add(path.at(-1));
-      if (path.includes('paid')) expect(path.slice(path.indexOf('paid') - 2)).toEqual(['in_review', 'approved', 'paid']);
+      if (path.includes('paid'))
+        expect(path.slice(path.indexOf('paid') - 2)).toEqual(['in_review', 'approved', 'paid']);
       if (path.includes('cancelled')) expect(path).toEqual(['draft', 'submitted', 'cancelled']);
       if (path.includes('denied')) expect(path.at(-1)).toBe('denied');
     }),

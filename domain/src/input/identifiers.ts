@@ -13,11 +13,14 @@ export function parseCnpj(typed: string) {
 
 export const parseTaxId = (typed: string) => parseCpf(typed) ?? parseCnpj(typed);
 
-export const parseCep = (typed: string) => /^\d{8}$/.exec(typed.replace(/[\s.-]/g, ''))?.[0] ?? null;
+// Contacts and web pages give typographic dashes, and invisible direction marks around a number.
+const PUNCTUATION = /[\s().\u200b-\u2015\u202a-\u202e-]/g;
+
+export const parseCep = (typed: string) => /^\d{8}$/.exec(typed.replace(PUNCTUATION, ''))?.[0] ?? null;
 
 /** The area code and 8 or 9 digits. A country code or trunk zero is dropped; 55 is also an area code. */
 export function parsePhone(typed: string) {
-  const text = typed.replace(/[\s().-]/g, '');
+  const text = typed.replace(PUNCTUATION, '');
   return /^(?:\+55|0055|55|0)??([1-9]{2}\d{8,9})$/.exec(text)?.[1] ?? null;
 }
 

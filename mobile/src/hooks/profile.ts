@@ -47,7 +47,9 @@ export function useProfileChange() {
           membership && {
             ...membership,
             member: saved,
-            beneficiaries: membership.beneficiaries.map((person) => (person.id === saved.id ? saved : person)),
+            beneficiaries: membership.beneficiaries.map((person) =>
+              person.id === saved.id ? saved : person,
+            ),
           },
       ),
   });

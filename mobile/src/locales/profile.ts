@@ -65,7 +65,8 @@ export const PROFILE_WORDS = inDeviceLanguage(
       saved: 'Details saved.',
       preferences: 'Preferences',
       notifications: 'Notifications',
-      notificationsHint: 'Alerts about treatments, reimbursements and chat. The list in the app gets them all.',
+      notificationsHint:
+        'Alerts about treatments, reimbursements and chat. The list in the app gets them all.',
       theme: 'Theme',
       themes: { system: 'System', light: 'Light', dark: 'Dark' },
     },

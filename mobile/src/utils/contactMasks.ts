@@ -14,4 +14,4 @@ const fitting =
 export const CEP_MASK = fitting(['00000-000']);
 
 /** A number that starts with a country code or a trunk zero is tidied when it is saved. */
-export const PHONE_MASK = fitting(['(00) 0000-0000', '(00) 00000-0000'], /^[\s(]*[+0]/);
+export const PHONE_MASK = fitting(['(00) 0000-0000', '(00) 00000-0000'], /\+|^\D*0/);

@@ -23,7 +23,11 @@ export default function ChatScreen() {
   }
 
   return (
-    <PageFrame barTitle={WORDS.title} updatedAt={history.dataUpdatedAt} footer={<Composer onSent={showSent} />}>
+    <PageFrame
+      barTitle={WORDS.title}
+      updatedAt={history.dataUpdatedAt}
+      footer={<Composer onSent={showSent} />}
+    >
       <Thread ref={list} history={history} messages={messages} />
       <View aria-live="polite" className={`${PAGE_COLUMN} min-h-24 px-16`}>
         {isAgentTyping && (

@@ -19,7 +19,9 @@ export default function ContactScreen() {
       </Card>
       <Card title={WORDS.phone}>
         <Text tone="muted">{WORDS.phoneHint}</Text>
-        <Loaded query={insurer}>{({ servicePhone }) => <CallButton phone={servicePhone} variant="soft" />}</Loaded>
+        <Loaded query={insurer}>
+          {({ servicePhone }) => <CallButton phone={servicePhone} variant="soft" />}
+        </Loaded>
       </Card>
     </Page>
   );

@@ -4,7 +4,7 @@ import Paperclip from 'lucide-react-native/icons/paperclip';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import X from 'lucide-react-native/icons/x';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator, Platform, View } from 'react-native';
 import { failureMessage } from '@/api/failure';
 import { SourceButtons } from '@/components/attachments/SourceButtons';
 import { Banner } from '@/components/ui/Banner';
@@ -18,6 +18,9 @@ import { useComposer } from '@/hooks/chat/useComposer';
 import { ATTACHMENT_WORDS } from '@/locales/attachments';
 import { CHAT_WORDS as WORDS } from '@/locales/chat';
 import { usePalette } from '@/theme/palette';
+
+// From one line to five. A phone grows a text box by itself, and a browser needs `fieldSizing`.
+const GROWING = { minHeight: 0, maxHeight: 128, ...(Platform.OS === 'web' && { fieldSizing: 'content' }) };
 
 export function Composer({ onSent }: { onSent: (message: ChatMessage) => void }) {
   const palette = usePalette();
@@ -62,7 +65,8 @@ export function Composer({ onSent }: { onSent: (message: ChatMessage) => void })
         />
         <Field
           isLabelHidden
-          isGrowing
+          multiline
+          style={GROWING}
           label={WORDS.message}
           placeholder={WORDS.message}
           className="mr-4 flex-1"

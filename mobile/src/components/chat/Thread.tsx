@@ -46,7 +46,9 @@ export function Thread({ history, messages, ref }: ThreadProps) {
   function olderMessages() {
     if (history.isFetchingNextPage || history.isLoading) return <LoadingState />;
     if (!history.isFetchNextPageError && !history.isLoadingError) return null;
-    return <ErrorState error={history.error} onRetry={history.data ? history.fetchNextPage : history.refetch} />;
+    return (
+      <ErrorState error={history.error} onRetry={history.data ? history.fetchNextPage : history.refetch} />
+    );
   }
 
   return (

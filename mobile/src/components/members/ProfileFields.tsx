@@ -22,7 +22,12 @@ export function ProfileFields({ form: { control, setFocus, submit } }: { form: P
   return (
     <>
       <Section title={WORDS.address}>
-        <FormField {...field('cep', 'street')} mask={CEP_MASK} inputMode="numeric" autoComplete="postal-code" />
+        <FormField
+          {...field('cep', 'street')}
+          mask={CEP_MASK}
+          inputMode="numeric"
+          autoComplete="postal-code"
+        />
         <FormField {...field('street', 'number')} />
         <FormField {...field('number', 'complement')} />
         <FormField {...field('complement', 'district')} autoComplete="address-line2" />

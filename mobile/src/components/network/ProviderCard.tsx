@@ -22,7 +22,9 @@ export function ProviderCard({ provider }: { provider: Provider }) {
       </View>
       <View className="flex-row flex-wrap items-center justify-between gap-8">
         <RatingSummary provider={provider} />
-        {distanceKm !== undefined && <StatusChip icon={MapPin} tone="brand" label={WORDS.distance(distanceKm)} />}
+        {distanceKm !== undefined && (
+          <StatusChip icon={MapPin} tone="brand" label={WORDS.distance(distanceKm)} />
+        )}
       </View>
     </Card>
   );

@@ -34,7 +34,10 @@ export function SpecialtyPicker({ value, onChange }: SpecialtyPickerProps) {
           {(names) => (
             <ChoiceChips
               label={WORDS.specialty}
-              options={[undefined, ...names].map((name) => ({ value: name, label: name ?? WORDS.anySpecialty }))}
+              options={[undefined, ...names].map((name) => ({
+                value: name,
+                label: name ?? WORDS.anySpecialty,
+              }))}
               value={value}
               onChange={choose}
             />

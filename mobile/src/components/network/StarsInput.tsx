@@ -21,7 +21,12 @@ export function StarsInput({ value, onChange, error }: StarsInputProps) {
             onPress={() => onChange(stars)}
             className="size-48 items-center justify-center active:opacity-60"
           >
-            <Icon icon={Star} size={40} tone={stars <= value ? 'warning' : 'muted'} isFilled={stars <= value} />
+            <Icon
+              icon={Star}
+              size={40}
+              tone={stars <= value ? 'warning' : 'muted'}
+              isFilled={stars <= value}
+            />
           </Pressable>
         ))}
       </View>

@@ -46,7 +46,13 @@ export default function TreatmentsScreen() {
     >
       <BeneficiarySwitcher />
       {treatments.length > 0 && (
-        <ChoiceChips isLabelShown label={WORDS.status} options={filters} value={status} onChange={setStatus} />
+        <ChoiceChips
+          isLabelShown
+          label={WORDS.status}
+          options={filters}
+          value={status}
+          onChange={setStatus}
+        />
       )}
     </ListPage>
   );
