@@ -5,7 +5,8 @@ import { COMMON_WORDS } from '@/locales/common';
 import { LANGUAGE } from '@/locales/language';
 import { currentToken, expireSession } from '@/stores/session';
 
-const TIMEOUT_MS = 15_000;
+export const TIMEOUT_MS = 15_000;
+export const FILE_TIMEOUT_MS = 120_000;
 const BEARER = 'Bearer ';
 
 /** Any failed call. `message` is fit to show, and `status` is null when no answer came. */
@@ -57,6 +58,5 @@ export const get = async <Body>(path: string, params?: object) =>
 
 export const post = async <Body>(path: string, body?: object) => (await staffApi.post<Body>(path, body)).data;
 
-/** A large file on a slow line may take longer than any other call. */
 export const getFile = async (path: string) =>
-  (await staffApi.get<Blob>(path, { responseType: 'blob', timeout: 8 * TIMEOUT_MS })).data;
+  (await staffApi.get<Blob>(path, { responseType: 'blob', timeout: FILE_TIMEOUT_MS })).data;

@@ -10,7 +10,7 @@ export const KEYS = {
   treatments: (memberId: string) => ['treatments', memberId],
   inbox: ['inbox'],
   threads: ['thread'],
-  thread: (memberId: string) => ['thread', memberId],
+  thread: (channelId: string) => ['thread', channelId],
   accounts: ['accounts'],
   audit: (search: string) => ['audit', search],
 } as const;

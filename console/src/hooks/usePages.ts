@@ -1,7 +1,7 @@
 import type { Page } from '@dental/domain/wire/common';
 import { useInfiniteQuery, type QueryKey } from '@tanstack/react-query';
 
-type Reading = { enabled?: boolean; gcTime?: number };
+type Reading = { enabled?: boolean; gcTime?: number; staleTime?: number };
 
 /** A list that the server gives a page at a time. */
 export function usePages<Answer extends Page<unknown>>(

@@ -1,11 +1,15 @@
 import { useEffect, useEffectEvent } from 'react';
+import { useShortcutChoice } from '@/stores/shortcuts';
 
 /** Runs `act` on a key pressed alone, outside fields and dialogs. */
 export function useShortcut(key: string, act: () => void) {
   const onKeyDown = useEffectEvent((event: KeyboardEvent) => {
     const isTyping =
-      event.target instanceof Element && event.target.closest('input, textarea, select, dialog');
-    if (event.key !== key || event.ctrlKey || event.metaKey || event.repeat || isTyping) return;
+      event.target instanceof Element &&
+      event.target.closest('input:not([type=radio]), textarea, select, dialog');
+    if (event.key?.toLowerCase() !== key || event.ctrlKey || event.metaKey || event.repeat || isTyping)
+      return;
+    if (!useShortcutChoice.getState().isEnabled) return;
     event.preventDefault();
     act();
   });

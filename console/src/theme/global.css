@@ -10,6 +10,9 @@
   :focus-visible {
     @apply outline outline-2 outline-offset-2 outline-brand;
   }
+  textarea {
+    field-sizing: content;
+  }
   .lucide {
     @apply shrink-0;
   }

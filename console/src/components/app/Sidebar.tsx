@@ -3,12 +3,14 @@ import clsx from 'clsx';
 import { LogOut, Menu, X } from 'lucide-react';
 import { useState } from 'react';
 import { NavLink } from 'react-router';
+import { UnansweredBadge } from '@/components/chat/UnansweredBadge';
 import { IconButton } from '@/components/ui/Button';
 import { signOut } from '@/hooks/session';
 import { COMMON_WORDS } from '@/locales/common';
 import { SESSION_WORDS } from '@/locales/session';
 import { Mark } from './Mark';
 import { ADMIN_SECTIONS, AGENT_SECTIONS } from './sections';
+import { ShortcutsButton } from './ShortcutsButton';
 
 const linkLook = ({ isActive }: { isActive: boolean }) =>
   clsx(
@@ -24,6 +26,7 @@ export function Sidebar({ account }: { account: StaffAccount }) {
       <NavLink key={path} to={path} className={linkLook} onClick={() => setIsOpen(false)}>
         <Icon size={18} />
         {name}
+        {path === '/chats' && <UnansweredBadge />}
       </NavLink>
     ));
 
@@ -50,6 +53,7 @@ export function Sidebar({ account }: { account: StaffAccount }) {
             </>
           )}
         </nav>
+        <ShortcutsButton className={clsx(linkLook({ isActive: false }), '-mb-8 max-md:hidden')} />
         <div className="flex items-center gap-4 border-t py-12 pl-12">
           <div className="min-w-0 flex-1">
             <p className="truncate font-medium" title={account.name}>

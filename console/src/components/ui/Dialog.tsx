@@ -1,13 +1,14 @@
+import clsx from 'clsx';
 import { useId, useLayoutEffect, useRef, type ReactNode } from 'react';
 import { COMMON_WORDS } from '@/locales/common';
 import type { AnyTone } from '@/theme/tones';
 import { FailureBanner } from './Banner';
 import { Button } from './Button';
 
-type DialogProps = { title: string; onClose: () => void; children: ReactNode };
+type DialogProps = { title: string; isWide?: boolean; onClose?: () => void; children: ReactNode };
 
-/** Open for as long as it is drawn. */
-export function Dialog({ title, onClose, children }: DialogProps) {
+/** Open for as long as it is drawn. Escape calls `onClose`, and does nothing without it. */
+export function Dialog({ title, isWide, onClose, children }: DialogProps) {
   const titleId = useId();
   const ref = useRef<HTMLDialogElement>(null);
   useLayoutEffect(() => {
@@ -20,8 +21,12 @@ export function Dialog({ title, onClose, children }: DialogProps) {
     <dialog
       ref={ref}
       aria-labelledby={titleId}
-      onCancel={onClose}
-      className="w-[440px] flex-col gap-16 rounded-overlay border bg-card p-24 text-left font-normal text-ink backdrop:bg-scrim open:flex max-sm:p-16"
+      closedby={onClose ? 'closerequest' : 'none'}
+      onCancel={onClose ?? ((event) => event.preventDefault())}
+      className={clsx(
+        'flex-col gap-16 rounded-overlay border bg-card p-24 text-left font-normal text-ink backdrop:bg-scrim open:flex max-sm:p-16',
+        isWide ? 'w-[880px]' : 'w-[440px]',
+      )}
     >
       <h2 id={titleId} className="text-heading font-semibold">
         {title}

@@ -1,0 +1,51 @@
+import { formatInstant } from '@dental/domain/input/dates';
+import type { AuditEntry } from '@dental/domain/wire/staff';
+import { ScrollText } from 'lucide-react';
+import { Page } from '@/components/app/Page';
+import { Paged } from '@/components/ui/Paged';
+import { SearchField } from '@/components/ui/SearchField';
+import { EmptyState } from '@/components/ui/States';
+import { Table, type Column } from '@/components/ui/Table';
+import { useAudit } from '@/hooks/accounts';
+import { AUDIT_WORDS as WORDS } from '@/locales/audit';
+import { COMMON_WORDS } from '@/locales/common';
+import { MEMBER_FILE_WORDS } from '@/locales/members';
+import { SECTION_NAMES } from '@/locales/sections';
+import { useSearches } from '@/stores/work';
+
+const COLUMNS: Column<AuditEntry>[] = [
+  { title: WORDS.when, cell: ({ at }) => <span className="whitespace-nowrap">{formatInstant(at)}</span> },
+  { title: WORDS.who, cell: ({ staffName }) => staffName },
+  { title: WORDS.what, cell: ({ action }) => <span className="font-medium">{WORDS.actions[action]}</span> },
+  { title: MEMBER_FILE_WORDS.member, cell: ({ memberName }) => memberName },
+  {
+    title: WORDS.target,
+    cell: ({ target }) => target && <span className="break-all text-muted">{target}</span>,
+  },
+];
+
+export function AuditPage() {
+  const search = useSearches(({ audit }) => audit);
+  const pages = useAudit(search);
+  return (
+    <Page eyebrow={COMMON_WORDS.administration} title={SECTION_NAMES.audit} subtitle={WORDS.subtitle}>
+      <SearchField
+        label={WORDS.search}
+        value={search}
+        onSearch={(audit) => useSearches.setState({ audit })}
+      />
+      <Paged
+        pages={pages}
+        empty={
+          <EmptyState
+            icon={ScrollText}
+            title={COMMON_WORDS.nothingFound}
+            message={search && COMMON_WORDS.checkSearch}
+          />
+        }
+      >
+        <Table label={SECTION_NAMES.audit} columns={COLUMNS} rows={pages.items} keyOf={({ id }) => id} />
+      </Paged>
+    </Page>
+  );
+}

@@ -1,0 +1,90 @@
+import { formatDate } from '@dental/domain/input/dates';
+import { displayName } from '@dental/domain/rules/card';
+import { REQUEST_TYPE_NAMES } from '@dental/domain/text/requests';
+import type { Review } from '@dental/domain/wire/staffRequests';
+import { ArrowRight } from 'lucide-react';
+import { BackLink } from '@/components/app/BackLink';
+import { Page } from '@/components/app/Page';
+import { RecordPage } from '@/components/app/RecordPage';
+import { FileViewer } from '@/components/files/FileViewer';
+import { Cautions } from '@/components/requests/Cautions';
+import { DecisionCard } from '@/components/requests/DecisionCard';
+import { DueChip } from '@/components/requests/DueChip';
+import { History } from '@/components/requests/History';
+import { BeneficiaryCard, PayoutCard, ServiceCard } from '@/components/requests/RequestFacts';
+import { RequestStatusChip } from '@/components/requests/RequestStatusChip';
+import { FailureBanner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { CopyButton } from '@/components/ui/Copyable';
+import { useNextRequest } from '@/hooks/queue';
+import { useReview } from '@/hooks/review';
+import { useRecordId } from '@/hooks/useRecordId';
+import { useShortcut } from '@/hooks/useShortcut';
+import { useToday } from '@/hooks/useToday';
+import { LANGUAGE } from '@/locales/language';
+import { QUEUE_WORDS } from '@/locales/queue';
+import { REVIEW_WORDS } from '@/locales/review';
+import { SECTION_NAMES } from '@/locales/sections';
+
+const BACK = <BackLink to="/requests" label={SECTION_NAMES.requests} />;
+
+function Desk({ review }: { review: Review }) {
+  const { request, member } = review;
+  const today = useToday();
+  const next = useNextRequest(request.id);
+  const nextButton = { label: QUEUE_WORDS.next, icon: ArrowRight, isBusy: next.isPending, onClick: next.go };
+  useShortcut('n', next.go);
+
+  const summary = (
+    <div className="flex flex-wrap items-center gap-x-12 tabular-nums">
+      <RequestStatusChip status={request.status} />
+      <span className="font-medium text-ink">{REQUEST_TYPE_NAMES[LANGUAGE][request.type]}</span>
+      <span className="-mr-8 flex items-center">
+        {request.protocol}
+        <CopyButton name={QUEUE_WORDS.protocol} value={request.protocol} />
+      </span>
+      <span>{`${QUEUE_WORDS.due} ${formatDate(request.dueDate)}`}</span>
+      <DueChip request={request} today={today} />
+    </div>
+  );
+
+  return (
+    <Page
+      eyebrow={BACK}
+      title={displayName(member)}
+      tabTitle={request.protocol}
+      subtitle={summary}
+      actions={<Button {...nextButton} variant="outline" />}
+    >
+      <FailureBanner error={next.error} />
+      <Cautions review={review} />
+      <div className="grid items-start gap-16 md:grid-cols-[minmax(0,1fr)_340px] xl:grid-cols-[minmax(0,1fr)_280px_330px] 2xl:grid-cols-[minmax(0,1fr)_340px_380px]">
+        <FileViewer
+          urls={request.attachmentUrls}
+          className="h-[70dvh] min-h-[360px] md:sticky md:top-16 md:row-span-2 md:h-[calc(100dvh-160px)] xl:row-span-1"
+        />
+        <div className="flex min-w-0 flex-col gap-16">
+          <ServiceCard review={review} />
+          <BeneficiaryCard review={review} />
+          <PayoutCard request={request} />
+        </div>
+        <div className="flex min-w-0 flex-col gap-16">
+          <DecisionCard review={review} next={nextButton} />
+          <Card title={REVIEW_WORDS.history}>
+            <History events={request.history} />
+          </Card>
+        </div>
+      </div>
+    </Page>
+  );
+}
+
+export function ReviewPage() {
+  const id = useRecordId();
+  return (
+    <RecordPage query={useReview(id)} eyebrow={BACK} title={REVIEW_WORDS.request}>
+      {(review) => <Desk key={id} review={review} />}
+    </RecordPage>
+  );
+}

@@ -1,0 +1,67 @@
+import { MEDIA_TYPES } from '@dental/domain/rules/attachments';
+import { MAX_MESSAGE_LENGTH } from '@dental/domain/rules/limits';
+import clsx from 'clsx';
+import { Paperclip, SendHorizontal, X } from 'lucide-react';
+import { useRef } from 'react';
+import { FailureBanner } from '@/components/ui/Banner';
+import { Button, IconButton } from '@/components/ui/Button';
+import { CONTROL_LOOK } from '@/components/ui/Field';
+import { useReply } from '@/hooks/useReply';
+import { CHAT_WORDS as WORDS } from '@/locales/chat';
+
+export function Composer({ memberId }: { memberId: string }) {
+  const { text, type, attachment, delivery, canSend, send } = useReply(memberId);
+  const picker = useRef<HTMLInputElement>(null);
+  return (
+    <div className="flex flex-col gap-8 border-t p-8">
+      <FailureBanner error={attachment.error ?? delivery.error} />
+      {attachment.data && (
+        <p className="flex max-w-full items-center gap-8 self-start rounded-control border pl-12">
+          <span className="truncate">{attachment.data.name}</span>
+          <IconButton label={WORDS.remove} icon={X} onClick={attachment.reset} />
+        </p>
+      )}
+      <div className="flex items-end gap-4">
+        <input
+          ref={picker}
+          type="file"
+          hidden
+          accept={Object.values(MEDIA_TYPES).join()}
+          onChange={({ target }) => {
+            if (target.files?.[0]) attachment.mutate(target.files[0]);
+            target.value = '';
+          }}
+        />
+        <IconButton
+          label={WORDS.attach}
+          icon={Paperclip}
+          isBusy={attachment.isPending}
+          onClick={() => picker.current?.click()}
+        />
+        <textarea
+          aria-label={WORDS.message}
+          placeholder={WORDS.message}
+          autoFocus
+          rows={1}
+          maxLength={MAX_MESSAGE_LENGTH}
+          value={text}
+          className={clsx(CONTROL_LOOK, 'max-h-[160px] resize-none')}
+          onChange={({ target }) => type(target.value)}
+          onKeyDown={(event) => {
+            if (event.key !== 'Enter' || event.shiftKey || event.nativeEvent.isComposing) return;
+            event.preventDefault();
+            send();
+          }}
+        />
+        <Button
+          label={WORDS.send}
+          icon={SendHorizontal}
+          isLabelHidden
+          disabled={!canSend}
+          isBusy={delivery.isPending}
+          onClick={send}
+        />
+      </div>
+    </div>
+  );
+}

@@ -1,0 +1,117 @@
+import { formatMoney, formatReais } from '@dental/domain/input/money';
+import type { Review } from '@dental/domain/wire/staffRequests';
+import clsx from 'clsx';
+import { Button } from '@/components/ui/Button';
+import { Chip, Chips } from '@/components/ui/Chips';
+import { Field, TextArea } from '@/components/ui/Field';
+import { fieldOf } from '@/hooks/forms';
+import { decisionsFor, needsOpening, type Mover } from '@/hooks/review';
+import { useDecisionForm } from '@/hooks/useDecisionForm';
+import { useShortcut } from '@/hooks/useShortcut';
+import { DECISION_WORDS as WORDS } from '@/locales/decision';
+import { COMMON_DOCUMENTS } from '@/locales/stockPhrases';
+import { TONE_CLASSES } from '@/theme/tones';
+
+const TONES = { approved: 'brand', pending_docs: 'warning', denied: 'alert' } as const;
+
+export function DecisionForm({ review, mover }: { review: Review; mover: Mover }) {
+  const { form, status, approvedBRL, submit, ...decision } = useDecisionForm(review, mover);
+  const isOpening = mover.variables?.status === 'in_review';
+  useShortcut('d', () => form.setFocus('status'));
+
+  return (
+    <form
+      noValidate
+      className="flex flex-col gap-12"
+      onSubmit={submit}
+      onKeyDown={(event) => {
+        if (event.key !== 'Enter' || event.target instanceof HTMLButtonElement) return;
+        // A decision cannot be undone, so a bare Enter in a field does not send it.
+        if (event.ctrlKey || event.metaKey) void submit(event);
+        else if (event.target instanceof HTMLInputElement) event.preventDefault();
+      }}
+    >
+      <div
+        role="radiogroup"
+        aria-label={WORDS.decision}
+        className="flex rounded-control border border-field-line p-2"
+      >
+        {decisionsFor(review.request).map((choice) => (
+          <label
+            key={choice}
+            className={clsx(
+              'relative flex min-h-48 flex-auto items-center justify-center rounded-control px-4 text-center font-medium outline-2 outline-brand has-[:focus-visible]:outline md:min-h-32',
+              TONE_CLASSES[TONES[choice]],
+              choice === status ? 'bg-[--tint] font-semibold text-[--tone]' : 'hover:bg-line',
+            )}
+          >
+            <input
+              type="radio"
+              value={choice}
+              className="absolute inset-0 size-full cursor-pointer opacity-0"
+              {...form.register('status')}
+            />
+            {WORDS.choice[choice]}
+          </label>
+        ))}
+      </div>
+      {status === 'approved' && (
+        <Field
+          label={WORDS.amount}
+          hint={WORDS.upTo(formatMoney(decision.mostCentavos))}
+          inputMode="decimal"
+          autoComplete="off"
+          {...fieldOf(form, 'amount')}
+          onInput={decision.dropStockReason}
+        />
+      )}
+      {status === 'approved' && !decision.isInFull && (
+        <TextArea label={WORDS.reason} hint={WORDS.reasonHint.approved} {...fieldOf(form, 'shortfall')} />
+      )}
+      {status === 'denied' && (
+        <TextArea label={WORDS.reason} hint={WORDS.reasonHint.denied} rows={4} {...fieldOf(form, 'denial')} />
+      )}
+      {status === 'pending_docs' && (
+        <>
+          <Chips label={WORDS.commonDocuments}>
+            {COMMON_DOCUMENTS.map(({ name, text }) => (
+              <Chip
+                key={name}
+                isOn={decision.documents.includes(text)}
+                onClick={() => decision.toggleDocument(text)}
+              >
+                {name}
+              </Chip>
+            ))}
+          </Chips>
+          <TextArea
+            label={WORDS.documents}
+            hint={WORDS.documentsHint}
+            rows={4}
+            {...fieldOf(form, 'documents')}
+          />
+        </>
+      )}
+      <TextArea label={WORDS.note} rows={1} {...fieldOf(form, 'note')} />
+      <Button
+        type="submit"
+        tone={TONES[status]}
+        label={
+          status === 'approved' && approvedBRL
+            ? `${WORDS.send.approved} ${formatReais(approvedBRL)}`
+            : WORDS.send[status]
+        }
+        isBusy={mover.isPending && !isOpening}
+      />
+      {needsOpening(review.request) && (
+        <Button
+          label={WORDS.startReview}
+          variant="ghost"
+          className="-my-4"
+          disabled={mover.isPending}
+          onClick={() => mover.mutate({ status: 'in_review' })}
+        />
+      )}
+    </form>
+  );
+}

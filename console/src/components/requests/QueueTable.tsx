@@ -1,0 +1,43 @@
+import { formatDate } from '@dental/domain/input/dates';
+import { formatReais } from '@dental/domain/input/money';
+import { REQUEST_TYPE_NAMES } from '@dental/domain/text/requests';
+import type { QueueItem } from '@dental/domain/wire/staffRequests';
+import { RowLink, Table } from '@/components/ui/Table';
+import { useToday } from '@/hooks/useToday';
+import { COMMON_WORDS } from '@/locales/common';
+import { LANGUAGE } from '@/locales/language';
+import { QUEUE_WORDS as WORDS } from '@/locales/queue';
+import { SECTION_NAMES } from '@/locales/sections';
+import { requestPath } from '@/utils/paths';
+import { DueChip } from './DueChip';
+import { RequestStatusChip } from './RequestStatusChip';
+
+export function QueueTable({ items }: { items: QueueItem[] }) {
+  const today = useToday();
+  return (
+    <Table
+      label={SECTION_NAMES.requests}
+      rows={items}
+      keyOf={({ id }) => id}
+      columns={[
+        {
+          title: WORDS.member,
+          cell: ({ id, memberName }) => <RowLink to={requestPath(id)}>{memberName}</RowLink>,
+        },
+        {
+          title: WORDS.due,
+          cell: (request) => (
+            <span className="flex flex-wrap items-center gap-x-8 max-md:justify-end">
+              {formatDate(request.dueDate)}
+              <DueChip request={request} today={today} />
+            </span>
+          ),
+        },
+        { title: COMMON_WORDS.status, cell: ({ status }) => <RequestStatusChip status={status} /> },
+        { title: WORDS.type, cell: ({ type }) => REQUEST_TYPE_NAMES[LANGUAGE][type] },
+        { title: WORDS.protocol, cell: ({ protocol }) => <span className="text-muted">{protocol}</span> },
+        { title: WORDS.asked, isEnd: true, cell: ({ amountBRL }) => formatReais(amountBRL) },
+      ]}
+    />
+  );
+}

@@ -1,0 +1,47 @@
+import { localized } from '@dental/domain/text/language';
+import { inBrowserLanguage } from './language';
+
+export const CHAT_WORDS = inBrowserLanguage(
+  localized(
+    {
+      subtitle: 'As sem resposta vêm primeiro, da espera mais longa à mais curta.',
+      unanswered: 'Sem resposta',
+      empty: 'Nenhuma conversa',
+      emptyHint: 'As mensagens dos beneficiários aparecem aqui sozinhas.',
+      choose: 'Escolha uma conversa',
+      back: 'Voltar às conversas',
+      messages: 'Mensagens',
+      noMessages: 'Nenhuma mensagem ainda',
+      sender: { member: 'Beneficiário', agent: 'Atendimento' },
+      read: 'Lida',
+      sent: 'Enviada',
+      typing: 'Digitando…',
+      message: 'Mensagem',
+      send: 'Enviar',
+      attach: 'Anexar arquivo',
+      remove: 'Remover o anexo',
+      openAttachment: 'Abrir o anexo',
+      tooLarge: (megabytes: number) => `O arquivo passa de ${megabytes} MB. Escolha um menor.`,
+    },
+    {
+      subtitle: 'Unanswered first, longest wait at the top.',
+      unanswered: 'Unanswered',
+      empty: 'No chats',
+      emptyHint: "Members' messages appear here by themselves.",
+      choose: 'Choose a chat',
+      back: 'Back to chats',
+      messages: 'Messages',
+      noMessages: 'No messages yet',
+      sender: { member: 'Member', agent: 'Support' },
+      read: 'Read',
+      sent: 'Sent',
+      typing: 'Typing…',
+      message: 'Message',
+      send: 'Send',
+      attach: 'Attach a file',
+      remove: 'Remove the attachment',
+      openAttachment: 'Open the attachment',
+      tooLarge: (megabytes) => `This file is over ${megabytes} MB. Choose a smaller one.`,
+    },
+  ),
+);

@@ -1,0 +1,27 @@
+import { localized } from '@dental/domain/text/language';
+import { inBrowserLanguage } from './language';
+
+export const FILE_WORDS = inBrowserLanguage(
+  localized(
+    {
+      files: 'Arquivos',
+      image: (place: number) => `Imagem ${place}`,
+      pdf: (place: number) => `PDF ${place}`,
+      attachment: 'Anexo',
+      zoomIn: 'Ampliar',
+      zoomOut: 'Reduzir',
+      rotate: 'Girar',
+      download: 'Baixar',
+    },
+    {
+      files: 'Files',
+      image: (place) => `Image ${place}`,
+      pdf: (place) => `PDF ${place}`,
+      attachment: 'Attachment',
+      zoomIn: 'Zoom in',
+      zoomOut: 'Zoom out',
+      rotate: 'Rotate',
+      download: 'Download',
+    },
+  ),
+);

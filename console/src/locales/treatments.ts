@@ -1,0 +1,31 @@
+import { localized } from '@dental/domain/text/language';
+import { inBrowserLanguage } from './language';
+
+export const TREATMENT_WORDS = inBrowserLanguage(
+  localized(
+    {
+      treatments: 'Tratamentos',
+      provider: 'Prestador',
+      procedures: 'Procedimentos',
+      tooth: (tooth: number) => `dente ${tooth}`,
+      started: 'Início',
+      change: 'Mudar status',
+      newStatus: 'Novo status',
+      notified: 'O beneficiário é notificado da mudança.',
+      save: 'Salvar',
+      empty: 'Nenhum tratamento na rede',
+    },
+    {
+      treatments: 'Treatments',
+      provider: 'Provider',
+      procedures: 'Procedures',
+      tooth: (tooth) => `tooth ${tooth}`,
+      started: 'Started',
+      change: 'Change status',
+      newStatus: 'New status',
+      notified: 'The member is notified of the change.',
+      save: 'Save',
+      empty: 'No treatments in the network',
+    },
+  ),
+);

@@ -1,0 +1,37 @@
+import type { RequestStatus } from '@dental/domain/rules/requestStatus';
+import { create } from 'zustand';
+import { useSession } from './session';
+
+// What an agent has typed or chosen, kept through a look at another page or an expired sign-in.
+// It names members, so it lives in memory and never in storage or in the address.
+
+export type DecisionDraft = {
+  status: 'approved' | 'pending_docs' | 'denied';
+  amount: string;
+  /** Why less than asked is approved. */
+  shortfall: string;
+  denial: string;
+  /** One missing document a line. */
+  documents: string;
+  note: string;
+};
+
+export const decisionDrafts = new Map<string, DecisionDraft>();
+export const replyDrafts = new Map<string, string>();
+
+export type QueueView = RequestStatus | 'toDecide' | 'all';
+
+type Searches = { queue: string; queueView: QueueView | null; members: string; audit: string };
+
+export const useSearches = create<Searches>(() => ({ queue: '', queueView: null, members: '', audit: '' }));
+
+let authorId = useSession.getState().grant?.account.id;
+
+useSession.subscribe(({ grant, hasExpired }) => {
+  if (!grant && hasExpired) return;
+  if (grant?.account.id === authorId) return;
+  authorId = grant?.account.id;
+  decisionDrafts.clear();
+  replyDrafts.clear();
+  useSearches.setState(useSearches.getInitialState());
+});
