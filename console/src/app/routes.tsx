@@ -1,14 +1,30 @@
 import { createBrowserRouter, Navigate, type RouteObject } from 'react-router';
+import { AccountsPage } from './AccountsPage';
+import { AuditPage } from './AuditPage';
+import { BatchesPage } from './BatchesPage';
+import { ChatsPage } from './ChatsPage';
 import { CrashPage, NotFoundPage } from './FaultPages';
 import { AdminOnly, Frame } from './Frame';
+import { MemberPage } from './MemberPage';
+import { MembersPage } from './MembersPage';
+import { QueuePage } from './QueuePage';
+import { ReviewPage } from './ReviewPage';
 
 const AGENT_ROUTES: RouteObject[] = [
   { index: true, element: <Navigate to="/requests" replace /> },
+  { path: 'requests', Component: QueuePage },
+  { path: 'requests/:id', Component: ReviewPage },
+  { path: 'batches', Component: BatchesPage },
+  { path: 'chats/:id?', Component: ChatsPage },
+  { path: 'members', Component: MembersPage },
+  { path: 'members/:id', Component: MemberPage },
   { path: '*', Component: NotFoundPage },
 ];
 
 const ADMIN_ROUTES: RouteObject[] = [
   // imports
+  { path: 'accounts', Component: AccountsPage },
+  { path: 'audit', Component: AuditPage },
 ];
 
 export const router = createBrowserRouter(

@@ -22,7 +22,7 @@ export const useAccountEnabling = () =>
 export function useAccountForm() {
   const form = useForm({
     resolver: zodResolver(newStaffAccount),
-    defaultValues: { name: '', email: '', role: 'agent' },
+    defaultValues: { name: '', email: '', role: 'agent' as const },
   });
   const action = useMutation({ mutationFn: createAccount, onSuccess: reload, gcTime: 0 });
   return { form, action, submit: form.handleSubmit((account) => action.mutate(account)) };

@@ -21,6 +21,7 @@ export function Dialog({ title, isWide, onClose, children }: DialogProps) {
     <dialog
       ref={ref}
       aria-labelledby={titleId}
+      // eslint-disable-next-line react/no-unknown-property -- A standard attribute, newer than the rule.
       closedby={onClose ? 'closerequest' : 'none'}
       onCancel={onClose ?? ((event) => event.preventDefault())}
       className={clsx(

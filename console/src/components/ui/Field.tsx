@@ -43,16 +43,20 @@ export const Field = ({ label, hint, error, className, ...input }: Labelled & Co
   <Frame {...{ label, hint, error, className }} control={(wiring) => <input {...wiring} {...input} />} />
 );
 
+/** Starts `rows` high, and grows with its text. */
 export const TextArea = ({
   label,
   hint,
   error,
   className,
+  rows = 2,
   ...area
 }: Labelled & ComponentProps<'textarea'>) => (
   <Frame
     {...{ label, hint, error, className }}
-    control={(wiring) => <textarea rows={2} {...wiring} {...area} />}
+    control={(wiring) => (
+      <textarea rows={rows} style={{ minHeight: `max(40px, ${rows}lh + 18px)` }} {...wiring} {...area} />
+    )}
   />
 );
 
