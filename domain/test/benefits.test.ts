@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { addDays, daysBetween } from '../src/input/dates';
 import { capLeft, planYear, procedureStanding } from '../src/rules/benefits';
-import { anyDay, procedure, use } from './support/records';
+import { anyDay, procedure, used } from './support/records';
 
 test.each([
   ['2024-03-12', '2027-03-11', '2026-03-12', '2027-03-11'],
@@ -30,7 +30,7 @@ test('plan years hold their day, last a year, and follow one another with no gap
 const benefits = {
   coverageStart: '2025-03-12',
   capBRL: 1000,
-  usage: [use('2026-03-11', 900, 'A'), use('2026-03-12', 0.1, 'A', 'A'), use('2027-03-11', 0.2, 'B')],
+  usage: [used('2026-03-11', 900, 'A'), used('2026-03-12', 0.1, 'A', 'A'), used('2027-03-11', 0.2, 'B')],
 };
 
 test('the cap counts one plan year, in exact centavos, and never goes below zero', () => {

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { estimate } from '../src/rules/estimate';
-import { anyCentavos, procedure, use } from './support/records';
+import { anyCentavos, procedure, used } from './support/records';
 
 const date = '2027-01-06';
 const unlimited = { coverageStart: '2026-12-01', capBRL: null, usage: [] };
@@ -19,7 +19,7 @@ test('the estimate is the least of three limits, and names one that it equals', 
           procedure(`${index}`, { referenceValueBRL: value / 100 }),
         );
         const claim = { procedureCodes: coverage.map(({ id }) => id), amountBRL: amount / 100, date };
-        const benefits = { ...unlimited, capBRL: cap && cap / 100, usage: [use(date, spent / 100)] };
+        const benefits = { ...unlimited, capBRL: cap && cap / 100, usage: [used(date, spent / 100)] };
         const limits = {
           amount,
           reference: values.reduce((sum, value) => sum + value),
@@ -43,7 +43,7 @@ test('a repeated code counts twice', () => {
 });
 
 test("the cap is that of the service date's plan year", () => {
-  const benefits = { coverageStart: '2025-01-01', capBRL: 1000, usage: [use('2026-06-01', 960)] };
+  const benefits = { coverageStart: '2025-01-01', capBRL: 1000, usage: [used('2026-06-01', 960)] };
   const on = (day) =>
     estimate({ procedureCodes: ['A'], amountBRL: 80, date: day }, [procedure('A')], benefits);
   expect(on('2026-12-31').figure).toEqual({ centavos: 4000, limitedBy: 'cap' });
@@ -59,7 +59,7 @@ test('a procedure with no reference value leaves the figure to be assessed', () 
 
 test('a waiting period and a spent limit warn once each, and leave the figure', () => {
   const coverage = [procedure('A', { waitingDays: 90, yearlyLimit: 2 })];
-  const benefits = { ...unlimited, usage: [use('2026-12-20', 0, 'A')] };
+  const benefits = { ...unlimited, usage: [used('2026-12-20', 0, 'A')] };
   const result = estimate({ procedureCodes: ['A', 'A'], amountBRL: 150, date }, coverage, benefits);
   expect(result.figure.centavos).toBe(15_000);
   expect(result.warnings).toEqual([

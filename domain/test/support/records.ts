@@ -19,4 +19,4 @@ export const procedure = (procedureCode, fields = {}) => ({
   ...fields,
 });
 
-export const use = (date, reimbursedBRL, ...procedureCodes) => ({ date, reimbursedBRL, procedureCodes });
+export const used = (date, reimbursedBRL, ...procedureCodes) => ({ date, reimbursedBRL, procedureCodes });

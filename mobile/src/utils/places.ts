@@ -2,8 +2,9 @@ import { formatCep } from '@dental/domain/input/display';
 import { parseCep, parseState } from '@dental/domain/input/identifiers';
 import { fold } from '@dental/domain/text/search';
 import type { Address } from '@dental/domain/wire/members';
+import type { ProviderQuery } from '@dental/domain/wire/network';
 
-export type Place = { city?: string; uf?: string; cep?: string };
+type Place = Pick<ProviderQuery, 'city' | 'uf' | 'cep'>;
 
 type City = Pick<Address, 'city' | 'uf'>;
 
@@ -37,5 +38,5 @@ export function parsePlace(typed: string, home: City): Place | null {
   const uf = parseState(lastWord);
   if (uf) return { city: before, uf };
   if (!text) return {};
-  return { city: text, uf: (fold(text) === fold(home.city ?? '') && home.uf) || undefined };
+  return { city: text, uf: (fold(text) === fold(home.city ?? '') && parseState(home.uf ?? '')) || undefined };
 }
