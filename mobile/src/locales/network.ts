@@ -13,7 +13,6 @@ export const NETWORK_WORDS = inDeviceLanguage(
       where: 'Onde buscar',
       place: 'Cidade ou CEP',
       placeExample: 'Campinas, SP ou 04022-020',
-      ambiguousCity: 'Há cidades com esse nome em mais de um estado. Acrescente a sigla do seu.',
       nearMe: 'Perto de mim',
       radius: `Até ${SEARCH_RADIUS_KM} km de você, por`,
       positionFault: {
@@ -43,7 +42,6 @@ export const NETWORK_WORDS = inDeviceLanguage(
       where: 'Where to search',
       place: 'City or CEP',
       placeExample: 'Campinas, SP or 04022-020',
-      ambiguousCity: "More than one state has a city of this name. Add your state's two letters.",
       nearMe: 'Near me',
       radius: `Within ${SEARCH_RADIUS_KM} km of you, by`,
       positionFault: {

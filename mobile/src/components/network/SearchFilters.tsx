@@ -1,4 +1,3 @@
-import { problemText } from '@dental/domain/text/problems';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { View } from 'react-native';
@@ -7,7 +6,6 @@ import { ChoiceChips, Segments } from '@/components/ui/Choices';
 import { Icon } from '@/components/ui/Icon';
 import { SearchField } from '@/components/ui/SearchField';
 import type { ProviderSearch } from '@/hooks/network/useProviderSearch';
-import { LANGUAGE } from '@/locales/language';
 import { NETWORK_WORDS as WORDS } from '@/locales/network';
 import { SpecialtyPicker } from './SpecialtyPicker';
 
@@ -34,8 +32,7 @@ export function SearchFilters({ search }: { search: ProviderSearch }) {
           autoCapitalize="words"
           value={filters.place}
           onChangeText={(place) => change({ place })}
-          hint={search.isCityAmbiguous ? WORDS.ambiguousCity : undefined}
-          error={search.isCepInvalid ? problemText('cep.invalid', LANGUAGE) : undefined}
+          error={search.placeError}
         />
       )}
       {positionFault && (

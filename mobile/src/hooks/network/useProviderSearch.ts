@@ -1,7 +1,10 @@
+import { problemText } from '@dental/domain/text/problems';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useState } from 'react';
+import { ServerFailure } from '@/api/failure';
 import { KEYS } from '@/api/keys';
 import { searchProviders } from '@/api/network';
+import { LANGUAGE } from '@/locales/language';
 import { cityLine, parsePlace } from '@/utils/places';
 import { useMembership } from '../members';
 import { useSettled } from '../useSettled';
@@ -40,6 +43,7 @@ export function useProviderSearch() {
     enabled: canSearch,
   });
   const providers = results.data?.pages.flatMap(({ items }) => items) ?? [];
+  const whichState = !position && results.error instanceof ServerFailure ? results.error.fields.uf : undefined;
 
   return {
     filters: { ...filters, place: typedPlace },
@@ -56,8 +60,7 @@ export function useProviderSearch() {
     hasPosition: coordinates !== null,
     positionFault,
     homeCity,
-    isCepInvalid: where === null,
-    isCityAmbiguous: Boolean(place?.city) && new Set(providers.map(({ uf }) => uf)).size > 1,
+    placeError: where ? whichState : problemText('cep.invalid', LANGUAGE),
     results,
     providers,
   };

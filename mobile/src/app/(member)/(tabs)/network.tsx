@@ -10,20 +10,20 @@ import { NETWORK_WORDS as WORDS } from '@/locales/network';
 
 function NetworkScreen() {
   const search = useProviderSearch();
-  const { results, isCepInvalid } = search;
+  const { results, placeError } = search;
   return (
     <ListPage
       eyebrow={WORDS.eyebrow}
       title={WORDS.title}
       updatedAt={results.dataUpdatedAt}
-      // Half a CEP is no search: its field says so, and nothing spins.
-      query={isCepInvalid ? { ...results, data: null } : results}
+      // Half a CEP, or a city that needs its state, is no search: the field says so, and nothing spins.
+      query={placeError ? { ...results, data: null } : results}
       items={search.providers}
       keyOf={({ id }) => id}
       renderItem={(provider) => <ProviderCard provider={provider} />}
       empty={
         <>
-          {!isCepInvalid && (
+          {!placeError && (
             <EmptyState icon={SearchX} title={WORDS.empty} message={WORDS.emptyHint}>
               <Button
                 label={search.isNarrowed ? WORDS.clearFilters : WORDS.searchEverywhere}
