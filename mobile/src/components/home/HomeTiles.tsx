@@ -7,7 +7,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Receipt from 'lucide-react-native/icons/receipt-text';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 import { Section } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
@@ -24,8 +24,11 @@ const TILES = [
   { subject: 'profile', href: '/profile', icon: CircleUser },
 ] as const;
 
-/** Two to a row. A tile whose name does not fit, as with large text, takes the whole row. */
+const LARGE_TEXT_SCALE = 1.15;
+
+/** Two to a row, or one with large text. */
 export function HomeTiles() {
+  const flexBasis = useWindowDimensions().fontScale > LARGE_TEXT_SCALE ? '100%' : '40%';
   return (
     <Section title={words.services}>
       <View className="flex-row flex-wrap gap-8">
@@ -34,7 +37,8 @@ export function HomeTiles() {
             key={subject}
             role="button"
             onPress={() => router.navigate(href)}
-            className="min-w-[48%] grow gap-8 rounded-card border border-line bg-card p-12 active:bg-brand-tint"
+            style={{ flexBasis }}
+            className="grow gap-8 web:min-w-min rounded-card border border-line bg-card p-12 active:bg-brand-tint"
           >
             <IconTile icon={icon} />
             <Text variant="label">{words.tiles[subject]}</Text>

@@ -1,0 +1,47 @@
+import AxeBuilder from '@axe-core/playwright';
+import { expect, type Locator, type Page } from '@playwright/test';
+import jsQR from 'jsqr';
+import sharp from 'sharp';
+
+export const OFFLINE_BANNER = /^Offline – last updated \d\d\/\d\d\/\d{4} \d\d:\d\d$/;
+
+/** Tabs that were opened earlier stay in the page, hidden. */
+export const shown = (page: Page, text: string | RegExp) =>
+  page.getByText(text, { exact: true }).filter({ visible: true });
+
+export const openTab = (page: Page, name: string) => page.getByRole('tab', { name, exact: true }).click();
+
+export const cardOf = (page: Page, person: { name: string; socialName: string | null }) =>
+  page.getByRole('group', { name: `Card of ${person.socialName ?? person.name}`, exact: true });
+
+export const storedText = (page: Page) => page.evaluate(() => JSON.stringify({ ...localStorage }));
+
+/** Waits until the build's files and the whole family's records are in the browser. */
+export async function waitUntilStored(page: Page, familySize: number) {
+  await page.waitForFunction((size) => {
+    const count = (row: string) =>
+      JSON.parse(localStorage[`cache.${row}`] ?? 'null')?.clientState.queries.length ?? 0;
+    const hasRecords =
+      count('card') === 2 &&
+      count('glossary') > 0 &&
+      count('plan') === 2 * size &&
+      count('treatments') >= size;
+    return hasRecords && navigator.serviceWorker.controller !== null;
+  }, familySize);
+}
+
+/** What a scanner would read from a picture of this. */
+export async function scanQr(target: Page | Locator) {
+  const { data, info } = await sharp(await target.screenshot())
+    .ensureAlpha()
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+  return jsQR(new Uint8ClampedArray(data), info.width, info.height, { inversionAttempts: 'dontInvert' })
+    ?.data;
+}
+
+export async function expectAccessible(page: Page) {
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
+  expect(serious.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`))).toEqual([]);
+}
