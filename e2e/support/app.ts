@@ -45,3 +45,13 @@ export async function expectAccessible(page: Page) {
   const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
   expect(serious.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`))).toEqual([]);
 }
+
+export async function swipeLeft(page: Page, target: Locator) {
+  const y = await target.evaluate((element) => element.getBoundingClientRect().top + 100);
+  const devtools = await page.context().newCDPSession(page);
+  const touch = (type: 'touchStart' | 'touchMove' | 'touchEnd', x?: number) =>
+    devtools.send('Input.dispatchTouchEvent', { type, touchPoints: x ? [{ x, y }] : [] });
+  await touch('touchStart', 350);
+  for (let x = 320; x > 20; x -= 30) await touch('touchMove', x);
+  await touch('touchEnd');
+}

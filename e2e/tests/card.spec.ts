@@ -1,21 +1,11 @@
 import { formatDate } from '@dental/domain/input/dates';
 import { formatCardNumber } from '@dental/domain/input/display';
-import { cardOf, expectAccessible, openTab, scanQr, shown } from '../support/app';
+import { cardOf, expectAccessible, openTab, scanQr, shown, swipeLeft } from '../support/app';
 import { expect, LOGINS, signInToApp, test } from '../support/fixtures';
 
 const membershipOf = async (apiAs, cpf = LOGINS.holder) => (await apiAs(cpf)).post('/session/match', { cpf });
 const chipOf = (page, person) =>
   page.getByRole('radio', { name: (person.socialName ?? person.name).split(' ')[0] });
-
-async function swipeLeft(page, card) {
-  const { y, height } = await card.boundingBox();
-  const devtools = await page.context().newCDPSession(page);
-  const touch = (type, x?) =>
-    devtools.send('Input.dispatchTouchEvent', { type, touchPoints: x ? [{ x, y: y + height / 2 }] : [] });
-  await touch('touchStart', 350);
-  for (let x = 320; x > 20; x -= 30) await touch('touchMove', x);
-  await touch('touchEnd');
-}
 
 test('acceptance check 1: a holder with one dependent gets two swipeable cards', async ({ page, apiAs }) => {
   const { plan, beneficiaries } = await membershipOf(apiAs);

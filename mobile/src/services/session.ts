@@ -78,20 +78,23 @@ export async function readMembership() {
   try {
     return await matchMember(account);
   } catch (error) {
-    if (isUnmatched(error) && currentAccount() === account) {
-      setSession({ status: 'unmatched' });
-      revokeWhenPossible(account.token);
-    }
+    if (isUnmatched(error) && currentAccount() === account) endSession('unmatched');
     throw error;
   }
+}
+
+/** Ends the sign-in as a 401 would: the cache goes, and unsent work stays. */
+export function endSession(status: 'signedOut' | 'unmatched' = 'signedOut') {
+  const account = currentAccount();
+  setSession({ status });
+  if (account) revokeWhenPossible(account.token);
 }
 
 /** Works offline, and leaves nothing of the account on the phone. */
 export async function signOut() {
   const account = currentAccount();
-  setSession({ status: 'signedOut' });
+  endSession();
   if (!account) return;
-  revokeWhenPossible(account.token);
   closing = Promise.allSettled([closing, eraseAccount(account.accountId)]);
   await closing;
 }

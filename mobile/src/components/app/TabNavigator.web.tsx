@@ -5,6 +5,7 @@ import { Text } from '@/components/ui/Text';
 import { TABS } from '@/constants/tabs';
 import { HOME_WORDS } from '@/locales/home';
 import { classes } from '@/utils/classes';
+import { pressedBySpace } from '@/utils/keys';
 import { PAGE_COLUMN } from './PageFrame';
 
 function TabBar({ state, navigation, insets }: BottomTabBarProps) {
@@ -24,6 +25,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               role="tab"
               aria-selected={isSelected}
               onPress={() => navigation.navigate(name)}
+              {...pressedBySpace(() => navigation.navigate(name))}
               className="min-w-fit flex-1 items-center gap-2 px-2 py-8 active:opacity-70"
             >
               <View className={classes('rounded-pill px-12 py-4', isSelected && 'bg-brand-tint')}>

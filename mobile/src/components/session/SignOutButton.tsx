@@ -7,7 +7,7 @@ import { SESSION_WORDS as words } from '@/locales/session';
 import { signOut } from '@/services/session';
 import { useUnsentCount } from '@/stores/drafts/store';
 
-export function SignOutButton({ onSignedOut }: { onSignedOut?: () => void }) {
+export function SignOutButton() {
   const [isAsking, setIsAsking] = useState(false);
   const unsentCount = useUnsentCount();
   return (
@@ -25,7 +25,7 @@ export function SignOutButton({ onSignedOut }: { onSignedOut?: () => void }) {
         message={words.signOutHint}
         confirmLabel={words.signOut}
         tone="alert"
-        onConfirm={() => void signOut().then(onSignedOut)}
+        onConfirm={signOut}
         onCancel={() => setIsAsking(false)}
       >
         {unsentCount > 0 && <Banner tone="warning" message={words.unsent(unsentCount)} />}

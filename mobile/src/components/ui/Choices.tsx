@@ -1,6 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import { Pressable, View } from 'react-native';
 import { classes } from '@/utils/classes';
+import { pressedBySpace } from '@/utils/keys';
 import { FieldNote } from './FieldNote';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -38,6 +39,7 @@ export function ChoiceChips<Value>({
               role="radio"
               aria-checked={isChosen}
               onPress={() => onChange(option.value)}
+              {...pressedBySpace(() => onChange(option.value))}
               className="max-w-full py-4 active:opacity-70"
             >
               <View
@@ -88,6 +90,7 @@ export function Segments<Value>({
                 ? { role: 'tab', 'aria-selected': isChosen }
                 : { role: 'radio', 'aria-checked': isChosen })}
               onPress={() => onChange(option.value)}
+              {...pressedBySpace(() => onChange(option.value))}
               className={classes(
                 'min-h-[44px] min-w-[30%] max-w-full grow justify-center rounded-[6px] border px-8 py-4 active:opacity-70',
                 isChosen ? 'border-brand bg-brand-tint' : 'border-transparent',

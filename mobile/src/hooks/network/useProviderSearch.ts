@@ -43,7 +43,8 @@ export function useProviderSearch() {
     enabled: canSearch,
   });
   const providers = results.data?.pages.flatMap(({ items }) => items) ?? [];
-  const whichState = !position && results.error instanceof ServerFailure ? results.error.fields.uf : undefined;
+  const whichState =
+    !position && results.error instanceof ServerFailure ? results.error.fields.uf : undefined;
 
   return {
     filters: { ...filters, place: typedPlace },
