@@ -6,6 +6,7 @@ import { Text } from '@/components/ui/Text';
 export function TermRow({ entry: { id, term, definition } }: { entry: GlossaryTerm }) {
   return (
     <ListRow
+      testID="term"
       title={term}
       aria-label={term}
       onPress={() => router.push({ pathname: '/glossary/[id]', params: { id } })}

@@ -12,7 +12,7 @@ export function TreatmentCard({ treatment }: { treatment: Treatment }) {
   const { id, status, startedAt, procedures, providerName } = treatment;
   const names = new Set(procedures.map(({ name, code }) => name ?? WORDS.code(code)));
   return (
-    <Card onPress={() => router.push({ pathname: '/treatments/[id]', params: { id } })}>
+    <Card testID="treatment" onPress={() => router.push({ pathname: '/treatments/[id]', params: { id } })}>
       <View className="flex-row flex-wrap items-center justify-between gap-8">
         <StatusChip {...statusLook(status)} />
         <Text variant="note" tone="muted">
