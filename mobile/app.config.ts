@@ -3,10 +3,14 @@ import type { ExpoConfig } from 'expo/config';
 const name = process.env.APP_NAME ?? 'Meu Dental';
 const appId = process.env.APP_ID ?? 'com.example.dentalmember';
 const images = process.env.APP_IMAGES ?? './assets';
-const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL;
+const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL?.replace(/\/+$/, '') || undefined;
+/** Set for the web build alone, which calls the server that serves it. */
+const webPath = process.env.APP_WEB_PATH;
 
-if (process.env.NODE_ENV === 'production' && serverUrl && !serverUrl.startsWith('https://')) {
-  throw new Error(`A release needs an https:// address in EXPO_PUBLIC_SERVER_URL, not ${serverUrl}`);
+if (process.env.NODE_ENV === 'production' && !webPath && !serverUrl?.startsWith('https://')) {
+  throw new Error(
+    `A release needs an https:// address in EXPO_PUBLIC_SERVER_URL, which is ${serverUrl ?? 'not set'}.`,
+  );
 }
 
 const DARK_PAGE = '#0b0f10';
@@ -33,12 +37,26 @@ const config: ExpoConfig = {
       foregroundImage: `${images}/icon-foreground.png`,
       monochromeImage: `${images}/icon-foreground.png`,
     },
-    blockedPermissions: ['RECORD_AUDIO', 'SYSTEM_ALERT_WINDOW', 'WRITE_SETTINGS'].map(
-      (permission) => `android.permission.${permission}`,
-    ),
+    blockedPermissions: [
+      'RECORD_AUDIO',
+      'SYSTEM_ALERT_WINDOW',
+      'WRITE_SETTINGS',
+      'RECEIVE_BOOT_COMPLETED',
+    ].map((permission) => `android.permission.${permission}`),
   },
   web: { output: 'single', favicon: `${images}/favicon.png`, lang: 'pt-BR' },
+  extra: { serverUrl },
+  locales: {
+    en: {
+      ios: {
+        NSCameraUsageDescription: 'To photograph receipts and documents.',
+        NSPhotoLibraryUsageDescription: 'To attach photos of receipts and documents.',
+        NSLocationWhenInUseUsageDescription: 'To show the dentists nearest to you.',
+      },
+    },
+  },
   plugins: [
+    './plugins/withPrivateIos',
     'expo-router',
     ['expo-localization', { supportedLocales: ['pt-BR', 'en'] }],
     ['expo-secure-store', { faceIDPermission: false }],
@@ -72,8 +90,7 @@ const config: ExpoConfig = {
   experiments: {
     typedRoutes: true,
     reactCompiler: true,
-    // Only the web build lives under a path. On a phone it would also move the bundled assets.
-    baseUrl: process.env.APP_WEB_PATH,
+    baseUrl: webPath,
   },
 };
 

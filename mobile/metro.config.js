@@ -3,6 +3,9 @@ const { withNativeWind } = require('nativewind/metro');
 
 const config = getDefaultConfig(__dirname);
 
+// The web build holds a copy of the app's settings, which Metro would otherwise keep from an earlier build.
+config.cacheVersion = [process.env.APP_NAME, process.env.EXPO_PUBLIC_SERVER_URL].join();
+
 // A module runs when it is first used, so the card waits for no form, HTTP or socket library.
 config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },

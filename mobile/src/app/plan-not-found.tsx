@@ -1,6 +1,6 @@
 import { formatPhone } from '@dental/domain/input/display';
-import Phone from 'lucide-react-native/icons/phone';
 import { View } from 'react-native';
+import { CallButton } from '@/components/app/CallButton';
 import { Page } from '@/components/app/Page';
 import { Button } from '@/components/ui/Button';
 import { Loaded } from '@/components/ui/States';
@@ -22,11 +22,7 @@ export default function PlanNotFoundRoute() {
       <Loaded query={insurer}>
         {({ servicePhone, ombudsmanPhone }) => (
           <View className="gap-12">
-            <Button
-              label={words.call(formatPhone(servicePhone))}
-              icon={Phone}
-              onPress={() => dial(servicePhone)}
-            />
+            <CallButton phone={servicePhone} />
             <Button
               label={words.callOmbudsman(formatPhone(ombudsmanPhone))}
               variant="soft"

@@ -3,13 +3,13 @@ import { Platform } from 'react-native';
 
 const DEVELOPMENT_PORT = 4000;
 
-function defaultAddress() {
+function serverAddress(): string {
   if (Platform.OS === 'web' && !__DEV__) return window.location.origin;
-  // In development the server runs beside Metro.
-  const host = Constants.expoConfig?.hostUri?.split(':')[0] ?? 'localhost';
-  return `http://${host}:${DEVELOPMENT_PORT}`;
+  const { extra, hostUri = 'localhost' } = Constants.expoConfig ?? {};
+  // A release is not built without the setting. In development the server runs beside Metro.
+  return extra?.serverUrl ?? `http://${hostUri.split(':')[0]}:${DEVELOPMENT_PORT}`;
 }
 
-export const SERVER_URL = (process.env.EXPO_PUBLIC_SERVER_URL || defaultAddress()).replace(/\/+$/, '');
+export const SERVER_URL = serverAddress();
 
 export const REQUEST_TIMEOUT_MS = 15_000;

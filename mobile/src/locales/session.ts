@@ -14,7 +14,6 @@ export const SESSION_WORDS = inDeviceLanguage(
       planNotFound: 'Plano não encontrado',
       planNotFoundHint:
         'Não há plano ligado a este CPF. Se a adesão é recente, ela pode não ter chegado ao cadastro. Fale com a gente.',
-      call: (phone: string) => `Ligar para ${phone}`,
       callOmbudsman: (phone: string) => `Ouvidoria: ${phone}`,
       otherAccount: 'Entrar com outro CPF',
       signOut: 'Sair',
@@ -36,7 +35,6 @@ export const SESSION_WORDS = inDeviceLanguage(
       planNotFound: 'Plan not found',
       planNotFoundHint:
         'No plan is linked to this CPF. If you joined recently, it may not be on file yet. Talk to us.',
-      call: (phone) => `Call ${phone}`,
       callOmbudsman: (phone) => `Ombudsman: ${phone}`,
       otherAccount: 'Sign in with another CPF',
       signOut: 'Sign out',
