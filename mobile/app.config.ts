@@ -4,14 +4,6 @@ const name = process.env.APP_NAME ?? 'Meu Dental';
 const appId = process.env.APP_ID ?? 'com.example.dentalmember';
 const images = process.env.APP_IMAGES ?? './assets';
 const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL?.replace(/\/+$/, '') || undefined;
-/** Set for the web build alone, which calls the server that serves it. */
-const webPath = process.env.APP_WEB_PATH;
-
-if (process.env.NODE_ENV === 'production' && !webPath && !serverUrl?.startsWith('https://')) {
-  throw new Error(
-    `A release needs an https:// address in EXPO_PUBLIC_SERVER_URL, which is ${serverUrl ?? 'not set'}.`,
-  );
-}
 
 const DARK_PAGE = '#0b0f10';
 const ICON_GROUND = '#08786e';
@@ -45,7 +37,7 @@ const config: ExpoConfig = {
     ].map((permission) => `android.permission.${permission}`),
   },
   web: { output: 'single', favicon: `${images}/favicon.png`, lang: 'pt-BR' },
-  extra: { serverUrl },
+  extra: { serverUrl, developmentPort: process.env.PORT ?? '4000' },
   locales: {
     en: {
       ios: {
@@ -90,7 +82,8 @@ const config: ExpoConfig = {
   experiments: {
     typedRoutes: true,
     reactCompiler: true,
-    baseUrl: webPath,
+    // Set for the web build alone.
+    baseUrl: process.env.APP_WEB_PATH,
   },
 };
 

@@ -3,13 +3,19 @@ const { withNativeWind } = require('nativewind/metro');
 
 const config = getDefaultConfig(__dirname);
 
-// The web build holds a copy of the app's settings, which Metro would otherwise keep from an earlier build.
-config.cacheVersion = [process.env.APP_NAME, process.env.EXPO_PUBLIC_SERVER_URL].join();
+// The web build holds a copy of the app's name, which Metro would otherwise keep from an earlier build.
+config.cacheVersion = process.env.APP_NAME ?? config.cacheVersion;
 
-// A module runs when it is first used, so the card waits for no form, HTTP or socket library.
-config.transformer.getTransformOptions = async () => ({
-  transform: { experimentalImportSupport: true, inlineRequires: true },
-});
+config.transformer.getTransformOptions = async (_entries, { dev, platform }) => {
+  const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL;
+  if (!dev && platform !== 'web' && !serverUrl?.startsWith('https://')) {
+    throw new Error(
+      `A release needs an https:// address in EXPO_PUBLIC_SERVER_URL, which is ${serverUrl || 'not set'}.`,
+    );
+  }
+  // A module runs when it is first used, so the card waits for no form, HTTP or socket library.
+  return { transform: { experimentalImportSupport: true, inlineRequires: true } };
+};
 
 /** Large modules that libraries import and this app never reaches: zod's translations, and QR logos. */
 const UNUSED = [

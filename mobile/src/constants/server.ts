@@ -1,13 +1,11 @@
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 
-const DEVELOPMENT_PORT = 4000;
-
 function serverAddress(): string {
   if (Platform.OS === 'web' && !__DEV__) return window.location.origin;
   const { extra, hostUri = 'localhost' } = Constants.expoConfig ?? {};
   // A release is not built without the setting. In development the server runs beside Metro.
-  return extra?.serverUrl ?? `http://${hostUri.split(':')[0]}:${DEVELOPMENT_PORT}`;
+  return extra?.serverUrl ?? `http://${hostUri.split(':')[0]}:${extra?.developmentPort}`;
 }
 
 export const SERVER_URL = serverAddress();
