@@ -15,8 +15,11 @@ import { isRefusal, uploadFilesOf } from './uploads';
 /** The sign-in that a send belongs to. Its signal fires as that ends, so nothing leaves under the next. */
 export type Sender = { account: string; signal: AbortSignal };
 
-const giveBack = (id: string, { message, fields }: Refusal) =>
-  changeDraft(id, { stage: 'editing', refusal: { message, fields } });
+function giveBack(id: string, { message, fields }: Refusal) {
+  // A list has no fields to show them at, and the first one says more than the general message.
+  const [cause = message] = Object.values(fields);
+  return changeDraft(id, { stage: 'editing', refusal: { message: cause, fields } });
+}
 
 async function settle(id: string, request: ReimbursementRequest) {
   if (!getDraft(id)) return;
@@ -49,13 +52,11 @@ async function postingOf(draft: Draft, { account, signal }: Sender) {
 }
 
 async function answerRefusal(draft: Draft, failure: ServerFailure, signal: AbortSignal) {
-  if (failure.code === 'upload_missing') {
-    const isCleared = (index: number) => `attachmentUrls.${index}` in failure.fields;
-    await changeFiles(draft.id, (files) =>
-      files.map((file, at) => (isCleared(at) ? { ...file, url: null } : file)),
-    );
-    return changeDraft(draft.id, { stage: 'queued' });
-  }
+  const isFaulted = (index: number) => `attachmentUrls.${index}` in failure.fields;
+  await changeFiles(draft.id, (files) =>
+    files.map((file, at) => (isFaulted(at) ? { ...file, url: null } : file)),
+  );
+  if (failure.code === 'upload_missing') return changeDraft(draft.id, { stage: 'queued' });
   // An earlier form of this draft got through after all, or left from another browser tab.
   if (failure.code === 'id_reused' && (await settleIfArrived(draft, signal))) return;
   await giveBack(draft.id, failure);

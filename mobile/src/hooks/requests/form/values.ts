@@ -10,7 +10,7 @@ export type RequestValues = Answers & Payout;
 export type RequestField = FieldPath<RequestValues>;
 
 export const STEP_FIELDS: Record<Step, RequestField[]> = {
-  start: ['type', 'memberId', 'serviceDate'],
+  start: ['priorRequestId', 'type', 'memberId', 'serviceDate'],
   dentist: ['providerName', 'providerCro', 'providerTaxId'],
   procedures: ['procedureCodes', 'amountBRL', 'teeth'],
   documents: [],

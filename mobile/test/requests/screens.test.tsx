@@ -1,0 +1,140 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { getDocumentAsync } from 'expo-document-picker';
+import * as ImagePicker from 'expo-image-picker';
+import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { shareAsync } from 'expo-sharing';
+import { BackHandler, Platform } from 'react-native';
+import HubRoute from '@/app/(member)/(tabs)/reimbursement';
+import DetailRoute from '@/app/(member)/requests/[id]/index';
+import NewRoute from '@/app/(member)/requests/new';
+import { dateMask } from '@/components/requests/form/dateMask';
+import { keyValue } from '@/device/keyValue';
+import { MembershipContext } from '@/hooks/members';
+import { serverData } from '@/services/serverData';
+import { formatWithMask } from 'react-native-mask-input';
+import { membership } from '../support/family';
+import { cachedPhoto, REQUEST, resetPhone, scriptServer, settle, startApp } from './support';
+
+jest.mock('expo-image-picker', () => ({
+  requestCameraPermissionsAsync: jest.fn(),
+  launchCameraAsync: jest.fn(),
+}));
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('@/device/notifications/systemNotices', () => ({ systemNotices: { onTap: () => () => {} } }));
+jest.mock('@/device/pickers/datePicker', () => ({ DatePicker: 'DatePicker' }));
+
+const rest = () => act(() => settle(50));
+
+async function open(initialUrl, plan = membership.plan) {
+  await startApp();
+  const wrapper = ({ children }) => (
+    <QueryClientProvider client={serverData}>
+      <MembershipContext value={{ ...membership, plan }}>{children}</MembershipContext>
+    </QueryClientProvider>
+  );
+  const routes = { reimbursement: HubRoute, 'requests/new': NewRoute, 'requests/[id]/index': DetailRoute };
+  renderRouter(routes, { initialUrl, wrapper });
+  jest.setSystemTime(new Date('2027-02-01T15:00:00Z'));
+  await rest();
+}
+
+async function press(name) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+  await rest();
+}
+
+const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
+
+async function fillUpToDocuments() {
+  await open('/reimbursement');
+  await press('New');
+  await press('Choose on the calendar');
+  act(() => screen.UNSAFE_getByType('DatePicker').props.onConfirm(new Date(2027, 0, 31, 23, 59)));
+  expect(screen.getByDisplayValue('31/01/2027')).toBeOnTheScreen();
+  await press('Continue');
+  type('Name of the dentist or clinic', 'Clínica Exemplo');
+  type('CRO', 'sp1');
+  await press('Continue');
+  await press('Add procedure');
+  await press(/Restauração em resina/);
+  type('Amount paid (R$)', '100');
+  await press('Continue');
+}
+
+beforeEach(resetPhone);
+
+test('a refund goes from the hub to its protocol, and its draft is on disk before the camera opens', async () => {
+  const callsTo = scriptServer();
+  await fillUpToDocuments();
+  let storedAtLaunch;
+  ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
+  ImagePicker.launchCameraAsync.mockImplementation(async () => {
+    const key = (await keyValue.getAllKeys()).find((name) => name.startsWith('draft.'));
+    storedAtLaunch = JSON.parse(await keyValue.getItem(key));
+    return { assets: [cachedPhoto()] };
+  });
+  await press('Camera');
+  expect(storedAtLaunch).toMatchObject({ isPicking: true, step: 'documents', answers: { amountBRL: '100' } });
+  await press('Continue');
+  type('Pix key', '000.000.101-54');
+  await press('Continue');
+  expect(screen.getByText('R$ 80,00')).toBeOnTheScreen();
+  await press('Submit request');
+  expect(await screen.findByText(REQUEST.protocol)).toBeOnTheScreen();
+  expect(callsTo('POST /requests')).toMatchObject([
+    { body: { serviceDate: '2027-01-31', pixKey: '00000010154' } },
+  ]);
+});
+
+test('a denied camera offers the file picker, and the back button goes back one step', async () => {
+  scriptServer();
+  const backListeners = jest.spyOn(BackHandler, 'addEventListener');
+  await fillUpToDocuments();
+  ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: false });
+  getDocumentAsync.mockResolvedValue({
+    assets: [{ ...cachedPhoto(), name: 'nota.pdf', mimeType: 'application/pdf', size: 5 }],
+  });
+  await press('Camera');
+  await press('Choose a file');
+  expect(screen.getByText('nota.pdf')).toBeOnTheScreen();
+  expect(ImagePicker.launchCameraAsync).not.toHaveBeenCalled();
+
+  if (Platform.OS === 'android') act(() => expect(backListeners.mock.lastCall[1]()).toBe(true));
+  else await press('Back');
+  expect(await screen.findByDisplayValue('100')).toBeOnTheScreen();
+});
+
+test('a plan without reimbursement has no "New"', async () => {
+  scriptServer();
+  await open('/reimbursement', { ...membership.plan, reimbursementCovered: false });
+  expect(screen.getByText('Your plan does not include reimbursement')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'New' })).toBeNull();
+});
+
+test('the detail lists what is missing, and hands its PDF to the share sheet', async () => {
+  scriptServer({
+    'GET /requests/request': () => [
+      200,
+      { ...REQUEST, status: 'pending_docs', pendingDocuments: ['Radiografia'] },
+    ],
+    'GET /requests/request/pdf': () => [200, new TextEncoder().encode('%PDF-').buffer],
+  });
+  await open('/requests/request');
+  expect(await screen.findByText('Radiografia')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Add document' })).toBeOnTheScreen();
+  await press('Save as PDF');
+  expect(shareAsync).toHaveBeenCalledWith(
+    expect.stringMatching(`^file:.*/${REQUEST.protocol}.pdf$`),
+    expect.objectContaining({ mimeType: 'application/pdf' }),
+  );
+});
+
+test.each([
+  ['10032027', '10/03/2027'],
+  ['10/032', '10/03/2'],
+  ['1/3/2027', '1/3/2027'],
+  ['2027-03-10', '2027-03-10'],
+])('the date mask shows %s as %s', (text, masked) => {
+  expect(formatWithMask({ text, mask: dateMask }).masked).toBe(masked);
+});
