@@ -12,8 +12,9 @@ import { LANGUAGE } from '@/locales/language';
 import { decisionDrafts, type DecisionDraft } from '@/stores/work';
 import type { Move, Mover } from './review';
 
-export const linesOf = (text: string) =>
-  [...new Set(text.split('\n').map((line) => line.trim()))].filter(Boolean);
+const STOCK_REASONS = ESTIMATE_WORDS[LANGUAGE].limitedBy;
+
+const linesOf = (text: string) => [...new Set(text.split('\n').map((line) => line.trim()))].filter(Boolean);
 
 /** An approval of the estimate, explained by what limited it. */
 function prefilled({ estimate: { figure } }: Review): DecisionDraft {
@@ -21,7 +22,7 @@ function prefilled({ estimate: { figure } }: Review): DecisionDraft {
   return {
     status: 'approved',
     amount: figure ? formatAmount(figure.centavos) : '',
-    shortfall: isShort ? ESTIMATE_WORDS[LANGUAGE].limitedBy[figure.limitedBy] : '',
+    shortfall: isShort ? STOCK_REASONS[figure.limitedBy] : '',
     denial: '',
     documents: '',
     note: '',
@@ -104,8 +105,7 @@ export function useDecisionForm(review: Review, mover: Mover) {
 
   /** The estimate's explanation would be untrue of any other amount. */
   function dropStockReason() {
-    const { shortfall } = prefilled(review);
-    if (form.getValues('shortfall') === shortfall) form.setValue('shortfall', '');
+    if (Object.values(STOCK_REASONS).includes(form.getValues('shortfall'))) form.setValue('shortfall', '');
   }
 
   const approvedBRL = typedAmountBRL.safeParse(amount).data;

@@ -1,0 +1,51 @@
+import { expectAccessible } from '../support/app';
+import { expect, LOGINS, test } from '../support/fixtures';
+import { familyOf, fileRequest } from '../support/refundApi';
+
+const LOOKS = [
+  { colorScheme: 'light', width: 1280 },
+  { colorScheme: 'dark', width: 320 },
+] as const;
+
+for (const { colorScheme, width } of LOOKS) {
+  test(`every console page is accessible and fits ${width} points, in ${colorScheme}`, async ({
+    openConsole,
+    apiAs,
+  }) => {
+    const [desk, holder] = await Promise.all([openConsole(LOGINS.admin), apiAs(LOGINS.holder)]);
+    const { member } = await familyOf(holder);
+    const { id } = await fileRequest(holder, `Clínica ${'Odontológica'.repeat(12)}`);
+    await desk.setViewportSize({ width, height: 800 });
+    await desk.emulateMedia({ colorScheme });
+    const paths = [
+      'requests',
+      `requests/${id}`,
+      'batches',
+      `chats/${member.id}`,
+      'members',
+      `members/${member.id}`,
+      'accounts',
+      'audit',
+      'nowhere',
+    ];
+    for (const path of paths) {
+      await desk.goto(`/console/${path}`);
+      await expect(desk.getByRole('heading', { level: 1 })).toBeVisible();
+      await expect(desk.getByText('Loading…')).toHaveCount(0);
+      await expectAccessible(desk);
+      expect(await desk.evaluate(() => document.documentElement.scrollWidth), path).toBeLessThanOrEqual(
+        width,
+      );
+    }
+  });
+}
+
+test('a page that cannot load says so, and loads on a retry', async ({ openConsole }) => {
+  const desk = await openConsole();
+  await desk.route('**/staff/batches', (route) => route.abort());
+  await desk.getByRole('link', { name: 'Payments' }).click();
+  await expect(desk.getByRole('alert')).toContainText('The server did not answer.');
+  await desk.unrouteAll();
+  await desk.getByRole('button', { name: 'Try again' }).click();
+  await expect(desk.getByRole('button', { name: 'Create batch' })).toBeVisible();
+});
