@@ -30,7 +30,7 @@ export function Table<Row>({ label, columns, rows, keyOf }: TableProps<Row>) {
           {rows.map((row) => (
             <tr
               key={keyOf(row)}
-              className="relative has-[[data-row]:hover]:bg-recessed max-md:block max-md:p-12 md:h-48"
+              className="relative has-[[data-row]:hover]:shadow-[inset_3px_0_var(--brand)] max-md:block max-md:p-12 md:h-48"
             >
               {columns.map(({ title, cell, isEnd }, index) => (
                 <td
@@ -59,7 +59,7 @@ export function Table<Row>({ label, columns, rows, keyOf }: TableProps<Row>) {
 export const RowLink = (props: LinkProps) => (
   <Link
     data-row
-    className="font-semibold [overflow-wrap:anywhere] after:absolute after:inset-0 focus-visible:outline-none focus-visible:after:outline focus-visible:after:outline-2 focus-visible:after:-outline-offset-2 focus-visible:after:outline-brand"
+    className="font-semibold [overflow-wrap:anywhere] hover:underline after:absolute after:inset-0 focus-visible:outline-none focus-visible:after:outline focus-visible:after:outline-2 focus-visible:after:-outline-offset-2 focus-visible:after:outline-brand"
     {...props}
   />
 );
