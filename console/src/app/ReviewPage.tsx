@@ -58,22 +58,26 @@ function Desk({ review }: { review: Review }) {
       actions={<Button {...nextButton} variant="outline" />}
     >
       <FailureBanner error={next.error} />
-      <Cautions review={review} />
-      <div className="grid items-start gap-16 md:grid-cols-[minmax(0,1fr)_340px] xl:grid-cols-[minmax(0,1fr)_280px_330px] 2xl:grid-cols-[minmax(0,1fr)_340px_380px]">
+      <div className="grid items-start gap-16 md:grid-cols-[minmax(0,1fr)_340px] xl:grid-cols-[minmax(0,1fr)_626px] 2xl:grid-cols-[minmax(0,1fr)_720px]">
         <FileViewer
           urls={request.attachmentUrls}
-          className="h-[70dvh] min-h-[360px] md:sticky md:top-16 md:row-span-2 md:h-[calc(100dvh-160px)] xl:row-span-1"
+          className="h-[70dvh] min-h-[360px] md:sticky md:top-16 md:h-[calc(100dvh-160px)]"
         />
         <div className="flex min-w-0 flex-col gap-16">
-          <ServiceCard review={review} />
-          <BeneficiaryCard review={review} />
-          <PayoutCard request={request} />
-        </div>
-        <div className="flex min-w-0 flex-col gap-16">
-          <DecisionCard review={review} next={nextButton} />
-          <Card title={REVIEW_WORDS.history}>
-            <History events={request.history} />
-          </Card>
+          <Cautions review={review} />
+          <div className="grid grid-cols-1 items-start gap-16 xl:grid-cols-[minmax(0,28fr)_minmax(0,33fr)]">
+            <div className="flex flex-col gap-16">
+              <ServiceCard review={review} />
+              <BeneficiaryCard review={review} />
+              <PayoutCard request={request} />
+            </div>
+            <div className="flex flex-col gap-16">
+              <DecisionCard review={review} next={nextButton} />
+              <Card title={REVIEW_WORDS.history}>
+                <History events={request.history} />
+              </Card>
+            </div>
+          </div>
         </div>
       </div>
     </Page>

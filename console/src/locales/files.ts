@@ -12,6 +12,7 @@ export const FILE_WORDS = inBrowserLanguage(
       zoomOut: 'Reduzir',
       rotate: 'Girar',
       download: 'Baixar',
+      fullScreen: 'Tela cheia',
     },
     {
       files: 'Files',
@@ -22,6 +23,7 @@ export const FILE_WORDS = inBrowserLanguage(
       zoomOut: 'Zoom out',
       rotate: 'Rotate',
       download: 'Download',
+      fullScreen: 'Full screen',
     },
   ),
 );

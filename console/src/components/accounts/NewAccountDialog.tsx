@@ -20,7 +20,7 @@ const Credentials = ({ account, password, totpUri, onClose }: StaffCredentials &
     <Copyable name={SESSION_WORDS.password} value={password} />
     <figure className="flex flex-col items-center gap-4">
       <QRCodeSVG value={totpUri} size={200} marginSize={4} aria-label={WORDS.scan} className="rounded-card" />
-      <figcaption className="text-muted">{WORDS.scan}</figcaption>
+      <figcaption className="text-center text-muted">{WORDS.scan}</figcaption>
     </figure>
     <Copyable name={WORDS.secret} value={new URL(totpUri).searchParams.get('secret') ?? totpUri} />
     <Button label={WORDS.handedOver} className="shrink-0" onClick={onClose} />

@@ -20,7 +20,7 @@ export const Page = ({ eyebrow, title, tabTitle = title, subtitle, actions, chil
         <h1 className="text-headline font-bold md:text-title">{title}</h1>
         {subtitle && <div className="text-muted">{subtitle}</div>}
       </div>
-      {actions && <div className="flex flex-wrap gap-8">{actions}</div>}
+      {actions && <div className="flex flex-wrap gap-8 max-sm:w-full max-sm:*:grow">{actions}</div>}
     </header>
     {children}
   </>

@@ -1,44 +1,64 @@
 import { isPdf } from '@dental/domain/rules/attachments';
 import clsx from 'clsx';
-import { Download, FileText, Image } from 'lucide-react';
-import { useState } from 'react';
-import { buttonLook } from '@/components/ui/Button';
+import { Download, FileText, Image, Maximize } from 'lucide-react';
+import { useRef, useState } from 'react';
+import { buttonLook, IconButton } from '@/components/ui/Button';
 import { SURFACE } from '@/components/ui/Card';
 import { Chip, Chips } from '@/components/ui/Chips';
 import { Loaded } from '@/components/ui/States';
 import { useFileAddress } from '@/hooks/files';
 import { useShortcut } from '@/hooks/useShortcut';
 import { FILE_WORDS as WORDS } from '@/locales/files';
-import { ZoomableImage } from './ZoomableImage';
+import { ZoomableImage, Maximize } from './ZoomableImage';
+
+const MAX_NAMED_FILES = 2;
 
 const nameOf = (url: string, index: number) => (isPdf(url) ? WORDS.pdf : WORDS.image)(index + 1);
 
 /** One upload at a time. Only a file that is looked at is fetched, and so audited. */
 export function FileViewer({ urls, className }: { urls: string[]; className: string }) {
   const [shown, setShown] = useState(0);
+  const frame = useRef<HTMLElement>(null);
   const url = urls[shown] ?? '';
   const name = nameOf(url, shown);
   const address = useFileAddress(url);
   useShortcut('f', () => setShown((shown + 1) % urls.length));
 
   return (
-    <section aria-label={WORDS.files} className={clsx(SURFACE, 'flex flex-col overflow-hidden', className)}>
-      <div className="flex min-h-[57px] items-center justify-between gap-8 border-b p-8">
+    <section
+      ref={frame}
+      aria-label={WORDS.files}
+      className={clsx(SURFACE, 'flex flex-col overflow-hidden', className)}
+    >
+      <div className="flex min-h-[57px] items-center border-b p-8">
         <Chips label={WORDS.files}>
           {urls.map((each, index) => (
-            <Chip key={each} isOn={index === shown} onClick={() => setShown(index)}>
+            <Chip
+              key={each}
+              aria-label={nameOf(each, index)}
+              isOn={index === shown}
+              onClick={() => setShown(index)}
+            >
               {isPdf(each) ? <FileText size={16} /> : <Image size={16} />}
-              {nameOf(each, index)}
+              {urls.length > MAX_NAMED_FILES ? index + 1 : nameOf(each, index)}
             </Chip>
           ))}
         </Chips>
+        <IconButton
+          label={WORDS.fullScreen}
+          icon={Maximize}
+          className="ml-auto max-md:hidden"
+          onClick={() =>
+            document.fullscreenElement ? document.exitFullscreen() : frame.current?.requestFullscreen()
+          }
+        />
         {address.data && (
           <a
             href={address.data}
             download={url.split('/').at(-1)}
             aria-label={WORDS.download}
             title={WORDS.download}
-            className={buttonLook({ variant: 'ghost', tone: 'neutral' }, 'shrink-0')}
+            className={buttonLook({ variant: 'ghost', tone: 'neutral' }, 'shrink-0 max-md:ml-auto')}
           >
             <Download size={18} />
           </a>

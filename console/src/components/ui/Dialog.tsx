@@ -45,7 +45,7 @@ type DialogActionsProps = { label: string; tone?: AnyTone; action: Action; onClo
 export const DialogActions = ({ label, tone, action, onClose }: DialogActionsProps) => (
   <>
     <FailureBanner error={action.error} />
-    <div className="flex flex-wrap justify-end gap-8">
+    <div className="flex flex-wrap justify-end gap-8 max-sm:*:grow">
       <Button label={COMMON_WORDS.cancel} variant="ghost" tone="neutral" onClick={onClose} />
       <Button label={label} type="submit" tone={tone} isBusy={action.isPending} />
     </div>

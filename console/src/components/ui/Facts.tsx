@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 
-/** Labelled values. One that is missing is left out. */
+/** Labelled values. One that is missing is left out, and a long one takes a line of its own. */
 export const Facts = ({ facts }: { facts: [label: string, value: ReactNode][] }) => (
-  <dl className="grid grid-cols-[fit-content(45%)_minmax(0,1fr)] gap-x-16 gap-y-4 tabular-nums">
+  <dl className="flex flex-col gap-4 tabular-nums">
     {facts
       .filter(([, value]) => value)
       .map(([label, value]) => (
-        <div key={label} className="contents">
+        <div key={label} className="flex flex-wrap justify-between gap-x-12">
           <dt className="text-muted">{label}</dt>
-          <dd className="text-right font-medium">{value}</dd>
+          <dd className="ml-auto min-w-0 text-right font-medium">{value}</dd>
         </div>
       ))}
   </dl>

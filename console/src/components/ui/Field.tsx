@@ -3,7 +3,7 @@ import { useId, type ComponentProps, type ReactNode } from 'react';
 
 export const CONTROL_LOOK = clsx(
   'block min-h-48 w-full min-w-0 rounded-control border border-field-line bg-card px-12 py-8 text-body md:min-h-40 md:text-label',
-  'placeholder:text-muted focus-visible:-outline-offset-1 aria-[invalid=true]:border-alert aria-[invalid=true]:outline-alert',
+  'text-ellipsis placeholder:text-muted focus-visible:-outline-offset-1 aria-[invalid=true]:border-alert aria-[invalid=true]:outline-alert',
 );
 
 type Labelled = { label: string; hint?: string; error?: string; className?: string };

@@ -1,6 +1,7 @@
 import clsx from 'clsx';
 import type { ReactNode } from 'react';
 import { Link, type LinkProps } from 'react-router';
+import { COMMON_WORDS } from '@/locales/common';
 import { SURFACE } from './Card';
 
 export type Column<Row> = { title: string; cell: (row: Row) => ReactNode; isEnd?: boolean };
@@ -15,7 +16,7 @@ type TableProps<Row> = {
 /** On a narrow screen each row stacks, with its column's title before each value. */
 export function Table<Row>({ label, columns, rows, keyOf }: TableProps<Row>) {
   return (
-    <div className={clsx(SURFACE, 'overflow-hidden')}>
+    <div className={clsx(SURFACE, 'overflow-x-auto')}>
       <table aria-label={label} className="w-full tabular-nums max-md:block">
         <thead className="border-b bg-recessed text-caption text-muted max-md:hidden">
           <tr>
@@ -35,13 +36,13 @@ export function Table<Row>({ label, columns, rows, keyOf }: TableProps<Row>) {
               {columns.map(({ title, cell, isEnd }, index) => (
                 <td
                   key={title}
-                  data-title={title}
+                  data-title={title === COMMON_WORDS.actions ? undefined : title}
                   className={clsx(
                     'py-2 empty:max-md:hidden md:px-12 md:py-4',
                     isEnd && 'text-right',
                     index === 0
                       ? 'max-md:block max-md:font-semibold'
-                      : 'items-center justify-between gap-16 before:mr-auto before:shrink-0 before:text-muted max-md:flex max-md:text-right max-md:before:content-[attr(data-title)]',
+                      : 'items-baseline justify-between gap-x-12 before:mr-auto before:shrink-0 before:text-muted max-md:flex max-md:text-right max-md:before:content-[attr(data-title)]',
                   )}
                 >
                   {cell(row)}
