@@ -9,7 +9,7 @@ import { Loaded } from '@/components/ui/States';
 import { useFileAddress } from '@/hooks/files';
 import { useShortcut } from '@/hooks/useShortcut';
 import { FILE_WORDS as WORDS } from '@/locales/files';
-import { ZoomableImage, Maximize } from './ZoomableImage';
+import { ZoomableImage } from './ZoomableImage';
 
 const MAX_NAMED_FILES = 2;
 

@@ -27,14 +27,17 @@ export function QueueTable({ items }: { items: QueueItem[] }) {
         {
           title: WORDS.due,
           cell: (request) => (
-            <span className="flex flex-wrap items-center gap-x-8 max-md:justify-end xl:flex-nowrap">
+            <span className="flex flex-wrap items-center gap-x-8 max-lg:justify-end xl:flex-nowrap">
               {formatDate(request.dueDate)}
               <DueChip request={request} today={today} />
             </span>
           ),
         },
         { title: COMMON_WORDS.status, cell: ({ status }) => <RequestStatusChip status={status} /> },
-        { title: WORDS.type, cell: ({ type }) => REQUEST_TYPE_NAMES[LANGUAGE][type] },
+        {
+          title: WORDS.type,
+          cell: ({ type }) => <span className="whitespace-nowrap">{REQUEST_TYPE_NAMES[LANGUAGE][type]}</span>,
+        },
         { title: WORDS.protocol, cell: ({ protocol }) => <span className="text-muted">{protocol}</span> },
         { title: WORDS.asked, isEnd: true, cell: ({ amountBRL }) => formatReais(amountBRL) },
       ]}

@@ -17,8 +17,8 @@ type TableProps<Row> = {
 export function Table<Row>({ label, columns, rows, keyOf }: TableProps<Row>) {
   return (
     <div className={clsx(SURFACE, 'overflow-x-auto')}>
-      <table aria-label={label} className="w-full tabular-nums max-md:block">
-        <thead className="border-b bg-recessed text-caption text-muted max-md:hidden">
+      <table aria-label={label} className="w-full tabular-nums max-lg:block">
+        <thead className="border-b bg-recessed text-caption text-muted max-lg:hidden">
           <tr>
             {columns.map(({ title, isEnd }) => (
               <th key={title} className={clsx('px-12 py-8 font-medium', isEnd ? 'text-right' : 'text-left')}>
@@ -27,22 +27,22 @@ export function Table<Row>({ label, columns, rows, keyOf }: TableProps<Row>) {
             ))}
           </tr>
         </thead>
-        <tbody className="divide-y max-md:block">
+        <tbody className="divide-y max-lg:block">
           {rows.map((row) => (
             <tr
               key={keyOf(row)}
-              className="relative has-[[data-row]:hover]:shadow-[inset_3px_0_var(--brand)] max-md:block max-md:p-12 md:h-48"
+              className="relative has-[[data-row]:hover]:shadow-[inset_3px_0_var(--brand)] grid-cols-1 gap-x-32 max-lg:grid max-lg:p-12 sm:grid-cols-2 lg:h-48"
             >
               {columns.map(({ title, cell, isEnd }, index) => (
                 <td
                   key={title}
                   data-title={title === COMMON_WORDS.actions ? undefined : title}
                   className={clsx(
-                    'py-2 empty:max-md:hidden md:px-12 md:py-4',
+                    'py-2 empty:max-lg:hidden lg:px-12 lg:py-4',
                     isEnd && 'text-right',
                     index === 0
-                      ? 'max-md:block max-md:font-semibold'
-                      : 'items-baseline justify-between gap-x-12 before:mr-auto before:shrink-0 before:text-muted max-md:flex max-md:text-right max-md:before:content-[attr(data-title)]',
+                      ? 'col-span-full max-lg:block max-lg:font-semibold'
+                      : 'items-baseline justify-between gap-x-12 before:mr-auto before:shrink-0 before:text-muted max-lg:flex max-lg:text-right max-lg:before:content-[attr(data-title)]',
                   )}
                 >
                   {cell(row)}
