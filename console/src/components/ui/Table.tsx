@@ -42,7 +42,7 @@ export function Table<Row>({ label, columns, rows, keyOf }: TableProps<Row>) {
                     isEnd && 'text-right',
                     index === 0
                       ? 'col-span-full max-lg:block max-lg:font-semibold'
-                      : 'items-baseline justify-between gap-x-12 before:mr-auto before:shrink-0 before:text-muted max-lg:flex max-lg:text-right max-lg:before:content-[attr(data-title)]',
+                      : 'items-center justify-between gap-x-12 [&:not([data-title])]:col-span-full before:mr-auto before:shrink-0 before:text-muted max-lg:flex max-lg:text-right max-lg:before:content-[attr(data-title)]',
                   )}
                 >
                   {cell(row)}
