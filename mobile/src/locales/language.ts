@@ -1,6 +1,6 @@
 import { languageOf, type Localized } from '@dental/domain/text/language';
-import { getLocales } from 'expo-localization';
+import { deviceLocale } from '@/utils/deviceLocale';
 
-export const LANGUAGE = languageOf(getLocales()[0]?.languageTag);
+export const LANGUAGE = languageOf(deviceLocale());
 
 export const inDeviceLanguage = <Words>(words: Localized<Words>) => words[LANGUAGE];

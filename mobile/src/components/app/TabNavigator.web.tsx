@@ -1,53 +1,34 @@
-import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
-import { Pressable, View } from 'react-native';
-import { Icon } from '@/components/ui/Icon';
-import { Text } from '@/components/ui/Text';
-import { TABS } from '@/constants/tabs';
-import { HOME_WORDS } from '@/locales/home';
-import { classes } from '@/utils/classes';
-import { pressedBySpace } from '@/utils/keys';
-import { PAGE_COLUMN } from './PageFrame';
+import { Navigator, TabRouter } from 'expo-router';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { AfterFirstPaint } from './AfterFirstPaint';
+import { WebTabBar } from './WebTabBar';
 
-function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+function Tabs() {
+  const { state, descriptors, navigation, NavigationContent } = Navigator.useContext();
+  const current = state.routes[state.index];
+  const [openedKeys, setOpenedKeys] = useState<string[]>([]);
+  if (current && !openedKeys.includes(current.key)) setOpenedKeys([...openedKeys, current.key]);
+
   return (
-    <View
-      role="navigation"
-      className="border-t border-line bg-recessed"
-      style={{ paddingBottom: insets.bottom }}
-    >
-      <View role="tablist" className={`${PAGE_COLUMN} flex-row`}>
-        {TABS.map(({ name, web }) => {
-          const isSelected = state.routes[state.index]?.name === name;
-          const tone = isSelected ? 'brand' : 'muted';
-          return (
-            <Pressable
-              key={name}
-              role="tab"
-              aria-selected={isSelected}
-              onPress={() => navigation.navigate(name)}
-              {...pressedBySpace(() => navigation.navigate(name))}
-              className="min-w-fit flex-1 items-center gap-2 px-2 py-8 active:opacity-70"
-            >
-              <View className={classes('rounded-pill px-12 py-4', isSelected && 'bg-brand-tint')}>
-                <Icon icon={web} size={22} tone={tone} />
-              </View>
-              {/* Like a phone's tab bar, it does not grow with the text size. */}
-              <Text
-                variant="caption"
-                tone={tone}
-                className="font-medium"
-                style={{ fontSize: 12, lineHeight: 16 }}
-              >
-                {HOME_WORDS.tabs[name]}
-              </Text>
-            </Pressable>
-          );
-        })}
-      </View>
-    </View>
+    <NavigationContent>
+      {openedKeys.map((key) => (
+        <View key={key} className="flex-1" style={key !== current?.key && { display: 'none' }}>
+          {descriptors[key]?.render()}
+        </View>
+      ))}
+      <AfterFirstPaint>
+        <WebTabBar current={current?.name} onOpen={(name) => navigation.navigate(name)} />
+      </AfterFirstPaint>
+    </NavigationContent>
   );
 }
 
+/** A tab is drawn when it is first opened, and keeps its state from then on. */
 export function TabNavigator() {
-  return <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />} />;
+  return (
+    <Navigator router={TabRouter} initialRouteName="index">
+      <Tabs />
+    </Navigator>
+  );
 }

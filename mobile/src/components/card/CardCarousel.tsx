@@ -3,6 +3,7 @@ import { useEffect, useRef } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { PAGE_WIDTH_PT } from '@/components/app/PageFrame';
 import { useBeneficiary, useMembership } from '@/hooks/members';
+import { useHasPainted } from '@/hooks/useHasPainted';
 import { CARD_WORDS } from '@/locales/card';
 import { chooseBeneficiary } from '@/stores/beneficiary';
 import { classes } from '@/utils/classes';
@@ -18,6 +19,7 @@ export function CardCarousel({ onShowQr }: { onShowQr: () => void }) {
   const index = beneficiaries.findIndex(({ id }) => id === chosen.id);
   const width = Math.min(useWindowDimensions().width, PAGE_WIDTH_PT);
   const isFocused = useIsFocused();
+  const hasPainted = useHasPainted();
   const pages = useRef<ScrollView>(null);
   const settling = useRef<ReturnType<typeof setTimeout>>(undefined);
 
@@ -52,13 +54,15 @@ export function CardCarousel({ onShowQr }: { onShowQr: () => void }) {
       >
         {beneficiaries.map((person) => (
           <View key={person.id} className="grow px-16" style={{ width }}>
-            <MemberCard
-              person={person}
-              onPress={() => {
-                chooseBeneficiary(person.id);
-                onShowQr();
-              }}
-            />
+            {(hasPainted || person.id === chosen.id) && (
+              <MemberCard
+                person={person}
+                onPress={() => {
+                  chooseBeneficiary(person.id);
+                  onShowQr();
+                }}
+              />
+            )}
           </View>
         ))}
       </ScrollView>

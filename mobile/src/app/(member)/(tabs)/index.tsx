@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
 import { View } from 'react-native';
+import { AfterFirstPaint } from '@/components/app/AfterFirstPaint';
 import { Page } from '@/components/app/Page';
 import { whenOpened } from '@/components/app/whenOpened';
 import { CompactCard } from '@/components/card/CompactCard';
@@ -37,8 +38,10 @@ function HomeScreen() {
         <BeneficiarySwitcher />
         <CompactCard person={beneficiary} onPress={() => router.navigate('/card')} />
       </View>
-      <NeedsYou />
-      <HomeTiles />
+      <AfterFirstPaint>
+        <NeedsYou />
+        <HomeTiles />
+      </AfterFirstPaint>
     </Page>
   );
 }

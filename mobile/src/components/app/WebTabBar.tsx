@@ -1,0 +1,44 @@
+import { Pressable, View } from 'react-native';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { TABS } from '@/constants/tabs';
+import { HOME_WORDS } from '@/locales/home';
+import { classes } from '@/utils/classes';
+import { pressedBySpace } from '@/utils/keys';
+import { PAGE_COLUMN } from './PageFrame';
+
+export function WebTabBar({ current, onOpen }: { current?: string; onOpen: (name: string) => void }) {
+  return (
+    <View role="navigation" className="border-t border-line bg-recessed">
+      <View role="tablist" className={`${PAGE_COLUMN} flex-row`}>
+        {TABS.map(({ name, web }) => {
+          const isSelected = current === name;
+          const tone = isSelected ? 'brand' : 'muted';
+          return (
+            <Pressable
+              key={name}
+              role="tab"
+              aria-selected={isSelected}
+              onPress={() => onOpen(name)}
+              {...pressedBySpace(() => onOpen(name))}
+              className="min-w-fit flex-1 items-center gap-2 px-2 py-8 active:opacity-70"
+            >
+              <View className={classes('rounded-pill px-12 py-4', isSelected && 'bg-brand-tint')}>
+                <Icon icon={web} size={22} tone={tone} />
+              </View>
+              {/* Like a phone's tab bar, it does not grow with the text size. */}
+              <Text
+                variant="caption"
+                tone={tone}
+                className="font-medium"
+                style={{ fontSize: 12, lineHeight: 16 }}
+              >
+                {HOME_WORDS.tabs[name]}
+              </Text>
+            </Pressable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
