@@ -79,6 +79,9 @@ test('a refund goes from the hub to its protocol, and its draft is on disk befor
   await press('Continue');
   type('Pix key', '000.000.101-54');
   await press('Continue');
+  expect(screen.getByText('Choose the type of key.')).toBeOnTheScreen();
+  fireEvent.press(screen.getByRole('radio', { name: 'CPF' }));
+  await press('Continue');
   expect(screen.getByText('R$ 80,00')).toBeOnTheScreen();
   await press('Submit request');
   expect(await screen.findByText(REQUEST.protocol)).toBeOnTheScreen();

@@ -52,7 +52,7 @@ export function ImageViewer({ uri, label, onClose }: ImageViewerProps) {
               contentFit="contain"
               allowDownscaling={false}
               onLoad={({ source }) => setAspectRatio(source.width / source.height)}
-              style={{ width, height: width / aspectRatio }}
+              style={{ width, height: width / aspectRatio, backgroundColor: 'white' }}
             />
           </ScrollView>
         </ScrollView>

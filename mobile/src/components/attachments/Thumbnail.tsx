@@ -52,7 +52,7 @@ export function Thumbnail({ file, label, size = 64 }: ThumbnailProps) {
         accessibilityLabel={label}
         cachePolicy="none"
         onError={() => setIsBroken(true)}
-        style={{ width: size, height: size }}
+        style={{ width: size, height: size, backgroundColor: 'white' }}
       />
     );
   }

@@ -1,3 +1,4 @@
+import { bankName } from '@dental/domain/input/banks';
 import { formatDate } from '@dental/domain/input/dates';
 import { formatPhone, formatTaxId } from '@dental/domain/input/display';
 import { formatReais } from '@dental/domain/input/money';
@@ -52,7 +53,10 @@ export const AmountFact = ({ facts }: FactsProps) => (
 );
 
 export function describePayout({ bank, pixKey, pixKeyType }: PayoutFacts) {
-  if (bank) return PAYOUT_WORDS.describeBank(bank.code, bank.branch, bank.account);
+  if (bank) {
+    const name = bankName(bank.code) ?? PAYOUT_WORDS.bank;
+    return `${name} (${bank.code})\n${PAYOUT_WORDS.describeAccount(bank.branch, bank.account)}`;
+  }
   if (!pixKey || !pixKeyType) return undefined;
   const key = pixKeyType === 'phone' ? formatPhone(pixKey) : formatTaxId(pixKey);
   return `Pix (${PIX_KEY_TYPE_NAMES[LANGUAGE][pixKeyType]}) ${key}`;

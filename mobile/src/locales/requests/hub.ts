@@ -6,7 +6,7 @@ export const HUB_WORDS = inDeviceLanguage(
     {
       eyebrow: 'Fora da rede',
       title: 'Reembolso',
-      hint: 'Peça o dinheiro de volta e acompanhe cada passo.',
+      hint: 'Faça o pedido e acompanhe cada passo.',
       create: 'Novo',
       kinds: 'Tipo de pedido',
       tabs: { refund: 'Reembolsos', prior: 'Prévias' },
@@ -38,7 +38,7 @@ export const HUB_WORDS = inDeviceLanguage(
     {
       eyebrow: 'Outside the network',
       title: 'Reimbursement',
-      hint: 'Ask for your money back and follow every step.',
+      hint: 'File a request and follow every step.',
       create: 'New',
       kinds: 'Type of request',
       tabs: { refund: 'Refunds', prior: 'Prior requests' },

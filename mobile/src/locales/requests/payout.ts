@@ -16,8 +16,8 @@ export const PAYOUT_WORDS = inDeviceLanguage(
       branch: 'Agência',
       account: 'Conta com dígito',
       accountHint: 'Como 012345-6. O dígito pode ser X.',
-      describeBank: (code: string, branch: string, account: string) =>
-        `Banco ${code} · agência ${branch} · conta ${account}`,
+      chooseKeyType: 'Escolha o tipo da chave.',
+      describeAccount: (branch: string, account: string) => `Agência ${branch} · conta ${account}`,
     },
     {
       last: 'Use the details of the last request',
@@ -32,7 +32,8 @@ export const PAYOUT_WORDS = inDeviceLanguage(
       branch: 'Branch',
       account: 'Account with check digit',
       accountHint: 'Like 012345-6. The check digit may be X.',
-      describeBank: (code, branch, account) => `Bank ${code} · branch ${branch} · account ${account}`,
+      chooseKeyType: 'Choose the type of key.',
+      describeAccount: (branch, account) => `Branch ${branch} · account ${account}`,
     },
   ),
 );

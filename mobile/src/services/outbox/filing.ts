@@ -36,7 +36,8 @@ export function serviceFacts(answers: Answers): ServiceFacts {
 }
 
 export function payoutFacts({ method, pixKeyType, pixKey, bank }: Payout): PayoutFacts {
-  if (method === 'pix') return { bank: null, pixKeyType, pixKey: parsePixKey(pixKeyType, pixKey) };
+  if (method === 'pix')
+    return { bank: null, pixKeyType, pixKey: pixKeyType && parsePixKey(pixKeyType, pixKey) };
   return {
     pixKeyType: null,
     pixKey: null,

@@ -59,7 +59,11 @@ async function answerRefusal(draft: Draft, failure: ServerFailure, signal: Abort
   if (failure.code === 'upload_missing') return changeDraft(draft.id, { stage: 'queued' });
   // An earlier form of this draft got through after all, or left from another browser tab.
   if (failure.code === 'id_reused' && (await settleIfArrived(draft, signal))) return;
-  await giveBack(draft.id, failure);
+  const { code, message, fields } = failure;
+  await giveBack(draft.id, {
+    message,
+    fields: code === 'prior_linked' ? { priorRequestId: message } : fields,
+  });
 }
 
 /** One try. It ends with the draft sent, given back to the member, or still queued for a later one. */

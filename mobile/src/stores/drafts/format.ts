@@ -24,7 +24,8 @@ export type Answers = {
 /** The rest of the form, which goes to secure storage. */
 export type Payout = {
   method: 'pix' | 'bank';
-  pixKeyType: PixKeyType;
+  /** It has no default: `11987654374` is one person's CPF and another's phone. */
+  pixKeyType: PixKeyType | null;
   pixKey: string;
   bank: { code: string; branch: string; account: string };
 };

@@ -1,5 +1,6 @@
 import { PIX_KEY_TYPES, type PixKeyType } from '@dental/domain/input/payout';
 import { PIX_KEY_TYPE_NAMES } from '@dental/domain/text/requests';
+import { useController } from 'react-hook-form';
 import { View, type InputModeOptions } from 'react-native';
 import { ChoiceChips, Segments } from '@/components/ui/Choices';
 import { FormField } from '@/components/ui/FormField';
@@ -24,12 +25,12 @@ const KEYPADS: Record<PixKeyType, InputModeOptions> = {
   random: 'text',
 };
 
-// The lengths keep a draft's payout data far below what a keychain entry may hold.
 export function PayoutStep({ form, onNext }: StepProps) {
   const { control, setValue, setValues, setFocus } = form;
   const values = useValues(control);
+  const keyType = useController({ control, name: 'pixKeyType' });
   const last = useLastUsed().payout;
-  // The full keyboard, since a check digit may be X.
+  // The full keyboard, since a check digit may be X. The lengths keep the data small enough for a keychain.
   const accountField = { control, autoCapitalize: 'characters', autoCorrect: false, maxLength: 30 } as const;
 
   return (
@@ -54,14 +55,14 @@ export function PayoutStep({ form, onNext }: StepProps) {
             label={PAYOUT_WORDS.pixKeyType}
             options={PIX_KEY_TYPES.map((value) => ({ value, label: PIX_KEY_TYPE_NAMES[LANGUAGE][value] }))}
             value={values.pixKeyType}
-            onChange={(type) => setValue('pixKeyType', type)}
+            error={keyType.fieldState.error?.message}
+            onChange={keyType.field.onChange}
           />
           <FormField
-            key="pixKey"
             control={control}
             name="pixKey"
             label={PAYOUT_WORDS.pixKey}
-            inputMode={KEYPADS[values.pixKeyType]}
+            inputMode={KEYPADS[values.pixKeyType ?? 'random']}
             autoCapitalize="none"
             autoCorrect={false}
             maxLength={100}

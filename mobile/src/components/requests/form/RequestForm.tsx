@@ -1,6 +1,6 @@
-import { useEffect, useRef } from 'react';
+import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
-import { Keyboard, View, type ScrollView } from 'react-native';
+import { View } from 'react-native';
 import { Page } from '@/components/app/Page';
 import { goBack } from '@/components/app/PageFrame';
 import { AttachmentsField } from '@/components/attachments/AttachmentsField';
@@ -9,8 +9,8 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { useRequestForm } from '@/hooks/requests/form/useRequestForm';
 import type { RequestValues } from '@/hooks/requests/form/values';
 import { filesProblem, useAttachments } from '@/hooks/requests/useAttachments';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useHardwareBack } from '@/hooks/useHardwareBack';
+import { useStepChange } from '@/hooks/useStepChange';
 import { FILING_WORDS } from '@/locales/requests/filing';
 import { STEPS } from '@/stores/drafts/format';
 import { useDraft } from '@/stores/drafts/store';
@@ -32,18 +32,15 @@ export function RequestForm({ id, openingValues }: { id: string; openingValues: 
   const draft = useDraft(id);
   const attachments = useAttachments(id);
   const type = useWatch({ control: form.control, name: 'type' });
-  const scrollRef = useRef<ScrollView>(null);
   const { title, hint } = FILING_WORDS.steps[step];
   const position = STEPS.indexOf(step) + 1;
   const progress = FILING_WORDS.progress(position, STEPS.length);
 
+  const stepName = `${progress}: ${title}`;
+  const { scrollRef, contentRef } = useStepChange(stepName);
+
   useHardwareBack(back);
-  useAnnouncement(`${progress}. ${title}`);
   useEffect(() => showRequestsOf(type), [type]);
-  useEffect(() => {
-    scrollRef.current?.scrollTo({ y: 0, animated: false });
-    Keyboard.dismiss();
-  }, [step]);
 
   return (
     <Page
@@ -58,9 +55,7 @@ export function RequestForm({ id, openingValues }: { id: string; openingValues: 
           <View className="flex-1 pr-12">
             <ProgressBar label={progress} share={position / STEPS.length} />
           </View>
-          {draft && (
-            <Button label={FILING_WORDS.leave} variant="ghost" className="max-w-[70%]" onPress={goBack} />
-          )}
+          <Button label={FILING_WORDS.leave} variant="ghost" className="max-w-[70%]" onPress={goBack} />
         </View>
       }
       footer={
@@ -75,21 +70,29 @@ export function RequestForm({ id, openingValues }: { id: string; openingValues: 
         )
       }
     >
-      <DraftNotices draft={draft} />
-      {step === 'start' && <StartStep form={form} onNext={next} />}
-      {step === 'dentist' && <DentistStep form={form} onNext={next} />}
-      {step === 'procedures' && <ProceduresStep form={form} onNext={next} />}
-      {step === 'documents' && (
-        <>
-          <AttachmentsField
-            attachments={attachments}
-            error={areFilesChecked ? filesProblem(attachments.files) : undefined}
-          />
-          <Checklist type={type} />
-        </>
-      )}
-      {step === 'payout' && <PayoutStep form={form} onNext={next} />}
-      {step === 'review' && <ReviewStep form={form} files={attachments.files} onEdit={goTo} />}
+      <View
+        ref={contentRef}
+        role="group"
+        aria-label={stepName}
+        tabIndex={-1}
+        className="gap-24 web:outline-none"
+      >
+        <DraftNotices draft={draft} />
+        {step === 'start' && <StartStep form={form} onNext={next} />}
+        {step === 'dentist' && <DentistStep form={form} onNext={next} />}
+        {step === 'procedures' && <ProceduresStep form={form} onNext={next} />}
+        {step === 'documents' && (
+          <>
+            <AttachmentsField
+              attachments={attachments}
+              error={areFilesChecked ? filesProblem(attachments.files) : undefined}
+            />
+            <Checklist type={type} />
+          </>
+        )}
+        {step === 'payout' && <PayoutStep form={form} onNext={next} />}
+        {step === 'review' && <ReviewStep form={form} files={attachments.files} onEdit={goTo} />}
+      </View>
     </Page>
   );
 }

@@ -5,6 +5,7 @@ import type { ProblemKey } from '@dental/domain/text/problems';
 import { date, parsed, problem, typedAmountBRL } from '@dental/domain/wire/fields';
 import { requestFields } from '@dental/domain/wire/requests';
 import { z } from 'zod';
+import { PAYOUT_WORDS } from '@/locales/requests/payout';
 import { splitTeeth } from '@/services/outbox/filing';
 import type { RequestValues } from './values';
 
@@ -30,6 +31,11 @@ const teeth = z
   .string()
   .refine((typed) => requestFields.teeth.safeParse(splitTeeth(typed)).success, problem('tooth.invalid'));
 
+const pixFields = ({ pixKeyType }: RequestValues) =>
+  pixKeyType
+    ? { pixKey: parsed((typed) => parsePixKey(pixKeyType, typed), 'pixKey.invalid') }
+    : { pixKeyType: z.never(PAYOUT_WORDS.chooseKeyType) };
+
 /** The wire's own fields, for the type of request and the way of payout that are chosen. */
 export function requestSchema(values: RequestValues, { today, reimbursableCodes }: FilingContext) {
   const { memberId, type, providerName, providerCro, providerTaxId } = requestFields;
@@ -45,8 +51,6 @@ export function requestSchema(values: RequestValues, { today, reimbursableCodes 
       obeying((codes) => reimbursableCodes && proceduresProblem(codes, reimbursableCodes)),
     ),
     ...(values.type === 'refund' && { serviceDate: serviceDate(today) }),
-    ...(values.method === 'bank'
-      ? { bank: requestFields.bank }
-      : { pixKey: parsed((typed) => parsePixKey(values.pixKeyType, typed), 'pixKey.invalid') }),
+    ...(values.method === 'bank' ? { bank: requestFields.bank } : pixFields(values)),
   });
 }

@@ -44,7 +44,7 @@ export const dentistOf = ({ providerName, providerCro, providerTaxId }: Reimburs
 
 export const payoutOf = (facts?: PayoutFacts): Payout => ({
   method: facts?.bank ? 'bank' : 'pix',
-  pixKeyType: facts?.pixKeyType ?? 'cpf',
+  pixKeyType: facts?.pixKeyType ?? null,
   pixKey: facts?.pixKey ?? '',
   bank: facts?.bank ?? { code: '', branch: '', account: '' },
 });
