@@ -1,6 +1,11 @@
 import { once } from 'node:events';
+import fs from 'node:fs/promises';
 import net from 'node:net';
 import { addDays, formatDate } from '@dental/domain/input/dates';
+import fastifyStatic from '@fastify/static';
+import Fastify from 'fastify';
+import { writeServiceWorker } from '../../mobile/scripts/serviceWorker.mjs';
+import { inRoot } from '../../scripts/lib/run.mjs';
 import { cardOf, OFFLINE_BANNER, openTab, scanQr, shown, waitUntilStored } from '../support/app';
 import { expect, LOGINS, signInToApp, test } from '../support/fixtures';
 
@@ -117,5 +122,28 @@ test('a network that takes calls and never answers holds nothing back', async ({
   } finally {
     sockets.forEach((socket) => socket.destroy());
     await once(silent.close(), 'close');
+  }
+});
+
+test('the web build moves to a new release by itself, and keeps the card', async ({ page, server, apiAs }, {
+  outputDir,
+}) => {
+  const { member } = await loadOnce(page, apiAs);
+  await server.stop();
+  await fs.cp(inRoot('dist/app'), outputDir, { recursive: true });
+  const html = await fs.readFile(`${outputDir}/index.html`, 'utf8');
+  await fs.writeFile(`${outputDir}/index.html`, html.replace('<body>', '<body data-release="next">'));
+  await writeServiceWorker(outputDir, '/app');
+  const nextRelease = Fastify({ forceCloseConnections: true }).register(fastifyStatic, {
+    root: outputDir,
+    prefix: '/app/',
+  });
+  await nextRelease.listen({ port: server.port });
+  try {
+    const reopened = await reopen(page, '/app/card');
+    await expect(reopened.locator('body')).toHaveAttribute('data-release', 'next');
+    await expect(cardOf(reopened, member)).toBeVisible();
+  } finally {
+    await nextRelease.close();
   }
 });

@@ -61,6 +61,8 @@ export async function openSession({ token, cpf }: Grant) {
     await closing;
     if ((await readOwner()) !== credentials.accountId) await removeAccountKeys();
     await saveCredentials(credentials);
+    // A slow answer to the previous account may have landed since its sign-in ended.
+    serverData.removeQueries({ predicate: ({ queryKey }) => queryKey[0] !== KEYS.insurer[0] });
     storedData = openStoredData(credentials.accountId);
     serverData.setQueryData(KEYS.membership, membership);
     setSession({ status: 'signedIn', ...credentials });

@@ -22,9 +22,7 @@ export function PageHeading({ eyebrow, title, hint, action }: HeadingProps) {
               {eyebrow}
             </Text>
           ) : null}
-          <Text variant="title" maxFontSizeMultiplier={1.5}>
-            {title}
-          </Text>
+          <Text variant="title">{title}</Text>
         </View>
         {action}
       </View>

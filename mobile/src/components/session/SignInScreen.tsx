@@ -60,7 +60,7 @@ export function SignInScreen() {
           style={{ paddingBottom: insets.bottom + 24 }}
         >
           <View className="gap-8">
-            <Text variant="title" tone="brand" maxFontSizeMultiplier={1.5}>
+            <Text variant="title" tone="brand">
               {words.headline}
             </Text>
             <Text tone="muted">{words.hint}</Text>

@@ -38,7 +38,8 @@ export function Text({ variant = 'body', tone = 'ink', className, role, ...props
     <NativeText
       role={level ? 'heading' : role}
       aria-level={level ?? (role === 'heading' ? 2 : undefined)}
-      maxFontSizeMultiplier={2}
+      // As in the system's own apps, the largest type grows the least.
+      maxFontSizeMultiplier={variant === 'title' || variant === 'headline' ? 1.5 : 2}
       className={classes(VARIANTS[variant], TONES[tone], className)}
       {...props}
     />
