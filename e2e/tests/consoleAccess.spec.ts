@@ -1,5 +1,5 @@
 import { expectAccessible } from '../support/app';
-import { expect, LOGINS, test } from '../support/fixtures';
+import { expect, LOGINS, signInToConsole, test } from '../support/fixtures';
 import { familyOf, fileRequest } from '../support/refundApi';
 
 const LOOKS = [
@@ -9,10 +9,11 @@ const LOOKS = [
 
 for (const { colorScheme, width } of LOOKS) {
   test(`every console page is accessible and fits ${width} points, in ${colorScheme}`, async ({
-    openConsole,
+    page: desk,
     apiAs,
   }) => {
-    const [desk, holder] = await Promise.all([openConsole(LOGINS.admin), apiAs(LOGINS.holder)]);
+    const holder = await apiAs(LOGINS.holder);
+    await signInToConsole(desk, LOGINS.admin);
     const { member } = await familyOf(holder);
     const { id } = await fileRequest(holder, `Clínica ${'Odontológica'.repeat(12)}`);
     await desk.setViewportSize({ width, height: 800 });

@@ -12,6 +12,11 @@ test('the queue follows due dates, filters, searches, and updates by itself', as
 }) => {
   const [desk, holder, agent] = await Promise.all([openConsole(), apiAs(LOGINS.holder), apiAs(LOGINS.agent)]);
   const rows = tableRows(desk);
+  await decide(agent, await fileRequest(holder, 'Clínica Negada'), {
+    status: 'denied',
+    reason: 'Sem recibo.',
+  });
+  await fileRequest(holder, 'Clínica da Espera');
   const waiting = await toDecide(agent);
   await expect(rows).toContainText(waiting.map(({ protocol }) => protocol));
   const { protocol } = await fileRequest(holder, 'Clínica Recém-Chegada');
@@ -39,7 +44,9 @@ test('the queue follows due dates, filters, searches, and updates by itself', as
 });
 
 test('an agent works through the queue with the keyboard alone', async ({ openConsole, apiAs }) => {
-  const [desk, agent] = await Promise.all([openConsole(), apiAs(LOGINS.agent)]);
+  const [holder, agent] = await Promise.all([apiAs(LOGINS.holder), apiAs(LOGINS.agent)]);
+  for (const dentist of ['Clínica Um', 'Clínica Dois']) await fileRequest(holder, dentist);
+  const desk = await openConsole();
   const [first, ...rest] = await toDecide(agent);
   await expect(tableRows(desk).first()).toBeVisible();
   for (const key of ['j', 'j', 'k', 'Enter']) await desk.keyboard.press(key);

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffectEvent, useLayoutEffect } from 'react';
 import { useShortcutChoice } from '@/stores/shortcuts';
 
 /** Runs `act` on a key pressed alone, outside fields and dialogs. */
@@ -13,7 +13,8 @@ export function useShortcut(key: string, act: () => void) {
     event.preventDefault();
     act();
   });
-  useEffect(() => {
+  // Before paint, so that a key works as soon as its page shows.
+  useLayoutEffect(() => {
     window.addEventListener('keydown', onKeyDown);
     return () => window.removeEventListener('keydown', onKeyDown);
   }, []);

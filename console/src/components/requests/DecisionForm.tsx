@@ -1,6 +1,7 @@
 import { formatMoney, formatReais } from '@dental/domain/input/money';
 import type { Review } from '@dental/domain/wire/staffRequests';
 import clsx from 'clsx';
+import { useRef } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Chip, Chips } from '@/components/ui/Chips';
 import { Field, TextArea } from '@/components/ui/Field';
@@ -17,7 +18,8 @@ const TONES = { approved: 'brand', pending_docs: 'warning', denied: 'alert' } as
 export function DecisionForm({ review, mover }: { review: Review; mover: Mover }) {
   const { form, status, approvedBRL, submit, ...decision } = useDecisionForm(review, mover);
   const isOpening = mover.variables?.status === 'in_review';
-  useShortcut('d', () => form.setFocus('status'));
+  const choices = useRef<HTMLDivElement>(null);
+  useShortcut('d', () => choices.current?.querySelector<HTMLElement>(':checked')?.focus());
 
   return (
     <form
@@ -32,6 +34,7 @@ export function DecisionForm({ review, mover }: { review: Review; mover: Mover }
       }}
     >
       <div
+        ref={choices}
         role="radiogroup"
         aria-label={WORDS.decision}
         className="flex rounded-control border border-field-line p-2"
