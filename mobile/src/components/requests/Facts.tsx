@@ -59,7 +59,7 @@ export function describePayout({ bank, pixKey, pixKeyType }: PayoutFacts) {
   }
   if (!pixKey || !pixKeyType) return undefined;
   const key = pixKeyType === 'phone' ? formatPhone(pixKey) : formatTaxId(pixKey);
-  return `Pix (${PIX_KEY_TYPE_NAMES[LANGUAGE][pixKeyType]}) ${key}`;
+  return `Pix (${PIX_KEY_TYPE_NAMES[LANGUAGE][pixKeyType]})\n${key}`;
 }
 
 export const PayoutFact = ({ facts }: { facts: PayoutFacts }) => (

@@ -51,7 +51,7 @@ function SheetPanel({ title, onClose, header, footer, isTall, children }: Omit<S
         style={{ flexGrow: isTall ? 1 : 0, paddingBottom: insets.bottom }}
       >
         <View className="flex-row items-center gap-8 py-8 pl-16 pr-4">
-          <Text variant="heading" className="flex-1">
+          <Text variant="heading" className="min-w-0 flex-1">
             {title}
           </Text>
           <IconButton icon={X} label={COMMON_WORDS.close} onPress={onClose} />

@@ -17,7 +17,7 @@ export const PAYOUT_WORDS = inDeviceLanguage(
       account: 'Conta com dígito',
       accountHint: 'Como 012345-6. O dígito pode ser X.',
       chooseKeyType: 'Escolha o tipo da chave.',
-      describeAccount: (branch: string, account: string) => `Agência ${branch} · conta ${account}`,
+      describeAccount: (branch: string, account: string) => `Agência ${branch}\nConta ${account}`,
     },
     {
       last: 'Use the details of the last request',
@@ -33,7 +33,7 @@ export const PAYOUT_WORDS = inDeviceLanguage(
       account: 'Account with check digit',
       accountHint: 'Like 012345-6. The check digit may be X.',
       chooseKeyType: 'Choose the type of key.',
-      describeAccount: (branch, account) => `Branch ${branch} · account ${account}`,
+      describeAccount: (branch, account) => `Branch ${branch}\nAccount ${account}`,
     },
   ),
 );

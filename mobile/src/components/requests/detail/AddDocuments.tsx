@@ -22,7 +22,7 @@ export function AddDocuments({ request }: { request: ReimbursementRequest }) {
         eyebrow={request.providerName}
         title={TRACKING_WORDS.addDocument}
         hint={isWanted ? TRACKING_WORDS.addHint : undefined}
-        action={draft && <DiscardButton draftId={id} />}
+        barContent={draft && <DiscardButton draft={draft} />}
         footer={
           isWanted && (
             <Button label={TRACKING_WORDS.sendDocuments} isBusy={attachments.isPreparing} onPress={submit} />

@@ -6,7 +6,7 @@ import { ListRow } from '@/components/ui/ListRow';
 export function Offer(props: { title: string; detail?: string; onPress: () => void }) {
   return (
     <RowGroup>
-      <ListRow icon={History} {...props} />
+      <ListRow icon={History} trailing={false} {...props} />
     </RowGroup>
   );
 }

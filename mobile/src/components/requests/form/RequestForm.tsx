@@ -1,3 +1,4 @@
+import X from 'lucide-react-native/icons/x';
 import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
@@ -5,6 +6,7 @@ import { Page } from '@/components/app/Page';
 import { goBack } from '@/components/app/PageFrame';
 import { AttachmentsField } from '@/components/attachments/AttachmentsField';
 import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { useRequestForm } from '@/hooks/requests/form/useRequestForm';
 import type { RequestValues } from '@/hooks/requests/form/values';
@@ -48,14 +50,14 @@ export function RequestForm({ id, openingValues }: { id: string; openingValues: 
       eyebrow={progress}
       title={title}
       hint={hint}
-      action={draft && <DiscardButton draftId={id} />}
       onBack={() => back() || goBack()}
       barContent={
-        <View className="flex-1 flex-row items-center gap-4">
+        <View className="flex-1 flex-row items-center">
           <View className="flex-1 pr-12">
             <ProgressBar label={progress} share={position / STEPS.length} />
           </View>
-          <Button label={FILING_WORDS.leave} variant="ghost" className="max-w-[70%]" onPress={goBack} />
+          <DiscardButton draft={draft} />
+          <IconButton icon={X} label={FILING_WORDS.leave} onPress={goBack} />
         </View>
       }
       footer={

@@ -5,17 +5,25 @@ import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { IconButton } from '@/components/ui/IconButton';
 import { SENDING_WORDS } from '@/locales/requests/sending';
 import { removeDraft } from '@/stores/drafts/actions';
+import type { Draft } from '@/stores/drafts/format';
 
-export function DiscardButton({ draftId }: { draftId: string }) {
+export function DiscardButton({ draft }: { draft: Draft | undefined }) {
   const [isAsking, setIsAsking] = useState(false);
   function discard() {
     setIsAsking(false);
     goBack();
-    void removeDraft(draftId);
+    if (draft) void removeDraft(draft.id);
   }
   return (
     <>
-      <IconButton icon={Trash} tone="muted" label={SENDING_WORDS.discard} onPress={() => setIsAsking(true)} />
+      <IconButton
+        icon={Trash}
+        tone="muted"
+        className="ml-auto"
+        disabled={!draft}
+        label={SENDING_WORDS.discard}
+        onPress={() => setIsAsking(true)}
+      />
       <ConfirmDialog
         isOpen={isAsking}
         title={SENDING_WORDS.discardTitle}
