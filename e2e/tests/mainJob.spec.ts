@@ -85,7 +85,7 @@ test('the main job: show the card, file a refund, see it paid, and find it all a
     await expect(desk.getByRole('img', { name: 'Image 1' })).toHaveJSProperty('naturalWidth', 300);
 
     // Without its stored lists, the app can show only what the server gives it.
-    await page.goto('/health');
+    await page.goto('/console/');
     await page.evaluate(() =>
       Object.keys(localStorage)
         .filter((key) => key.startsWith('cache.'))
