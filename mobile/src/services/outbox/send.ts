@@ -15,12 +15,6 @@ import { isRefusal, uploadFilesOf } from './uploads';
 /** The sign-in that a send belongs to. Its signal fires as that ends, so nothing leaves under the next. */
 export type Sender = { account: string; signal: AbortSignal };
 
-function giveBack(id: string, { message, fields }: Refusal) {
-  // A list has no fields to show them at, and the first one says more than the general message.
-  const [cause = message] = Object.values(fields);
-  return changeDraft(id, { stage: 'editing', refusal: { message: cause, fields } });
-}
-
 async function settle(id: string, request: ReimbursementRequest) {
   if (!getDraft(id)) return;
   rememberRequest(request);
@@ -40,6 +34,14 @@ export async function settleIfArrived(draft: Draft, signal: AbortSignal) {
   return true;
 }
 
+/** Returns a draft to the member, unless it has arrived after all: by an earlier send, or from another browser tab. */
+async function giveBack(draft: Draft, { message, fields }: Refusal, signal: AbortSignal) {
+  if (await settleIfArrived(draft, signal)) return;
+  // A list has no fields to show them at, and the first one says more than the general message.
+  const [cause = message] = Object.values(fields);
+  await changeDraft(draft.id, { stage: 'editing', refusal: { message: cause, fields } });
+}
+
 /** Null when a request's payout data is gone from secure storage. */
 async function postingOf(draft: Draft, { account, signal }: Sender) {
   const round = { id: draft.id, attachmentUrls: draft.files.flatMap((file) => file.url ?? []) };
@@ -57,13 +59,9 @@ async function answerRefusal(draft: Draft, failure: ServerFailure, signal: Abort
     files.map((file, at) => (isFaulted(at) ? { ...file, url: null } : file)),
   );
   if (failure.code === 'upload_missing') return changeDraft(draft.id, { stage: 'queued' });
-  // An earlier form of this draft got through after all, or left from another browser tab.
-  if (failure.code === 'id_reused' && (await settleIfArrived(draft, signal))) return;
-  const { code, message, fields } = failure;
-  await giveBack(draft.id, {
-    message,
-    fields: code === 'prior_linked' ? { priorRequestId: message } : fields,
-  });
+  const { code, message } = failure;
+  const fields = code === 'prior_linked' ? { priorRequestId: message } : failure.fields;
+  await giveBack(draft, { message, fields }, signal);
 }
 
 /** One try. It ends with the draft sent, given back to the member, or still queued for a later one. */
@@ -80,8 +78,10 @@ export async function sendDraft(queued: Draft, sender: Sender) {
   // The member may have taken it back meanwhile.
   if (!draft || draft.stage !== 'queued' || draft !== getDraft(id)) return;
   const fileRefusal = draft.files.find((file) => file.refusal)?.refusal;
-  if (fileRefusal) return giveBack(id, { message: fileRefusal, fields: {} });
-  if (!post) return giveBack(id, { message: problemText('payout.required', LANGUAGE), fields: {} });
+  if (fileRefusal || !post) {
+    const message = fileRefusal ?? problemText('payout.required', LANGUAGE);
+    return giveBack(draft, { message, fields: {} }, sender.signal);
+  }
   if (draft.files.some((file) => !file.url)) return;
 
   await changeDraft(id, { stage: 'in_doubt' });
