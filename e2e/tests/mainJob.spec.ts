@@ -22,6 +22,7 @@ const pastSteps = (page) => page.getByRole('listitem').filter({ hasText: /\d\d:\
 
 test('the main job: show the card, file a refund, see it paid, and find it all after a restart', async ({
   page,
+  browser,
   openConsole,
   apiAs,
   server,
@@ -84,18 +85,17 @@ test('the main job: show the card, file a refund, see it paid, and find it all a
     await expect(historyCard(desk).getByRole('listitem')).toContainText(STATUSES.toReversed());
     await expect(desk.getByRole('img', { name: 'Image 1' })).toHaveJSProperty('naturalWidth', 300);
 
-    // Without its stored lists, the app can show only what the server gives it.
-    await page.goto('/console/');
-    await page.evaluate(() =>
-      Object.keys(localStorage)
-        .filter((key) => key.startsWith('cache.'))
-        .forEach((key) => localStorage.removeItem(key)),
-    );
+    // Another phone has nothing stored, so it shows only what the server gives it.
+    const otherPhone = await browser.newPage({ baseURL: server.url });
+    await signInToApp(otherPhone);
     await page.goto('/app/');
-    await openTab(page, 'Reimbursement');
-    await rowOf(page, DENTIST).click();
-    await expect(shown(page, protocol)).toBeVisible();
-    await expect(shown(page, 'Valor da tabela do plano.')).toBeVisible();
-    await expect(pastSteps(page)).toContainText(STATUSES);
+    for (const phone of [page, otherPhone]) {
+      await openTab(phone, 'Reimbursement');
+      await rowOf(phone, DENTIST).click();
+      await expect(shown(phone, protocol)).toBeVisible();
+      await expect(shown(phone, 'Valor da tabela do plano.')).toBeVisible();
+      await expect(pastSteps(phone)).toContainText(STATUSES);
+    }
+    await otherPhone.close();
   });
 });
