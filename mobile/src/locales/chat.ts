@@ -4,7 +4,7 @@ import { inDeviceLanguage } from './language';
 export const CHAT_WORDS = inDeviceLanguage(
   localized(
     {
-      title: 'Chat com o atendimento',
+      title: 'Chat',
       empty: 'Como podemos ajudar?',
       emptyHint: 'Escreva sua dúvida abaixo. Só você e o atendimento veem esta conversa.',
       agent: 'Atendimento',
@@ -18,11 +18,10 @@ export const CHAT_WORDS = inDeviceLanguage(
       attach: 'Anexar arquivo',
       attachment: 'Anexo',
       disconnected: 'Sem conexão',
-      disconnectedHint: 'Você poderá enviar quando ela voltar.',
       unconfirmed: 'O envio não foi confirmado. Envie de novo: a mensagem não sai em dobro.',
     },
     {
-      title: 'Chat with support',
+      title: 'Chat',
       empty: 'How can we help?',
       emptyHint: 'Write your question below. Only you and support see this chat.',
       agent: 'Support',
@@ -36,7 +35,6 @@ export const CHAT_WORDS = inDeviceLanguage(
       attach: 'Attach a file',
       attachment: 'Attachment',
       disconnected: 'No connection',
-      disconnectedHint: 'You can send once it is back.',
       unconfirmed: 'Sending was not confirmed. Send it again: it will not arrive twice.',
     },
   ),

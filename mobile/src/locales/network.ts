@@ -14,7 +14,7 @@ export const NETWORK_WORDS = inDeviceLanguage(
       place: 'Cidade ou CEP',
       placeExample: 'Campinas, SP ou 04022-020',
       nearMe: 'Perto de mim',
-      radius: `Até ${SEARCH_RADIUS_KM} km de você, por`,
+      radius: `Até ${SEARCH_RADIUS_KM} km de você, em ordem de`,
       positionFault: {
         denied: 'Sem permissão para usar sua localização.',
         unavailable: 'A localização está desligada ou sem sinal.',
@@ -43,7 +43,7 @@ export const NETWORK_WORDS = inDeviceLanguage(
       place: 'City or CEP',
       placeExample: 'Campinas, SP or 04022-020',
       nearMe: 'Near me',
-      radius: `Within ${SEARCH_RADIUS_KM} km of you, by`,
+      radius: `Within ${SEARCH_RADIUS_KM} km of you, sorted by`,
       positionFault: {
         denied: 'No permission to use your location.',
         unavailable: 'Location is off or has no signal.',

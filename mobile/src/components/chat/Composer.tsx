@@ -20,7 +20,12 @@ import { CHAT_WORDS as WORDS } from '@/locales/chat';
 import { usePalette } from '@/theme/palette';
 
 // From one line to five. A phone grows a text box by itself, and a browser needs `fieldSizing`.
-const GROWING = { minHeight: 0, maxHeight: 128, ...(Platform.OS === 'web' && { fieldSizing: 'content' }) };
+const GROWING = {
+  minHeight: 0,
+  maxHeight: 128,
+  lineHeight: 22,
+  ...(Platform.OS === 'web' && { fieldSizing: 'content' }),
+};
 
 export function Composer({ onSent }: { onSent: (message: ChatMessage) => void }) {
   const palette = usePalette();
@@ -30,9 +35,7 @@ export function Composer({ onSent }: { onSent: (message: ChatMessage) => void })
 
   return (
     <>
-      {!isConnected && (
-        <Banner tone="warning" icon={WifiOff} title={WORDS.disconnected} message={WORDS.disconnectedHint} />
-      )}
+      {!isConnected && <Banner tone="warning" icon={WifiOff} title={WORDS.disconnected} />}
       <FieldNote
         hint={attachment.isPreparing ? ATTACHMENT_WORDS.preparing : undefined}
         error={attachment.problem ?? (error && isReady ? failureMessage(error) : undefined)}

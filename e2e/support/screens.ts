@@ -1,0 +1,19 @@
+import type { Page } from '@playwright/test';
+import { openTab } from './app';
+import { button } from './refundForm';
+import { signInToApp } from './signIn';
+
+export const radio = (page: Page, name: string) => page.getByRole('radio', { name, exact: true });
+export const searchBox = (page: Page, name: string) => page.getByRole('searchbox', { name, exact: true });
+export const heading = (page: Page, name: string) => page.getByRole('heading', { name, exact: true });
+
+export async function signInToTab(page: Page, tab: string, cpf?: string) {
+  await signInToApp(page, cpf);
+  await openTab(page, tab);
+}
+
+/** Signs in, and taps one of Home's tiles. */
+export async function signInToTile(page: Page, tile: string, cpf?: string) {
+  await signInToApp(page, cpf);
+  await button(page, tile).click();
+}
