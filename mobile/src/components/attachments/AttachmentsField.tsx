@@ -25,6 +25,7 @@ export function AttachmentsField({ attachments, error }: { attachments: Attachme
           <Button
             label={ATTACHMENT_WORDS.chooseFile}
             variant="outline"
+            className="mt-8"
             tone="warning"
             onPress={() => pick('files')}
           />

@@ -7,8 +7,8 @@ export const TRACKING_WORDS = inDeviceLanguage(
       title: 'Pedido',
       standing: {
         draft: 'Este pedido ainda não foi enviado.',
-        submitted: 'Recebemos o seu pedido. Agora é com a gente: você não precisa fazer nada.',
-        in_review: 'Estamos analisando o seu pedido. Você não precisa fazer nada.',
+        submitted: 'Recebemos o seu pedido. Agora é com a gente: o próximo passo é a análise.',
+        in_review: 'Estamos analisando o seu pedido. Agora é com a gente: falta a decisão.',
         pending_docs: 'Agora é com você. Para a análise continuar, envie tudo de uma vez:',
         approved: 'Seu reembolso foi aprovado. Agora é com a gente: falta o pagamento.',
         denied: 'Seu pedido foi negado.',
@@ -56,8 +56,8 @@ export const TRACKING_WORDS = inDeviceLanguage(
       title: 'Request',
       standing: {
         draft: 'This request has not been sent yet.',
-        submitted: 'We have your request. It is our turn: you need do nothing.',
-        in_review: 'We are reviewing your request. You need do nothing.',
+        submitted: 'We have your request. It is our turn: the review comes next.',
+        in_review: 'We are reviewing your request. It is our turn: the decision comes next.',
         pending_docs: 'It is your turn. For the review to go on, send all of these together:',
         approved: 'Your refund is approved. It is our turn: the payment comes next.',
         denied: 'Your request was denied.',

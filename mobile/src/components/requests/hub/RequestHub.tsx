@@ -63,7 +63,7 @@ export function RequestHub() {
     >
       {bar ? (
         <Banner tone="warning" title={HUB_WORDS.barred[bar].title} message={HUB_WORDS.barred[bar].hint}>
-          <SupportButton tone="warning" variant="outline" />
+          <SupportButton tone="warning" variant="outline" className="mt-8" />
         </Banner>
       ) : (
         <Button label={HUB_WORDS.create} icon={Plus} onPress={create} />
