@@ -1,0 +1,59 @@
+import { createHash, createHmac, randomUUID } from 'node:crypto';
+import { base32 } from '@better-auth/utils/base32';
+import { io } from 'socket.io-client';
+import { onTestFinished } from 'vitest';
+import { signIn } from '../../src/cli/signIn';
+import { createStaffAccount } from '../../src/services/accounts';
+
+export const VERIFIER = 'v'.repeat(43);
+export const APP_REQUEST = {
+  redirectUri: 'dentalmember://signed-in',
+  codeChallenge: createHash('sha256').update(VERIFIER).digest('base64url'),
+  state: 'a state & more',
+  lang: 'en',
+};
+
+/** Posts one of the hosted forms, or with no `form` opens its page. */
+export async function visit(server, page, form?, { address = '203.0.113.1', ...query } = {}) {
+  const response = await fetch(
+    `${server.url}/session/${page}?${new URLSearchParams({ ...APP_REQUEST, ...query })}`,
+    {
+      ...(form && { method: 'POST', body: new URLSearchParams(form) }),
+      headers: { 'x-forwarded-for': address },
+      redirect: 'manual',
+    },
+  );
+  return { status: response.status, headers: response.headers, html: await response.text() };
+}
+
+/** RFC 6238, as an authenticator app does it from the QR code's address. */
+export function totpOf(uri, now) {
+  const counter = Buffer.alloc(8);
+  counter.writeBigUInt64BE(BigInt(Math.floor(now / 30_000)));
+  const secret = base32.decode(new URL(uri).searchParams.get('secret'));
+  const digest = createHmac('sha1', secret).update(counter).digest();
+  return String((digest.readUInt32BE(digest[19] & 15) & 0x7fffffff) % 1e6).padStart(6, '0');
+}
+
+export async function signInNewStaff({ url, context }, role, name = 'Álvaro') {
+  const { account, password, totpUri } = await createStaffAccount(context, {
+    name,
+    role,
+    email: `${randomUUID()}@example.test`,
+  });
+  return { ...account, token: await signIn(url, account.email, password, totpOf(totpUri, context.now())) };
+}
+
+export const nextEvent = (socket, event) => new Promise((resolve) => socket.once(event, resolve));
+
+export async function connect({ url }, token) {
+  const socket = io(url, {
+    auth: { token },
+    transports: ['websocket'],
+    forceNew: true,
+    reconnectionDelay: 50,
+  });
+  onTestFinished(() => void socket.close());
+  await new Promise((resolve, reject) => socket.once('connect', resolve).once('connect_error', reject));
+  return socket;
+}
