@@ -1,7 +1,5 @@
-import { execFile } from 'node:child_process';
-import { promisify } from 'node:util';
 import { expect, request, type APIResponse } from '@playwright/test';
-import { inRoot } from '../../scripts/lib/run.mjs';
+import { signIn } from '../../server/src/cli/signIn';
 import { PASSWORD } from './logins';
 
 export type SentFile = { name: string; mimeType: string; buffer: Buffer };
@@ -14,12 +12,7 @@ async function bodyOf(call: Promise<APIResponse>) {
 
 /** The API as one login. Its calls give the JSON answer and fail on a refusal; `raw` gives any response. */
 export async function openApi(url: string, login: string) {
-  const env = { ...process.env, PORT: new URL(url).port };
-  const { stdout } = await promisify(execFile)('npm', ['run', '-s', 'token', '--', login, PASSWORD], {
-    env,
-    cwd: inRoot(),
-  });
-  const token = stdout.trim();
+  const token = await signIn(url, login, PASSWORD);
   const raw = await request.newContext({
     baseURL: url,
     extraHTTPHeaders: { authorization: `Bearer ${token}`, 'accept-language': 'en' },

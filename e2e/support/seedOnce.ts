@@ -7,7 +7,10 @@ import { DemoServer, freePort, SEEDED_DIR } from './demoServer';
 export default async function seedOnce() {
   await build(['server']);
   // The demo's dates count from today.
-  const fingerprint = fingerprintOf(['server/src', 'server/migrations', 'domain/src'], dayOf(Date.now()));
+  const fingerprint = fingerprintOf(
+    ['server/src', 'server/migrations', 'domain/src'],
+    dayOf(Date.now()) + process.env.E2E_COMMAND,
+  );
   await makeIfStale(SEEDED_DIR, fingerprint, async () => {
     const server = new DemoServer(await freePort(), SEEDED_DIR);
     await server.remove();

@@ -1,7 +1,7 @@
 import { expect, test } from '../support/fixtures';
 
 test('the root leads to the app', async ({ request }) => {
-  expect((await request.get('/')).url()).toMatch(/\/app\/$/);
+  expect((await request.get('/')).url()).toMatch(/\/app$/);
 });
 
 for (const site of ['app', 'console']) {

@@ -18,4 +18,7 @@ export function run(program, args, env = {}) {
   if (status !== 0) process.exit(status ?? 1);
 }
 
-export const npm = (args, env) => run('npm', args, env);
+// An outer `npm install --global` or `npm pack --dry-run` hands its flags down, and they are not meant for this one.
+const OWN_FLAGS = { npm_config_global: undefined, npm_config_dry_run: undefined };
+
+export const npm = (args, env) => run('npm', args, { ...OWN_FLAGS, ...env });

@@ -20,6 +20,8 @@ export type Context = {
 
 export type OpenContext = Context & { database: Database; close: () => Promise<void> };
 
+export const filesDirOf = ({ dataDir }: Config) => path.join(dataDir, 'files');
+
 export async function openContext(config: Config, now = () => new Date()): Promise<OpenContext> {
   const log = createLog(config);
   const onError = (err: unknown) => log.error({ err }, 'database');
@@ -38,7 +40,7 @@ export async function openContext(config: Config, now = () => new Date()): Promi
     hub,
     log,
     background,
-    filesDir: path.join(config.dataDir, 'files'),
+    filesDir: filesDirOf(config),
     now,
     close,
   };

@@ -5,6 +5,7 @@ import { BatchesPage } from './BatchesPage';
 import { ChatsPage } from './ChatsPage';
 import { CrashPage, NotFoundPage } from './FaultPages';
 import { AdminOnly, Frame } from './Frame';
+import { ImportsPage } from './ImportsPage';
 import { MemberPage } from './MemberPage';
 import { MembersPage } from './MembersPage';
 import { QueuePage } from './QueuePage';
@@ -22,7 +23,7 @@ const AGENT_ROUTES: RouteObject[] = [
 ];
 
 const ADMIN_ROUTES: RouteObject[] = [
-  // imports
+  { path: 'imports', Component: ImportsPage },
   { path: 'accounts', Component: AccountsPage },
   { path: 'audit', Component: AuditPage },
 ];

@@ -1,7 +1,7 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import { getTableName, sql } from 'drizzle-orm';
-import type { Mode } from '../config';
+import type { Config, Mode } from '../config';
 import type { Context, OpenContext } from '../context';
 import { only } from '../db/database';
 import { installation } from '../db/schema/installation';
@@ -25,6 +25,12 @@ export function checkFolder(dataDir: string, mode: Mode) {
   throw new Error(`The folder ${dataDir} ${WRONG_DATA[mode]}: set DATA_DIR.`);
 }
 
+export function markFolder({ dataDir, mode }: Pick<Config, 'dataDir' | 'mode'>) {
+  if (modeOfFolder(dataDir)) return;
+  fs.mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+  fs.writeFileSync(markOf(dataDir), mode, { flush: true });
+}
+
 /** Marks a new database and folder as this mode's, and refuses the other mode's. */
 export async function claimData({ db, config: { mode, dataDir, databaseUrl } }: Context) {
   const hasMembers = (await db.select({ id: members.id }).from(members).limit(1)).length > 0;
@@ -35,9 +41,7 @@ export async function claimData({ db, config: { mode, dataDir, databaseUrl } }: 
   if (only(await db.select().from(installation)).mode !== mode) {
     throw new Error(`This database ${WRONG_DATA[mode]}: set ${databaseUrl ? 'DATABASE_URL' : 'DATA_DIR'}.`);
   }
-  if (modeOfFolder(dataDir)) return;
-  fs.mkdirSync(dataDir, { recursive: true, mode: 0o700 });
-  fs.writeFileSync(markOf(dataDir), mode);
+  markFolder({ dataDir, mode });
 }
 
 /** For a database that the demo has claimed. What a killed run left half made is cleared first. */

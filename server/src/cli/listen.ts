@@ -1,11 +1,9 @@
 import type { AddressInfo } from 'node:net';
 import { buildApp } from '../app';
-import { readConfig, type Mode } from '../config';
-import { openContext, type OpenContext } from '../context';
+import { readConfig, type Config, type Mode } from '../config';
+import { openContext } from '../context';
 import type { Api } from '../http/api';
 import { checkFolder, claimData, seedOnce } from './installation';
-
-const SHUTDOWN_GRACE_MS = 10_000;
 
 /** Never removed: Ctrl-C under npm arrives twice, and the second must not cut the shutdown short. */
 const stopSignal = () =>
@@ -13,7 +11,7 @@ const stopSignal = () =>
     for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, resolve);
   });
 
-async function listen(api: Api, { host, port }: OpenContext['config']) {
+async function listen(api: Api, { host, port, publicUrl, tls }: Config) {
   try {
     await api.listen({ host, port });
   } catch (cause) {
@@ -21,22 +19,13 @@ async function listen(api: Api, { host, port }: OpenContext['config']) {
     throw new Error(`Port ${port} is in use. Stop what holds it, or set PORT.`, { cause });
   }
   const name = ['127.0.0.1', '0.0.0.0', '::'].includes(host) ? 'localhost' : host;
-  return `http://${name}:${(api.server.address() as AddressInfo).port}`;
+  return publicUrl ?? `${tls ? 'https' : 'http'}://${name}:${(api.server.address() as AddressInfo).port}`;
 }
 
 function greet(address: string) {
   console.log(
     `\n  App      ${address}/app\n  Console  ${address}/console\n  API      ${address}/openapi.json\n`,
   );
-}
-
-/** Lets calls in progress finish. Sockets are dropped without a farewell, so that apps connect again. */
-async function drain(api: Api, { hub }: OpenContext) {
-  const impatience = setTimeout(() => api.server.closeAllConnections(), SHUTDOWN_GRACE_MS);
-  const closed = api.close();
-  hub.io.engine?.close();
-  await closed;
-  clearTimeout(impatience);
 }
 
 /** Serves until the process is told to stop. */
@@ -51,7 +40,7 @@ export async function runServer(mode: Mode) {
     const api = await buildApp(context);
     greet(await listen(api, config));
     await stopped;
-    await drain(api, context);
+    await api.close();
   } finally {
     await context.close();
   }

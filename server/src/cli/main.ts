@@ -1,5 +1,8 @@
 #!/usr/bin/env node
-import { Command } from 'commander';
+import type { Language } from '@dental/domain/text/language';
+import { IMPORT_KINDS, type ImportKind } from '@dental/domain/wire/imports';
+import { Argument, Command, Option } from 'commander';
+import { explain } from './explain';
 
 // Each command loads its own code, so that `--help` answers at once.
 const program = new Command('dental-member')
@@ -20,9 +23,62 @@ program
   .description("serve the insurer's own data")
   .action(async () => (await import('./listen')).runServer('serve'));
 
+const admin = program.command('admin').description("manage the console's administrators");
+
+admin
+  .command('add')
+  .description('make an administrator, and print their password and authenticator key')
+  .argument('<email>')
+  .argument('<name...>')
+  .action(async (email: string, name: string[]) =>
+    (await import('./admin')).addAdministrator(email, name.join(' ')),
+  );
+
+admin
+  .command('reset')
+  .description('give any member of staff a new password and authenticator key')
+  .argument('<email>')
+  .action(async (email: string) => (await import('./admin')).resetStaff(email));
+
+const kindArgument = () => new Argument('<kind>').choices(IMPORT_KINDS);
+const languageOption = (language: Language) =>
+  new Option('--language <language>').choices(['pt', 'en']).default(language);
+
+program
+  .command('import')
+  .description('load a CSV or xlsx file: all of it, or nothing')
+  .addArgument(kindArgument())
+  .argument('<file>')
+  .option('--dry-run', 'check and count, and save nothing', false)
+  .addOption(languageOption('en'))
+  .action(async (kind: ImportKind, file: string, options) =>
+    (await import('./imports')).importFrom(kind, file, options),
+  );
+
+program
+  .command('template')
+  .description("print the header of an import's CSV")
+  .addArgument(kindArgument())
+  .addOption(languageOption('pt'))
+  .action(async (kind: ImportKind, { language }) => {
+    process.stdout.write((await import('@dental/domain/imports/columns')).templateOf(kind, language));
+  });
+
+program
+  .command('backup')
+  .description('write the database and the files to one .tar.gz')
+  .argument('<file>')
+  .action(async (file: string) => (await import('./backups')).backUp(file));
+
+program
+  .command('restore')
+  .description('load a backup into a new database, embedded or PostgreSQL')
+  .argument('<file>')
+  .action(async (file: string) => (await import('./backups')).restore(file));
+
 try {
   await program.parseAsync();
 } catch (error) {
-  console.error(error instanceof Error ? error.message : error);
+  console.error(explain(error));
   process.exit(1);
 }

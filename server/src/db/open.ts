@@ -1,5 +1,6 @@
 import path from 'node:path';
 import type { Config } from '../config';
+import { MIGRATIONS_DIR } from '../paths';
 import type { Database } from './database';
 
 /** As `DATABASE_URL`: a database that lasts as long as the process. */
@@ -9,10 +10,11 @@ export const MEMORY_URL = 'memory:';
 export async function openDatabase(
   { databaseUrl, dataDir }: Pick<Config, 'databaseUrl' | 'dataDir'>,
   onError: (error: unknown) => void,
+  migrationsFolder = MIGRATIONS_DIR,
 ): Promise<Database> {
   if (databaseUrl && databaseUrl !== MEMORY_URL) {
-    return (await import('./postgres')).openPostgres(databaseUrl, onError);
+    return (await import('./postgres')).openPostgres(databaseUrl, onError, migrationsFolder);
   }
   const { openEmbedded, openMemory } = await import('./embedded');
-  return databaseUrl ? openMemory() : openEmbedded(path.join(dataDir, 'database'), onError);
+  return databaseUrl ? openMemory() : openEmbedded(path.join(dataDir, 'database'), onError, migrationsFolder);
 }

@@ -1,24 +1,17 @@
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
-import { MIGRATIONS_DIR } from '../paths';
 import { DRIZZLE_OPTIONS, type Database } from './database';
+import { inTurn } from './turns';
 
 const POOL_SIZE = 16;
 const CONNECT_TIMEOUT_MS = 10_000;
 
-/** Servers that start together take turns. The lock ends with its connection. */
-async function migrateAlone(pool: pg.Pool) {
-  const client = await pool.connect();
-  try {
-    await client.query(`select pg_advisory_lock(hashtext('dental-member migrations'))`);
-    await migrate(drizzle(client), { migrationsFolder: MIGRATIONS_DIR });
-  } finally {
-    client.release(true);
-  }
-}
-
-export async function openPostgres(url: string, onError: (error: unknown) => void): Promise<Database> {
+export async function openPostgres(
+  url: string,
+  onError: (error: unknown) => void,
+  migrationsFolder: string,
+): Promise<Database> {
   const pool = new pg.Pool({
     connectionString: url,
     max: POOL_SIZE,
@@ -32,6 +25,6 @@ export async function openPostgres(url: string, onError: (error: unknown) => voi
   // A cut connection emits an error, idle or not, and an unheard one would end the process.
   pool.on('error', () => undefined);
   pool.on('connect', (client) => client.on('error', onError));
-  await migrateAlone(pool);
+  await inTurn({ pool }, 'migrations', () => migrate(drizzle(pool), { migrationsFolder }));
   return { db: drizzle(pool, DRIZZLE_OPTIONS), pool, close: () => pool.end() };
 }

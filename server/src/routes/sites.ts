@@ -30,16 +30,15 @@ export const siteRoutes: Routes = async (api) => {
         .sendFile(`/${file}`, path.join(PACKAGE_DIR, 'dist', site));
     };
 
-    // Without its slash the page would stand outside its service worker's scope.
-    api.get(`/${site}`, options, (request, reply) =>
-      reply.redirect(`/${site}/${/\?.*/.exec(request.url)?.[0] ?? ''}`),
-    );
+    api.get(`/${site}`, options, (_request, reply) => send(reply.header('cache-control', 'no-cache'), ''));
     api.get<{ Params: { '*': string } }>(
       `/${site}/*`,
       {
         ...options,
         onSend: async ({ params }, reply) => {
           const isLasting = reply.statusCode < 400 && hashed.test(params['*']);
+          // So that `/app`, with no slash, opens offline too.
+          if (params['*'] === 'sw.js') reply.header('service-worker-allowed', `/${site}`);
           reply.header('cache-control', isLasting ? 'public, max-age=31536000, immutable' : 'no-cache');
         },
       },

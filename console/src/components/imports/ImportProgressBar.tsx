@@ -1,0 +1,30 @@
+import type { ImportStep } from '@/api/imports';
+import { formatCount, IMPORT_PAGE_WORDS as WORDS } from '@/locales/imports';
+
+export function ImportProgressBar({ step: { stage, done, total } }: { step: ImportStep }) {
+  const label = stage === 'sending' ? WORDS.sending : WORDS.stage[stage];
+  const share = total ? done / total : undefined;
+  return (
+    <div className="flex flex-col gap-4">
+      <div className="flex justify-between gap-12 text-muted">
+        <p role="status">{label}</p>
+        {stage !== 'sending' && (
+          <p className="tabular-nums">{[done, total ?? []].flat().map(formatCount).join(' / ')}</p>
+        )}
+      </div>
+      <div
+        role="progressbar"
+        aria-label={label}
+        aria-valuenow={share && Math.round(share * 100)}
+        className="h-8 overflow-hidden rounded-pill bg-brand-tint"
+      >
+        <div
+          className={
+            share === undefined ? 'h-full bg-brand-tint motion-safe:animate-pulse' : 'h-full bg-brand'
+          }
+          style={{ width: `${(share ?? 1) * 100}%` }}
+        />
+      </div>
+    </div>
+  );
+}

@@ -1,0 +1,95 @@
+import { dayOf, parseDate } from '../input/dates';
+import { parseCep, parseCpf, parsePhone } from '../input/identifiers';
+import { parseMoney } from '../input/money';
+import { fold } from '../text/search';
+
+// Values as spreadsheets and other systems export them. Each parser gives the stored form, or null.
+
+/** A header or a listed word as it is compared: `Data de Nascimento (dd/mm)` is `datanascimento`. */
+export const plainWord = (text: string) =>
+  fold(text).replace(/\(.*\)|\[.*\]|(?<=[\s_])(?:d[aeo]s?|of)(?=[\s_])|[^a-z0-9]/g, '');
+
+/** Reads each value by its own name or by one of its synonyms. */
+export function synonyms<Value extends string>(table: Record<Value, string[]>) {
+  const values = Object.keys(table) as Value[];
+  const byWord = new Map(
+    values.flatMap((value) => [value, ...table[value]].map((word) => [plainWord(word), value])),
+  );
+  return (typed: string) => byWord.get(plainWord(typed)) ?? null;
+}
+
+/** Some exporters write every whole number as `12.0`. */
+export const withoutZeroFraction = (typed: string) => typed.replace(/^(\d+)[.,]00?$/, '$1');
+
+const yesOrNo = synonyms({
+  yes: ['y', 'true', 't', 'sim', 's', 'verdadeiro', 'v', '1', 'ativo'],
+  no: ['n', 'false', 'f', 'não', 'falso', '0', 'inativo'],
+});
+
+export function parseYesNo(typed: string) {
+  const answer = yesOrNo(withoutZeroFraction(typed));
+  return answer && answer === 'yes';
+}
+
+export function parseCount(typed: string) {
+  const digits = withoutZeroFraction(typed.replace(/ ?(?:dias?|days?)$/i, ''));
+  return /^(?:\d{1,6}|[1-9]\d{0,2}[. ]\d{3})$/.test(digits) ? Number(digits.replace(/\D/, '')) : null;
+}
+
+const MAX_STORED_CENTAVOS = 2 ** 31 - 1;
+
+export function parseCentavos(typed: string) {
+  const centavos = parseMoney(typed);
+  return centavos !== null && centavos <= MAX_STORED_CENTAVOS ? centavos : null;
+}
+
+export function parseDegrees(typed: string) {
+  const text = typed
+    .replace(/^[−–]/, '-')
+    .replace(',', '.')
+    .replace(/ ?[°º]$/, '');
+  return /^[-+]?\d{1,3}(?:\.\d+)?$/.test(text) ? Number(text) : null;
+}
+
+/** A spreadsheet drops leading zeros. The check digits still prove the number. */
+export const parseSheetCpf = (typed: string) =>
+  parseCpf(withoutZeroFraction(typed).replace(/^\d{3,10}$/, (digits) => digits.padStart(11, '0')));
+
+/** No CEP starts with two zeros. */
+export const parseSheetCep = (typed: string) =>
+  parseCep(withoutZeroFraction(typed).replace(/^[1-9]\d{3}-?\d{3}$/, '0$&'));
+
+export const parseCns = (typed: string) =>
+  /^\d{15}$/.exec(withoutZeroFraction(typed).replace(/[ .-]/g, ''))?.[0] ?? null;
+
+export const parseCardNumber = (typed: string) =>
+  /^[a-z0-9][a-z0-9./-]{0,39}$/i.exec(typed.replace(/ /g, ''))?.[0] ?? null;
+
+export const parseProcedureCode = (typed: string) =>
+  /^[\w.-]{1,20}$/.exec(withoutZeroFraction(typed))?.[0] ?? null;
+
+/** A clinic may also have an 0800 or a 4004 number. */
+export function parseBusinessPhone(typed: string) {
+  const text = withoutZeroFraction(typed);
+  const digits = text.replace(/[ ().-]/g, '').replace(/^[3589]00\d{7}$/, '0$&');
+  return /^(?:0[3589]00\d{7}|[34]0[02]\d{5})$/.test(digits) ? digits : parsePhone(text);
+}
+
+const DAY_AND_TIME =
+  /^(.+?)(?:(?:T|,? )(\d\d?):(\d\d)(?::(\d\d)(?:[.,](\d+))?)? ?(Z|UTC|[+-]\d\d(?::?\d\d)?)?)?$/;
+
+/** A time without a zone is São Paulo's, and a day alone is its start. */
+export function parseMoment(typed: string) {
+  const [, date = '', hour = '0', minute = '00', second = '00', fraction = '0', zone = '-03'] =
+    DAY_AND_TIME.exec(typed) ?? [];
+  const day = parseDate(date);
+  const offset = /\d/.test(zone) ? `${zone.slice(0, 3)}:${zone.length > 3 ? zone.slice(-2) : '00'}` : 'Z';
+  const at = Date.parse(`${day}T${hour.padStart(2, '0')}:${minute}:${second}.${fraction}${offset}`);
+  return day && !Number.isNaN(at) ? new Date(at).toISOString() : null;
+}
+
+/** Databases export a day as its midnight, in whatever zone they keep. */
+export function parseDay(typed: string) {
+  const moment = parseMoment(typed.replace(/(?:T| )00:00(?::00(?:\.0+)?)? ?(?:Z|UTC|[+-][\d:]+)?$/, ''));
+  return moment && dayOf(moment);
+}

@@ -1,0 +1,59 @@
+import fs from 'node:fs/promises';
+import { countsIn, IMPORT_WORDS } from '@dental/domain/text/imports';
+import type { Language } from '@dental/domain/text/language';
+import {
+  MAX_IMPORT_BYTES,
+  type ImportKind,
+  type ImportProgress,
+  type ImportRefusal,
+  type ImportReport,
+} from '@dental/domain/wire/imports';
+import { tooBig } from '../imports/faults';
+import { Refusal } from '../refusal';
+import { importFile } from '../services/imports';
+import { runTask } from './task';
+
+/** Who the audit log says did it. */
+const OPERATOR = { id: 'command-line', name: 'dental-member import' };
+
+type Options = { dryRun: boolean; language: Language };
+
+/** Rewrites one line of a terminal, and adds nothing to a log. */
+const showStatus = (status: string) => process.stderr.isTTY && process.stderr.write(`\r\x1b[K${status}`);
+
+function reportLines(report: ImportReport, { dryRun, language }: Options) {
+  const words = IMPORT_WORDS[language];
+  return [
+    ...countsIn(report).map(({ name, count }) => `${words.count[name]}: ${count}`),
+    ...(report.ignoredColumns.length ? [`${words.ignoredColumns}: ${report.ignoredColumns.join(', ')}`] : []),
+    ...(dryRun ? [words.dryRunPassed] : []),
+  ];
+}
+
+const refusalLines = ({ message, rows = [] }: ImportRefusal, language: Language) => [
+  message,
+  ...rows.map(
+    ({ row, column, message }) =>
+      `${IMPORT_WORDS[language].row} ${row}${column && `, ${column}`}: ${message}`,
+  ),
+];
+
+export async function importFrom(kind: ImportKind, path: string, options: Options) {
+  const { dryRun, language } = options;
+  const onProgress = ({ stage, done, total }: ImportProgress) =>
+    showStatus(`${IMPORT_WORDS[language].stage[stage]}: ${done}${total ? `/${total}` : ''}`);
+  try {
+    if ((await fs.stat(path)).size > MAX_IMPORT_BYTES) throw tooBig();
+    const file = await fs.readFile(path);
+    await runTask(async (context) => {
+      const report = await importFile(context, { kind, file, dryRun, by: OPERATOR, onProgress }).finally(() =>
+        showStatus(''),
+      );
+      console.log(reportLines(report, options).join('\n'));
+    });
+  } catch (error) {
+    throw error instanceof Refusal
+      ? new Error(refusalLines(error.body(language), language).join('\n'))
+      : error;
+  }
+}

@@ -1,0 +1,67 @@
+import type { ImportRow } from '@dental/domain/imports/rows';
+import { dayOf } from '@dental/domain/input/dates';
+import type { Db } from '../../db/database';
+import { members } from '../../db/schema/members';
+import { providers } from '../../db/schema/network';
+import { notifications, type Happening } from '../../db/schema/notifications';
+import { treatments } from '../../db/schema/treatments';
+import { isAmong } from '../batches';
+import { checkReferences, membersAndHolders, type Loader } from './loader';
+
+type Values = ImportRow<'treatments'>;
+type Stored = typeof treatments.$inferSelect;
+
+/** An agent, or a later export, has spoken since. */
+const isOutdated = (values: Values, stored: Stored | undefined) =>
+  stored !== undefined && values.updatedAt < stored.updatedAt;
+
+function toRecord(values: Values, stored: Stored | undefined): Stored {
+  if (stored && isOutdated(values, stored)) return stored;
+  const { status, updatedAt } = values;
+  const step = stored?.status === status ? [] : [{ status, at: updatedAt, note: null }];
+  return { ...values, history: [...(stored?.history ?? []), ...step] };
+}
+
+type News = { memberId: string; refId: string; happening: Happening };
+
+async function notifyFamilies(tx: Db, news: News[], createdAt: string) {
+  for (const item of news) {
+    const readers = await membersAndHolders(tx, isAmong(members.id, [item.memberId]));
+    await tx
+      .insert(notifications)
+      .values(readers.map((memberId) => ({ ...item, memberId, read: false, createdAt })));
+  }
+}
+
+export const treatmentLoader = (): Loader<Values, typeof treatments> => ({
+  table: treatments,
+  async check(pairs, run) {
+    await checkReferences(pairs, run, ['memberId', members, 'member.unknown']);
+    await checkReferences(pairs, run, ['providerId', providers, 'provider.unknown']);
+    const today = dayOf(run.now);
+    for (const { row, values, stored } of pairs) {
+      if (stored && stored.memberId !== values.memberId)
+        run.faults.add(row, 'memberId', 'treatment.otherMember', values.memberId);
+      // It would outrank every true change until that day.
+      if (dayOf(values.updatedAt) > today) run.faults.add(row, 'updatedAt', 'date.future');
+    }
+  },
+  toRecord,
+  countedAs: ({ values, stored }) => (isOutdated(values, stored) ? 'outdated' : undefined),
+  async afterSave(pairs, { tx, now }) {
+    const news = pairs.flatMap(({ values: { id, memberId, status }, stored }): News[] =>
+      stored && stored.status !== status
+        ? [{ memberId, refId: id, happening: { kind: 'treatment', status } }]
+        : [],
+    );
+    await notifyFamilies(tx, news, now);
+    return membersAndHolders(
+      tx,
+      isAmong(
+        members.id,
+        pairs.map(({ values }) => values.memberId),
+      ),
+    );
+  },
+  subjects: ['treatments', 'notifications'],
+});

@@ -1,0 +1,50 @@
+import { pipeline, Readable } from 'node:stream';
+import { setImmediate as otherWork } from 'node:timers/promises';
+import { problemWords } from '@dental/domain/imports/problems';
+import { CsvError, parse } from 'csv-parse';
+import iconv from 'iconv-lite';
+import { chardet } from 'jschardet';
+import { fileFault } from '../faults';
+import type { Table } from './line';
+
+const ENCODINGS = ['utf-8', 'utf-8-sig', 'windows-1252', 'utf-16'];
+const SEPARATORS = [';', ',', '\t'];
+const CHUNK_BYTES = 16 * 1024;
+const MAX_ROW_BYTES = 256 * 1024;
+
+/** Small pieces, so that members' calls are answered between them. */
+async function* chunksOf(file: Buffer) {
+  for (let start = 0; start < file.length; start += CHUNK_BYTES) {
+    yield file.subarray(start, start + CHUNK_BYTES);
+    await otherWork();
+  }
+}
+
+async function* linesOf(file: Buffer, encoding: string, delimiter: string) {
+  const parser = parse({
+    delimiter,
+    record_delimiter: ['\r\n', '\n', '\r'],
+    ltrim: delimiter !== '\t',
+    relax_quotes: true,
+    relax_column_count: true,
+    max_record_size: MAX_ROW_BYTES,
+  });
+  // An error surfaces in the loop below.
+  pipeline(Readable.from(chunksOf(file)), iconv.decodeStream(encoding), parser, () => undefined);
+  let row = 0;
+  try {
+    for await (const cells of parser) yield { row: ++row, cells };
+  } catch (error) {
+    throw error instanceof CsvError
+      ? fileFault(parser.info.records + 1, problemWords('row.openQuote'))
+      : error;
+  }
+}
+
+export function csvTables(file: Buffer): Table[] {
+  const { encoding } = chardet.detect(file, { includeEncodings: ENCODINGS, maxBytes: file.length || 1 });
+  return SEPARATORS.map((separator) => ({
+    lines: () => linesOf(file, encoding ?? 'utf-8', separator),
+    hasSeparators: true,
+  }));
+}

@@ -1,0 +1,47 @@
+import { columnsOf, matchHeader } from '@dental/domain/imports/columns';
+import type { ImportKind } from '@dental/domain/wire/imports';
+import { fileTypeFromBuffer } from 'file-type';
+import { FaultyRows, noRows, notATable, type Faults } from '../faults';
+import { csvTables } from './csv';
+import { xlsxTables } from './xlsx';
+
+const MAX_ROWS_ABOVE_HEADER = 50;
+
+/** By content, whatever the file is called. UTF-16's byte-order mark passes for an MPEG frame. */
+async function tablesIn(file: Buffer) {
+  if (file.subarray(0, 4).equals(Buffer.from('PK\x03\x04'))) return xlsxTables(file);
+  const type = await fileTypeFromBuffer(file);
+  if (type && /^(?:application|image)\//.test(type.mime)) throw notATable();
+  return csvTables(file);
+}
+
+/** The first table with a header for this kind, left open at the line below that header. */
+export async function findTable(kind: ImportKind, file: Buffer, faults: Faults) {
+  const columns = columnsOf(kind);
+  let nearest: (ReturnType<typeof matchHeader> & { row: number }) | undefined;
+  let unreadable: FaultyRows | undefined;
+
+  for (const { lines: open, hasSeparators } of await tablesIn(file)) {
+    const lines = open();
+    try {
+      for (let looked = 0; looked <= MAX_ROWS_ABOVE_HEADER; looked++) {
+        const { done, value: header } = await lines.next();
+        if (done) break;
+        const match = matchHeader(columns, header.cells);
+        if (!match.missing.length) return { columns: match.found, header, lines, hasSeparators };
+        if (!nearest || match.found.length > nearest.found.length) nearest = { ...match, row: header.row };
+      }
+      await lines.return(undefined);
+    } catch (error) {
+      // The wrong separator can make sound quotes look broken.
+      if (!(error instanceof FaultyRows)) throw error;
+      unreadable ??= error;
+    }
+  }
+
+  if (unreadable && !nearest?.found.length) throw unreadable;
+  const { row, missing = [] } = nearest ?? { row: 1 };
+  for (const { field } of missing) faults.add(row, field, 'column.missing');
+  faults.refuseIfAny();
+  throw noRows(row);
+}

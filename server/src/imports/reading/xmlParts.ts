@@ -1,0 +1,85 @@
+import { promisify } from 'node:util';
+import { SaxesParser } from 'saxes';
+import yauzl, { type Entry, type Options, type ZipFile } from 'yauzl';
+import { Refusal } from '../../refusal';
+import { notATable, workbookTooBig } from '../faults';
+
+const MB = 1024 * 1024;
+const MAX_PARTS = 2000;
+const MAX_SHEET_BYTES = 300 * MB;
+/** Every part but a sheet is held in memory. */
+const MAX_HELD_BYTES = 64 * MB;
+/** Real sheets pack about 10 to 1. */
+const MAX_PACKING_RATIO = 100;
+const MAX_BYTES_BETWEEN_TAGS = MB;
+const MAX_DEPTH = 50;
+
+/** An element as it closes, with its own text. Names carry no namespace prefix. */
+export type Element = { name: string; parent?: string; attributes: Record<string, string>; text: string };
+
+const openZip = promisify<Buffer, Options, ZipFile>(yauzl.fromBuffer);
+
+const asRefusal = (error: unknown) => (error instanceof Refusal ? error : notATable());
+
+/** yauzl stops a part that unpacks past its declared size, so that size can be trusted. */
+function isTooBig({ fileName, uncompressedSize: size, compressedSize }: Entry) {
+  const limit = fileName.includes('worksheets/') ? MAX_SHEET_BYTES : MAX_HELD_BYTES;
+  return size > limit || size > 10 * MB + compressedSize * MAX_PACKING_RATIO;
+}
+
+/** Gives a few elements at a time, and holds no more of the part than those. */
+async function* elementsOf(zip: ZipFile, entry: Entry) {
+  const parser = new SaxesParser({ position: false, xmlns: false });
+  const open: Element[] = [];
+  const closed: Element[] = [];
+  parser.on('opentag', ({ name, attributes }) => {
+    const element = {
+      name: name.slice(name.indexOf(':') + 1),
+      parent: open.at(-1)?.name,
+      attributes,
+      text: '',
+    };
+    if (open.push(element) > MAX_DEPTH) throw notATable();
+  });
+  parser.on('text', (text) => {
+    const element = open.at(-1);
+    if (element) element.text = text;
+  });
+  parser.on('closetag', () => closed.push(...open.splice(-1)));
+
+  try {
+    const stream = await promisify(zip.openReadStream.bind(zip))(entry);
+    let unbroken = 0;
+    for await (const text of stream.setEncoding('utf8')) {
+      parser.write(text);
+      unbroken = closed.length ? 0 : unbroken + text.length;
+      if (unbroken > MAX_BYTES_BETWEEN_TAGS) throw workbookTooBig();
+      yield closed.splice(0);
+    }
+    parser.close();
+  } catch (error) {
+    throw asRefusal(error);
+  }
+}
+
+/** Gives a reader of a zip's XML parts, by name. A part that is absent has no elements. */
+export async function openXmlParts(file: Buffer) {
+  const entries = new Map<string, Entry>();
+  try {
+    const zip = await openZip(file, { lazyEntries: true });
+    if (zip.entryCount > MAX_PARTS) throw workbookTooBig();
+    await new Promise((resolve, reject) => {
+      zip.on('entry', (entry: Entry) => entries.set(entry.fileName.toLowerCase(), entry) && zip.readEntry());
+      zip.on('end', resolve).on('error', reject).readEntry();
+    });
+    if ([...entries.values()].some(isTooBig)) throw workbookTooBig();
+    return (name: string) => {
+      const entry = entries.get(name.toLowerCase());
+      return entry ? elementsOf(zip, entry) : [];
+    };
+  } catch (error) {
+    throw asRefusal(error);
+  }
+}
+
+export type XmlParts = Awaited<ReturnType<typeof openXmlParts>>;

@@ -1,0 +1,71 @@
+import { PassThrough } from 'node:stream';
+import {
+  IMPORT_EVENTS_TYPE,
+  importCounts,
+  importParams,
+  importQuery,
+  MAX_IMPORT_BYTES,
+  type ImportEvent,
+} from '@dental/domain/wire/imports';
+import type { FastifyReply, FastifyRequest } from 'fastify';
+import type { Context } from '../context';
+import type { Routes } from '../http/api';
+import { languageFor, refusalFor } from '../http/failures';
+import { staffOf } from '../http/guard';
+import { tooBig } from '../imports/faults';
+import { invalid } from '../refusal';
+import { importFile, type ImportOrder } from '../services/imports';
+
+const FORM_OVERHEAD_BYTES = 64 * 1024;
+
+async function sentFile(request: FastifyRequest) {
+  if (Number(request.headers['content-length']) > MAX_IMPORT_BYTES + FORM_OVERHEAD_BYTES) throw tooBig();
+  const part = await request.file({ limits: { fileSize: MAX_IMPORT_BYTES, files: 1, fields: 0 } });
+  if (part?.fieldname !== 'file') throw invalid({ file: 'required' });
+  return part.toBuffer().catch((error) => Promise.reject(part.file.truncated ? tooBig() : error));
+}
+
+/** An import goes on to its end, even if the caller leaves. */
+async function answerWithEvents(context: Context, order: ImportOrder, reply: FastifyReply) {
+  const events = new PassThrough();
+  const tell = (event: ImportEvent) => events.write(`${JSON.stringify(event)}\n`);
+  // The second header stops nginx from holding the lines back.
+  reply.type(IMPORT_EVENTS_TYPE).header('x-accel-buffering', 'no').send(events);
+  try {
+    tell({ report: await importFile(context, { ...order, onProgress: (progress) => tell({ progress }) }) });
+  } catch (error) {
+    const answer = refusalFor(error);
+    if (answer.status >= 500) reply.log.error({ err: error }, 'import failed');
+    tell({ refusal: answer.body(languageFor(reply.request)) });
+  }
+  events.end();
+  return reply;
+}
+
+export const importRoutes: Routes = (api, context) => {
+  api.post(
+    '/staff/imports/:kind',
+    {
+      config: { access: 'admin' },
+      schema: {
+        summary: 'Loads a CSV or xlsx, sent as the multipart field `file`: all of it or nothing',
+        description: `A 422 adds \`rows: [{row, column, message}]\`. With \`Accept: ${IMPORT_EVENTS_TYPE}\` the answer is a line for each step of progress, then the report or the refusal.`,
+        consumes: ['multipart/form-data'],
+        params: importParams,
+        querystring: importQuery,
+        response: { 200: importCounts },
+      },
+    },
+    async (request, reply) => {
+      const order = {
+        ...request.params,
+        ...request.query,
+        by: staffOf(request),
+        file: await sentFile(request),
+      };
+      return request.headers.accept === IMPORT_EVENTS_TYPE
+        ? answerWithEvents(context, order, reply)
+        : importFile(context, order);
+    },
+  );
+};
