@@ -18,7 +18,7 @@ export const LIVE_SETTINGS = {
   PUBLIC_URL: 'https://app.example.test',
   TRUSTED_PROXIES: 'loopback',
   AUTH_SECRET: 'a-secret-that-only-these-tests-use',
-  SMTP_URL: 'smtp://127.0.0.1:2525',
+  SMTP_URL: 'smtp://mail.invalid',
   MAIL_FROM: 'acesso@example.test',
   INSURER_NAME: 'Sorriso <b> & Cia',
   ANS_REGISTRATION: '12345-6',
