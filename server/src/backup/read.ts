@@ -22,16 +22,15 @@ export async function unpackBackup(archive: string, folder: string) {
   await fs.access(archive);
   const filter = (_name: string, entry: object) =>
     'type' in entry && ['File', 'Directory'].includes(String(entry.type));
-  const found = await tar
-    .extract({ file: archive, cwd: folder, strict: true, preserveOwner: false, filter })
-    .then(() => readJson(folder, MANIFEST_FILE))
-    .catch((cause) => {
-      if (cause.code === 'ENOSPC') throw cause;
-      throw new Error(
-        `${archive} is damaged, or is no backup of this product (${cause.code ?? cause.name}).`,
-        { cause },
-      );
-    });
+  let found;
+  try {
+    // In step, as a failed extraction would otherwise go on writing into a folder that is being removed.
+    tar.extract({ file: archive, cwd: folder, sync: true, strict: true, preserveOwner: false, filter });
+    found = await readJson(folder, MANIFEST_FILE);
+  } catch (cause) {
+    if ((cause as NodeJS.ErrnoException).code === 'ENOSPC') throw cause;
+    throw new Error(`${archive} is damaged, or is no backup of this product.`, { cause });
+  }
   if (found.format > FORMAT) throw fromLaterRelease();
   return manifest.parse(found);
 }
