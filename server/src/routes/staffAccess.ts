@@ -1,6 +1,8 @@
 import { idParams, pageOf } from '@dental/domain/wire/common';
 import {
   accessCode,
+  auditEntry,
+  auditQuery,
   newStaffAccount,
   staffAccount,
   staffAccountChange,
@@ -9,6 +11,7 @@ import {
 import type { Routes } from '../http/api';
 import { staffOf } from '../http/guard';
 import { createStaffAccount } from '../services/accounts';
+import { listAudit } from '../services/audit';
 import { issueAgentCode, signMemberOut } from '../services/memberAccess';
 import { listStaffAccounts, setStaffDisabled } from '../services/staffAccounts';
 
@@ -64,5 +67,18 @@ export const staffAccessRoutes: Routes = (api, context) => {
       },
     },
     (request) => setStaffDisabled(context, staffOf(request), request.params.id, request.body.disabled),
+  );
+
+  api.get(
+    '/staff/audit',
+    {
+      config,
+      schema: {
+        summary: 'What staff saw and changed',
+        querystring: auditQuery,
+        response: { 200: pageOf(auditEntry) },
+      },
+    },
+    ({ query }) => listAudit(context, query),
   );
 };

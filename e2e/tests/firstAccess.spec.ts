@@ -1,0 +1,97 @@
+import AxeBuilder from '@axe-core/playwright';
+import { expect, LOGINS, signInToApp, test } from '../support/fixtures';
+
+const NEW_PASSWORD = 'um sorriso novo';
+
+const APP_REQUEST = new URLSearchParams({
+  redirectUri: 'dentalmember://signed-in',
+  codeChallenge: 'c'.repeat(43),
+  state: 'state',
+});
+
+async function openLoginPopup(page) {
+  await page.goto('/app/');
+  const opened = page.waitForEvent('popup');
+  await page.getByRole('button', { name: 'Sign in' }).click();
+  return opened;
+}
+
+async function savePassword(popup, code) {
+  await popup.getByLabel('Code').fill(code);
+  await popup.getByLabel('New password').fill(NEW_PASSWORD);
+  await popup.getByRole('button', { name: 'Save and sign in' }).click({ noWaitAfter: true });
+}
+
+const cardTab = (page) => page.getByRole('tab', { name: 'Card' });
+
+test('a mailed code sets a password, signs in, and signs the other phone out', async ({
+  page,
+  browser,
+  server,
+}) => {
+  const otherPhone = await browser.newPage({ baseURL: server.url });
+  await signInToApp(otherPhone, LOGINS.otherFamily);
+  await expect(cardTab(otherPhone)).toBeVisible();
+
+  const popup = await openLoginPopup(page);
+  await popup.getByRole('link', { name: 'Forgot my password' }).click();
+  await popup.getByLabel('CPF').fill(LOGINS.otherFamily);
+  await popup.getByRole('button', { name: 'Send code' }).click();
+  const printedCode = () => /Your code is (\d+)/.exec(server.output)?.[1];
+  await expect.poll(printedCode).toBeTruthy();
+
+  await savePassword(popup, '00000000');
+  await expect(popup.getByLabel('Code')).toHaveAccessibleDescription(/wrong, expired or already used/);
+  await expect(popup.getByLabel('CPF')).toHaveValue(LOGINS.otherFamily);
+  await savePassword(popup, printedCode());
+
+  await expect(cardTab(page)).toBeVisible();
+  await expect(otherPhone.getByRole('button', { name: 'Sign in' })).toBeVisible();
+  await signInToApp(otherPhone, LOGINS.otherFamily, NEW_PASSWORD);
+  await otherPhone.close();
+});
+
+test("a dependent's first access takes the code that an agent reads out", async ({ page, apiAs }) => {
+  const holder = await apiAs(LOGINS.holder);
+  const { beneficiaries } = await holder.post('/session/match', { cpf: LOGINS.holder });
+  const dependent = beneficiaries[1];
+  const { code } = await (await apiAs(LOGINS.agent)).post(`/staff/members/${dependent.id}/access-code`);
+
+  const popup = await openLoginPopup(page);
+  await popup.getByRole('link', { name: 'First access' }).click();
+  await popup.getByRole('link', { name: 'I already have a code' }).click();
+  await popup.getByLabel('CPF').fill(LOGINS.dependent);
+  await savePassword(popup, code);
+
+  await expect(cardTab(page)).toBeVisible();
+});
+
+for (const colorScheme of ['light', 'dark'] as const) {
+  test(`the login pages pass axe and fit a small phone at 200% text, in ${colorScheme}`, async ({ page }) => {
+    await page.emulateMedia({ colorScheme });
+    await page.setViewportSize({ width: 320, height: 568 });
+    async function check() {
+      expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
+      const width = await page.evaluate(() => {
+        document.documentElement.style.fontSize = '200%';
+        return document.documentElement.scrollWidth;
+      });
+      expect(width).toBe(320);
+    }
+
+    for (const path of ['authorize', 'first-access', 'password']) {
+      await page.goto(`/session/${path}?${APP_REQUEST}`);
+      await check();
+    }
+    await page.goto(`/session/authorize?${APP_REQUEST}`);
+    await page.getByLabel('CPF').fill(LOGINS.suspended);
+    await page.getByLabel('Password').fill('not the password');
+    await page.keyboard.press('Enter');
+    await expect(page.getByRole('alert')).toHaveText('Wrong CPF or password.');
+    await check();
+
+    await page.goto('/session/authorize');
+    await expect(page.getByRole('alert')).toContainText('did not come from the app');
+    await check();
+  });
+}

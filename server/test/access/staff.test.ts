@@ -1,0 +1,91 @@
+import { afterAll, beforeAll, expect, test } from 'vitest';
+import { renewStaffCredentials } from '../../src/services/staffAccounts';
+import { addFamily, makeStorage, startLive } from './install';
+import { connect, nextEvent, signInNewStaff, totpOf } from './visitors';
+
+let storage, server, admin;
+
+beforeAll(async () => {
+  storage = await makeStorage();
+  server = await startLive(storage.settings);
+  await addFamily(server.context);
+  admin = await signInNewStaff(server, 'admin');
+});
+afterAll(() => server.close().then(storage.remove));
+
+const addAgent = (email) =>
+  server.call('POST /staff/accounts', admin.token, { name: 'Bia', email, role: 'agent' });
+const signInWith = ({ account, password, totpUri }, changes?) =>
+  server.call('POST /staff/session', null, {
+    email: account.email,
+    password,
+    totp: totpOf(totpUri, server.context.now()),
+    ...changes,
+  });
+
+test('staff need their password and a TOTP code, which works once', async () => {
+  const { body: made } = await addAgent('Bia@Example.test');
+  expect((await addAgent('bia@example.test')).status).toBe(409);
+  expect((await signInWith(made, { password: 'wrong' })).status).toBe(401);
+  for (const totp of [undefined, totpOf(made.totpUri, 0)])
+    expect(await signInWith(made, { totp })).toMatchObject({
+      status: 422,
+      body: { fields: { totp: expect.any(String) } },
+    });
+
+  const totp = totpOf(made.totpUri, server.context.now());
+  const { token } = (await signInWith(made, { totp })).body;
+  expect((await server.call('GET /staff/session', token)).body).toEqual(made.account);
+  expect((await signInWith(made, { totp })).status).toBe(422);
+  for (const route of ['GET /staff/accounts', 'GET /staff/audit', 'DELETE /session'])
+    expect((await server.call(route, token)).status).toBe(403);
+});
+
+test('disabling an agent ends their token and socket, until they are enabled and sign in again', async () => {
+  const { body: made } = await addAgent('caio@example.test');
+  const { token } = (await signInWith(made)).body;
+  const ended = nextEvent(await connect(server, token), 'disconnect');
+  const setDisabled = (id, disabled) => server.call(`PATCH /staff/accounts/${id}`, admin.token, { disabled });
+
+  expect((await setDisabled(made.account.id, true)).body.disabled).toBe(true);
+  expect(await ended).toBe('io server disconnect');
+  server.pass(1);
+  expect((await signInWith(made)).status).toBe(401);
+
+  await setDisabled(made.account.id, false);
+  expect((await server.call('GET /staff/session', token)).status).toBe(401);
+  expect((await signInWith(made)).status).toBe(200);
+  expect((await setDisabled(admin.id, true)).status).toBe(409);
+});
+
+test('renewed credentials replace the lost ones', async () => {
+  const { body: lost } = await addAgent('davi@example.test');
+  const renewed = await renewStaffCredentials(server.context, 'Davi@example.test');
+  expect((await signInWith(lost)).status).toBe(401);
+  expect((await signInWith(renewed)).status).toBe(200);
+});
+
+test('the audit log is paged, newest first, and searched by either name', async () => {
+  const agent = await signInNewStaff(server, 'agent', 'Zé Lima');
+  for (let codes = 0; codes < 50; codes++)
+    await server.call('POST /staff/members/holder/access-code', agent.token);
+  await server.call('POST /staff/members/noAddress/sign-out', agent.token);
+  const read = async (query) => (await server.call(`GET /staff/audit?${query}`, admin.token)).body;
+
+  const first = await read('q=ze+lima');
+  expect(first.items[0]).toMatchObject({
+    staffName: 'Zé Lima',
+    action: 'member.sign_out',
+    memberName: 'Conceição noAddress',
+  });
+  expect(await read(`q=ze&cursor=${first.nextCursor}`)).toMatchObject({
+    items: [{ action: 'member.access_code' }],
+    nextCursor: null,
+  });
+  expect((await read('q=conceicao+noaddress')).items).toHaveLength(1);
+});
+
+test('a staff token ends after 12 hours', async () => {
+  server.pass(12 * 60);
+  expect((await server.call('GET /staff/session', admin.token)).status).toBe(401);
+});
