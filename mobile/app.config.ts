@@ -37,7 +37,7 @@ const config: ExpoConfig = {
     ].map((permission) => `android.permission.${permission}`),
   },
   web: { output: 'single', favicon: `${images}/favicon.png`, lang: 'pt-BR' },
-  extra: { serverUrl, developmentPort: process.env.PORT ?? '4000' },
+  extra: { serverUrl, developmentPort: process.env.PORT },
   locales: {
     en: {
       ios: {

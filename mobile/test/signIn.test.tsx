@@ -13,6 +13,10 @@ import { membership } from './support/family';
 
 jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
 jest.mock('@/services/liveUpdates', () => ({ followServer: () => () => {} }));
+jest.mock('@/services/accountWork', () => ({
+  startAccountWork: () => () => {},
+  wipeAccountWork: async () => {},
+}));
 
 const ANSWERS = {
   '/session/token': { token: 'made-up-token', cpf: membership.member.cpf },
@@ -59,7 +63,7 @@ test('an answer that comes both to the browser call and as a link is exchanged o
     loginQuery().get('codeChallenge'),
   );
   expect(
-    screen.getAllByRole('button', {
+    await screen.findAllByRole('button', {
       name: /^(Card|Find provider|History|Coverage|Reimbursement|Dictionary|Contact|Profile)$/,
     }),
   ).toHaveLength(8);

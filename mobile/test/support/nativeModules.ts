@@ -29,3 +29,8 @@ jest.mock('expo-secure-store', () => {
     deleteItemAsync: jest.fn(async (key) => void secrets.delete(key)),
   };
 });
+// jest-expo poses as Expo Go. The product is an installed app.
+jest.mock('expo/src/environment/ExpoGo', () => ({
+  isRunningInExpoGo: () => false,
+  getExpoGoProjectConfig: () => null,
+}));
