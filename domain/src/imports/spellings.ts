@@ -65,8 +65,12 @@ export const parseCns = (typed: string) =>
 export const parseCardNumber = (typed: string) =>
   /^[a-z0-9][a-z0-9./-]{0,39}$/i.exec(typed.replace(/ /g, ''))?.[0] ?? null;
 
-export const parseProcedureCode = (typed: string) =>
-  /^[\w.-]{1,20}$/.exec(withoutZeroFraction(typed))?.[0] ?? null;
+/** `81.000.030` is a TUSS code that a spreadsheet showed as a number. */
+export function parseProcedureCode(typed: string) {
+  const code = withoutZeroFraction(typed);
+  if (/^\d{1,3}(?:[., ]\d{3})+$/.test(code)) return code.replace(/\D/g, '');
+  return /^[\w.-]{1,20}$/.test(code) ? code : null;
+}
 
 /** A clinic may also have an 0800 or a 4004 number. */
 export function parseBusinessPhone(typed: string) {

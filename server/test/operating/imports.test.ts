@@ -103,6 +103,16 @@ test.each([
   expect(await server.context.db.$count(members)).toBe(2);
 });
 
+test('a procedure code with thousands marks is the same code', async () => {
+  const header = 'id;planId;procedureCode;name;category;waitingDays;reimbursable;referenceValueBRL';
+  expect(await send('coverage', [header, 'V1;P1;81000030;Consulta;Geral;0;true;1290.5'])).toEqual(
+    counts(1, 0, 0),
+  );
+  expect(await send('coverage', [header, 'V1;P1;81.000.030;Consulta;Geral;0;sim;1.290,50'])).toEqual(
+    counts(0, 0, 1),
+  );
+});
+
 test('what a member edited survives', async () => {
   const { db } = server.context;
   await db
