@@ -335,7 +335,7 @@ CREATE INDEX "members_search" ON "members" USING gin ("search_name" gin_trgm_ops
 CREATE INDEX "providers_position" ON "providers" USING gist ("position") WHERE active and position is not null;--> statement-breakpoint
 CREATE INDEX "providers_search" ON "providers" USING gin ("search_name" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "providers_name" ON "providers" USING btree (search_name collate "C","id");--> statement-breakpoint
-CREATE INDEX "providers_city" ON "providers" USING btree ("search_city",search_name collate "C","id");--> statement-breakpoint
+CREATE INDEX "providers_city" ON "providers" USING btree ("search_city","uf",search_name collate "C","id");--> statement-breakpoint
 CREATE INDEX "providers_cep" ON "providers" USING btree (cep collate "C");--> statement-breakpoint
 CREATE INDEX "notifications_member" ON "notifications" USING btree ("member_id","id");--> statement-breakpoint
 CREATE INDEX "requests_member" ON "requests" USING btree ("member_id","created_at","id");--> statement-breakpoint

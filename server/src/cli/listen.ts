@@ -2,8 +2,14 @@ import type { AddressInfo } from 'node:net';
 import { buildApp } from '../app';
 import { readConfig, type Config, type Mode } from '../config';
 import { openContext } from '../context';
+import { DEMO_LOGINS, DEMO_PASSWORD } from '../demo/logins';
+import { seedDemo } from '../demo/seed';
 import type { Api } from '../http/api';
+import { loadStarterGlossary } from '../services/glossary';
+import { sweepUploads } from '../services/uploads';
 import { checkFolder, claimData, seedOnce } from './installation';
+
+const SWEEP_EVERY_MS = 24 * 3_600_000;
 
 /** Never removed: Ctrl-C under npm arrives twice, and the second must not cut the shutdown short. */
 const stopSignal = () =>
@@ -22,7 +28,11 @@ async function listen(api: Api, { host, port, publicUrl, tls }: Config) {
   return publicUrl ?? `${tls ? 'https' : 'http'}://${name}:${(api.server.address() as AddressInfo).port}`;
 }
 
-function greet(address: string) {
+function greet(address: string, mode: Mode) {
+  if (mode === 'demo') {
+    const logins = Object.values(DEMO_LOGINS).map(({ login, who }) => `  ${login.padEnd(20)} ${who}`);
+    console.log(`\n  Made-up demo logins, all with the password ${DEMO_PASSWORD}\n${logins.join('\n')}`);
+  }
   console.log(
     `\n  App      ${address}/app\n  Console  ${address}/console\n  API      ${address}/openapi.json\n`,
   );
@@ -36,9 +46,13 @@ export async function runServer(mode: Mode) {
   const context = await openContext(config);
   try {
     await claimData(context);
-    if (mode === 'demo') await seedOnce(context, async () => undefined);
+    if (mode === 'demo') await seedOnce(context, seedDemo);
+    await loadStarterGlossary(context);
     const api = await buildApp(context);
-    greet(await listen(api, config));
+    greet(await listen(api, config), mode);
+    const sweep = () => context.background.run(sweepUploads(context));
+    sweep();
+    setInterval(sweep, SWEEP_EVERY_MS).unref();
     await stopped;
     await api.close();
   } finally {

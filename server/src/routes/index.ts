@@ -1,8 +1,34 @@
 import type { Routes } from '../http/api';
+import { chatRoutes } from './chat';
+import { coverageRoutes } from './coverage';
+import { glossaryRoutes } from './glossary';
 import { importRoutes } from './imports';
 import { insurerRoutes } from './insurer';
+import { memberRoutes } from './members';
+import { networkRoutes } from './network';
+import { notificationRoutes } from './notifications';
+import { requestRoutes } from './requests';
 import { signInRoutes } from './signIn';
 import { siteRoutes } from './sites';
 import { staffAccessRoutes } from './staffAccess';
+import { staffRequestRoutes } from './staffRequests';
+import { treatmentRoutes } from './treatments';
+import { uploadRoutes } from './uploads';
 
-export const ROUTES: Routes[] = [insurerRoutes, signInRoutes, staffAccessRoutes, importRoutes, siteRoutes];
+export const ROUTES: Routes[] = [
+  insurerRoutes,
+  signInRoutes,
+  chatRoutes,
+  coverageRoutes,
+  glossaryRoutes,
+  memberRoutes,
+  networkRoutes,
+  notificationRoutes,
+  requestRoutes,
+  staffRequestRoutes,
+  treatmentRoutes,
+  uploadRoutes,
+  staffAccessRoutes,
+  importRoutes,
+  siteRoutes,
+];

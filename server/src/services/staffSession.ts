@@ -57,15 +57,13 @@ export async function signInStaff(
 
   const token = randomBytes(32).toString('base64url');
   const expiresAt = new Date(context.now().getTime() + SHIFT_MS);
-  await context.db
-    .insert(tokens)
-    .values({
-      id: randomUUID(),
-      token: hashOfToken(token),
-      userId: account.id,
-      clientId: 'console',
-      expiresAt,
-    });
+  await context.db.insert(tokens).values({
+    id: randomUUID(),
+    token: hashOfToken(token),
+    userId: account.id,
+    clientId: 'console',
+    expiresAt,
+  });
   context.log.info({ staffId: account.id }, 'staff sign-in');
   return { token, expiresAt: expiresAt.toISOString(), account };
 }

@@ -1,0 +1,89 @@
+import type { ChatMessage } from '@dental/domain/wire/chat';
+import { and, desc, eq, lt, ne, sql } from 'drizzle-orm';
+import { z } from 'zod';
+import type { Db } from './database';
+import { shownName } from './members';
+import { PAGE_LIMIT, readCursor, serialKey, textKey, toPage } from './paging';
+import { chatMessages, chats } from './schema/chat';
+import { members } from './schema/members';
+
+type Sender = ChatMessage['sender'];
+
+export const channelOf = (memberId: string) => `chat:${memberId}`;
+
+const toMessage = ({ memberId, position, ...message }: typeof chatMessages.$inferSelect): ChatMessage => ({
+  ...message,
+  channelId: channelOf(memberId),
+});
+
+export async function listMessages(db: Db, memberId: string, cursor: string | undefined) {
+  const before = readCursor(cursor, serialKey);
+  const rows = await db
+    .select()
+    .from(chatMessages)
+    .where(
+      and(
+        eq(chatMessages.memberId, memberId),
+        before === undefined ? undefined : lt(chatMessages.position, before),
+      ),
+    )
+    .orderBy(desc(chatMessages.position))
+    .limit(PAGE_LIMIT);
+  return toPage(rows, (row) => row.position, toMessage);
+}
+
+export async function findMessage(db: Db, memberId: string, sender: Sender, id: string) {
+  const mine = and(
+    eq(chatMessages.id, id),
+    eq(chatMessages.memberId, memberId),
+    eq(chatMessages.sender, sender),
+  );
+  return (await db.select().from(chatMessages).where(mine)).map(toMessage)[0];
+}
+
+/** Undefined when its id is taken. */
+export async function insertMessage(tx: Db, message: typeof chatMessages.$inferInsert) {
+  const [row] = await tx.insert(chatMessages).values(message).onConflictDoNothing().returning();
+  if (!row) return undefined;
+  const last = { lastText: row.text, lastAt: row.sentAt };
+  const waitingSince = row.sender === 'member' ? row.sentAt : null;
+  await tx
+    .insert(chats)
+    .values({ memberId: row.memberId, ...last, waitingSince })
+    .onConflictDoUpdate({
+      target: chats.memberId,
+      set: {
+        ...last,
+        waitingSince: waitingSince && sql`coalesce(${chats.waitingSince}, excluded.waiting_since)`,
+      },
+    });
+  return toMessage(row);
+}
+
+export async function markChatRead(db: Db, memberId: string, reader: Sender) {
+  const unread = and(
+    eq(chatMessages.memberId, memberId),
+    ne(chatMessages.sender, reader),
+    eq(chatMessages.read, false),
+  );
+  await db.update(chatMessages).set({ read: true }).where(unread);
+}
+
+export async function listChats(db: Db, cursor: string | undefined) {
+  const after = readCursor(cursor, z.tuple([z.number(), textKey]));
+  // One rising key for both halves: unanswered chats lie below zero, oldest first; the rest above, newest first.
+  const rank = sql<number>`coalesce(date_part('epoch', ${chats.waitingSince}) - 1e11, 1e11 - date_part('epoch', ${chats.lastAt}))`;
+  const { memberId, lastText, lastAt, waitingSince } = chats;
+  const rows = await db
+    .select({ memberId, lastText, lastAt, waitingSince, rank, memberName: shownName(members) })
+    .from(chats)
+    .innerJoin(members, eq(members.id, memberId))
+    .where(after && sql`(${rank}, ${memberId}) > (${after[0]}::float8, ${after[1]})`)
+    .orderBy(rank, memberId)
+    .limit(PAGE_LIMIT);
+  return toPage(
+    rows,
+    (row) => [row.rank, row.memberId],
+    (row) => ({ ...row, unanswered: row.waitingSince !== null }),
+  );
+}

@@ -1,0 +1,81 @@
+import { toReais } from '@dental/domain/input/money';
+import type { ReimbursementRequest } from '@dental/domain/wire/requests';
+import { and, desc, eq, getTableColumns, sql } from 'drizzle-orm';
+import { z } from 'zod';
+import { prepared, type Db } from '../database';
+import { reaisOrNull } from '../members';
+import { PAGE_LIMIT, readCursor, toPage } from '../paging';
+import { requests } from '../schema/requests';
+import { EVERYONE, inScope, seenBy, type Scope } from '../visibility';
+
+const linkedRefundId = sql<string | null>`case when requests.type = 'prior' then (
+  select refund.id from requests refund
+  where refund.prior_request_id = requests.id and refund.status not in ('denied', 'cancelled')
+) end`;
+
+export const REQUEST_COLUMNS = { ...getTableColumns(requests), linkedRefundId };
+
+export type RequestRow = typeof requests.$inferSelect & { linkedRefundId: string | null };
+
+const NO_PAYOUT = { bank: null, pixKey: null, pixKeyType: null };
+
+export function toRequest(row: RequestRow, scope: Scope): ReimbursementRequest {
+  // Payout data is the filer's. A holder may see a dependent's own; nobody else sees a holder's.
+  const showsPayout = scope === EVERYONE || row.filedBy === scope || row.filedBy === row.memberId;
+  return {
+    ...row,
+    ...(showsPayout ? undefined : NO_PAYOUT),
+    amountBRL: toReais(row.amountCentavos),
+    approvedBRL: reaisOrNull(row.approvedCentavos),
+    pendingDocuments: row.history.at(-1)?.pendingDocuments ?? [],
+  };
+}
+
+export async function findRequest(db: Db, scope: Scope, id: string): Promise<RequestRow | undefined> {
+  const rows = await db
+    .select(REQUEST_COLUMNS)
+    .from(requests)
+    .where(and(eq(requests.id, id), inScope(scope, requests.memberId)));
+  return rows[0];
+}
+
+/** Read in a statement of its own, after the lock: only that sees a refund linked while it waited. */
+export async function lockRequest(tx: Db, scope: Scope, id: string) {
+  await tx
+    .select({ id: requests.id })
+    .from(requests)
+    .where(and(eq(requests.id, id), inScope(scope, requests.memberId)))
+    .for('no key update');
+  return findRequest(tx, scope, id);
+}
+
+const { placeholder } = sql;
+
+const listStatement = prepared((db) =>
+  db
+    .select(REQUEST_COLUMNS)
+    .from(requests)
+    .where(
+      and(
+        eq(requests.memberId, placeholder('memberId')),
+        seenBy(placeholder('viewer'), placeholder('memberId')),
+        sql`(${requests.createdAt}, ${requests.id}) < (${placeholder('createdAt')}, ${placeholder('id')})`,
+      ),
+    )
+    .orderBy(desc(requests.createdAt), desc(requests.id))
+    .limit(PAGE_LIMIT)
+    .prepare('member_requests'),
+);
+
+const LIST_KEY = z.tuple([z.iso.datetime(), z.guid()]);
+const LIST_START = ['9999-01-01T00:00:00Z', 'ffffffff-ffff-ffff-ffff-ffffffffffff'];
+
+export async function listRequests(db: Db, viewer: string, memberId: string, cursor: string | undefined) {
+  const [createdAt, id] = readCursor(cursor, LIST_KEY) ?? LIST_START;
+  const rows = await listStatement(db).execute({ viewer, memberId, createdAt, id });
+  return toPage(
+    rows,
+    (row) => [row.createdAt, row.id],
+    (row) => toRequest(row, viewer),
+  );
+}

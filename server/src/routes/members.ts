@@ -1,0 +1,77 @@
+import { idParams, pageOf, searchQuery } from '@dental/domain/wire/common';
+import { member, profileChange } from '@dental/domain/wire/members';
+import { matchBody, membership } from '@dental/domain/wire/session';
+import { memberFile, memberSummary } from '@dental/domain/wire/staff';
+import { recordAudit } from '../db/audit';
+import { findMemberFile, searchMembers } from '../db/members';
+import { wholePage } from '../db/paging';
+import { EVERYONE } from '../db/visibility';
+import type { Routes } from '../http/api';
+import { languageFor } from '../http/failures';
+import { accountOf, staffOf, viewerOf } from '../http/guard';
+import { found } from '../refusal';
+import { changeProfile, matchMembership } from '../services/members';
+
+export const memberRoutes: Routes = (api, context) => {
+  const { db, now } = context;
+
+  api.post(
+    '/session/match',
+    {
+      config: { access: 'account' },
+      schema: {
+        summary: "The signed-in account's member, plan and family",
+        body: matchBody,
+        response: { 200: membership },
+      },
+    },
+    (request) => matchMembership(context, accountOf(request), request.body.cpf),
+  );
+
+  api.patch(
+    '/members/:id',
+    {
+      schema: {
+        summary: "Change the caller's own contact data",
+        params: idParams,
+        body: profileChange,
+        response: { 200: member },
+      },
+    },
+    (request) =>
+      changeProfile(context, viewerOf(request), request.params.id, request.body, languageFor(request)),
+  );
+
+  api.get(
+    '/staff/members',
+    {
+      schema: {
+        summary: 'Find members by CPF, card number or name',
+        querystring: searchQuery,
+        response: { 200: pageOf(memberSummary) },
+      },
+    },
+    async (request) => {
+      const { q, cursor } = request.query;
+      if (!q) return wholePage([]);
+      await recordAudit(db, staffOf(request), now(), { action: 'member.search' });
+      return searchMembers(db, q, cursor);
+    },
+  );
+
+  api.get(
+    '/staff/members/:id',
+    {
+      schema: {
+        summary: 'A member, with contract and plan',
+        params: idParams,
+        response: { 200: memberFile },
+      },
+    },
+    async (request) => {
+      const file = found(await findMemberFile(db, EVERYONE, request.params.id));
+      await recordAudit(db, staffOf(request), now(), { action: 'member.view', memberId: file.member.id });
+      return file;
+    },
+  );
+};

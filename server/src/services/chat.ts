@@ -1,0 +1,66 @@
+import { randomUUID } from 'node:crypto';
+import type { ChatMessage, newMessage } from '@dental/domain/wire/chat';
+import type { z } from 'zod';
+import type { Caller } from '../callers';
+import type { Context } from '../context';
+import { recordAudit } from '../db/audit';
+import { channelOf, findMessage, insertMessage, markChatRead } from '../db/chat';
+import { findMemberFile } from '../db/members';
+import { markAllReadAbout, notifyMember } from '../db/notifications';
+import { ownUploads, uploaderOf } from '../db/uploads';
+import { EVERYONE } from '../db/visibility';
+import { found, invalid } from '../refusal';
+import { memberRoom, STAFF_ROOM } from '../sockets/hub';
+import { idReused } from '../text/requests';
+
+/** Whose chat, and which side of it. */
+export type Seat = { caller: Caller; memberId: string; sender: ChatMessage['sender'] };
+
+/** The token decides: a member sits in their own chat whatever they name, and an agent in the one named. */
+export const seatOf = (caller: Caller, namedMember: string | undefined): Seat =>
+  caller.kind === 'staff'
+    ? { caller, memberId: found(namedMember), sender: 'agent' }
+    : { caller, memberId: found(caller.memberId), sender: 'member' };
+
+export const roomsOf = ({ memberId }: Seat) => [memberRoom(memberId), STAFF_ROOM];
+
+export async function sendMessage(
+  { db, hub, now }: Context,
+  seat: Seat,
+  message: z.output<typeof newMessage>,
+) {
+  const { caller, memberId, sender } = seat;
+  const { id = randomUUID(), text, attachmentUrl } = message;
+  if (caller.kind === 'staff') found(await findMemberFile(db, EVERYONE, memberId));
+  if (attachmentUrl && !(await ownUploads(db, uploaderOf(caller), [attachmentUrl])).length) {
+    throw invalid({ attachmentUrl: 'attachment.unknown' }, 'upload_missing');
+  }
+
+  const at = now();
+  const sentAt = at.toISOString();
+  const stored = await db.transaction(async (tx) => {
+    const inserted = await insertMessage(tx, { id, memberId, sender, text, attachmentUrl, sentAt });
+    if (inserted && caller.kind === 'staff') {
+      await notifyMember(tx, { memberId, refId: inserted.channelId, happening: { kind: 'chat' } }, sentAt);
+      await recordAudit(tx, caller, at, { action: 'chat.reply', memberId });
+    }
+    return inserted;
+  });
+  if (!stored) {
+    const first = await findMessage(db, memberId, sender, id);
+    if (first?.text !== text || first.attachmentUrl !== (attachmentUrl ?? null)) throw idReused();
+    return first;
+  }
+
+  hub.io.to(roomsOf(seat)).emit('message:new', stored);
+  if (sender === 'agent') hub.announce([memberRoom(memberId)], ['notifications']);
+  return stored;
+}
+
+/** A member who has read the chat has also read the notifications about it. */
+export async function readChat({ db, hub }: Context, { memberId, sender }: Seat) {
+  await markChatRead(db, memberId, sender);
+  if (sender === 'member' && (await markAllReadAbout(db, memberId, channelOf(memberId)))) {
+    hub.announce([memberRoom(memberId)], ['notifications']);
+  }
+}

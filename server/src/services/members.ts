@@ -1,0 +1,55 @@
+import { formatPhone } from '@dental/domain/input/display';
+import { localized, type Language } from '@dental/domain/text/language';
+import type { ProfileChange } from '@dental/domain/wire/members';
+import type { Insurer, Membership } from '@dental/domain/wire/session';
+import type { Account } from '../callers';
+import type { Context } from '../context';
+import { findMemberFile, listFamily, lockMember, updateProfile } from '../db/members';
+import { found, notFound, refusal } from '../refusal';
+import { memberRoom } from '../sockets/hub';
+import { sendMail } from './mail';
+
+const planNotFound = refusal(404, 'plan_not_found', 'Plano não encontrado', 'Plan not found');
+
+/** Sign-in codes go to the e-mail on file, so its owner must hear when it is replaced. */
+const EMAIL_CHANGED = localized(
+  ({ name, servicePhone }: Insurer) => ({
+    subject: `${name}: seu e-mail foi alterado`,
+    text: `O e-mail do seu cadastro foi alterado no aplicativo, e os códigos de acesso não virão mais para este endereço. Se não foi você, ligue para ${formatPhone(servicePhone)}.`,
+  }),
+  ({ name, servicePhone }) => ({
+    subject: `${name}: your e-mail was changed`,
+    text: `The e-mail on your record was changed in the app, and sign-in codes will no longer come to this address. If this was not you, call ${formatPhone(servicePhone)}.`,
+  }),
+);
+
+/** Someone else's CPF gets the answer that an unknown one gets. */
+export async function matchMembership({ db }: Context, account: Account, cpf: string): Promise<Membership> {
+  const family =
+    account.memberId !== null && account.cpf === cpf ? await listFamily(db, account.memberId) : [];
+  if (!family[0]) throw planNotFound();
+  return { ...family[0], beneficiaries: family.map(({ member }) => member) };
+}
+
+export async function changeProfile(
+  context: Context,
+  viewer: string,
+  id: string,
+  change: ProfileChange,
+  language: Language,
+) {
+  if (id !== viewer) throw notFound();
+  const before = await context.db.transaction(async (tx) => {
+    const member = await lockMember(tx, id);
+    const { notifyEnabled, pushToken, ...contact } = change;
+    const fields = Object.keys(contact) as (keyof typeof contact)[];
+    const edited = fields.filter((field) => (contact[field] || null) !== member[field]);
+    await updateProfile(tx, id, change, [...new Set([...member.editedFields, ...edited])]);
+    return member;
+  });
+  if (before.email && change.email && change.email !== before.email) {
+    sendMail(context, { to: before.email, ...EMAIL_CHANGED[language](context.config.insurer) });
+  }
+  context.hub.announce([memberRoom(id)], ['membership']);
+  return found(await findMemberFile(context.db, viewer, id)).member;
+}

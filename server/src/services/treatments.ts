@@ -1,0 +1,40 @@
+import type { TreatmentChange } from '@dental/domain/wire/treatments';
+import type { Staff } from '../callers';
+import type { Context } from '../context';
+import { recordAudit } from '../db/audit';
+import { notifyFamilies } from '../db/notifications';
+import type { StoredProcedure } from '../db/schema/treatments';
+import { findTreatment, lockTreatment, updateTreatment } from '../db/treatments';
+import { EVERYONE } from '../db/visibility';
+import { found } from '../refusal';
+import { memberRoom } from '../sockets/hub';
+
+/** Any status may follow any other, so that a slip can be mended. The same status again changes nothing. */
+export async function changeTreatment(
+  { db, hub, now }: Context,
+  staff: Staff,
+  id: string,
+  { status, note }: TreatmentChange,
+) {
+  const at = now();
+  const updatedAt = at.toISOString();
+  const readers = await db.transaction(async (tx) => {
+    const { memberId, ...before } = found(await lockTreatment(tx, id));
+    if (before.status === status) return [];
+    // A procedure follows its treatment, unless it had an outcome of its own.
+    const follows = (procedure: StoredProcedure) =>
+      procedure.status === before.status || !['completed', 'cancelled'].includes(procedure.status);
+    await updateTreatment(tx, id, {
+      status,
+      updatedAt,
+      procedures: before.procedures.map((procedure) =>
+        follows(procedure) ? { ...procedure, status } : procedure,
+      ),
+      history: [...before.history, { status, at: updatedAt, note: note ?? null }],
+    });
+    await recordAudit(tx, staff, at, { action: 'treatment.status', memberId, target: id });
+    return notifyFamilies(tx, [{ memberId, refId: id, happening: { kind: 'treatment', status } }], updatedAt);
+  });
+  hub.announce(readers.map(memberRoom), ['treatments', 'notifications']);
+  return found(await findTreatment(db, EVERYONE, id));
+}

@@ -1,0 +1,48 @@
+import { MAX_UPLOAD_BYTES } from '@dental/domain/rules/limits';
+import { refusal } from '../refusal';
+
+const MAX_MB = MAX_UPLOAD_BYTES / 1024 / 1024;
+
+export const fileTooLarge = refusal(
+  413,
+  'file_too_large',
+  `O arquivo passa de ${MAX_MB} MB. Envie um menor, ou divida o PDF.`,
+  `The file is over ${MAX_MB} MB. Send a smaller one, or split the PDF.`,
+);
+
+export const imageTooLarge = (megapixels: number) =>
+  refusal(
+    413,
+    'image_too_large',
+    `A imagem passa de ${megapixels} megapixels. Envie uma com resolução menor.`,
+    `The image is over ${megapixels} megapixels. Send one with a lower resolution.`,
+  )();
+
+export const quotaUsedUp = refusal(
+  413,
+  'upload_quota',
+  'Você atingiu o limite de arquivos enviados em 30 dias. Fale com o atendimento.',
+  'You have reached the limit of files uploaded in 30 days. Contact support.',
+);
+
+export const wrongKind = (kind: string | undefined) =>
+  refusal(
+    415,
+    'file_kind',
+    `${kind ? `Este arquivo é ${kind.toUpperCase()}` : 'Este arquivo não é uma foto nem um PDF'}. Envie JPEG, PNG ou PDF.`,
+    `${kind ? `This file is ${kind.toUpperCase()}` : 'This file is neither a photo nor a PDF'}. Send a JPEG, PNG or PDF.`,
+  )();
+
+export const emptyFile = refusal(
+  422,
+  'file_empty',
+  'O arquivo está vazio. Escolha-o de novo.',
+  'The file is empty. Choose it again.',
+);
+
+export const brokenFile = refusal(
+  422,
+  'file_broken',
+  'O arquivo está danificado ou incompleto. Fotografe ou baixe o documento de novo.',
+  'The file is damaged or incomplete. Photograph or download the document again.',
+);
