@@ -1,9 +1,8 @@
 import type { ImportRow } from '@dental/domain/imports/rows';
 import { dayOf } from '@dental/domain/input/dates';
-import type { Db } from '../../db/database';
+import { notifyFamilies, type News } from '../../db/notifications';
 import { members } from '../../db/schema/members';
 import { providers } from '../../db/schema/network';
-import { notifications, type Happening } from '../../db/schema/notifications';
 import { treatments } from '../../db/schema/treatments';
 import { isAmong } from '../batches';
 import { checkReferences, membersAndHolders, type Loader } from './loader';
@@ -20,17 +19,6 @@ function toRecord(values: Values, stored: Stored | undefined): Stored {
   const { status, updatedAt } = values;
   const step = stored?.status === status ? [] : [{ status, at: updatedAt, note: null }];
   return { ...values, history: [...(stored?.history ?? []), ...step] };
-}
-
-type News = { memberId: string; refId: string; happening: Happening };
-
-async function notifyFamilies(tx: Db, news: News[], createdAt: string) {
-  for (const item of news) {
-    const readers = await membersAndHolders(tx, isAmong(members.id, [item.memberId]));
-    await tx
-      .insert(notifications)
-      .values(readers.map((memberId) => ({ ...item, memberId, read: false, createdAt })));
-  }
 }
 
 export const treatmentLoader = (): Loader<Values, typeof treatments> => ({
