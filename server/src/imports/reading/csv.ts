@@ -43,8 +43,10 @@ async function* linesOf(file: Buffer, encoding: string, delimiter: string) {
 
 export function csvTables(file: Buffer): Table[] {
   const { encoding } = chardet.detect(file, { includeEncodings: ENCODINGS, maxBytes: file.length || 1 });
+  // The detector's name for UTF-8 with a BOM is unknown to iconv-lite, which drops a BOM by itself.
+  const charset = encoding?.replace(/-sig$/i, '') ?? 'utf-8';
   return SEPARATORS.map((separator) => ({
-    lines: () => linesOf(file, encoding ?? 'utf-8', separator),
+    lines: () => linesOf(file, charset, separator),
     hasSeparators: true,
   }));
 }
