@@ -43,8 +43,9 @@ async function* linesOf(file: Buffer, encoding: string, delimiter: string) {
 
 export function csvTables(file: Buffer): Table[] {
   const { encoding } = chardet.detect(file, { includeEncodings: ENCODINGS, maxBytes: file.length || 1 });
-  // The detector's name for UTF-8 with a BOM is unknown to iconv-lite, which drops a BOM by itself.
-  const charset = encoding?.replace(/-sig$/i, '') ?? 'utf-8';
+  // iconv-lite knows no "UTF-8-SIG", and takes a plain "UTF-16" for little-endian.
+  const isBigEndian = encoding === 'UTF-16' && file[0] === 0xfe;
+  const charset = isBigEndian ? 'utf-16be' : (encoding?.replace(/-sig$/i, '') ?? 'utf-8');
   return SEPARATORS.map((separator) => ({
     lines: () => linesOf(file, charset, separator),
     hasSeparators: true,
