@@ -70,8 +70,9 @@ async function nearestFirst(db: Db, filter: SQL | undefined, origin: Position, c
     after && sql`(${chord}, ${providers.id}) > (${after[0]}::float8, ${after[1]})`,
   );
   // The index orders by distance alone. Taking the ties too lets the id order providers in one building.
+  // The planner expects few rows in the box and would sort a whole city; a limit it cannot read keeps it on the index.
   const nearest = sql`(
-    select * from ${providers} where ${remaining} order by ${chord} fetch first ${sql.raw(String(PAGE_LIMIT))} rows with ties
+    select * from ${providers} where ${remaining} order by ${chord} fetch first (select ${PAGE_LIMIT}::int) rows with ties
   )`;
   const rows = await db
     .select({ ...SHOWN, chord })
