@@ -1,4 +1,5 @@
 import { PassThrough } from 'node:stream';
+import { buffer } from 'node:stream/consumers';
 import {
   IMPORT_EVENTS_TYPE,
   importCounts,
@@ -7,23 +8,14 @@ import {
   MAX_IMPORT_BYTES,
   type ImportEvent,
 } from '@dental/domain/wire/imports';
-import type { FastifyReply, FastifyRequest } from 'fastify';
+import type { FastifyReply } from 'fastify';
 import type { Context } from '../context';
 import type { Routes } from '../http/api';
 import { languageFor, refusalFor } from '../http/failures';
 import { staffOf } from '../http/guard';
+import { sentFile } from '../http/multipart';
 import { tooBig } from '../imports/faults';
-import { invalid } from '../refusal';
 import { importFile, type ImportOrder } from '../services/imports';
-
-const FORM_OVERHEAD_BYTES = 64 * 1024;
-
-async function sentFile(request: FastifyRequest) {
-  if (Number(request.headers['content-length']) > MAX_IMPORT_BYTES + FORM_OVERHEAD_BYTES) throw tooBig();
-  const part = await request.file({ limits: { fileSize: MAX_IMPORT_BYTES, files: 1, fields: 0 } });
-  if (part?.fieldname !== 'file') throw invalid({ file: 'required' });
-  return part.toBuffer().catch((error) => Promise.reject(part.file.truncated ? tooBig() : error));
-}
 
 /** An import goes on to its end, even if the caller leaves. */
 async function answerWithEvents(context: Context, order: ImportOrder, reply: FastifyReply) {
@@ -61,7 +53,7 @@ export const importRoutes: Routes = (api, context) => {
         ...request.params,
         ...request.query,
         by: staffOf(request),
-        file: await sentFile(request),
+        file: await buffer(sentFile(request, MAX_IMPORT_BYTES, tooBig)),
       };
       return request.headers.accept === IMPORT_EVENTS_TYPE
         ? answerWithEvents(context, order, reply)

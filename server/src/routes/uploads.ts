@@ -1,5 +1,6 @@
 import fs from 'node:fs';
 import path from 'node:path';
+import { buffer } from 'node:stream/consumers';
 import { MEDIA_TYPES, UPLOAD_NAME, UPLOADS_PATH, type FileExtension } from '@dental/domain/rules/attachments';
 import { MAX_UPLOAD_BYTES } from '@dental/domain/rules/limits';
 import { uploadResult } from '@dental/domain/wire/common';
@@ -9,26 +10,11 @@ import { memberUploader, uploaderOf } from '../db/uploads';
 import type { Routes } from '../http/api';
 import { asDownload } from '../http/files';
 import { staffOf, viewerOf } from '../http/guard';
-import { invalid } from '../refusal';
+import { sentFile } from '../http/multipart';
 import { fileForMember, fileForStaff, saveUpload } from '../services/uploads';
-import { brokenFile, fileTooLarge } from '../text/uploads';
+import { fileTooLarge } from '../text/uploads';
 
-const LIMITS = { fileSize: MAX_UPLOAD_BYTES, files: 1, fields: 10, fieldSize: 1024 };
-const FORM_OVERHEAD_BYTES = 64 * 1024;
-
-async function receiveFile(request: FastifyRequest) {
-  if (Number(request.headers['content-length']) > MAX_UPLOAD_BYTES + FORM_OVERHEAD_BYTES)
-    throw fileTooLarge();
-  // The parser's errors for a form that was cut short carry no status.
-  const cutShort = (error: Error): never => {
-    throw 'statusCode' in error ? error : brokenFile();
-  };
-  const part = await request.file({ limits: LIMITS, throwFileSizeLimit: false }).catch(cutShort);
-  if (part?.fieldname !== 'file') throw invalid({ file: 'attachments.required' });
-  const bytes = await part.toBuffer().catch(cutShort);
-  if (part.file.truncated) throw fileTooLarge();
-  return bytes;
-}
+const receiveFile = (request: FastifyRequest) => buffer(sentFile(request, MAX_UPLOAD_BYTES, fileTooLarge));
 
 async function sendFile(reply: FastifyReply, file: string) {
   const { size } = await fs.promises.stat(file);
