@@ -11,6 +11,7 @@ import { openHub, type Hub } from './sockets/hub';
 export type Context = {
   config: Config;
   db: Db;
+  database: Database;
   hub: Hub;
   log: Logger;
   background: Background;
@@ -18,7 +19,7 @@ export type Context = {
   now: () => Date;
 };
 
-export type OpenContext = Context & { database: Database; close: () => Promise<void> };
+export type OpenContext = Context & { close: () => Promise<void> };
 
 export const filesDirOf = ({ dataDir }: Config) => path.join(dataDir, 'files');
 

@@ -1,40 +1,26 @@
 import { setImmediate as otherWork } from 'node:timers/promises';
-import { getTableColumns, sql, type Column } from 'drizzle-orm';
-import { toSnakeCase } from 'drizzle-orm/casing';
-import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
-import type { Db } from '../db/database';
-import { listOfNames } from '../db/tables';
+import { deflateRawSync, inflateRawSync } from 'node:zlib';
 
 export const BATCH_ROWS = 500;
 
-export type KeyedTable = PgTable & { id: PgColumn };
+/** A long list, kept as compressed batches: as objects, 100,000 rows would fill hundreds of megabytes. */
+export class Batches<Item> {
+  size = 0;
+  private readonly packed: Buffer[] = [];
+  private readonly open: Item[] = [];
 
-/** The embedded database answers without a turn of the event loop, so each batch gives it one. */
-export async function* batchesOf<Item>(items: Item[]) {
-  for (let start = 0; start < items.length; start += BATCH_ROWS) {
-    yield items.slice(start, start + BATCH_ROWS);
-    await otherWork();
+  add(item: Item) {
+    this.size += 1;
+    if (this.open.push(item) < BATCH_ROWS) return;
+    this.packed.push(deflateRawSync(JSON.stringify(this.open.splice(0)), { level: 1 }));
   }
-}
 
-/** One parameter, however many values. */
-export const isAmong = (column: Column, values: string[]) =>
-  sql`${column} = any(${sql.param(values)}::text[])`;
-
-/** Inserts or replaces whole records, sent as one parameter. Only the fields that they name are written. */
-export async function saveRecords(tx: Db, table: KeyedTable, records: Record<string, unknown>[]) {
-  const fields = Object.keys(getTableColumns(table)).filter((field) => records[0]?.[field] !== undefined);
-  if (!fields.length) return;
-  const names = fields.map(toSnakeCase);
-  const rows = records.map((record) =>
-    Object.fromEntries(fields.map((field, at) => [names[at], record[field]])),
-  );
-  const updates = names.map((name) => sql`${sql.identifier(name)} = excluded.${sql.identifier(name)}`);
-  await tx.execute(sql`
-    insert into ${table} (${listOfNames(names)})
-    select ${listOfNames(names)} from jsonb_populate_recordset(null::${table}, ${JSON.stringify(rows)}::text::jsonb)
-    on conflict (id) do update set ${sql.join(
-      updates.filter((_, at) => names[at] !== 'id'),
-      sql`, `,
-    )}`);
+  /** The embedded database answers without a turn of the event loop, so each batch gives it one. */
+  async *[Symbol.asyncIterator](): AsyncGenerator<Item[]> {
+    for (const batch of this.packed) {
+      yield JSON.parse(inflateRawSync(batch).toString());
+      await otherWork();
+    }
+    if (this.open.length) yield this.open;
+  }
 }

@@ -1,5 +1,4 @@
 import { PassThrough } from 'node:stream';
-import { buffer } from 'node:stream/consumers';
 import {
   IMPORT_EVENTS_TYPE,
   importCounts,
@@ -8,7 +7,7 @@ import {
   MAX_IMPORT_BYTES,
   type ImportEvent,
 } from '@dental/domain/wire/imports';
-import type { FastifyReply } from 'fastify';
+import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { Context } from '../context';
 import type { Routes } from '../http/api';
 import { languageFor, refusalFor } from '../http/failures';
@@ -16,6 +15,14 @@ import { staffOf } from '../http/guard';
 import { sentFile } from '../http/multipart';
 import { tooBig } from '../imports/faults';
 import { importFile, type ImportOrder } from '../services/imports';
+
+/** Into one block, whose unused pages take no memory. Joining the chunks would hold the file twice. */
+async function wholeFile(request: FastifyRequest) {
+  const block = Buffer.alloc(MAX_IMPORT_BYTES);
+  let size = 0;
+  for await (const chunk of sentFile(request, MAX_IMPORT_BYTES, tooBig)) size += chunk.copy(block, size);
+  return block.subarray(0, size);
+}
 
 /** An import goes on to its end, even if the caller leaves. */
 async function answerWithEvents(context: Context, order: ImportOrder, reply: FastifyReply) {
@@ -53,7 +60,7 @@ export const importRoutes: Routes = (api, context) => {
         ...request.params,
         ...request.query,
         by: staffOf(request),
-        file: await buffer(sentFile(request, MAX_IMPORT_BYTES, tooBig)),
+        file: await wholeFile(request),
       };
       return request.headers.accept === IMPORT_EVENTS_TYPE
         ? answerWithEvents(context, order, reply)

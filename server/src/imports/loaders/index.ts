@@ -2,7 +2,7 @@ import type { ImportRow } from '@dental/domain/imports/rows';
 import type { ImportKind } from '@dental/domain/wire/imports';
 import { glossary } from '../../db/schema/glossary';
 import { providers } from '../../db/schema/network';
-import type { KeyedTable } from '../batches';
+import type { KeyedTable } from '../records';
 import type { Loader } from './loader';
 import { memberLoader } from './members';
 import { contractLoader, coverageLoader, planLoader } from './plans';

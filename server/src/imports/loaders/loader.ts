@@ -4,21 +4,23 @@ import type { ChangedSubject } from '@dental/domain/wire/socket';
 import { or, type SQL } from 'drizzle-orm';
 import type { Db } from '../../db/database';
 import { members } from '../../db/schema/members';
-import { isAmong, type KeyedTable } from '../batches';
+import { isAmong, type KeyedTable } from '../records';
 import type { Faults } from '../faults';
 import type { Numbered } from '../reading/rows';
 
 /** A row beside the record that has its id, if any. */
 export type Pair<Values, Stored> = Numbered<Values> & { stored: Stored | undefined };
 
-/** One import, as a loader sees it. `file` holds every row, by id. */
-export type Run<Values> = { tx: Db; now: string; faults: Faults; file: Map<string, Numbered<Values>> };
+/** One import, as a loader sees it. */
+export type Run = { db: Db; now: string; faults: Faults; idsInFile: Pick<Set<string>, 'has'> };
 
 /** How one kind of row becomes a record. Each step gets a batch of rows. */
 export type Loader<Values, Table extends KeyedTable, Stored = Table['$inferSelect']> = {
   table: Table;
+  /** Sees every row of the file before any is checked. */
+  note?(values: Values): void;
   /** Names what the rows get wrong about each other and about the records. Writes nothing. */
-  check?(pairs: Pair<Values, Stored>[], run: Run<Values>): Promise<void>;
+  check?(pairs: Pair<Values, Stored>[], run: Run): Promise<void>;
   /** The fields to store. Every row of a file names the same ones; an undefined one stays as it is. */
   toRecord(values: Values, stored: Stored | undefined): Partial<Stored>;
   /** Rows that others refer to, and that must be saved before them. */
@@ -28,7 +30,7 @@ export type Loader<Values, Table extends KeyedTable, Stored = Table['$inferSelec
     pair: Pair<Values, Stored>,
   ): Extract<keyof ImportReport, 'withoutCoordinates' | 'outdated'> | undefined;
   /** Runs on what was just saved, and gives the members whose open apps should read `subjects` again. */
-  afterSave?(pairs: Pair<Values, Stored>[], run: Run<Values>): Promise<string[]>;
+  afterSave?(pairs: Pair<Values, Stored>[], run: Run): Promise<string[]>;
   subjects?: ChangedSubject[];
 };
 
@@ -37,19 +39,19 @@ export const idsOf = (pairs: Numbered<{ id: string }>[]) => pairs.map(({ values 
 /** Names each row whose `field` is the id of nothing in `table`. */
 export async function checkReferences<Field extends string>(
   pairs: Numbered<Record<NoInfer<Field>, string>>[],
-  { tx, faults }: Pick<Run<unknown>, 'tx' | 'faults'>,
+  { db, faults }: Run,
   [field, table, problem]: [Field, KeyedTable, ImportProblem],
 ) {
   const wanted = [...new Set(pairs.map(({ values }) => values[field]))];
-  const found = await tx.select({ id: table.id }).from(table).where(isAmong(table.id, wanted));
+  const found = await db.select({ id: table.id }).from(table).where(isAmong(table.id, wanted));
   const known = new Set(found.map(({ id }) => id));
   for (const { row, values } of pairs)
     if (!known.has(values[field])) faults.add(row, field, problem, values[field]);
 }
 
 /** The members who match any condition, with their holders. */
-export async function membersAndHolders(tx: Db, ...conditions: SQL[]) {
-  const found = await tx
+export async function membersAndHolders(db: Db, ...conditions: SQL[]) {
+  const found = await db
     .select({ id: members.id, holderId: members.holderId })
     .from(members)
     .where(or(...conditions));

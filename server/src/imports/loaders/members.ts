@@ -3,41 +3,46 @@ import { dayOf } from '@dental/domain/input/dates';
 import { formatCpf } from '@dental/domain/input/display';
 import { members } from '../../db/schema/members';
 import { contracts } from '../../db/schema/plans';
-import { isAmong } from '../batches';
+import { isAmong } from '../records';
 import { checkReferences, idsOf, membersAndHolders, type Loader, type Pair, type Run } from './loader';
 import { uniqueKey } from './unique';
 
 type Values = ImportRow<'members'>;
 type Stored = typeof members.$inferSelect;
+/** Each holder's contract, by the holder's id. */
+type HolderContracts = Map<string, string>;
 
-function membersBy({ tx }: Run<Values>, field: 'id' | 'cpf' | 'holderId', wanted: string[]) {
+function membersBy({ db }: Run, field: 'id' | 'cpf' | 'holderId', wanted: string[]) {
   const { id, cpf, role, holderId, contractId } = members;
-  return tx
+  return db
     .select({ id, cpf, role, holderId, contractId })
     .from(members)
     .where(isAmong(members[field], wanted));
 }
 
 /** A holder sees their dependents' records, so a wrong link would show one family to another. */
-async function checkHolders(pairs: Pair<Values, Stored>[], run: Run<Values>) {
-  const { file, faults } = run;
+async function checkHolders(pairs: Pair<Values, Stored>[], run: Run, holdersInFile: HolderContracts) {
+  const { idsInFile, faults } = run;
   const elsewhere = pairs.flatMap(({ values: { holderId } }) =>
-    holderId && !file.has(holderId) ? holderId : [],
+    holderId && !idsInFile.has(holderId) ? holderId : [],
   );
-  const onRecord = new Map((await membersBy(run, 'id', elsewhere)).map((holder) => [holder.id, holder]));
-  for (const { row, values } of pairs) {
-    if (!values.holderId) continue;
-    const holder = file.get(values.holderId)?.values ?? onRecord.get(values.holderId);
-    if (holder?.role !== 'holder') faults.add(row, 'holderId', 'holder.unknown', values.holderId);
-    else if (holder.contractId !== values.contractId)
-      faults.add(row, 'holderId', 'holder.otherContract', holder.id);
+  const onRecord = (await membersBy(run, 'id', elsewhere)).filter(({ role }) => role === 'holder');
+  const holdersOnRecord = new Map(onRecord.map(({ id, contractId }) => [id, contractId]));
+  for (const {
+    row,
+    values: { holderId, contractId },
+  } of pairs) {
+    if (!holderId) continue;
+    const theirs = holdersInFile.get(holderId) ?? holdersOnRecord.get(holderId);
+    if (theirs !== contractId)
+      faults.add(row, 'holderId', theirs ? 'holder.otherContract' : 'holder.unknown', holderId);
   }
 
   const moving = pairs.filter(
     ({ values, stored }) =>
       stored?.role === 'holder' && (values.role !== 'holder' || values.contractId !== stored.contractId),
   );
-  const leftBehind = (await membersBy(run, 'holderId', idsOf(moving))).filter(({ id }) => !file.has(id));
+  const leftBehind = (await membersBy(run, 'holderId', idsOf(moving))).filter(({ id }) => !idsInFile.has(id));
   for (const { row, values } of moving) {
     if (!leftBehind.some(({ holderId }) => holderId === values.id)) continue;
     faults.add(row, values.role === 'holder' ? 'contractId' : 'role', 'holder.leavesDependents');
@@ -55,8 +60,12 @@ function toRecord(values: Values, stored: Stored | undefined): Partial<Stored> {
 
 export function memberLoader(): Loader<Values, typeof members> {
   const claimCpf = uniqueKey('cpf');
+  const holdersInFile: HolderContracts = new Map();
   return {
     table: members,
+    note({ id, role, contractId }) {
+      if (role === 'holder') holdersInFile.set(id, contractId);
+    },
     async check(pairs, run) {
       const { faults, now } = run;
       const newCpfs = pairs.flatMap(({ values, stored }) => (stored ? [] : values.cpf));
@@ -69,16 +78,16 @@ export function memberLoader(): Loader<Values, typeof members> {
         if (values.birthDate > today) faults.add(row, 'birthDate', 'date.future');
       }
       await checkReferences(pairs, run, ['contractId', contracts, 'contract.unknown']);
-      await checkHolders(pairs, run);
+      await checkHolders(pairs, run, holdersInFile);
     },
     toRecord,
     goesFirst: ({ role }) => role === 'holder',
-    async afterSave(pairs, { tx }) {
+    async afterSave(pairs, { db }) {
       const ids = idsOf(pairs);
       const formerHolders = pairs.flatMap(({ stored }) => stored?.holderId ?? []);
       return [
         ...formerHolders,
-        ...(await membersAndHolders(tx, isAmong(members.id, ids), isAmong(members.holderId, ids))),
+        ...(await membersAndHolders(db, isAmong(members.id, ids), isAmong(members.holderId, ids))),
       ];
     },
     subjects: ['membership'],

@@ -3,22 +3,22 @@ import { and, inArray } from 'drizzle-orm';
 import type { Db } from '../../db/database';
 import { members } from '../../db/schema/members';
 import { contracts, coverage, plans } from '../../db/schema/plans';
-import { isAmong } from '../batches';
+import { isAmong } from '../records';
 import { checkReferences, idsOf, membersAndHolders, type Loader } from './loader';
 import { uniqueKey } from './unique';
 
-function membersOnPlans(tx: Db, planIds: string[]) {
-  const theirContracts = tx
+function membersOnPlans(db: Db, planIds: string[]) {
+  const theirContracts = db
     .select({ id: contracts.id })
     .from(contracts)
     .where(isAmong(contracts.planId, planIds));
-  return membersAndHolders(tx, inArray(members.contractId, theirContracts));
+  return membersAndHolders(db, inArray(members.contractId, theirContracts));
 }
 
 export const planLoader = (): Loader<ImportRow<'plans'>, typeof plans> => ({
   table: plans,
   toRecord: ({ reimbursementCapBRL, ...values }) => ({ ...values, capCentavos: reimbursementCapBRL }),
-  afterSave: (pairs, { tx }) => membersOnPlans(tx, idsOf(pairs)),
+  afterSave: (pairs, { db }) => membersOnPlans(db, idsOf(pairs)),
   subjects: ['membership'],
 });
 
@@ -26,7 +26,7 @@ export const contractLoader = (): Loader<ImportRow<'contracts'>, typeof contract
   table: contracts,
   check: (pairs, run) => checkReferences(pairs, run, ['planId', plans, 'plan.unknown']),
   toRecord: (values) => values,
-  afterSave: (pairs, { tx }) => membersAndHolders(tx, isAmong(members.contractId, idsOf(pairs))),
+  afterSave: (pairs, { db }) => membersAndHolders(db, isAmong(members.contractId, idsOf(pairs))),
   subjects: ['membership'],
 });
 
@@ -45,7 +45,7 @@ export function coverageLoader(): Loader<ImportRow<'coverage'>, typeof coverage>
           coverage[field],
           pairs.map(({ values }) => values[field]),
         );
-      const listed = await run.tx
+      const listed = await run.db
         .select()
         .from(coverage)
         .where(and(among('planId'), among('procedureCode')));
@@ -56,10 +56,10 @@ export function coverageLoader(): Loader<ImportRow<'coverage'>, typeof coverage>
       }
     },
     toRecord: ({ referenceValueBRL, ...values }) => ({ ...values, referenceCentavos: referenceValueBRL }),
-    afterSave(pairs, { tx }) {
+    afterSave(pairs, { db }) {
       const planIds = pairs.flatMap(({ values, stored }) => [values.planId, stored?.planId ?? values.planId]);
       return membersOnPlans(
-        tx,
+        db,
         planIds.filter((id) => !plansTold.has(id) && plansTold.add(id)),
       );
     },

@@ -4,7 +4,7 @@ import { notifyFamilies, type News } from '../../db/notifications';
 import { members } from '../../db/schema/members';
 import { providers } from '../../db/schema/network';
 import { treatments } from '../../db/schema/treatments';
-import { isAmong } from '../batches';
+import { isAmong } from '../records';
 import { checkReferences, membersAndHolders, type Loader } from './loader';
 
 type Values = ImportRow<'treatments'>;
@@ -36,15 +36,15 @@ export const treatmentLoader = (): Loader<Values, typeof treatments> => ({
   },
   toRecord,
   countedAs: ({ values, stored }) => (isOutdated(values, stored) ? 'outdated' : undefined),
-  async afterSave(pairs, { tx, now }) {
+  async afterSave(pairs, { db, now }) {
     const news = pairs.flatMap(({ values: { id, memberId, status }, stored }): News[] =>
       stored && stored.status !== status
         ? [{ memberId, refId: id, happening: { kind: 'treatment', status } }]
         : [],
     );
-    await notifyFamilies(tx, news, now);
+    await notifyFamilies(db, news, now);
     return membersAndHolders(
-      tx,
+      db,
       isAmong(
         members.id,
         pairs.map(({ values }) => values.memberId),

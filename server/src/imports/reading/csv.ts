@@ -1,13 +1,14 @@
 import { pipeline, Readable } from 'node:stream';
 import { setImmediate as otherWork } from 'node:timers/promises';
 import { problemWords } from '@dental/domain/imports/problems';
+import { MAX_IMPORT_BYTES } from '@dental/domain/wire/imports';
 import { CsvError, parse } from 'csv-parse';
 import iconv from 'iconv-lite';
 import { chardet } from 'jschardet';
-import { fileFault } from '../faults';
+import { fileFault, notATable } from '../faults';
 import type { Table } from './line';
 
-const ENCODINGS = ['utf-8', 'utf-8-sig', 'windows-1252', 'utf-16'];
+const ENCODINGS = ['utf-8', 'windows-1252', 'utf-16le', 'utf-16be'];
 const SEPARATORS = [';', ',', '\t'];
 const CHUNK_BYTES = 16 * 1024;
 const MAX_ROW_BYTES = 256 * 1024;
@@ -42,12 +43,10 @@ async function* linesOf(file: Buffer, encoding: string, delimiter: string) {
 }
 
 export function csvTables(file: Buffer): Table[] {
-  const { encoding } = chardet.detect(file, { includeEncodings: ENCODINGS, maxBytes: file.length || 1 });
-  // iconv-lite knows no "UTF-8-SIG", and takes a plain "UTF-16" for little-endian.
-  const isBigEndian = encoding === 'UTF-16' && file[0] === 0xfe;
-  const charset = isBigEndian ? 'utf-16be' : (encoding?.replace(/-sig$/i, '') ?? 'utf-8');
+  const { encoding } = chardet.detect(file, { includeEncodings: ENCODINGS, maxBytes: MAX_IMPORT_BYTES });
+  if (!encoding) throw notATable();
   return SEPARATORS.map((separator) => ({
-    lines: () => linesOf(file, charset, separator),
+    lines: () => linesOf(file, encoding, separator),
     hasSeparators: true,
   }));
 }

@@ -30,12 +30,12 @@ function parseRow<Values>(schema: z.ZodType<Values>, row: number, cells: Cells, 
   return data;
 }
 
-/** The file's sound rows, by id. The others go to `faults`. */
+/** Hands over the file's sound rows, one at a time. The others go to `faults`. */
 export async function readRows<Kind extends ImportKind>(
   kind: Kind,
   file: Buffer,
   faults: Faults,
-  onRow: (count: number) => void,
+  onRow: (row: Numbered<ImportRow<Kind>>) => void,
 ) {
   const { columns, header, lines, hasSeparators } = await findTable(kind, file, faults);
   const titles = header.cells.map((cell) => tidyCell(cell) ?? '');
@@ -45,7 +45,7 @@ export async function readRows<Kind extends ImportKind>(
   }
 
   const schema = ROW_SCHEMAS[kind] as z.ZodType as z.ZodType<ImportRow<Kind>>;
-  const rows = new Map<string, Numbered<ImportRow<Kind>>>();
+  const rowsById = new Map<string, number>();
   const width = titles.findLastIndex(Boolean) + 1;
 
   for await (const { row, cells } of lines) {
@@ -60,18 +60,16 @@ export async function readRows<Kind extends ImportKind>(
         columns.map(({ field, index }) => [field, tidyCell(cells[index] ?? '')]),
       );
       const values = parseRow(schema, row, given, faults);
-      const earlier = values && rows.get(values.id);
-      if (earlier) faults.add(row, 'id', repeatsRow(earlier.row), values.id);
-      else if (values) rows.set(values.id, { row, values });
+      if (!values) continue;
+      const earlier = rowsById.get(values.id);
+      if (earlier) faults.add(row, 'id', repeatsRow(earlier), values.id);
+      else if (rowsById.set(values.id, row).size > MAX_IMPORT_ROWS) throw tooBig();
+      else onRow({ row, values });
     }
-    if (rows.size > MAX_IMPORT_ROWS) throw tooBig();
-    onRow(rows.size);
   }
 
-  if (!rows.size) {
-    faults.refuseIfAny();
-    throw noRows(header.row + 1);
-  }
+  faults.refuseIfAny();
+  if (!rowsById.size) throw noRows(header.row + 1);
   const ignoredColumns = titles.filter((title, at) => title && !columns.some(({ index }) => index === at));
-  return { rows, ignoredColumns };
+  return { idsInFile: rowsById, ignoredColumns };
 }

@@ -1,7 +1,7 @@
 import path from 'node:path';
 import { notATable } from '../faults';
 import type { Line, Table } from './line';
-import { openXmlParts, type Element, type XmlParts } from './xmlParts';
+import { MAX_HELD_BYTES, openXmlParts, type Element, type XmlParts } from './xmlParts';
 
 // Ready-made readers hold a whole sheet in memory, and read `#N/A` as a blank, which here would erase data.
 
@@ -13,7 +13,7 @@ const BUILT_IN_DATE_FORMATS = ['14', '15', '16', '17', '22'];
 /** A spreadsheet keeps 15 digits of a number, and makes up the rest. */
 const KEPT_DIGITS = 15;
 
-type Workbook = { strings: string[]; formats: string[]; dayZero: number };
+type Workbook = { sharedText: (index: number) => string; formats: string[]; dayZero: number };
 
 async function elementsNamed(parts: XmlParts, part: string, ...names: string[]) {
   const found: Element[] = [];
@@ -31,18 +31,18 @@ const unescaped = (text: string) =>
     text.replace(/_x([\dA-F]{4})_/g, (_, code) => String.fromCharCode(parseInt(code, 16))),
   ).toString();
 
-async function readStrings(parts: XmlParts) {
-  const strings: string[] = [];
-  let text = '';
+/** Excel lists every cell's text here. End to end in one block, it takes a third of the memory. */
+async function readSharedTexts(parts: XmlParts) {
+  const block = Buffer.alloc(MAX_HELD_BYTES);
+  const starts = [0];
+  let size = 0;
   for await (const elements of parts('xl/sharedStrings.xml')) {
     for (const element of elements) {
-      if (isShownText(element)) text += element.text;
-      if (element.name !== 'si') continue;
-      strings.push(unescaped(text));
-      text = '';
+      if (isShownText(element)) size += block.write(element.text, size);
+      if (element.name === 'si') starts.push(size);
     }
   }
-  return strings;
+  return (index: number) => block.toString('utf8', starts[index] ?? size, starts[index + 1] ?? size);
 }
 
 /** Each cell style's number format, without its literal text. */
@@ -74,7 +74,7 @@ function cellText(
   workbook: Workbook,
 ) {
   if (value === '') return '';
-  if (type === 's') return workbook.strings[Number(value)] ?? '';
+  if (type === 's') return unescaped(workbook.sharedText(Number(value)));
   if (type === 'n') return numberText(Number(value), workbook.formats[Number(style)] ?? '', workbook);
   return unescaped(value);
 }
@@ -121,7 +121,7 @@ export async function xlsxTables(file: Buffer): Promise<Table[]> {
 
   const isFrom1904 = about.some(({ attributes }) => ['1', 'true'].includes(attributes.date1904 ?? ''));
   const workbook = {
-    strings: await readStrings(parts),
+    sharedText: await readSharedTexts(parts),
     formats: await readFormats(parts),
     dayZero: Date.parse(isFrom1904 ? '1904-01-01' : '1899-12-30'),
   };

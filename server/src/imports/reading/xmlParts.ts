@@ -8,7 +8,7 @@ const MB = 1024 * 1024;
 const MAX_PARTS = 2000;
 const MAX_SHEET_BYTES = 300 * MB;
 /** Every part but a sheet is held in memory. */
-const MAX_HELD_BYTES = 64 * MB;
+export const MAX_HELD_BYTES = 64 * MB;
 /** Real sheets pack about 10 to 1. */
 const MAX_PACKING_RATIO = 100;
 const MAX_BYTES_BETWEEN_TAGS = MB;
