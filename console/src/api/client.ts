@@ -10,7 +10,7 @@ export const FILE_TIMEOUT_MS = 120_000;
 const BEARER = 'Bearer ';
 
 /** Any failed call. `message` is fit to show, and `status` is null when no answer came. */
-export class CallFailure extends Error {
+class CallFailure extends Error {
   constructor(
     readonly status: number | null,
     readonly body: ErrorBody,

@@ -2,7 +2,7 @@
 export type PlainDate = string;
 
 /** A moment: epoch milliseconds, an ISO timestamp or a Date. */
-export type Instant = number | string | Date;
+type Instant = number | string | Date;
 
 const DAY_MS = 86_400_000;
 

@@ -19,7 +19,7 @@ export type Estimate = {
 };
 
 /** `date` is a refund's service date, and today for a prior request. */
-export type Claim = { procedureCodes: string[]; amountBRL: number; date: PlainDate };
+type Claim = { procedureCodes: string[]; amountBRL: number; date: PlainDate };
 
 function referenceTotal(items: (Coverage | undefined)[]) {
   let total = 0;

@@ -7,7 +7,7 @@ export const REQUEST_STATUSES = [
 ] as const;
 export type RequestStatus = (typeof REQUEST_STATUSES)[number];
 
-export type Actor = 'member' | 'agent';
+type Actor = 'member' | 'agent';
 
 /** Every move that a request can make, and who makes it. */
 const TRANSITIONS: Record<RequestStatus, Partial<Record<RequestStatus, Actor>>> = {
@@ -26,9 +26,6 @@ export const canMove = (from: RequestStatus, to: RequestStatus, actor: Actor) =>
 
 export const movesFrom = (from: RequestStatus, actor: Actor) =>
   REQUEST_STATUSES.filter((to) => canMove(from, to, actor));
-
-/** A refund in one of these statuses frees its prior request for another. */
-export const DEAD_STATUSES = ['denied', 'cancelled'] as const satisfies RequestStatus[];
 
 type Standing = { type: RequestType; status: RequestStatus };
 

@@ -53,7 +53,7 @@ export const member = address.extend({
 });
 export type Member = z.infer<typeof member>;
 
-export const profile = z.strictObject({
+const profile = z.strictObject({
   cep: field.cep,
   street: field.requiredText(200),
   number: field.requiredText(20),

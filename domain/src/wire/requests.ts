@@ -70,7 +70,7 @@ export type NewRequest = z.output<typeof newRequest>;
 export const documentRound = z.object({ id: field.clientId, attachmentUrls: requestFields.attachmentUrls });
 export type DocumentRound = z.output<typeof documentRound>;
 
-export const requestEvent = z.object({
+const requestEvent = z.object({
   status: z.enum(REQUEST_STATUSES),
   at: timestamp,
   note: z.string().nullable(),

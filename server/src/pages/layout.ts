@@ -58,7 +58,7 @@ export function layout({ insurer, language }: Reader, { title, hint, callHint, b
     </html>`;
 }
 
-export type Field = { name: string; label: string; hint?: string; value?: string; error?: string };
+type Field = { name: string; label: string; hint?: string; value?: string; error?: string };
 
 /** The label above, and the error in place of the hint. */
 export function field({ name, label, hint, value, error }: Field, attributes: Markup) {

@@ -8,9 +8,10 @@ import type { Routes } from '../http/api';
 import { languageFor } from '../http/failures';
 import { asDownload } from '../http/files';
 import { staffOf } from '../http/guard';
-import { batchSpreadsheet, createBatch, payBatch } from '../services/requests/batches';
+import { createBatch, payBatch } from '../services/requests/batches';
 import { decideRequest } from '../services/requests/deciding';
 import { reviewRequest } from '../services/requests/review';
+import { batchSpreadsheet } from '../services/requests/spreadsheet';
 
 const XLSX_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
 const batchParams = z.object({ number: z.coerce.number().pipe(z.int32()) });

@@ -1,6 +1,7 @@
 import { formatDate } from '@dental/domain/input/dates';
 import { formatCpf, formatPhone, formatTaxId } from '@dental/domain/input/display';
 import { formatReais } from '@dental/domain/input/money';
+import { countEach } from '@dental/domain/text/countEach';
 import { MEMBER_WORDS } from '@dental/domain/text/members';
 import { ESTIMATE_WORDS, PIX_KEY_TYPE_NAMES } from '@dental/domain/text/requests';
 import type { ReimbursementRequest } from '@dental/domain/wire/requests';
@@ -16,7 +17,7 @@ import { memberPath, requestPath } from '@/utils/paths';
 
 /** What the member declared, to hold against the receipt. */
 export function ServiceCard({ review: { request, procedures } }: { review: Review }) {
-  const { procedureCodes, serviceDate, providerTaxId, priorRequestId } = request;
+  const { serviceDate, providerTaxId, priorRequestId } = request;
   return (
     <Card title={WORDS.request}>
       <Facts
@@ -31,25 +32,22 @@ export function ServiceCard({ review: { request, procedures } }: { review: Revie
       />
       <h3 className="border-t pt-12 text-caption text-muted">{WORDS.procedures}</h3>
       <ul className="-mt-4 flex flex-col gap-8 tabular-nums">
-        {[...new Set(procedureCodes)].map((code) => {
-          const { name = code, referenceValueBRL = null } =
-            procedures.find((each) => each.code === code) ?? {};
-          const times = procedureCodes.filter((each) => each === code).length;
-          return (
+        {countEach(procedures, ({ code }) => code).map(
+          ({ item: { code, name, referenceValueBRL }, count }) => (
             <li key={code}>
               <p className="font-medium">{name}</p>
               <p className="flex justify-between gap-8">
                 <span className="text-muted">{code}</span>
                 <span>
-                  {times > 1 && <b>{times} × </b>}
+                  {count > 1 && <b>{count} × </b>}
                   {referenceValueBRL === null
                     ? ESTIMATE_WORDS[LANGUAGE].toBeAssessed
                     : formatReais(referenceValueBRL)}
                 </span>
               </p>
             </li>
-          );
-        })}
+          ),
+        )}
       </ul>
       {priorRequestId && (
         <Link to={requestPath(priorRequestId)} className="link">
