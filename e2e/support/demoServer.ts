@@ -29,6 +29,10 @@ export class DemoServer {
     this.url = `http://localhost:${port}`;
   }
 
+  get pid() {
+    return this.process?.pid;
+  }
+
   /** `settings` are environment variables, for this run alone. */
   async start(settings: Record<string, string> = {}) {
     if (this.process) return;
