@@ -4,3 +4,6 @@ export type Account = { kind: 'account'; id: string; cpf: string; memberId: stri
 export type Staff = { kind: 'staff'; id: string; name: string; role: 'agent' | 'admin' };
 
 export type Caller = Account | Staff;
+
+/** Whom the audit log names for a change: a member of staff, or the command line. */
+export type Author = Pick<Staff, 'id' | 'name'>;

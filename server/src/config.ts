@@ -9,7 +9,7 @@ export type Mode = 'demo' | 'serve';
 type Env = Record<string, string | undefined>;
 
 /** Its message names every setting to mend, and quotes none of their values. */
-export class SettingsError extends Error {
+class SettingsError extends Error {
   constructor(problems: string[]) {
     super(['Check these settings (see docs/settings.md):', ...problems].join('\n  - '));
   }

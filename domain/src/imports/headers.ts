@@ -2,7 +2,7 @@ import type { ImportKind } from '../wire/imports';
 import type { ImportField } from './rows';
 
 /** A column's example, its Portuguese header, and other headers that mean the same, surest first. */
-export type Header = [example: string, portuguese: string, ...others: string[]];
+type Header = [example: string, portuguese: string, ...others: string[]];
 
 const ADDRESS = {
   cep: ['04022-020', 'CEP', 'postal code', 'zip'],

@@ -77,6 +77,7 @@ export const AUDIT_ACTIONS = [
   'account.create',
   'account.disable',
   'account.enable',
+  'account.reset',
   'import.run',
 ] as const;
 export type AuditAction = (typeof AUDIT_ACTIONS)[number];

@@ -2,7 +2,7 @@ import { problemText } from '@dental/domain/text/problems';
 import { newStaffAccount, type StaffCredentials } from '@dental/domain/wire/staff';
 import { createStaffAccount } from '../services/accounts';
 import { renewStaffCredentials } from '../services/staffAccounts';
-import { runTask } from './task';
+import { COMMAND_LINE, runTask } from './task';
 
 function print({ account, password, totpUri }: StaffCredentials) {
   console.log(`E-mail:             ${account.email}
@@ -19,12 +19,12 @@ export async function addAdministrator(email: string, name: string) {
     throw new Error(
       error.issues.map(({ path, message }) => `${path.join()}: ${problemText(message, 'en')}`).join('\n'),
     );
-  await runTask(async (context) => print(await createStaffAccount(context, data)));
+  await runTask(async (context) => print(await createStaffAccount(context, data, COMMAND_LINE)));
 }
 
 export const resetStaff = (email: string) =>
   runTask(async (context) => {
-    const credentials = await renewStaffCredentials(context, email);
+    const credentials = await renewStaffCredentials(context, COMMAND_LINE, email);
     if (!credentials) throw new Error(`No member of staff has the e-mail ${email}.`);
     print(credentials);
   });

@@ -11,10 +11,7 @@ import {
 import { tooBig } from '../imports/faults';
 import { Refusal } from '../refusal';
 import { importFile } from '../services/imports';
-import { runTask } from './task';
-
-/** Who the audit log says did it. */
-const OPERATOR = { id: 'command-line', name: 'dental-member import' };
+import { COMMAND_LINE, runTask } from './task';
 
 type Options = { dryRun: boolean; language: Language };
 
@@ -46,8 +43,8 @@ export async function importFrom(kind: ImportKind, path: string, options: Option
     if ((await fs.stat(path)).size > MAX_IMPORT_BYTES) throw tooBig();
     const file = await fs.readFile(path);
     await runTask(async (context) => {
-      const report = await importFile(context, { kind, file, dryRun, by: OPERATOR, onProgress }).finally(() =>
-        showStatus(''),
+      const report = await importFile(context, { kind, file, dryRun, by: COMMAND_LINE, onProgress }).finally(
+        () => showStatus(''),
       );
       console.log(reportLines(report, options).join('\n'));
     });

@@ -6,6 +6,7 @@ import { DEMO_LOGINS, DEMO_PASSWORD } from '../demo/logins';
 import { seedDemo } from '../demo/seed';
 import type { Api } from '../http/api';
 import { loadStarterGlossary } from '../services/glossary';
+import { checkMailServer } from '../services/mail';
 import { sweepUploads } from '../services/uploads';
 import { checkFolder, claimData, seedOnce } from './installation';
 
@@ -33,7 +34,8 @@ function greet(address: string, mode: Mode) {
     const logins = Object.values(DEMO_LOGINS).map(({ login, who }) => `  ${login.padEnd(20)} ${who}`);
     console.log(`\n  Made-up demo logins, all with the password ${DEMO_PASSWORD}\n${logins.join('\n')}`);
   }
-  console.log(
+  // A live server's standard output holds JSON lines alone.
+  (mode === 'demo' ? console.log : console.error)(
     `\n  App      ${address}/app\n  Console  ${address}/console\n  API      ${address}/openapi.json\n`,
   );
 }
@@ -50,6 +52,7 @@ export async function runServer(mode: Mode) {
     await loadStarterGlossary(context);
     const api = await buildApp(context);
     greet(await listen(api, config), mode);
+    void checkMailServer(context);
     const sweep = () => context.background.run(sweepUploads(context));
     sweep();
     setInterval(sweep, SWEEP_EVERY_MS).unref();

@@ -4,7 +4,7 @@ import { newStaffAccount, type NewStaffAccount, type StaffCredentials } from '@d
 import { generateRandomString, hashPassword } from 'better-auth/crypto';
 import { memberLoginAddress, staffLoginAddress } from '../auth/hashes';
 import { createTotp } from '../auth/totp';
-import type { Staff } from '../callers';
+import type { Author } from '../callers';
 import type { Context } from '../context';
 import { recordAudit } from '../db/audit';
 import { only, type Db } from '../db/database';
@@ -44,11 +44,11 @@ export async function createMemberAccount({ db }: Context, account: { cpf: strin
   return db.transaction((tx) => storeMemberAccount(tx, cpfField.parse(account.cpf), hash));
 }
 
-/** Without a password it makes one. `by` is the administrator, where the command line is not the maker. */
+/** Without a password it makes one. Only the demo's own accounts have no author. */
 export async function createStaffAccount(
   { db, config, now }: Context,
   { password = makePassword(), ...given }: NewStaffAccount & { password?: string },
-  by?: Staff,
+  by?: Author,
 ): Promise<StaffCredentials> {
   const { name, email, role } = newStaffAccount.parse(given);
   const id = randomUUID();

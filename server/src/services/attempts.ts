@@ -5,7 +5,7 @@ import { only } from '../db/database';
 import { attempts } from '../db/schema/access';
 import { refusal } from '../refusal';
 
-export const ATTEMPT_WINDOW_MINUTES = 15;
+const ATTEMPT_WINDOW_MINUTES = 15;
 
 const TRIES_PER_ACCOUNT = { password: 10, code: 10, mail: 3 };
 

@@ -1,7 +1,7 @@
 import { setFlagsFromString } from 'node:v8';
 import type { ImportRow } from '@dental/domain/imports/rows';
 import type { ImportKind, ImportReport } from '@dental/domain/wire/imports';
-import type { Staff } from '../callers';
+import type { Author } from '../callers';
 import type { Context } from '../context';
 import { recordAudit } from '../db/audit';
 import { inTurn } from '../db/turns';
@@ -16,7 +16,7 @@ export type ImportOrder<Kind = ImportKind> = {
   kind: Kind;
   file: Buffer;
   dryRun: boolean;
-  by: Pick<Staff, 'id' | 'name'>;
+  by: Author;
   onProgress?: OnProgress;
 };
 

@@ -2,9 +2,11 @@ import { createTransport } from 'nodemailer';
 import { isLoopbackName } from '../auth/redirects';
 import type { Context } from '../context';
 
-export type Mail = { to: string; subject: string; text: string };
+type Mail = { to: string; subject: string; text: string };
 
 const SMTP_TIMEOUT_MS = '15000';
+/** All within the life of a code. */
+const RETRY_DELAYS_MS = [2_000, 20_000, 120_000];
 
 /** The address's own options win. Mail that leaves the machine is encrypted unless they say otherwise. */
 function withDefaults(smtpUrl: string) {
@@ -19,9 +21,37 @@ function withDefaults(smtpUrl: string) {
   return url.href;
 }
 
-/** Returns at once, and a failure goes to the log. The demo, without a mail server, prints the message. */
-export function sendMail({ config, background }: Context, { to, subject, text }: Mail) {
-  if (!config.smtpUrl) return console.log(`\nE-mail to ${to}: ${subject}\n${text}\n`);
+/** Without the server's words, which quote the address. */
+function faultOf(error: unknown) {
+  const { code, responseCode = 0 } = error as { code?: string; responseCode?: number };
+  return { code, smtpStatus: responseCode || undefined, isPermanent: responseCode >= 500 };
+}
+
+/** Returns at once, and tries again unless refused for good. The demo, without a mail server, prints the message. */
+export function sendMail({ config, background, log }: Context, mail: Mail) {
+  if (!config.smtpUrl) return console.log(`\nE-mail to ${mail.to}: ${mail.subject}\n${mail.text}\n`);
+  const transport = createTransport(withDefaults(config.smtpUrl));
   const from = { name: config.insurer.name, address: config.mailFrom };
-  background.run(createTransport(withDefaults(config.smtpUrl)).sendMail({ from, to, subject, text }));
+
+  async function send([delay, ...later]: number[]) {
+    try {
+      await transport.sendMail({ from, ...mail });
+    } catch (error) {
+      const fault = faultOf(error);
+      if (fault.isPermanent || !delay) return log.error(fault, 'mail not sent');
+      log.warn(fault, 'mail delayed');
+      // A shutdown does not wait for it: the member asks for another code.
+      setTimeout(() => background.run(send(later)), delay).unref();
+    }
+  }
+  background.run(send(RETRY_DELAYS_MS));
+}
+
+/** At the start, as no member is ever told that their mail failed. Cards are served either way. */
+export async function checkMailServer({ config: { smtpUrl }, log }: Context) {
+  try {
+    if (smtpUrl) await createTransport(withDefaults(smtpUrl)).verify();
+  } catch (error) {
+    log.error(faultOf(error), 'the mail server in SMTP_URL does not answer, or refuses its login');
+  }
 }

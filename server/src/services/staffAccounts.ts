@@ -2,7 +2,7 @@ import type { StaffAccount, StaffCredentials } from '@dental/domain/wire/staff';
 import { hashPassword } from 'better-auth/crypto';
 import { and, eq, inArray, isNotNull, sql, type SQL } from 'drizzle-orm';
 import { createTotp } from '../auth/totp';
-import type { Staff } from '../callers';
+import type { Author, Staff } from '../callers';
 import type { Context } from '../context';
 import { recordAudit } from '../db/audit';
 import type { Db } from '../db/database';
@@ -58,6 +58,7 @@ export async function setStaffDisabled(context: Context, by: Staff, id: string, 
 /** For a lost password or phone: a new password and TOTP secret. Null when no account has that e-mail. */
 export async function renewStaffCredentials(
   context: Context,
+  by: Author,
   email: string,
 ): Promise<StaffCredentials | null> {
   const [account] = await selectStaff(context.db, eq(users.staffEmail, email.trim().toLowerCase()));
@@ -68,6 +69,7 @@ export async function renewStaffCredentials(
   await endSignInsWith(context, async (tx) => {
     await tx.update(users).set({ totpSecret, lastTotpStep: 0 }).where(eq(users.id, account.id));
     await storePassword(tx, account.id, hash);
+    await recordAudit(tx, by, context.now(), { action: 'account.reset', target: account.email });
     return account.id;
   });
   await clearAttempts(context, account.email, ['password']);

@@ -7,10 +7,16 @@ import { addFamily, CPFS, makeStorage, PASSWORD, startLive } from './install';
 import { APP_REQUEST, connect, nextEvent, signInNewStaff, VERIFIER, visit } from './visitors';
 
 const inbox = [];
+/** SMTP statuses, one for each of the next messages. */
+const refusals = [];
 const smtp = new SMTPServer({
   authOptional: true,
   disabledCommands: ['STARTTLS'],
   disableReverseLookup: true,
+  onRcptTo({ address }, _session, done) {
+    const responseCode = refusals.shift();
+    done(responseCode && Object.assign(new Error(`Not for ${address}`), { responseCode }));
+  },
   async onData(message, { envelope }, done) {
     inbox.push({ to: envelope.rcptTo[0].address, code: /Your code is (\d+)/.exec(await text(message))[1] });
     done();
@@ -83,6 +89,18 @@ test('a code ends with the next one, or after 15 minutes', async () => {
   expect((await setPassword(CPFS.holder, first.mail.code)).status).toBe(422);
   server.pass(15);
   expect((await setPassword(CPFS.holder, second.mail.code)).status).toBe(422);
+});
+
+test('mail that is put off is sent again, and a refusal is logged without the address', async () => {
+  refusals.push(451);
+  expect((await askForCode(CPFS.holder)).mail).toBeUndefined();
+  await expect.poll(() => inbox, { timeout: 60_000 }).toHaveLength(1);
+  expect((await setPassword(CPFS.holder, inbox.pop().code)).status).toBe(303);
+
+  refusals.push(550);
+  await askForCode(CPFS.holder);
+  expect(server.logged.join()).toMatch(/"smtpStatus":550.*mail not sent/);
+  expect(server.logged.join()).not.toContain('casa@');
 });
 
 test('mails and guesses are limited', async () => {

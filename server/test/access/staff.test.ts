@@ -60,9 +60,13 @@ test('disabling an agent ends their token and socket, until they are enabled and
 
 test('renewed credentials replace the lost ones', async () => {
   const { body: lost } = await addAgent('davi@example.test');
-  const renewed = await renewStaffCredentials(server.context, 'Davi@example.test');
+  const renewed = await renewStaffCredentials(server.context, admin, 'Davi@example.test');
   expect((await signInWith(lost)).status).toBe(401);
   expect((await signInWith(renewed)).status).toBe(200);
+  expect((await server.call('GET /staff/audit', admin.token)).body.items[0]).toMatchObject({
+    action: 'account.reset',
+    target: 'davi@example.test',
+  });
 });
 
 test('the audit log is paged, newest first, and searched by either name', async () => {

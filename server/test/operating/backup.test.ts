@@ -1,26 +1,11 @@
-import { execFile } from 'node:child_process';
 import fs from 'node:fs';
 import path from 'node:path';
-import { promisify } from 'node:util';
 import { sql } from 'drizzle-orm';
 import { expect, onTestFinished, test } from 'vitest';
 import { members } from '../../src/db/schema/members';
-import { addFamily, LIVE_SETTINGS, makeStorage, startLive } from '../access/install';
+import { addFamily, startLive } from '../access/install';
 import { signInNewStaff } from '../access/visitors';
-
-const MAIN = path.join(import.meta.dirname, '../../src/cli/main.ts');
-
-const command = (settings, ...args) =>
-  promisify(execFile)(process.execPath, ['--import', 'tsx', MAIN, ...args], {
-    env: { ...LIVE_SETTINGS, ...settings },
-  });
-
-/** On disk, as a command is another process. */
-async function newInstall({ isEmbedded = !process.env.TEST_DATABASE_URL } = {}) {
-  const { settings, remove } = await makeStorage();
-  onTestFinished(remove);
-  return isEmbedded ? { DATA_DIR: settings.DATA_DIR } : settings;
-}
+import { command, newInstall } from './commands';
 
 const nextProtocol = async ({ context }) =>
   Number((await context.db.execute(sql`select nextval('protocol_sequence') as next`)).rows[0].next);
@@ -63,6 +48,9 @@ test(
     expect(await allMembers(after)).toEqual(family);
     expect(await nextProtocol(after)).toBe(protocol + 1);
     expect((await after.call('GET /staff/accounts', token)).body.items).toHaveLength(2);
+    expect((await after.call('GET /staff/audit', token)).body.items).toMatchObject([
+      { staffName: 'dental-member', action: 'account.create', target: 'ana@example.test' },
+    ]);
     expect(fs.readFileSync(path.join(third.DATA_DIR, 'files/ab/receipt.pdf'), 'utf8')).toBe('a receipt');
   },
 );

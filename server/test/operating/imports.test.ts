@@ -1,3 +1,4 @@
+import { parseCpf } from '@dental/domain/input/identifiers';
 import { eq } from 'drizzle-orm';
 import { zipSync, strToU8 } from 'fflate';
 import iconv from 'iconv-lite';
@@ -34,6 +35,9 @@ async function send(kind, content, query = '') {
   });
   return { status: response.status, ...(await response.json()) };
 }
+
+const madeUpCpf = (n) =>
+  Array.from({ length: 100 }, (_, check) => String((300_000_000 + n) * 100 + check)).find(parseCpf);
 
 const counts = (created, updated, unchanged) => ({ status: 200, created, updated, unchanged });
 
@@ -149,10 +153,23 @@ test('only a newer status of a known treatment notifies, the holder too', async 
   expect(await notified()).toEqual(['M1', 'M2']);
 });
 
+test('rows that span many batches see each other, and a late fault saves none', async () => {
+  const terms = Array.from({ length: 1200 }, (_, n) => `T${n};Termo ${n};Definição`);
+  const file = ['id;term;definition', ...terms];
+  expect((await send('glossary', [...file, terms[0]])).rows).toMatchObject([{ row: 1202, column: 'id' }]);
+  expect(await send('glossary', file)).toEqual(counts(1200, 0, 0));
+  expect(await send('glossary', file.with(700, 'T699;Outro;Definição'))).toEqual(counts(0, 1, 1199));
+
+  const rowOf = (n, family) => `N${n},${madeUpCpf(n)},Pessoa,2000-01-01,${family},C1,${n},2027-12-31,`;
+  const dependents = Array.from({ length: 600 }, (_, n) => rowOf(n + 1, 'dependent,N0'));
+  expect(await send('members', [HEADER, ...dependents, rowOf(0, 'holder,')])).toEqual(counts(601, 0, 0));
+});
+
 test('what is too large, or no table, is refused', async () => {
   const swollen = zipSync({ 'xl/worksheets/sheet1.xml': strToU8(' '.repeat(30e6)) });
   expect((await send('plans', swollen)).status).toBe(413);
   expect((await send('plans', swollen.subarray(0, 500))).status).toBe(415);
   expect((await send('plans', '%PDF-1.7\n')).status).toBe(415);
   expect((await send('plans', '')).status).toBe(422);
+  expect((await send('plans', Buffer.from([0, 1, 2, 3, 0, 0, 0, 5, 0x81]))).status).toBe(415);
 });
