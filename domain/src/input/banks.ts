@@ -3,21 +3,33 @@ import { searchBy } from '../text/search';
 
 // Apart from `payout`, since the central bank's list is 37 KB.
 
-/** The banks that most people use. They lead a search. */
-const COMMON_CODES = ['001', '033', '077', '104', '237', '260', '290', '336', '341', '748', '756'];
-
-/** What people call those whose registered name says otherwise. */
-const NICKNAMES: Partial<Record<string, string>> = {
-  '001': 'BB',
-  '104': 'CEF',
-  '260': 'Nubank',
-  '290': 'PagBank',
+/** The banks that most people use, by the names that people call them. They lead a search. */
+const EVERYDAY_NAMES: Partial<Record<string, [shown: string, initials?: string]>> = {
+  '001': ['Banco do Brasil', 'BB'],
+  '033': ['Santander'],
+  '041': ['Banrisul'],
+  '077': ['Inter'],
+  '104': ['Caixa Econômica Federal', 'CEF'],
+  '237': ['Bradesco'],
+  '260': ['Nubank'],
+  '290': ['PagBank'],
+  '323': ['Mercado Pago'],
+  '336': ['C6 Bank'],
+  '341': ['Itaú'],
+  '380': ['PicPay'],
+  '748': ['Sicredi'],
+  '756': ['Sicoob'],
 };
 
-export const bankName = (code: string) => getBanks().find((bank) => bank.code === code)?.name;
+const banks = () =>
+  getBanks().map(({ code, name: registered }) => {
+    const everyday = EVERYDAY_NAMES[code] ?? [];
+    return { code, name: everyday[0] ?? registered, known: [code, registered, ...everyday].join(' ') };
+  });
+
+export const bankName = (code: string) => banks().find((bank) => bank.code === code)?.name;
 
 export function searchBanks(query: string) {
-  const rank = ({ code }: { code: string }) => Number(COMMON_CODES.includes(code));
-  const found = searchBy(getBanks(), query, ({ code, name }) => `${code} ${name} ${NICKNAMES[code] ?? ''}`);
-  return found.sort((a, b) => rank(b) - rank(a));
+  const rank = ({ code }: { code: string }) => Number(code in EVERYDAY_NAMES);
+  return searchBy(banks(), query, ({ known }) => known).sort((a, b) => rank(b) - rank(a));
 }
