@@ -4,7 +4,7 @@ import { z } from 'zod';
 import type { Db } from './database';
 import { shownName } from './members';
 import { PAGE_LIMIT, readCursor, serialKey, textKey, toPage } from './paging';
-import { chatMessages, chats } from './schema/chat';
+import { chatMessages, chats, inboxRank as rank } from './schema/chat';
 import { members } from './schema/members';
 
 type Sender = ChatMessage['sender'];
@@ -71,8 +71,6 @@ export async function markChatRead(db: Db, memberId: string, reader: Sender) {
 
 export async function listChats(db: Db, cursor: string | undefined) {
   const after = readCursor(cursor, z.tuple([z.number(), textKey]));
-  // One rising key for both halves: unanswered chats lie below zero, oldest first; the rest above, newest first.
-  const rank = sql<number>`coalesce(date_part('epoch', ${chats.waitingSince}) - 1e11, 1e11 - date_part('epoch', ${chats.lastAt}))`;
   const { memberId, lastText, lastAt, waitingSince } = chats;
   const rows = await db
     .select({ memberId, lastText, lastAt, waitingSince, rank, memberName: shownName(members) })

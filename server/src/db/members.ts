@@ -1,14 +1,11 @@
 import { toReais } from '@dental/domain/input/money';
 import type { Plan, ProfileChange } from '@dental/domain/wire/members';
-import { and, asc, desc, eq, getTableColumns, inArray, or, sql } from 'drizzle-orm';
+import { and, asc, desc, eq, getTableColumns, or, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
-import { z } from 'zod';
 import { only, prepared, type Db } from './database';
-import { PAGE_LIMIT, readCursor, textKey, toPage } from './paging';
 import { members } from './schema/members';
 import { contracts, plans } from './schema/plans';
-import { asNumber, holdsWords } from './search';
-import { inScope, type Scope } from './visibility';
+import { preparedInScope, type Scope } from './visibility';
 
 export const reaisOrNull = (centavos: number | null) => (centavos === null ? null : toReais(centavos));
 
@@ -36,11 +33,13 @@ function toFile({ member, holderName, contract, plan }: Awaited<ReturnType<typeo
   return { member: { ...member, holderName }, contract, plan: wirePlan };
 }
 
+const selectFile = preparedInScope('member_file', (db, visible) =>
+  selectFiles(db).where(and(eq(members.id, sql.placeholder('id')), visible(members.id))),
+);
+
 /** A member with their contract and plan. */
-export async function findMemberFile(db: Db, scope: Scope, id: string) {
-  const rows = await selectFiles(db).where(and(eq(members.id, id), inScope(scope, id)));
-  return rows.map(toFile)[0];
-}
+export const findMemberFile = async (db: Db, scope: Scope, id: string) =>
+  (await selectFile(db, scope, { id })).map(toFile)[0];
 
 const familyStatement = prepared((db) => {
   const viewer = sql.placeholder('viewer');
@@ -64,32 +63,4 @@ export async function updateProfile(tx: Db, id: string, change: ProfileChange, e
     .update(members)
     .set({ ...change, editedFields })
     .where(eq(members.id, id));
-}
-
-/** By CPF, card number or part of a name. */
-export function memberMatches(query: string) {
-  const number = asNumber(query);
-  return number === undefined
-    ? holdsWords(members.searchName, query)
-    : or(eq(members.cpf, number), inArray(members.cardNumber, [number, query]));
-}
-
-export async function searchMembers(db: Db, query: string, cursor: string | undefined) {
-  const after = readCursor(cursor, z.tuple([textKey, textKey]));
-  const rows = await db
-    .select()
-    .from(members)
-    .where(
-      and(
-        memberMatches(query),
-        after && sql`(${members.searchName}, ${members.id}) > (${after[0]}, ${after[1]})`,
-      ),
-    )
-    .orderBy(members.searchName, members.id)
-    .limit(PAGE_LIMIT);
-  return toPage(
-    rows,
-    (row) => [row.searchName, row.id],
-    (row) => row,
-  );
 }

@@ -21,7 +21,7 @@ function toProvider(row: ProviderRow, origin?: Position): Provider {
   const { lat, lng } = row;
   if (lat === null || lng === null) return { ...row, geohash: null };
   const distance = origin && Math.round(distanceKm(origin, { lat, lng }) * 1000) / 1000;
-  return { ...row, geohash: geohash.encode(lat, lng), distanceKm: distance };
+  return Object.assign(row, { geohash: geohash.encode(lat, lng), distanceKm: distance });
 }
 
 export async function findProvider(db: Db, id: string) {
@@ -95,12 +95,18 @@ async function byName(
 ) {
   const after = readCursor(cursor, z.tuple([textKey, textKey]));
   const name = sql`${searchName} collate "C"`;
-  const rows = await db
-    .select({ ...SHOWN, searchName })
+  // The ids come from a name index alone, so a long walk along it reads no provider.
+  const ids = db
+    .select({ id: providers.id })
     .from(providers)
     .where(and(filter, after && sql`(${name}, ${providers.id}) > (${after[0]}, ${after[1]})`))
     .orderBy(name, providers.id)
     .limit(PAGE_LIMIT);
+  const rows = await db
+    .select({ ...SHOWN, searchName })
+    .from(providers)
+    .where(inArray(providers.id, ids))
+    .orderBy(name, providers.id);
   return toPage(
     rows,
     (row) => [row.searchName, row.id],

@@ -1,5 +1,5 @@
-import { and, count, desc, eq, lt, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
-import { only, type Db } from './database';
+import { and, count, desc, eq, lt, not, sql, type Placeholder, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { only, prepared, type Db } from './database';
 import { PAGE_LIMIT, readCursor, serialKey } from './paging';
 import { notifications, type Happening } from './schema/notifications';
 
@@ -40,21 +40,27 @@ export async function notifyMember(tx: Db, news: News, at: string) {
   await tx.insert(notifications).values({ ...news, read: false, createdAt: at });
 }
 
-const ownedBy = (viewer: string) => eq(notifications.memberId, viewer);
-const unreadBy = (viewer: string) => and(ownedBy(viewer), eq(notifications.read, false));
+const ownedBy = (viewer: string | Placeholder) => eq(notifications.memberId, viewer);
+const unreadBy = (viewer: string | Placeholder) => and(ownedBy(viewer), not(notifications.read));
 
-export function listNotifications(db: Db, viewer: string, cursor: string | undefined) {
-  const before = readCursor(cursor, serialKey);
-  return db
+const listStatement = prepared((db) =>
+  db
     .select()
     .from(notifications)
-    .where(and(ownedBy(viewer), before === undefined ? undefined : lt(notifications.id, before)))
+    .where(and(ownedBy(sql.placeholder('viewer')), lt(notifications.id, sql.placeholder('before'))))
     .orderBy(desc(notifications.id))
-    .limit(PAGE_LIMIT);
-}
+    .limit(PAGE_LIMIT)
+    .prepare('notifications'),
+);
 
-export const countUnread = async (db: Db, viewer: string) =>
-  only(await db.select({ unread: count() }).from(notifications).where(unreadBy(viewer))).unread;
+export const listNotifications = (db: Db, viewer: string, cursor: string | undefined) =>
+  listStatement(db).execute({ viewer, before: readCursor(cursor, serialKey) ?? Number.MAX_SAFE_INTEGER });
+
+const unreadStatement = prepared((db) =>
+  db.select({ unread: count() }).from(notifications).where(unreadBy(sql.placeholder('viewer'))).prepare('unread_count'),
+);
+
+export const countUnread = async (db: Db, viewer: string) => only(await unreadStatement(db).execute({ viewer })).unread;
 
 export async function markRead(db: Db, viewer: string, id: number) {
   const rows = await db

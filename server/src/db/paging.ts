@@ -31,5 +31,8 @@ export function readCursor<Key>(cursor: string | undefined, key: z.ZodType<Key>)
   }
 }
 
+/** Where a list that runs newest first starts. */
+export const END_OF_TIME = '9999-01-01T00:00:00Z';
+
 export const textKey = z.string().refine((text) => !text.includes('\0'));
 export const serialKey = z.int().nonnegative();

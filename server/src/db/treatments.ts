@@ -2,12 +2,12 @@ import type { Treatment } from '@dental/domain/wire/treatments';
 import { and, desc, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Db } from './database';
-import { PAGE_LIMIT, readCursor, textKey, toPage } from './paging';
+import { END_OF_TIME, PAGE_LIMIT, readCursor, textKey, toPage } from './paging';
 import { members } from './schema/members';
 import { providers } from './schema/network';
 import { contracts } from './schema/plans';
 import { treatments } from './schema/treatments';
-import { inScope, type Scope } from './visibility';
+import { inScope, preparedInScope, type Scope } from './visibility';
 
 const procedureNames = sql<Record<string, string> | null>`(
   select jsonb_object_agg(procedure_code, coverage.name) from coverage
@@ -15,37 +15,42 @@ const procedureNames = sql<Record<string, string> | null>`(
     and procedure_code = any(array(select jsonb_array_elements(${treatments.procedures}) ->> 'code'))
 )`;
 
-async function selectTreatments(db: Db, scope: Scope, filter: SQL | undefined): Promise<Treatment[]> {
-  const rows = await db
+const selectTreatments = (db: Db, filter: SQL | undefined) =>
+  db
     .select({ ...getTableColumns(treatments), providerName: providers.name, procedureNames })
     .from(treatments)
     .innerJoin(providers, eq(providers.id, treatments.providerId))
     .innerJoin(members, eq(members.id, treatments.memberId))
     .innerJoin(contracts, eq(contracts.id, members.contractId))
-    .where(and(filter, inScope(scope, treatments.memberId)))
+    .where(filter)
     .orderBy(desc(treatments.startedAt), desc(treatments.id))
     .limit(PAGE_LIMIT);
-  return rows.map((row) => {
-    const names = new Map(Object.entries(row.procedureNames ?? {}));
-    return {
-      ...row,
-      procedures: row.procedures.map((done) => ({ ...done, name: names.get(done.code) ?? null })),
-    };
-  });
+
+function toTreatment(row: Awaited<ReturnType<typeof selectTreatments>>[number]): Treatment {
+  const names = new Map(Object.entries(row.procedureNames ?? {}));
+  return { ...row, procedures: row.procedures.map((done) => ({ ...done, name: names.get(done.code) ?? null })) };
 }
 
 export const findTreatment = async (db: Db, scope: Scope, id: string) =>
-  (await selectTreatments(db, scope, eq(treatments.id, id)))[0];
+  (await selectTreatments(db, and(eq(treatments.id, id), inScope(scope, treatments.memberId)))).map(toTreatment)[0];
+
+const { placeholder } = sql;
+
+const selectHistory = preparedInScope('treatments', (db, visible) =>
+  selectTreatments(
+    db,
+    and(
+      eq(treatments.memberId, placeholder('memberId')),
+      visible(placeholder('memberId')),
+      sql`(${treatments.startedAt}, ${treatments.id}) < (${placeholder('startedAt')}, ${placeholder('id')})`,
+    ),
+  ),
+);
 
 export async function listTreatments(db: Db, scope: Scope, memberId: string, cursor: string | undefined) {
-  const before = readCursor(cursor, z.tuple([z.iso.datetime(), textKey]));
-  const older = before && sql`(${treatments.startedAt}, ${treatments.id}) < (${before[0]}, ${before[1]})`;
-  const rows = await selectTreatments(db, scope, and(eq(treatments.memberId, memberId), older));
-  return toPage(
-    rows,
-    (row) => [row.startedAt, row.id],
-    (row) => row,
-  );
+  const [startedAt, id] = readCursor(cursor, z.tuple([z.iso.datetime(), textKey])) ?? [END_OF_TIME, ''];
+  const rows = await selectHistory(db, scope, { memberId, startedAt, id });
+  return toPage(rows, (row) => [row.startedAt, row.id], toTreatment);
 }
 
 export const lockTreatment = async (tx: Db, id: string) =>

@@ -22,7 +22,8 @@ export async function searchNetwork({ db }: Context, query: ProviderQuery) {
   if (!query.city || query.uf) return searchProviders(db, query);
   const { first, last } = await statesOfCity(db, query.city);
   if (first !== last) throw invalid({ uf: WHICH_STATE });
-  return searchProviders(db, query);
+  // With the state, the city's index is already in name order.
+  return searchProviders(db, { ...query, uf: first ?? undefined });
 }
 
 /** A provider who has left the network is still shown here, as members' histories lead to them. */

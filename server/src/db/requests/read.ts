@@ -4,9 +4,9 @@ import { and, desc, eq, getTableColumns, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { prepared, type Db } from '../database';
 import { reaisOrNull } from '../members';
-import { PAGE_LIMIT, readCursor, toPage } from '../paging';
+import { END_OF_TIME, PAGE_LIMIT, readCursor, toPage } from '../paging';
 import { requests } from '../schema/requests';
-import { EVERYONE, inScope, seenBy, type Scope } from '../visibility';
+import { EVERYONE, inScope, preparedInScope, seenBy, type Scope } from '../visibility';
 
 const linkedRefundId = sql<string | null>`case when requests.type = 'prior' then (
   select refund.id from requests refund
@@ -31,13 +31,17 @@ export function toRequest(row: RequestRow, scope: Scope): ReimbursementRequest {
   };
 }
 
-export async function findRequest(db: Db, scope: Scope, id: string): Promise<RequestRow | undefined> {
-  const rows = await db
+const { placeholder } = sql;
+
+const selectRequest = preparedInScope('request', (db, visible) =>
+  db
     .select(REQUEST_COLUMNS)
     .from(requests)
-    .where(and(eq(requests.id, id), inScope(scope, requests.memberId)));
-  return rows[0];
-}
+    .where(and(eq(requests.id, placeholder('id')), visible(requests.memberId))),
+);
+
+export const findRequest = async (db: Db, scope: Scope, id: string): Promise<RequestRow | undefined> =>
+  (await selectRequest(db, scope, { id }))[0];
 
 /** Read in a statement of its own, after the lock: only that sees a refund linked while it waited. */
 export async function lockRequest(tx: Db, scope: Scope, id: string) {
@@ -48,8 +52,6 @@ export async function lockRequest(tx: Db, scope: Scope, id: string) {
     .for('no key update');
   return findRequest(tx, scope, id);
 }
-
-const { placeholder } = sql;
 
 const listStatement = prepared((db) =>
   db
@@ -68,7 +70,7 @@ const listStatement = prepared((db) =>
 );
 
 const LIST_KEY = z.tuple([z.iso.datetime(), z.guid()]);
-const LIST_START = ['9999-01-01T00:00:00Z', 'ffffffff-ffff-ffff-ffff-ffffffffffff'];
+const LIST_START = [END_OF_TIME, 'ffffffff-ffff-ffff-ffff-ffffffffffff'];
 
 export async function listRequests(db: Db, viewer: string, memberId: string, cursor: string | undefined) {
   const [createdAt, id] = readCursor(cursor, LIST_KEY) ?? LIST_START;

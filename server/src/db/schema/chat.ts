@@ -26,6 +26,9 @@ export const chatMessages = pgTable(
   ],
 );
 
+/** One rising key for the inbox: unanswered chats lie below zero, oldest first; the rest above, newest first. */
+export const inboxRank = sql<number>`coalesce(date_part('epoch', waiting_since at time zone 'UTC') - 1e11, 1e11 - date_part('epoch', last_at at time zone 'UTC'))`;
+
 /** One row a chat, so that the inbox reads no messages. */
 export const chats = pgTable('chats', {
   memberId: text()
@@ -35,4 +38,4 @@ export const chats = pgTable('chats', {
   lastAt: instant().notNull(),
   /** The first message that no agent has answered. */
   waitingSince: instant(),
-});
+}, (table) => [index('chats_inbox').on(inboxRank, table.memberId)]);

@@ -42,6 +42,7 @@ export const members = pgTable(
     index('members_holder').on(table.holderId),
     index('members_contract').on(table.contractId),
     index('members_card').on(table.cardNumber),
+    index('members_name').on(sql`search_name collate "C"`, table.id),
     index('members_search').using('gin', table.searchName.op('gin_trgm_ops')),
   ],
 );
