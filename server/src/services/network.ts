@@ -22,8 +22,7 @@ export async function searchNetwork({ db }: Context, query: ProviderQuery) {
   if (!query.city || query.uf) return searchProviders(db, query);
   const { first, last } = await statesOfCity(db, query.city);
   if (first !== last) throw invalid({ uf: WHICH_STATE });
-  // With the state, the city's index is already in name order.
-  return searchProviders(db, { ...query, uf: first ?? undefined });
+  return searchProviders(db, query);
 }
 
 /** A provider who has left the network is still shown here, as members' histories lead to them. */
