@@ -1,5 +1,4 @@
 import { createHmac } from 'node:crypto';
-import fs from 'node:fs/promises';
 import path from 'node:path';
 import { z } from 'zod';
 
@@ -27,14 +26,3 @@ export const tableFile = (folder: string, table: string) => path.join(folder, 't
 /** Tells whether two secrets are the same, and nothing else of them. */
 export const secretCheckOf = (secret: string) =>
   createHmac('sha256', secret).update('backup').digest('hex').slice(0, 8);
-
-/** In the data folder, which is private and has room for the data. */
-export async function inScratchFolder<Result>(dataDir: string, work: (folder: string) => Promise<Result>) {
-  await fs.mkdir(dataDir, { recursive: true, mode: 0o700 });
-  const folder = await fs.mkdtemp(path.join(dataDir, 'scratch-'));
-  try {
-    return await work(folder);
-  } finally {
-    await fs.rm(folder, { recursive: true, force: true });
-  }
-}

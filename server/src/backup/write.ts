@@ -5,8 +5,9 @@ import * as tar from 'tar';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { listOfNames, tableNames } from '../db/tables';
+import { inScratchFolder } from '../scratch';
 import { lastMigration, rowsOf, storedColumns, usedSequences } from './catalog';
-import { FORMAT, inScratchFolder, MANIFEST_FILE, secretCheckOf, tableFile, type Manifest } from './manifest';
+import { FORMAT, MANIFEST_FILE, secretCheckOf, tableFile, type Manifest } from './manifest';
 
 /** Gives the count of rows. */
 async function writeTable(tx: Db, table: string, file: string) {

@@ -1,11 +1,12 @@
 import fs from 'node:fs';
 import path from 'node:path';
-import { inScratchFolder, secretCheckOf, type Manifest } from '../backup/manifest';
+import { secretCheckOf, type Manifest } from '../backup/manifest';
 import { checkIsNew, loadTables, migrationsUpTo, unpackBackup } from '../backup/read';
 import { writeBackup } from '../backup/write';
 import { readConfig } from '../config';
 import { filesDirOf } from '../context';
 import { openDatabase } from '../db/open';
+import { inScratchFolder } from '../scratch';
 import { checkFolder, markFolder, modeOfFolder } from './installation';
 import { dataFolder, runTask } from './task';
 

@@ -35,13 +35,12 @@ const refusalLines = ({ message, rows = [] }: ImportRefusal, language: Language)
   ),
 ];
 
-export async function importFrom(kind: ImportKind, path: string, options: Options) {
+export async function importFrom(kind: ImportKind, file: string, options: Options) {
   const { dryRun, language } = options;
   const onProgress = ({ stage, done, total }: ImportProgress) =>
     showStatus(`${IMPORT_WORDS[language].stage[stage]}: ${done}${total ? `/${total}` : ''}`);
   try {
-    if ((await fs.stat(path)).size > MAX_IMPORT_BYTES) throw tooBig();
-    const file = await fs.readFile(path);
+    if ((await fs.stat(file)).size > MAX_IMPORT_BYTES) throw tooBig();
     await runTask(async (context) => {
       const report = await importFile(context, { kind, file, dryRun, by: COMMAND_LINE, onProgress }).finally(
         () => showStatus(''),

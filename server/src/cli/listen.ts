@@ -5,6 +5,7 @@ import { openContext } from '../context';
 import { DEMO_LOGINS, DEMO_PASSWORD } from '../demo/logins';
 import { seedDemo } from '../demo/seed';
 import type { Api } from '../http/api';
+import { sweepScratchFolders } from '../scratch';
 import { loadStarterGlossary } from '../services/glossary';
 import { checkMailServer } from '../services/mail';
 import { sweepUploads } from '../services/uploads';
@@ -53,7 +54,10 @@ export async function runServer(mode: Mode) {
     const api = await buildApp(context);
     greet(await listen(api, config), mode);
     void checkMailServer(context);
-    const sweep = () => context.background.run(sweepUploads(context));
+    const sweep = () => {
+      context.background.run(sweepUploads(context));
+      context.background.run(sweepScratchFolders(config.dataDir, context.now()));
+    };
     sweep();
     setInterval(sweep, SWEEP_EVERY_MS).unref();
     await stopped;

@@ -1,3 +1,5 @@
+import fs from 'node:fs/promises';
+import path from 'node:path';
 import { PassThrough } from 'node:stream';
 import {
   IMPORT_EVENTS_TYPE,
@@ -7,22 +9,15 @@ import {
   MAX_IMPORT_BYTES,
   type ImportEvent,
 } from '@dental/domain/wire/imports';
-import type { FastifyReply, FastifyRequest } from 'fastify';
+import type { FastifyReply } from 'fastify';
 import type { Context } from '../context';
 import type { Routes } from '../http/api';
 import { languageFor, refusalFor } from '../http/failures';
 import { staffOf } from '../http/guard';
 import { sentFile } from '../http/multipart';
 import { tooBig } from '../imports/faults';
+import { inScratchFolder } from '../scratch';
 import { importFile, type ImportOrder } from '../services/imports';
-
-/** Into one block, whose unused pages take no memory. Joining the chunks would hold the file twice. */
-async function wholeFile(request: FastifyRequest) {
-  const block = Buffer.alloc(MAX_IMPORT_BYTES);
-  let size = 0;
-  for await (const chunk of sentFile(request, MAX_IMPORT_BYTES, tooBig)) size += chunk.copy(block, size);
-  return block.subarray(0, size);
-}
 
 /** An import goes on to its end, even if the caller leaves. */
 async function answerWithEvents(context: Context, order: ImportOrder, reply: FastifyReply) {
@@ -55,16 +50,14 @@ export const importRoutes: Routes = (api, context) => {
         response: { 200: importCounts },
       },
     },
-    async (request, reply) => {
-      const order = {
-        ...request.params,
-        ...request.query,
-        by: staffOf(request),
-        file: await wholeFile(request),
-      };
-      return request.headers.accept === IMPORT_EVENTS_TYPE
-        ? answerWithEvents(context, order, reply)
-        : importFile(context, order);
-    },
+    (request, reply) =>
+      inScratchFolder(context.config.dataDir, async (folder) => {
+        const file = path.join(folder, 'import');
+        await fs.writeFile(file, sentFile(request, MAX_IMPORT_BYTES, tooBig));
+        const order = { ...request.params, ...request.query, by: staffOf(request), file };
+        return request.headers.accept === IMPORT_EVENTS_TYPE
+          ? answerWithEvents(context, order, reply)
+          : importFile(context, order);
+      }),
   );
 };

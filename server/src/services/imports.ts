@@ -14,7 +14,8 @@ import { memberRoom } from '../sockets/hub';
 
 export type ImportOrder<Kind = ImportKind> = {
   kind: Kind;
-  file: Buffer;
+  /** Its path. */
+  file: string;
   dryRun: boolean;
   by: Author;
   onProgress?: OnProgress;
@@ -60,7 +61,7 @@ const importing = new WeakSet<Context>();
 export async function importFile(context: Context, order: ImportOrder) {
   if (importing.has(context)) throw importRunning();
   importing.add(context);
-  setHeapGrowth(40);
+  setHeapGrowth(60);
   try {
     return await inTurn(context.database, 'import', () => run(context, order));
   } finally {

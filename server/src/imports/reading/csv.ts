@@ -1,5 +1,6 @@
-import { pipeline, Readable } from 'node:stream';
-import { setImmediate as otherWork } from 'node:timers/promises';
+import { createReadStream } from 'node:fs';
+import { readFile } from 'node:fs/promises';
+import { pipeline } from 'node:stream';
 import { problemWords } from '@dental/domain/imports/problems';
 import { MAX_IMPORT_BYTES } from '@dental/domain/wire/imports';
 import { CsvError, parse } from 'csv-parse';
@@ -10,18 +11,11 @@ import type { Table } from './line';
 
 const ENCODINGS = ['utf-8', 'windows-1252', 'utf-16le', 'utf-16be'];
 const SEPARATORS = [';', ',', '\t'];
+/** Small pieces, so that members' calls are answered between them. */
 const CHUNK_BYTES = 16 * 1024;
 const MAX_ROW_BYTES = 256 * 1024;
 
-/** Small pieces, so that members' calls are answered between them. */
-async function* chunksOf(file: Buffer) {
-  for (let start = 0; start < file.length; start += CHUNK_BYTES) {
-    yield file.subarray(start, start + CHUNK_BYTES);
-    await otherWork();
-  }
-}
-
-async function* linesOf(file: Buffer, encoding: string, delimiter: string) {
+async function* linesOf(file: string, encoding: string, delimiter: string) {
   const parser = parse({
     delimiter,
     record_delimiter: ['\r\n', '\n', '\r'],
@@ -31,7 +25,12 @@ async function* linesOf(file: Buffer, encoding: string, delimiter: string) {
     max_record_size: MAX_ROW_BYTES,
   });
   // An error surfaces in the loop below.
-  pipeline(Readable.from(chunksOf(file)), iconv.decodeStream(encoding), parser, () => undefined);
+  pipeline(
+    createReadStream(file, { highWaterMark: CHUNK_BYTES }),
+    iconv.decodeStream(encoding),
+    parser,
+    () => undefined,
+  );
   let row = 0;
   try {
     for await (const cells of parser) yield { row: ++row, cells };
@@ -42,8 +41,11 @@ async function* linesOf(file: Buffer, encoding: string, delimiter: string) {
   }
 }
 
-export function csvTables(file: Buffer): Table[] {
-  const { encoding } = chardet.detect(file, { includeEncodings: ENCODINGS, maxBytes: MAX_IMPORT_BYTES });
+export async function csvTables(file: string): Promise<Table[]> {
+  const { encoding } = chardet.detect(await readFile(file), {
+    includeEncodings: ENCODINGS,
+    maxBytes: MAX_IMPORT_BYTES,
+  });
   if (!encoding) throw notATable();
   return SEPARATORS.map((separator) => ({
     lines: () => linesOf(file, encoding, separator),

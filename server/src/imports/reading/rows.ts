@@ -33,7 +33,7 @@ function parseRow<Values>(schema: z.ZodType<Values>, row: number, cells: Cells, 
 /** Hands over the file's sound rows, one at a time. The others go to `faults`. */
 export async function readRows<Kind extends ImportKind>(
   kind: Kind,
-  file: Buffer,
+  file: string,
   faults: Faults,
   onRow: (row: Numbered<ImportRow<Kind>>) => void,
 ) {

@@ -1,6 +1,6 @@
 import { columnsOf, matchHeader } from '@dental/domain/imports/columns';
 import type { ImportKind } from '@dental/domain/wire/imports';
-import { fileTypeFromBuffer } from 'file-type';
+import { fileTypeFromFile } from 'file-type';
 import { FaultyRows, noRows, notATable, type Faults } from '../faults';
 import { csvTables } from './csv';
 import { xlsxTables } from './xlsx';
@@ -8,15 +8,15 @@ import { xlsxTables } from './xlsx';
 const MAX_ROWS_ABOVE_HEADER = 50;
 
 /** By content, whatever the file is called. UTF-16's byte-order mark passes for an MPEG frame. */
-async function tablesIn(file: Buffer) {
-  if (file.subarray(0, 4).equals(Buffer.from('PK\x03\x04'))) return xlsxTables(file);
-  const type = await fileTypeFromBuffer(file);
-  if (type && /^(?:application|image)\//.test(type.mime)) throw notATable();
+async function tablesIn(file: string) {
+  const { ext, mime = '' } = (await fileTypeFromFile(file)) ?? {};
+  if (ext === 'xlsx' || ext === 'xlsm' || ext === 'zip') return xlsxTables(file);
+  if (/^(?:application|image)\//.test(mime)) throw notATable();
   return csvTables(file);
 }
 
 /** The first table with a header for this kind, left open at the line below that header. */
-export async function findTable(kind: ImportKind, file: Buffer, faults: Faults) {
+export async function findTable(kind: ImportKind, file: string, faults: Faults) {
   const columns = columnsOf(kind);
   let nearest: (ReturnType<typeof matchHeader> & { row: number }) | undefined;
   let unreadable: FaultyRows | undefined;

@@ -25,11 +25,8 @@ async function elementsNamed(parts: XmlParts, part: string, ...names: string[]) 
 /** `rPh` is a pronunciation guide, and no part of the text. */
 const isShownText = ({ name, parent }: Element) => name === 't' && parent !== 'rPh';
 
-/** The copy frees the chunk of XML that the text was cut from. */
 const unescaped = (text: string) =>
-  Buffer.from(
-    text.replace(/_x([\dA-F]{4})_/g, (_, code) => String.fromCharCode(parseInt(code, 16))),
-  ).toString();
+  text.replace(/_x([\dA-F]{4})_/g, (_, code) => String.fromCharCode(parseInt(code, 16)));
 
 /** Excel lists every cell's text here. End to end in one block, it takes a third of the memory. */
 async function readSharedTexts(parts: XmlParts) {
@@ -76,7 +73,8 @@ function cellText(
   if (value === '') return '';
   if (type === 's') return unescaped(workbook.sharedText(Number(value)));
   if (type === 'n') return numberText(Number(value), workbook.formats[Number(style)] ?? '', workbook);
-  return unescaped(value);
+  // The copy frees the chunk of XML that the text was cut from.
+  return Buffer.from(unescaped(value)).toString();
 }
 
 /** `AB12` is in column 27, counting from 0. */
@@ -106,7 +104,7 @@ async function* linesOf(parts: XmlParts, sheet: string, workbook: Workbook): Asy
 }
 
 /** The workbook's visible sheets, in order. */
-export async function xlsxTables(file: Buffer): Promise<Table[]> {
+export async function xlsxTables(file: string): Promise<Table[]> {
   const parts = await openXmlParts(file);
   const about = await elementsNamed(parts, 'xl/workbook.xml', 'sheet', 'workbookPr');
   const links = await elementsNamed(parts, 'xl/_rels/workbook.xml.rels', 'Relationship');

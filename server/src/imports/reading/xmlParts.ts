@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import { promisify } from 'node:util';
 import { SaxesParser } from 'saxes';
 import yauzl, { type Entry, type Options, type ZipFile } from 'yauzl';
@@ -63,10 +64,11 @@ async function* elementsOf(zip: ZipFile, entry: Entry) {
 }
 
 /** Gives a reader of a zip's XML parts, by name. A part that is absent has no elements. */
-export async function openXmlParts(file: Buffer) {
+export async function openXmlParts(file: string) {
+  const packed = await readFile(file);
   const entries = new Map<string, Entry>();
   try {
-    const zip = await openZip(file, { lazyEntries: true });
+    const zip = await openZip(packed, { lazyEntries: true });
     if (zip.entryCount > MAX_PARTS) throw workbookTooBig();
     await new Promise((resolve, reject) => {
       zip.on('entry', (entry: Entry) => entries.set(entry.fileName.toLowerCase(), entry) && zip.readEntry());
