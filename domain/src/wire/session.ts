@@ -35,6 +35,10 @@ export type CodeExchange = z.infer<typeof codeExchange>;
 export const grant = z.object({ token: z.string(), cpf: z.string(), expiresAt: timestamp });
 export type Grant = z.infer<typeof grant>;
 
+/** `POST /session/revocations`. The token's SHA-256 in base64url can end it, and cannot stand for it. */
+export const revocation = z.object({ tokenHash: z.string().regex(/^[\w-]{43}$/) });
+export type Revocation = z.infer<typeof revocation>;
+
 /** `POST /session/match`. */
 export const matchBody = z.object({ cpf: field.cpf });
 

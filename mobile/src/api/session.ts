@@ -1,9 +1,7 @@
-import type { CodeExchange, Grant, Insurer, Membership } from '@dental/domain/wire/session';
+import type { CodeExchange, Grant, Insurer, Membership, Revocation } from '@dental/domain/wire/session';
 import { bearer, read, server } from './client';
 
 type Credentials = Pick<Grant, 'token' | 'cpf'>;
-
-const signedWith = (token: string) => ({ headers: { Authorization: bearer(token) } });
 
 export const getInsurer = () => read<Insurer>('/insurer');
 
@@ -13,6 +11,7 @@ export const exchangeCode = async (exchange: CodeExchange) =>
   (await server.post<Grant>('/session/token', exchange)).data;
 
 export const matchMember = async ({ cpf, token }: Credentials) =>
-  (await server.post<Membership>('/session/match', { cpf }, signedWith(token))).data;
+  (await server.post<Membership>('/session/match', { cpf }, { headers: { Authorization: bearer(token) } }))
+    .data;
 
-export const revokeToken = (token: string) => server.delete('/session', signedWith(token));
+export const revokeToken = (revocation: Revocation) => server.post('/session/revocations', revocation);

@@ -24,6 +24,7 @@ export async function restoreFromStorage() {
 export function startAppServices() {
   startRefetchingOnMount();
   followReleases();
+  void revokeWaitingTokens();
   const stops = [watchConnection(), onReconnect(revokeWaitingTokens)];
   return () => stops.forEach((stop) => stop());
 }

@@ -1,19 +1,24 @@
-import { ServerFailure } from '@/api/failure';
 import { revokeToken } from '@/api/session';
+import { digestOf } from '@/device/digest';
+import { keyValue } from '@/device/keyValue';
 
-const waiting = new Set<string>();
+/** Followed by a token's hash, which can end that token and cannot sign anyone in. */
+const WAITING = 'device.revocation.v1.';
 
-/** Tries again what could not be revoked offline. The tokens wait in memory only: sign-out stores none. */
-export function revokeWaitingTokens() {
-  for (const token of waiting) {
-    waiting.delete(token);
-    revokeToken(token).catch((error: unknown) => {
-      if (error instanceof ServerFailure && error.isTemporary) waiting.add(token);
-    });
-  }
+async function send(tokenHash: string) {
+  await revokeToken({ tokenHash });
+  await keyValue.removeItem(WAITING + tokenHash);
 }
 
-export function revokeWhenPossible(token: string) {
-  waiting.add(token);
-  revokeWaitingTokens();
+/** Offline, the hash waits in storage, through any number of restarts. */
+export async function revokeWhenPossible(token: string) {
+  const tokenHash = await digestOf(token);
+  await keyValue.setItem(WAITING + tokenHash, 'waiting').catch(() => undefined);
+  await send(tokenHash).catch(() => undefined);
+}
+
+export async function revokeWaitingTokens() {
+  const keys = await keyValue.getAllKeys().catch(() => []);
+  const hashes = keys.filter((key) => key.startsWith(WAITING)).map((key) => key.slice(WAITING.length));
+  await Promise.allSettled(hashes.map(send));
 }

@@ -5,7 +5,13 @@ import { matchMember } from '@/api/session';
 import { removeAccountKeys } from '@/device/keyValue';
 import { chooseBeneficiary } from '@/stores/beneficiary';
 import { currentAccount, setSession, useSession } from '@/stores/session';
-import { readCredentials, readOwner, removeCredentials, saveCredentials } from './credentials';
+import {
+  readCredentials,
+  readOwner,
+  readStoredToken,
+  removeCredentials,
+  saveCredentials,
+} from './credentials';
 import { revokeWhenPossible } from './revocations';
 import { serverData } from './serverData';
 import { openStoredData, removeStoredData } from './storedData';
@@ -59,6 +65,8 @@ export async function openSession({ token, cpf }: Grant) {
     const membership = await matchMember({ token, cpf });
     const credentials = { accountId: membership.member.id, cpf, token };
     await closing;
+    const leftToken = await readStoredToken();
+    if (leftToken) void revokeWhenPossible(leftToken);
     if ((await readOwner()) !== credentials.accountId) await removeAccountKeys();
     await saveCredentials(credentials);
     // A slow answer to the previous account may have landed since its sign-in ended.
@@ -67,7 +75,7 @@ export async function openSession({ token, cpf }: Grant) {
     serverData.setQueryData(KEYS.membership, membership);
     setSession({ status: 'signedIn', ...credentials });
   } catch (error) {
-    revokeWhenPossible(token);
+    void revokeWhenPossible(token);
     if (!isUnmatched(error)) throw error;
     setSession({ status: 'unmatched' });
   }
@@ -89,7 +97,7 @@ export async function readMembership() {
 export function endSession(status: 'signedOut' | 'unmatched' = 'signedOut') {
   const account = currentAccount();
   setSession({ status });
-  if (account) revokeWhenPossible(account.token);
+  if (account) void revokeWhenPossible(account.token);
 }
 
 /** Works offline, and leaves nothing of the account on the phone. */

@@ -3,9 +3,9 @@ import { create } from 'zustand';
 import { ServerFailure } from '@/api/failure';
 import { exchangeCode } from '@/api/session';
 import { SERVER_URL } from '@/constants/server';
+import { digestOf } from '@/device/digest';
 import { newId } from '@/device/ids';
 import { openLoginPage, redirectUri } from '@/device/loginBrowser';
-import { newPkcePair } from '@/device/pkce';
 import { secrets } from '@/device/secrets';
 import { LANGUAGE } from '@/locales/language';
 import { SESSION_WORDS } from '@/locales/session';
@@ -15,7 +15,7 @@ import { openSession } from './session';
 const ATTEMPT_KEY = 'signInAttempt.v1';
 
 type Attempt = { state: string; verifier: string };
-export type LoginAnswer = { code?: string | null; state?: string | null };
+type LoginAnswer = { code?: string | null; state?: string | null };
 
 export const useSignIn = create<{ isFinishing: boolean; problem?: string }>(() => ({ isFinishing: false }));
 
@@ -30,12 +30,12 @@ export async function startSignIn() {
   isStarting = true;
   useSignIn.setState({ problem: undefined });
   try {
-    const { verifier, challenge } = await newPkcePair();
+    const verifier = `${newId()}${newId()}`;
     const state = newId();
     await secrets.set(ATTEMPT_KEY, JSON.stringify({ state, verifier } satisfies Attempt));
     const query = {
       redirectUri: redirectUri(),
-      codeChallenge: challenge,
+      codeChallenge: await digestOf(verifier),
       state,
       lang: LANGUAGE,
     } satisfies AuthorizeQuery;

@@ -1,6 +1,7 @@
-import { codeExchange, grant } from '@dental/domain/wire/session';
+import { codeExchange, grant, revocation } from '@dental/domain/wire/session';
 import { staffAccount, staffGrant, staffSignIn } from '@dental/domain/wire/staff';
 import type { FastifyReply, FastifyRequest } from 'fastify';
+import { hashOfToken } from '../auth/hashes';
 import { openProvider } from '../auth/provider';
 import type { Api, Routes } from '../http/api';
 import { bearerToken, staffOf } from '../http/guard';
@@ -22,7 +23,7 @@ export const signInRoutes: Routes = async (api, base) => {
   api.addHook('onRequest', async (_request, reply) => void reply.header('cache-control', 'no-store'));
 
   async function signOut(request: FastifyRequest, reply: FastifyReply) {
-    await revokeToken(context, bearerToken(request) ?? '');
+    await revokeToken(context, hashOfToken(bearerToken(request) ?? ''));
     return reply.status(204).send();
   }
 
@@ -45,6 +46,15 @@ export const signInRoutes: Routes = async (api, base) => {
     '/session',
     { config: { access: 'account' }, schema: { summary: 'Revoke this token' } },
     signOut,
+  );
+
+  api.post(
+    '/session/revocations',
+    { config: open, schema: { summary: 'Revoke a token by its hash', body: revocation } },
+    async ({ body }, reply) => {
+      await revokeToken(context, body.tokenHash);
+      return reply.status(204).send();
+    },
   );
 
   api.post(

@@ -31,8 +31,7 @@ export async function identify({ db, now }: Context, token: string): Promise<Cal
   return user?.cpf ? { kind: 'account', id: user.id, cpf: user.cpf, memberId: user.memberId } : null;
 }
 
-export async function revokeToken({ db, hub }: Context, token: string) {
-  const hash = hashOfToken(token);
+export async function revokeToken({ db, hub }: Context, hash: string) {
   await db.delete(tokens).where(eq(tokens.token, hash));
   hub.io.in(tokenRoom(hash)).disconnectSockets(true);
 }

@@ -1,4 +1,5 @@
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
+import { hashOfToken } from '../../src/auth/hashes';
 import { signIn } from '../../src/cli/signIn';
 import { tokens } from '../../src/db/schema/auth';
 import { createMemberAccount } from '../../src/services/accounts';
@@ -48,6 +49,20 @@ test('sign-out ends that token and its socket, and no other', async () => {
   await expect(connect(server, phone)).rejects.toThrow('unauthorized');
   await forgetExpired(server.context);
   expect((await connect(server, tablet)).connected).toBe(true);
+});
+
+test("a token's hash ends that token, and never stands for it", async () => {
+  const token = await signIn(server.url, CPFS.holder, PASSWORD);
+  const tokenHash = hashOfToken(token);
+  const revoke = async (body) => (await server.call('POST /session/revocations', undefined, body)).status;
+  expect((await server.call('GET /notifications', tokenHash)).status).toBe(401);
+  expect(await revoke({ tokenHash: hashOfToken('no such token') })).toBe(204);
+  expect(await revoke({ tokenHash: '%' })).toBe(422);
+
+  const ended = nextEvent(await connect(server, token), 'disconnect');
+  expect(await revoke({ tokenHash })).toBe(204);
+  expect(await ended).toBe('io server disconnect');
+  expect((await server.call('GET /notifications', token)).status).toBe(401);
 });
 
 test.each([
