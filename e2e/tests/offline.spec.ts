@@ -64,7 +64,7 @@ test('acceptance checks 1 and 9 hold when reopened offline, and again 200 days o
 }) => {
   const loaded = await loadOnce(page, apiAs);
   await server.stop();
-  const reopened = await reopen(page, '/app/');
+  const reopened = await reopen(page, '/app');
   await expectCardAndDictionary(reopened, loaded);
   await expectCardAndDictionary(await reopen(reopened, '/app/', Date.now() + 200 * DAY_MS), loaded);
 });
@@ -137,6 +137,7 @@ test('the web build moves to a new release by itself, and keeps the card', async
   const nextRelease = Fastify({ forceCloseConnections: true }).register(fastifyStatic, {
     root: outputDir,
     prefix: '/app/',
+    setHeaders: (response) => response.setHeader('service-worker-allowed', '/app'),
   });
   await nextRelease.listen({ port: server.port });
   try {

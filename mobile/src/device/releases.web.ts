@@ -16,7 +16,9 @@ export function followReleases() {
 
   const update = () =>
     workers
-      .register('/app/sw.js')
+      // With no slash, so that the bare `/app` opens offline too.
+      .register('/app/sw.js', { scope: '/app' })
+      .then(() => workers.ready)
       .then((registration) => registration.update())
       .catch(() => undefined);
   void update();
