@@ -48,9 +48,11 @@ const config: ExpoConfig = {
     },
   },
   plugins: [
+    // First, so that its changes are made last.
     './plugins/withPrivateIos',
     'expo-router',
     ['expo-localization', { supportedLocales: ['pt-BR', 'en'] }],
+    ['expo-notifications', { icon: `${images}/icon-foreground.png`, color: ICON_GROUND }],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-splash-screen',

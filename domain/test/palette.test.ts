@@ -39,8 +39,7 @@ describe.each(['light', 'dark'])('the %s palette meets WCAG AA', (scheme) => {
 
   test.each(TONES)('on a fill and on a tint of %s', (tone) => {
     expect(ratio('on-fill', tone)).toBeGreaterThanOrEqual(4.5);
-    // Only the chosen segment, in the brand's tone, puts a tint on the recessed ground.
-    for (const ground of tone === 'brand' ? GROUNDS : ['page', 'card']) {
+    for (const ground of GROUNDS) {
       for (const ink of [tone, 'ink', 'muted']) {
         expect(ratio(ink, ground, `${tone}-tint`), `${ink} over ${ground}`).toBeGreaterThanOrEqual(4.5);
       }

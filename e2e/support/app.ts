@@ -49,6 +49,17 @@ export async function expectAccessible(page: Page) {
   }).toPass({ timeout: 30_000 });
 }
 
+const MOST_TAB_STOPS = 60;
+
+/** Presses Tab until the target has the focus. */
+export async function tabTo(target: Locator) {
+  for (let stops = 0; stops < MOST_TAB_STOPS; stops++) {
+    if (await target.evaluate((element) => element === document.activeElement)) break;
+    await target.page().keyboard.press('Tab');
+  }
+  await expect(target).toBeFocused();
+}
+
 export async function swipeLeft(page: Page, target: Locator) {
   const y = await target.evaluate((element) => element.getBoundingClientRect().top + 100);
   const devtools = await page.context().newCDPSession(page);

@@ -1,11 +1,13 @@
 import { formatCardNumber } from '@dental/domain/input/display';
-import { openTab, shown, storedText, waitUntilStored } from '../support/app';
+import { expectAccessible, openTab, shown, storedText, waitUntilStored } from '../support/app';
 import { expect, LOGINS, signInToApp, test } from '../support/fixtures';
 
 const signInButton = (page) => page.getByRole('button', { name: 'Sign in', exact: true });
 const storedToken = (page) => page.evaluate(() => JSON.parse(localStorage['credentials.v1']).token);
 const storedKeys = (page) => page.evaluate(() => Object.keys(localStorage));
 const signedWith = (token) => ({ headers: { authorization: `Bearer ${token}` } });
+const statusWith = async (request, token) =>
+  (await request.get('/notifications', signedWith(token))).status();
 
 async function signOut(page) {
   await openTab(page, 'Profile');
@@ -28,14 +30,15 @@ test('an account with no member gets "Plan not found" and phones to call', async
   await signInToApp(page, LOGINS.noMember);
   await expect(page.getByRole('heading', { name: 'Plan not found' })).toBeVisible();
   await expect(page.getByRole('button', { name: /^Call / })).toBeVisible();
-  expect(await storedKeys(page)).toEqual([]);
+  await expect.poll(() => storedKeys(page)).toEqual([]);
+  await expectAccessible(page);
 
   await page.getByRole('button', { name: 'Sign in with another CPF' }).click();
   await signInToApp(page, LOGINS.suspended);
   await expect(page.getByRole('button', { name: 'Open the card' })).toContainText('Not valid');
 });
 
-test('sign-out works offline, leaves nothing, and revokes the token once it can', async ({
+test('sign-out works offline, leaves nothing usable, and revokes the token at a later start', async ({
   page,
   context,
   request,
@@ -45,10 +48,16 @@ test('sign-out works offline, leaves nothing, and revokes the token once it can'
   const token = await storedToken(page);
   await context.setOffline(true);
   await signOut(page);
-  await expect.poll(() => storedKeys(page)).toEqual([]);
+  await expect.poll(() => storedKeys(page)).toEqual([expect.stringContaining('device.revocation')]);
+  expect(await storedText(page)).not.toContain(token);
+  await page.close();
 
   await context.setOffline(false);
-  await expect.poll(async () => (await request.get('/notifications', signedWith(token))).status()).toBe(401);
+  expect(await statusWith(request, token)).toBe(200);
+  const reopened = await context.newPage();
+  await reopened.goto('/app/');
+  await expect.poll(() => statusWith(request, token)).toBe(401);
+  await expect.poll(() => storedKeys(reopened)).toEqual([]);
 });
 
 test('a revoked sign-in ends in an open app, and the next account sees nothing of it', async ({
@@ -76,6 +85,13 @@ test('a revoked sign-in ends in an open app, and the next account sees nothing o
   }
 });
 
+/** Runs on a page of the same origin, where no running app can write over it. */
+async function damageStorage(page, damage) {
+  await page.route('/blank', (route) => route.fulfill({ contentType: 'text/html', body: '' }));
+  await page.goto('/blank');
+  await page.evaluate(damage);
+}
+
 const DAMAGES = {
   'an unreadable card': () => localStorage.setItem('cache.card', '{"clientState":'),
   'an unreadable token': () => localStorage.setItem('credentials.v1', '\u0000'),
@@ -84,17 +100,41 @@ const DAMAGES = {
 };
 
 for (const [name, damage] of Object.entries(DAMAGES)) {
-  test(`${name} leads to sign-in, which then works`, async ({ page }) => {
+  test(`${name} leads to sign-in, which then works`, async ({ page, request }) => {
     await signInToApp(page);
     await waitUntilStored(page, 2);
-    // A page on the same origin, where no running app can write over the damage.
-    await page.route('/blank', (route) => route.fulfill({ contentType: 'text/html', body: '' }));
-    await page.goto('/blank');
-    await page.evaluate(damage);
+    const token = await storedToken(page);
+    await damageStorage(page, damage);
+    const isTokenLeft = (await storedText(page)).includes(token);
     await signInToApp(page);
     await expect(page.getByRole('button', { name: 'Open the card' })).toBeVisible();
+    if (isTokenLeft) await expect.poll(() => statusWith(request, token)).toBe(401);
   });
 }
+
+test('a screen that crashes leaves the way to the card, and signing in again mends its data', async ({
+  page,
+  context,
+}) => {
+  await signInToApp(page);
+  await waitUntilStored(page, 2);
+  await damageStorage(page, () => {
+    localStorage['cache.glossary'] = localStorage['cache.glossary'].replaceAll('"term":', '"lost":');
+  });
+  await context.route('/glossary', (route) => route.fulfill({ status: 500 }));
+  await page.goto('/app/glossary');
+  await expect(page.getByRole('heading', { name: 'This screen did not open' })).toBeVisible();
+  await expectAccessible(page);
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(page.getByRole('button', { name: 'Open the card' })).toBeVisible();
+
+  await page.getByRole('button', { name: 'Dictionary' }).click();
+  await page.getByRole('button', { name: 'Sign in again' }).click();
+  await context.unroute('/glossary');
+  await signInToApp(page);
+  await page.getByRole('button', { name: 'Dictionary' }).click();
+  await expect(shown(page, 'Abscesso')).toBeVisible();
+});
 
 test('storage that refuses every call leads to sign-in', async ({ page }) => {
   await page.addInitScript(() => {

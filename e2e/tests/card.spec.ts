@@ -1,7 +1,9 @@
-import { formatDate } from '@dental/domain/input/dates';
+import { addDays, formatDate } from '@dental/domain/input/dates';
 import { formatCardNumber } from '@dental/domain/input/display';
-import { cardOf, expectAccessible, openTab, scanQr, shown, swipeLeft } from '../support/app';
+import { formatReais } from '@dental/domain/input/money';
+import { cardOf, expectAccessible, openTab, scanQr, shown, swipeLeft, tabTo } from '../support/app';
 import { expect, LOGINS, signInToApp, test } from '../support/fixtures';
+import { signInToTab, signInToTile } from '../support/screens';
 
 const membershipOf = async (apiAs, cpf = LOGINS.holder) => (await apiAs(cpf)).post('/session/match', { cpf });
 const chipOf = (page, person) =>
@@ -68,25 +70,56 @@ for (const colorScheme of ['light', 'dark'] as const) {
   });
 }
 
-test('the card works by keyboard, copies its number and shows the regulator’s fields', async ({
+test('the card reads in order to a screen reader', async ({ page, apiAs }) => {
+  const { member, plan } = await membershipOf(apiAs);
+  await signInToTab(page, 'Card');
+  await expect(page.getByRole('main')).toMatchAriaSnapshot(`
+    - heading "Card" [level=1]
+    - radiogroup "Beneficiary":
+      - radio "Marina" [checked]
+      - radio "Rafael"
+    - region "Card":
+      - group "Card of ${member.name}":
+        - /children: equal
+        - text: /^${plan.name} .+ ANS.\\d{6} Holder$/
+        - heading "${member.name}" [level=2]
+        - text: ${formatCardNumber(member.cardNumber)} Contract Group Valid until ${formatDate(member.validUntil)}
+        - img "QR code of ${member.name}"
+      - group /^Card of Rafael/
+    - button "Show QR code"
+    - button "Copy number"
+    - button "Details"
+    - text: /^Last checked/
+  `);
+});
+
+test('the keyboard alone switches the card, shows its QR code, copies its number and opens its details', async ({
   page,
   context,
   apiAs,
 }) => {
-  const { beneficiaries, contract, member } = await membershipOf(apiAs);
+  const { beneficiaries, contract } = await membershipOf(apiAs);
   const dependent = beneficiaries[1];
+  const press = async (name) => {
+    await tabTo(page.getByRole('button', { name }));
+    await page.keyboard.press('Enter');
+  };
   await context.grantPermissions(['clipboard-read', 'clipboard-write']);
   await signInToApp(page);
-  await page.getByRole('tab', { name: 'Card' }).press('Enter');
-  await expect(cardOf(page, member)).toBeVisible();
-  await chipOf(page, dependent).press('Space');
+  await press('Open the card');
+  await expect(cardOf(page, dependent)).toBeVisible();
+  await tabTo(chipOf(page, dependent));
+  await page.keyboard.press('Space');
   await expect(cardOf(page, dependent)).toBeInViewport({ ratio: 1 });
 
-  await page.getByRole('button', { name: 'Copy number' }).press('Enter');
+  await press('Show QR code');
+  await expect(page.getByRole('heading', { name: dependent.name, level: 1 })).toBeVisible();
+  await press('Close');
+  await press('Copy number');
   await expect(shown(page, 'Number copied')).toBeVisible();
   expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(dependent.cardNumber);
 
-  await page.getByRole('button', { name: 'Details' }).press('Enter');
+  await press('Details');
   for (const text of [
     formatDate(dependent.birthDate),
     dependent.holderName,
@@ -95,6 +128,27 @@ test('the card works by keyboard, copies its number and shows the regulator’s 
   ]) {
     await expect(shown(page, text)).toBeVisible();
   }
+});
+
+test('coverage says what can be done now, and what comes back', async ({ page, apiAs }) => {
+  const { member } = await membershipOf(apiAs, LOGINS.otherFamily);
+  const { items } = await (await apiAs(LOGINS.otherFamily)).get(`/members/${member.id}/coverage`);
+  const awaited = items.find((item) => item.waitingDays > 100 && item.reimbursable);
+  await signInToTile(page, 'Coverage', LOGINS.otherFamily);
+  await expect(page.getByRole('main')).toContainText('Reimbursement leftR$ 10.000,00');
+
+  await page.getByRole('searchbox').fill(awaited.procedureCode);
+  await expect(page.getByRole('article')).toContainText(
+    `Available from ${formatDate(addDays(member.coverageStart, awaited.waitingDays))}`,
+  );
+  await expect(page.getByRole('article')).toContainText(
+    `Reimbursable up to ${formatReais(awaited.referenceValueBRL)}`,
+  );
+
+  await page.getByRole('searchbox').fill('consulta odontologica inicial');
+  await expect(page.getByRole('article')).toContainText(/1 of \d used this year/);
+  await page.getByRole('radio', { name: 'Théo' }).click();
+  await expect(page.getByRole('article')).toContainText(/0 of \d used this year/);
 });
 
 test('a suspension reaches an open card by itself, and so does its end', async ({ page, apiAs }) => {

@@ -1,7 +1,7 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { act, fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
 import * as Brightness from 'expo-brightness';
-import { Platform } from 'react-native';
+import { BackHandler, Dimensions, Platform, Text } from 'react-native';
 import { KEYS } from '@/api/keys';
 import CardRoute from '@/app/(member)/(tabs)/card';
 import CardDetailsRoute from '@/app/(member)/card-details';
@@ -10,10 +10,15 @@ import CoverageRoute from '@/app/(member)/coverage';
 import { MembershipContext } from '@/hooks/members';
 import { serverData } from '@/services/serverData';
 import { chooseBeneficiary } from '@/stores/beneficiary';
+import { scaleThatFits } from '@/theme/textScale';
 import { dependent, holder, membership } from './support/family';
 
 jest.mock('expo-brightness', () => ({
-  getBrightnessAsync: async () => 0.3,
+  // Android's reads a hidden setting, which some phones lack.
+  getBrightnessAsync: async () =>
+    jest.requireActual('react-native').Platform.OS === 'ios'
+      ? 0.3
+      : Promise.reject(new Error('No such setting')),
   setBrightnessAsync: jest.fn(),
   restoreSystemBrightnessAsync: jest.fn(),
 }));
@@ -50,6 +55,7 @@ function open(initialUrl, contract = membership.contract) {
     </QueryClientProvider>
   );
   const routes = {
+    index: () => <Text>Home</Text>,
     card: CardRoute,
     'card-qr': CardQrRoute,
     'card-details': CardDetailsRoute,
@@ -87,6 +93,21 @@ test('the full-screen QR code raises the brightness, and gives it back', async (
       ? expect(Brightness.restoreSystemBrightnessAsync).toHaveBeenCalled()
       : expect(Brightness.setBrightnessAsync).toHaveBeenLastCalledWith(0.3),
   );
+});
+
+test.each(['/card-qr', '/card-details'])('going back from %s, opened by a link, leads to Home', (link) => {
+  const backListeners = jest.spyOn(BackHandler, 'addEventListener');
+  open(link);
+  if (Platform.OS === 'ios') fireEvent.press(screen.getByRole('button', { name: /Back|Close/ }));
+  // Android asks the newest listener first, and leaves the app when none answers.
+  else act(() => expect(backListeners.mock.calls.toReversed().some(([, listener]) => listener())).toBe(true));
+  expect(screen.getByText('Home')).toBeOnTheScreen();
+});
+
+test('on a narrow phone, a heading grows only while its longest word fits', () => {
+  jest.spyOn(Dimensions, 'get').mockReturnValueOnce({ width: 320 }).mockReturnValueOnce({ width: 320 });
+  expect(scaleThatFits('Seu plano', 'title', 72)).toBe(1.5);
+  expect(scaleThatFits('Seu plano odontológico', 'title', 72)).toBeCloseTo(1.3, 1);
 });
 
 test('the details leave out what the insurer has not supplied', () => {

@@ -30,14 +30,13 @@ const light = {
   accent: '#1d4ed8',
   success: '#117b38',
   warning: '#a25904',
-  alert: '#d31212',
+  alert: '#d01212',
   'on-fill': '#ffffff',
   scrim: '#18181b73',
   ...tints('1f'), // 12%
 };
 
-export type ColorRole = keyof typeof light;
-export type Palette = Record<ColorRole, string>;
+type Palette = Record<keyof typeof light, string>;
 
 const dark: Palette = {
   page: '#0b0f10',

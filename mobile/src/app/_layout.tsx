@@ -1,7 +1,8 @@
 import '../../global.css';
 import { Stack, type ErrorBoundaryProps } from 'expo-router';
 import { useEffect } from 'react';
-import { CrashScreen } from '@/components/app/CrashScreen';
+import { View } from 'react-native';
+import { CrashNotice } from '@/components/app/CrashNotice';
 import { AppProviders } from '@/providers/AppProviders';
 import { restoreFromStorage, startAppServices } from '@/providers/startUp';
 import { useSession } from '@/stores/session';
@@ -37,7 +38,9 @@ export default function RootLayout() {
 export function ErrorBoundary({ retry }: ErrorBoundaryProps) {
   return (
     <AppProviders>
-      <CrashScreen onRetry={retry} />
+      <View role="main" className="flex-1">
+        <CrashNotice retry={retry} />
+      </View>
     </AppProviders>
   );
 }

@@ -1,10 +1,8 @@
-import { formatPhone } from '@dental/domain/input/display';
 import { View } from 'react-native';
 import { CallButton } from '@/components/app/CallButton';
 import { Page } from '@/components/app/Page';
 import { Button } from '@/components/ui/Button';
 import { Loaded } from '@/components/ui/States';
-import { dial } from '@/device/dialler';
 import { useInsurer } from '@/hooks/members';
 import { SESSION_WORDS as words } from '@/locales/session';
 import { signOut } from '@/services/session';
@@ -23,11 +21,7 @@ export default function PlanNotFoundRoute() {
         {({ servicePhone, ombudsmanPhone }) => (
           <View className="gap-12">
             <CallButton phone={servicePhone} />
-            <Button
-              label={words.callOmbudsman(formatPhone(ombudsmanPhone))}
-              variant="soft"
-              onPress={() => dial(ombudsmanPhone)}
-            />
+            <CallButton phone={ombudsmanPhone} labelOf={words.callOmbudsman} variant="soft" />
           </View>
         )}
       </Loaded>

@@ -1,21 +1,27 @@
 import { getBrightnessAsync, restoreSystemBrightnessAsync, setBrightnessAsync } from 'expo-brightness';
 import { AppState, Platform } from 'react-native';
 
+/** How to come back to the present brightness. Android's need not be read, and reading it throws on some phones. */
+async function noteBrightness() {
+  if (Platform.OS === 'android') return restoreSystemBrightnessAsync;
+  const original = await getBrightnessAsync();
+  return () => setBrightnessAsync(original);
+}
+
 /** Full brightness for a scanner, until the returned function is called. It needs no permission. */
 export function brightenScreen() {
-  let original: number | null = null;
+  let undo: (() => Promise<void>) | undefined;
   let steps: Promise<unknown> = Promise.resolve();
   const inTurn = (step: () => Promise<void>) => (steps = steps.then(step).catch(() => undefined));
 
   async function raise() {
-    original ??= await getBrightnessAsync();
+    undo ??= await noteBrightness();
     await setBrightnessAsync(1);
   }
 
   async function restore() {
-    if (original === null) return;
-    await (Platform.OS === 'android' ? restoreSystemBrightnessAsync() : setBrightnessAsync(original));
-    original = null;
+    await undo?.();
+    undo = undefined;
   }
 
   inTurn(raise);

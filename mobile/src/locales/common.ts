@@ -16,7 +16,9 @@ export const COMMON_WORDS = inDeviceLanguage(
       unexpected: 'Algo deu errado. Tente de novo.',
       offline: 'Offline',
       offlineSince: (time: string) => `Offline – última atualização ${time}`,
+      ahead: (step: string) => `Etapa futura: ${step}`,
       crashed: 'Esta tela não abriu',
+      crashedHint: 'A falha foi do aplicativo. O que você já tinha salvo continua guardado.',
     },
     {
       back: 'Back',
@@ -31,7 +33,9 @@ export const COMMON_WORDS = inDeviceLanguage(
       unexpected: 'Something went wrong. Try again.',
       offline: 'Offline',
       offlineSince: (time) => `Offline – last updated ${time}`,
+      ahead: (step) => `Still to come: ${step}`,
       crashed: 'This screen did not open',
+      crashedHint: 'The fault is in the app. What you had saved is still there.',
     },
   ),
 );

@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-export type Session =
+type Session =
   | { status: 'restoring' }
   | { status: 'signedOut'; wasRevoked?: boolean }
   /** The login was right, and no member has its CPF. */

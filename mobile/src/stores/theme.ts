@@ -2,7 +2,7 @@ import type { ColorScheme } from '@dental/domain/look/palette';
 import { create } from 'zustand';
 import { keyValue } from '@/device/keyValue';
 
-export type ThemeChoice = 'system' | ColorScheme;
+type ThemeChoice = 'system' | ColorScheme;
 
 const KEY = 'device.theme';
 

@@ -1,9 +1,20 @@
-import { Stack } from 'expo-router';
+import { Stack, type ErrorBoundaryProps } from 'expo-router';
 import { AfterFirstPaint } from '@/components/app/AfterFirstPaint';
+import { CrashNotice } from '@/components/app/CrashNotice';
+import { PageFrame } from '@/components/app/PageFrame';
 import { PushBanner } from '@/components/notifications/PushBanner';
 import { MemberProvider } from '@/providers/MemberProvider';
 import { useSession } from '@/stores/session';
 import { useStackOptions } from '@/theme/useStackOptions';
+
+/** One screen's crash leaves the tabs and the back arrow, and so the way to the card. */
+function CrashedScreen({ retry }: ErrorBoundaryProps) {
+  return (
+    <PageFrame>
+      <CrashNotice retry={retry} />
+    </PageFrame>
+  );
+}
 
 // No `anchor` setting: the router would load the platform's collation data before the first screen.
 export default function MemberLayout() {
@@ -12,7 +23,7 @@ export default function MemberLayout() {
   if (session.status !== 'signedIn') return null;
   return (
     <MemberProvider key={session.accountId} accountId={session.accountId}>
-      <Stack screenOptions={screenOptions}>
+      <Stack screenOptions={screenOptions} unstable_screenErrorBoundary={CrashedScreen}>
         <Stack.Screen name="(tabs)" />
       </Stack>
       <AfterFirstPaint>

@@ -2,9 +2,9 @@ import { formatCardNumber } from '@dental/domain/input/display';
 import { displayName } from '@dental/domain/rules/card';
 import { useFocusEffect } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
+import X from 'lucide-react-native/icons/x';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import X from 'lucide-react-native/icons/x';
 import { goBack } from '@/components/app/PageFrame';
 import { CardQr } from '@/components/card/CardQr';
 import { FaultStrip } from '@/components/card/FaultStrip';
@@ -12,6 +12,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { brightenScreen } from '@/device/brightness';
 import { useBeneficiary, useMembership } from '@/hooks/members';
+import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { COMMON_WORDS } from '@/locales/common';
 
 const LARGEST_QR_PT = 420;
@@ -23,6 +24,7 @@ export default function CardQrRoute() {
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   useFocusEffect(brightenScreen);
+  useHardwareBack(goBack);
 
   return (
     <View

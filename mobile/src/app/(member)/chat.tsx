@@ -1,7 +1,7 @@
 import type { ChatMessage } from '@dental/domain/wire/chat';
 import { useRef } from 'react';
 import { View, type FlatList } from 'react-native';
-import { PAGE_COLUMN, PageFrame } from '@/components/app/PageFrame';
+import { PageFrame } from '@/components/app/PageFrame';
 import { Composer } from '@/components/chat/Composer';
 import { Thread } from '@/components/chat/Thread';
 import { Text } from '@/components/ui/Text';
@@ -9,6 +9,7 @@ import { useIsAgentTyping } from '@/hooks/chat/signals';
 import { useThread } from '@/hooks/chat/useThread';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { CHAT_WORDS as WORDS } from '@/locales/chat';
+import { PAGE_COLUMN } from '@/theme/layout';
 
 export default function ChatScreen() {
   const { history, messages, add } = useThread();

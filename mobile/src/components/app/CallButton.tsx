@@ -7,12 +7,14 @@ import { FieldNote } from '@/components/ui/FieldNote';
 import { dial } from '@/device/dialler';
 import { CONTACT_WORDS as WORDS } from '@/locales/contact';
 
-export function CallButton({ phone, variant }: { phone: string } & Pick<ButtonProps, 'variant'>) {
+type CallButtonProps = Pick<ButtonProps, 'variant'> & { phone: string; labelOf?: (phone: string) => string };
+
+export function CallButton({ phone, labelOf = WORDS.call, variant }: CallButtonProps) {
   const [hasDialler, setHasDialler] = useState(true);
   return (
     <View className="gap-4">
       <Button
-        label={WORDS.call(formatPhone(phone).replaceAll(' ', '\u00a0'))}
+        label={labelOf(formatPhone(phone).replaceAll(' ', '\u00a0'))}
         icon={Phone}
         variant={variant}
         onPress={async () => setHasDialler((await dial(phone)) !== false)}

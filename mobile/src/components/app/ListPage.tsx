@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { FlatList, View } from 'react-native';
+import { FlatList, Platform, View } from 'react-native';
 import { ErrorState, Loaded, LoadingState, type Loadable } from '@/components/ui/States';
-import { PAGE_COLUMN, PageFrame, type FrameProps } from './PageFrame';
+import { PAGE_COLUMN } from '@/theme/layout';
+import { PageFrame, type FrameProps } from './PageFrame';
 import { PageHeading, type HeadingProps } from './PageHeading';
 import { useRefreshControl } from './useRefreshControl';
 
@@ -60,6 +61,8 @@ export function ListPage<Item>({
         initialNumToRender={16}
         contentContainerClassName={`${PAGE_COLUMN} px-16 pb-24`}
         keyboardShouldPersistTaps="handled"
+        // A browser would also take it for the scroll that a shorter list causes.
+        keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
         refreshControl={refreshControl}
         onEndReached={() =>
           query.hasNextPage && !query.isFetching && !query.isFetchNextPageError && query.fetchNextPage?.()

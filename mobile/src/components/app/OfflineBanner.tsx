@@ -16,7 +16,8 @@ export function OfflineBanner({ updatedAt }: { updatedAt?: number }) {
       className="flex-row items-center justify-center gap-8 bg-warning-tint px-16 py-8"
     >
       <Icon icon={CloudOff} size={16} tone="warning" />
-      <Text variant="caption" tone="warning" className="shrink font-semibold">
+      {/* It never scrolls away, so it grows less than other text. */}
+      <Text variant="caption" tone="warning" maxFontSizeMultiplier={1.4} className="shrink font-semibold">
         {time ? COMMON_WORDS.offlineSince(formatInstant(time)) : COMMON_WORDS.offline}
       </Text>
     </View>

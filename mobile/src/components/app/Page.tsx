@@ -1,6 +1,7 @@
 import type { Ref } from 'react';
 import { ScrollView, View } from 'react-native';
-import { PAGE_COLUMN, PageFrame, type FrameProps } from './PageFrame';
+import { PAGE_COLUMN } from '@/theme/layout';
+import { PageFrame, type FrameProps } from './PageFrame';
 import { PageHeading, type HeadingProps } from './PageHeading';
 import { useRefreshControl } from './useRefreshControl';
 

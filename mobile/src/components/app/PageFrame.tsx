@@ -1,19 +1,13 @@
 import { router } from 'expo-router';
-import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import { createContext, use, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { IconButton } from '@/components/ui/IconButton';
-import { Text } from '@/components/ui/Text';
-import { COMMON_WORDS } from '@/locales/common';
 import { useIsOffline } from '@/stores/connectivity';
+import { PAGE_COLUMN } from '@/theme/layout';
+import { BackBar } from './BackBar';
 import { OfflineBanner } from './OfflineBanner';
 
 export const IsTabContext = createContext(false);
-
-/** A column that stays readable on a tablet. */
-export const PAGE_COLUMN = 'w-full max-w-[640px] self-center';
-export const PAGE_WIDTH_PT = 640;
 
 /** A screen opened by a link has nothing behind it. */
 export const goBack = () => (router.canGoBack() ? router.back() : router.replace('/'));
@@ -52,15 +46,9 @@ export function PageFrame({
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
         {isOffline && <OfflineBanner updatedAt={updatedAt} />}
         {!isTab && (
-          <View className={`${PAGE_COLUMN} flex-row items-center gap-4 px-4 pt-4`}>
-            <IconButton icon={ArrowLeft} label={COMMON_WORDS.back} onPress={() => onBack()} />
-            {barTitle ? (
-              <Text variant="heading" aria-level={1} className="flex-1">
-                {barTitle}
-              </Text>
-            ) : null}
+          <BackBar title={barTitle} onBack={onBack}>
             {barContent}
-          </View>
+          </BackBar>
         )}
         {children}
         {footer && (

@@ -8,7 +8,8 @@ export type HeadingProps = {
   eyebrow?: string;
   title: string;
   hint?: string;
-  /** At the title's right. */ action?: ReactNode;
+  /** At the title's right. */
+  action?: ReactNode;
 };
 
 export function PageHeading({ eyebrow, title, hint, action }: HeadingProps) {

@@ -3,9 +3,9 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { TABS } from '@/constants/tabs';
 import { HOME_WORDS } from '@/locales/home';
+import { PAGE_COLUMN } from '@/theme/layout';
+import { choiceProps } from '@/utils/choiceProps';
 import { classes } from '@/utils/classes';
-import { pressedBySpace } from '@/utils/keys';
-import { PAGE_COLUMN } from './PageFrame';
 
 export function WebTabBar({ current, onOpen }: { current?: string; onOpen: (name: string) => void }) {
   return (
@@ -19,8 +19,7 @@ export function WebTabBar({ current, onOpen }: { current?: string; onOpen: (name
               key={name}
               role="tab"
               aria-selected={isSelected}
-              onPress={() => onOpen(name)}
-              {...pressedBySpace(() => onOpen(name))}
+              {...choiceProps(() => onOpen(name))}
               className="min-w-fit flex-1 items-center gap-2 px-2 py-8 active:opacity-70"
             >
               <View className={classes('rounded-pill px-12 py-4', isSelected && 'bg-brand-tint')}>

@@ -1,11 +1,11 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, useRef } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
-import { PAGE_WIDTH_PT } from '@/components/app/PageFrame';
 import { useBeneficiary, useMembership } from '@/hooks/members';
 import { useHasPainted } from '@/hooks/useHasPainted';
 import { CARD_WORDS } from '@/locales/card';
 import { chooseBeneficiary } from '@/stores/beneficiary';
+import { PAGE_WIDTH_PT } from '@/theme/layout';
 import { classes } from '@/utils/classes';
 import { MemberCard } from './MemberCard';
 

@@ -1,6 +1,6 @@
 import { MARK } from '@dental/domain/look/mark';
 import { useId, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import Svg, { Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 import { CARD_GROUNDS } from '@/theme/card';
 
@@ -11,8 +11,8 @@ export function CardGround({ isValid, watermarkSize, children }: CardGroundProps
   const gradientId = useId();
   const { from, to } = CARD_GROUNDS[isValid ? 'valid' : 'invalid'];
   return (
-    <View className="grow overflow-hidden" style={{ backgroundColor: from }}>
-      <View aria-hidden pointerEvents="none" style={StyleSheet.absoluteFill}>
+    <View className="grow" style={{ backgroundColor: from }}>
+      <View aria-hidden className="pointer-events-none absolute inset-0 overflow-hidden">
         <Svg width="100%" height="100%" viewBox="0 0 1 1" preserveAspectRatio="none">
           <Defs>
             <LinearGradient id={gradientId} x1="0" y1="0" x2="1" y2="1">

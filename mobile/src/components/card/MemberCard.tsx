@@ -62,7 +62,7 @@ export function MemberCard({ person, onPress }: { person: Member; onPress: () =>
               )}
             </View>
           </View>
-          <View className="pt-16">
+          <View className="pt-4">
             <Text variant="caption" tone="white" className="font-semibold uppercase tracking-[1px]">
               {role[person.role]}
             </Text>

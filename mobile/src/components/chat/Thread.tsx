@@ -3,12 +3,12 @@ import type { ChatMessage } from '@dental/domain/wire/chat';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import type { Ref } from 'react';
 import { FlatList, ScrollView, View } from 'react-native';
-import { PAGE_COLUMN } from '@/components/app/PageFrame';
 import { EmptyState, ErrorState, Loaded, LoadingState } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
 import type { useThread } from '@/hooks/chat/useThread';
 import { useToday } from '@/hooks/useToday';
 import { CHAT_WORDS as WORDS } from '@/locales/chat';
+import { PAGE_COLUMN } from '@/theme/layout';
 import { MessageBubble } from './MessageBubble';
 
 type ThreadProps = Pick<ReturnType<typeof useThread>, 'history' | 'messages'> & {

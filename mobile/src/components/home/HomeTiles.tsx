@@ -7,11 +7,12 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Receipt from 'lucide-react-native/icons/receipt-text';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { Section } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { HOME_WORDS as words } from '@/locales/home';
+import { useIsTextLarge } from '@/theme/textScale';
 
 const TILES = [
   { subject: 'card', href: '/card', icon: IdCard },
@@ -24,11 +25,9 @@ const TILES = [
   { subject: 'profile', href: '/profile', icon: CircleUser },
 ] as const;
 
-const LARGE_TEXT_SCALE = 1.15;
-
 /** Two to a row, or one with large text. */
 export function HomeTiles() {
-  const flexBasis = useWindowDimensions().fontScale > LARGE_TEXT_SCALE ? '100%' : '40%';
+  const flexBasis = useIsTextLarge() ? '100%' : '40%';
   return (
     <Section title={words.services}>
       <View className="flex-row flex-wrap gap-8">
@@ -38,7 +37,7 @@ export function HomeTiles() {
             role="button"
             onPress={() => router.navigate(href)}
             style={{ flexBasis }}
-            className="grow gap-8 web:min-w-min rounded-card border border-line bg-card p-12 active:bg-brand-tint"
+            className="grow gap-8 rounded-card border border-line bg-card p-12 active:bg-brand-tint"
           >
             <IconTile icon={icon} />
             <Text variant="label">{words.tiles[subject]}</Text>

@@ -15,10 +15,16 @@ export function SaveBar({ form: { isEdited, saving, submit, discard } }: { form:
           label={WORDS.discard}
           variant="ghost"
           tone="neutral"
+          className="grow"
           disabled={saving.isPending}
           onPress={discard}
         />
-        <Button label={WORDS.save} className="grow" isBusy={saving.isPending} onPress={() => void submit()} />
+        <Button
+          label={WORDS.save}
+          className="grow-[6]"
+          isBusy={saving.isPending}
+          onPress={() => void submit()}
+        />
       </View>
     </>
   );

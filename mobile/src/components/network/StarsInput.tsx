@@ -3,6 +3,7 @@ import { Pressable, View } from 'react-native';
 import { FieldNote } from '@/components/ui/FieldNote';
 import { Icon } from '@/components/ui/Icon';
 import { RATING_WORDS as WORDS } from '@/locales/network';
+import { choiceProps } from '@/utils/choiceProps';
 
 const STARS = [1, 2, 3, 4, 5];
 
@@ -18,7 +19,7 @@ export function StarsInput({ value, onChange, error }: StarsInputProps) {
             role="radio"
             aria-label={WORDS.stars(stars)}
             aria-checked={stars === value}
-            onPress={() => onChange(stars)}
+            {...choiceProps(() => onChange(stars))}
             className="size-48 items-center justify-center active:opacity-60"
           >
             <Icon

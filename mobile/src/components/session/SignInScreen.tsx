@@ -4,7 +4,6 @@ import Constants from 'expo-constants';
 import { Animated, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Mark } from '@/components/app/Mark';
-import { PAGE_COLUMN } from '@/components/app/PageFrame';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
@@ -15,6 +14,7 @@ import { SESSION_WORDS as words } from '@/locales/session';
 import { startSignIn, useSignIn } from '@/services/signIn';
 import { useIsOffline } from '@/stores/connectivity';
 import { useSession } from '@/stores/session';
+import { PAGE_COLUMN } from '@/theme/layout';
 import { usePalette } from '@/theme/palette';
 
 function Notice() {

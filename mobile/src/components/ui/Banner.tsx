@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { inkOf, TINT_CLASSES, type AnyTone } from '@/theme/palette';
 import { classes } from '@/utils/classes';
-import { Icon, type Glyph } from './Icon';
+import { LineIcon, type Glyph } from './Icon';
 import { Text } from './Text';
 
 const ICONS: Partial<Record<AnyTone, Glyph>> = {
@@ -26,9 +26,7 @@ export function Banner({ tone = 'accent', icon, title, message, children }: Bann
       aria-live="polite"
       className={classes('flex-row gap-12 rounded-card p-12', TINT_CLASSES[tone])}
     >
-      <View className={classes(Boolean(title) && 'pt-2')}>
-        <Icon icon={icon ?? ICONS[tone] ?? Info} tone={inkOf(tone)} />
-      </View>
+      <LineIcon beside={title ? 'body' : 'label'} icon={icon ?? ICONS[tone] ?? Info} tone={inkOf(tone)} />
       <View className="flex-1 gap-4">
         {title ? (
           <Text variant="strong" tone={inkOf(tone)}>

@@ -1,84 +1,111 @@
 import Check from 'lucide-react-native/icons/check';
-import { Pressable, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { Pressable, ScrollView, View } from 'react-native';
+import { useIsTextLarge } from '@/theme/textScale';
+import { choiceProps } from '@/utils/choiceProps';
 import { classes } from '@/utils/classes';
-import { pressedBySpace } from '@/utils/keys';
 import { FieldNote } from './FieldNote';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-type ChoicesProps<Value> = {
+type GroupProps = {
   /** The group's name. It is drawn only with `isLabelShown`. */
   label: string;
   isLabelShown?: boolean;
-  options: readonly { value: Value; label: string }[];
-  value: Value | null | undefined;
-  onChange: (value: Value) => void;
   hint?: string;
   error?: string;
 };
 
-/** One choice among several, as pills that wrap. */
-export function ChoiceChips<Value>({
-  label,
-  isLabelShown,
-  options,
-  value,
-  onChange,
-  hint,
-  error,
-}: ChoicesProps<Value>) {
+type ChoicesProps<Value> = GroupProps & {
+  options: readonly { value: Value; label: string }[];
+  value: Value | null | undefined;
+  onChange: (value: Value) => void;
+};
+
+function Labelled({ label, isLabelShown, hint, error, children }: GroupProps & { children: ReactNode }) {
   return (
     <View className="gap-4">
       {isLabelShown && <Text variant="label">{label}</Text>}
-      <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-x-8">
-        {options.map((option) => {
-          const isChosen = option.value === value;
-          return (
-            <Pressable
-              key={String(option.value)}
-              role="radio"
-              aria-checked={isChosen}
-              onPress={() => onChange(option.value)}
-              {...pressedBySpace(() => onChange(option.value))}
-              className="max-w-full py-4 active:opacity-70"
-            >
-              <View
-                className={classes(
-                  'min-h-40 flex-row items-center gap-4 rounded-pill border px-16 py-4',
-                  isChosen ? 'border-brand bg-brand-tint' : 'border-line bg-card',
-                )}
-              >
-                {isChosen && <Icon icon={Check} size={16} tone="brand" />}
-                <Text variant="label" tone={isChosen ? 'brand' : 'ink'} className="shrink">
-                  {option.label}
-                </Text>
-              </View>
-            </Pressable>
-          );
-        })}
-      </View>
+      {children}
       <FieldNote hint={hint} error={error} />
     </View>
   );
 }
 
-/** Two or three choices that share the page's width. `isTabs` is for those that switch the view below. */
-export function Segments<Value>({
-  label,
-  isLabelShown,
+function Chip({ label, isChosen, onPress }: { label: string; isChosen: boolean; onPress: () => void }) {
+  return (
+    <Pressable
+      role="radio"
+      aria-checked={isChosen}
+      {...choiceProps(onPress)}
+      className="max-w-full py-4 active:opacity-70"
+    >
+      <View
+        className={classes(
+          'min-h-40 flex-row items-center gap-4 rounded-pill border px-16 py-4',
+          isChosen ? 'border-brand bg-brand-tint' : 'border-line bg-card',
+        )}
+      >
+        {isChosen && <Icon icon={Check} size={16} tone="brand" />}
+        <Text variant="label" tone={isChosen ? 'brand' : 'ink'} className="shrink">
+          {label}
+        </Text>
+      </View>
+    </Pressable>
+  );
+}
+
+/** One choice among several, as pills that wrap. `isOneRow` slides them sideways instead, for a list's filters. */
+export function ChoiceChips<Value>({
   options,
   value,
   onChange,
-  hint,
-  error,
-  isTabs,
-}: ChoicesProps<Value> & { isTabs?: boolean }) {
+  isOneRow,
+  ...group
+}: ChoicesProps<Value> & { isOneRow?: boolean }) {
+  const chips = (
+    <View
+      role="radiogroup"
+      aria-label={group.label}
+      className={classes('flex-row gap-x-8', isOneRow ? 'px-16' : 'flex-wrap')}
+    >
+      {options.map((option) => (
+        <Chip
+          key={String(option.value)}
+          label={option.label}
+          isChosen={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </View>
+  );
   return (
-    <View className="gap-4">
-      {isLabelShown && <Text variant="label">{label}</Text>}
+    <Labelled {...group}>
+      {isOneRow ? (
+        <ScrollView horizontal showsHorizontalScrollIndicator={false} className="-mx-16">
+          {chips}
+        </ScrollView>
+      ) : (
+        chips
+      )}
+    </Labelled>
+  );
+}
+
+/** Two or three choices that share the page's width. `isTabs` is for those that switch the view below. */
+export function Segments<Value>({
+  options,
+  value,
+  onChange,
+  isTabs,
+  ...group
+}: ChoicesProps<Value> & { isTabs?: boolean }) {
+  const flexBasis = useIsTextLarge() ? 'auto' : 0;
+  return (
+    <Labelled {...group}>
       <View
         role={isTabs ? 'tablist' : 'radiogroup'}
-        aria-label={label}
+        aria-label={group.label}
         className="flex-row flex-wrap rounded-card border border-line bg-recessed p-2"
       >
         {options.map((option) => {
@@ -89,8 +116,8 @@ export function Segments<Value>({
               {...(isTabs
                 ? { role: 'tab', 'aria-selected': isChosen }
                 : { role: 'radio', 'aria-checked': isChosen })}
-              onPress={() => onChange(option.value)}
-              {...pressedBySpace(() => onChange(option.value))}
+              {...choiceProps(() => onChange(option.value))}
+              style={{ flexBasis }}
               className={classes(
                 'min-h-[44px] min-w-[30%] max-w-full grow justify-center rounded-[6px] border px-8 py-4 active:opacity-70',
                 isChosen ? 'border-brand bg-brand-tint' : 'border-transparent',
@@ -103,7 +130,6 @@ export function Segments<Value>({
           );
         })}
       </View>
-      <FieldNote hint={hint} error={error} />
-    </View>
+    </Labelled>
   );
 }

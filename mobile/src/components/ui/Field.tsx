@@ -2,6 +2,7 @@ import { useId, useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { formatWithMask, type Mask } from 'react-native-mask-input';
 import { usePalette } from '@/theme/palette';
+import { LARGEST_SCALE } from '@/theme/textScale';
 import { classes } from '@/utils/classes';
 import { FieldNote } from './FieldNote';
 import { Text } from './Text';
@@ -65,7 +66,7 @@ export function Field({
           aria-invalid={Boolean(error)}
           aria-describedby={error || hint ? noteId : undefined}
           accessibilityHint={error ?? hint}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={LARGEST_SCALE}
           placeholderTextColor={palette.muted}
           selectionColor={palette.brand}
           textAlignVertical={props.multiline ? 'top' : 'center'}

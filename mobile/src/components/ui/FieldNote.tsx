@@ -1,7 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { View } from 'react-native';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { Icon } from './Icon';
+import { LineIcon } from './Icon';
 import { Text } from './Text';
 
 type FieldNoteProps = { id?: string; hint?: string; error?: string };
@@ -12,9 +12,7 @@ export function FieldNote({ id, hint, error }: FieldNoteProps) {
   if (error) {
     return (
       <View id={id} role="alert" aria-live="assertive" className="flex-row gap-4">
-        <View className="pt-2">
-          <Icon icon={CircleAlert} size={16} tone="alert" />
-        </View>
+        <LineIcon beside="label" icon={CircleAlert} size={16} tone="alert" />
         <Text variant="note" tone="alert" className="flex-1">
           {error}
         </Text>

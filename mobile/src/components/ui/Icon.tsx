@@ -1,6 +1,8 @@
+import { TYPE_SCALE } from '@dental/domain/look/scales';
 import type { LucideIcon } from 'lucide-react-native';
-import { inkOf, TINT_CLASSES, usePalette, type AnyTone } from '@/theme/palette';
 import { View } from 'react-native';
+import { inkOf, TINT_CLASSES, usePalette, type AnyTone } from '@/theme/palette';
+import { useTextScale } from '@/theme/textScale';
 import { classes } from '@/utils/classes';
 import type { TextTone } from './Text';
 
@@ -21,6 +23,15 @@ export function Icon({ icon: Drawing, size = 20, tone = 'ink', isFilled }: IconP
       fill={isFilled ? color : 'none'}
       style={{ flexShrink: 0 }}
     />
+  );
+}
+
+/** An icon centred on the first line of the text beside it, at any text size. */
+export function LineIcon({ beside, ...props }: IconProps & { beside: 'label' | 'body' }) {
+  return (
+    <View className="justify-center" style={{ height: TYPE_SCALE[beside].line * useTextScale() }}>
+      <Icon {...props} />
+    </View>
   );
 }
 

@@ -2,11 +2,14 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { Pressable, View, type PressableProps } from 'react-native';
 import type { AnyTone } from '@/theme/palette';
+import { scaleThatFits } from '@/theme/textScale';
 import { classes } from '@/utils/classes';
 import { Icon, IconTile, type Glyph } from './Icon';
 import { Text } from './Text';
 
 const ROW = 'min-h-48 flex-row items-center gap-12 px-16 py-12';
+/** What the page, the row and its arrow take from the title's width, with and without an icon. */
+const MARGINS_PT = { withIcon: 150, plain: 98 };
 
 type ListRowProps = Omit<PressableProps, 'children'> & {
   title: string;
@@ -33,7 +36,12 @@ export function ListRow({
     <>
       {icon && <IconTile icon={icon} tone={tone} />}
       <View className="flex-1 gap-2">
-        <Text className="font-medium">{title}</Text>
+        <Text
+          className="font-medium"
+          maxFontSizeMultiplier={scaleThatFits(title, 'body', MARGINS_PT[icon ? 'withIcon' : 'plain'])}
+        >
+          {title}
+        </Text>
         {detail ? (
           <Text variant="note" tone="muted">
             {detail}

@@ -21,15 +21,23 @@ export function LoadingState() {
   );
 }
 
-type EmptyStateProps = { icon: Glyph; tone?: AnyTone; title: string; message?: string; children?: ReactNode };
+type EmptyStateProps = {
+  icon: Glyph;
+  tone?: AnyTone;
+  title: string;
+  /** 1 where it is the whole screen. */
+  level?: 1 | 2;
+  message?: string;
+  children?: ReactNode;
+};
 
-export function EmptyState({ icon, tone = 'brand', title, message, children }: EmptyStateProps) {
+export function EmptyState({ icon, tone = 'brand', title, level = 2, message, children }: EmptyStateProps) {
   return (
     <View className="items-center gap-8 px-16 py-32">
       <View className={classes('mb-8 size-64 items-center justify-center rounded-pill', TINT_CLASSES[tone])}>
         <Icon icon={icon} size={28} tone={inkOf(tone)} />
       </View>
-      <Text variant="heading" className="max-w-full text-center">
+      <Text variant="heading" aria-level={level} className="max-w-full text-center">
         {title}
       </Text>
       {message ? (
@@ -42,18 +50,15 @@ export function EmptyState({ icon, tone = 'brand', title, message, children }: E
   );
 }
 
-export function ErrorState({
-  error,
-  title = COMMON_WORDS.loadFailed,
-  onRetry,
-}: {
-  error: unknown;
-  title?: string;
-  onRetry: () => void;
-}) {
+export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => void }) {
   return (
     <View role="alert">
-      <EmptyState icon={CloudAlert} tone="alert" title={title} message={failureMessage(error)}>
+      <EmptyState
+        icon={CloudAlert}
+        tone="alert"
+        title={COMMON_WORDS.loadFailed}
+        message={failureMessage(error)}
+      >
         <Button label={COMMON_WORDS.retry} variant="soft" onPress={() => onRetry()} />
       </EmptyState>
     </View>

@@ -1,4 +1,6 @@
+import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { LARGEST_SCALE, scaleThatFits } from '@/theme/textScale';
 import { classes } from '@/utils/classes';
 
 const VARIANTS = {
@@ -28,6 +30,16 @@ const TONES = {
 
 const HEADING_LEVELS: Partial<Record<keyof typeof VARIANTS, number>> = { title: 1, heading: 2 };
 
+/** A page's padding and a card's, on both sides. */
+const MARGINS_PT = 72;
+
+function largestScaleOf(variant: keyof typeof VARIANTS, children: ReactNode) {
+  const text = typeof children === 'string' ? children : '';
+  if (variant === 'strong') return scaleThatFits(text, 'body', MARGINS_PT);
+  const isLarge = variant === 'heading' || variant === 'headline' || variant === 'title';
+  return isLarge ? scaleThatFits(text, variant, MARGINS_PT) : LARGEST_SCALE;
+}
+
 export type TextTone = keyof typeof TONES;
 export type TextProps = NativeTextProps & { variant?: keyof typeof VARIANTS; tone?: TextTone };
 
@@ -38,8 +50,7 @@ export function Text({ variant = 'body', tone = 'ink', className, role, ...props
     <NativeText
       role={level ? 'heading' : role}
       aria-level={level ?? (role === 'heading' ? 2 : undefined)}
-      // As in the system's own apps, the largest type grows the least.
-      maxFontSizeMultiplier={variant === 'title' || variant === 'headline' ? 1.5 : 2}
+      maxFontSizeMultiplier={largestScaleOf(variant, props.children)}
       className={classes(VARIANTS[variant], TONES[tone], className)}
       {...props}
     />

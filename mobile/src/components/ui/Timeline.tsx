@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { COMMON_WORDS } from '@/locales/common';
 import { inkOf, TINT_CLASSES, type AnyTone } from '@/theme/palette';
 import { classes } from '@/utils/classes';
 import { Icon, type Glyph } from './Icon';
@@ -20,7 +21,15 @@ export function Timeline({ steps }: { steps: TimelineStep[] }) {
       {steps.map(({ title, time, note, tone, icon, isAhead }, index) => {
         const isLast = index === steps.length - 1;
         return (
-          <View key={index} role="listitem" accessible className="flex-row gap-12">
+          <View
+            key={index}
+            role="listitem"
+            accessible
+            aria-label={
+              isAhead ? [COMMON_WORDS.ahead(title), time, note].filter(Boolean).join('. ') : undefined
+            }
+            className="flex-row gap-12"
+          >
             <View className="items-center">
               <View
                 className={classes(

@@ -3,7 +3,7 @@ import { findPosition, type Position } from '@/device/location';
 
 export const POSITION_PATIENCE_MS = 6_000;
 
-export type PositionFault = 'denied' | 'unavailable' | 'slow';
+type PositionFault = 'denied' | 'unavailable' | 'slow';
 
 /** Where the phone is, once asked. A slow position still replaces `slow` when it comes. */
 export function usePosition() {

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { AfterFirstPaint } from '@/components/app/AfterFirstPaint';
 import { Page } from '@/components/app/Page';
 import { whenOpened } from '@/components/app/whenOpened';
@@ -9,11 +9,19 @@ import { BeneficiarySwitcher } from '@/components/members/BeneficiarySwitcher';
 import { CARD_WORDS as words } from '@/locales/card';
 import { serverData } from '@/services/serverData';
 
+/** Below this height the eyebrow gives way, so that the QR code needs no scrolling. */
+const SHORT_SCREEN_PT = 700;
+
 const showQr = () => router.navigate('/card-qr');
 
 function CardScreen() {
+  const isShort = useWindowDimensions().height < SHORT_SCREEN_PT;
   return (
-    <Page eyebrow={words.eyebrow} title={words.title} onRefresh={() => serverData.invalidateQueries()}>
+    <Page
+      eyebrow={isShort ? undefined : words.eyebrow}
+      title={words.title}
+      onRefresh={() => serverData.invalidateQueries()}
+    >
       <View className="-mt-12 gap-8">
         <BeneficiarySwitcher />
         <CardCarousel onShowQr={showQr} />

@@ -48,6 +48,7 @@ export default function TreatmentsScreen() {
       {treatments.length > 0 && (
         <ChoiceChips
           isLabelShown
+          isOneRow
           label={WORDS.status}
           options={filters}
           value={status}

@@ -11,7 +11,6 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { useRequestForm } from '@/hooks/requests/form/useRequestForm';
 import type { RequestValues } from '@/hooks/requests/form/values';
 import { filesProblem, useAttachments } from '@/hooks/requests/useAttachments';
-import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { useStepChange } from '@/hooks/useStepChange';
 import { FILING_WORDS } from '@/locales/requests/filing';
 import { STEPS } from '@/stores/drafts/format';
@@ -41,7 +40,6 @@ export function RequestForm({ id, openingValues }: { id: string; openingValues: 
   const stepName = `${progress}: ${title}`;
   const { scrollRef, contentRef } = useStepChange(stepName);
 
-  useHardwareBack(back);
   useEffect(() => showRequestsOf(type), [type]);
 
   return (
