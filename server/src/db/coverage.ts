@@ -57,7 +57,11 @@ export async function listUsage(db: Db, memberId: string, exceptRequestId?: stri
   return [
     ...reimbursed
       .filter(({ id }) => id !== exceptRequestId)
-      .map(({ date, procedureCodes, centavos }) => ({ date, procedureCodes, reimbursedBRL: toReais(centavos ?? 0) })),
+      .map(({ date, procedureCodes, centavos }) => ({
+        date,
+        procedureCodes,
+        reimbursedBRL: toReais(centavos ?? 0),
+      })),
     ...treated.map(({ startedAt, procedures }) => ({
       date: dayOf(startedAt),
       procedureCodes: procedures.filter(({ status }) => status !== 'cancelled').map(({ code }) => code),

@@ -17,7 +17,12 @@ const name = sql`${members.searchName} collate "C"`;
 
 /** The ids come from the name index alone, so a long walk along it reads no member. */
 function firstByName(db: Db, filter: SQL | undefined) {
-  const ids = db.select({ id: members.id }).from(members).where(filter).orderBy(name, members.id).limit(PAGE_LIMIT);
+  const ids = db
+    .select({ id: members.id })
+    .from(members)
+    .where(filter)
+    .orderBy(name, members.id)
+    .limit(PAGE_LIMIT);
   return db.select().from(members).where(inArray(members.id, ids)).orderBy(name, members.id);
 }
 
@@ -28,7 +33,8 @@ export async function searchMembers(db: Db, query: string, cursor: string | unde
   const rows = [];
   for (const [group, filter] of [leads, not(leads)].entries()) {
     if (group < lastGroup || rows.length >= PAGE_LIMIT) continue;
-    const after = cursor && group === lastGroup ? sql`(${name}, ${members.id}) > (${lastName}, ${lastId})` : undefined;
+    const after =
+      cursor && group === lastGroup ? sql`(${name}, ${members.id}) > (${lastName}, ${lastId})` : undefined;
     const found = await firstByName(db, and(memberMatches(query), filter, after));
     rows.push(...found.map((member) => ({ member, group })));
   }

@@ -57,10 +57,15 @@ export const listNotifications = (db: Db, viewer: string, cursor: string | undef
   listStatement(db).execute({ viewer, before: readCursor(cursor, serialKey) ?? Number.MAX_SAFE_INTEGER });
 
 const unreadStatement = prepared((db) =>
-  db.select({ unread: count() }).from(notifications).where(unreadBy(sql.placeholder('viewer'))).prepare('unread_count'),
+  db
+    .select({ unread: count() })
+    .from(notifications)
+    .where(unreadBy(sql.placeholder('viewer')))
+    .prepare('unread_count'),
 );
 
-export const countUnread = async (db: Db, viewer: string) => only(await unreadStatement(db).execute({ viewer })).unread;
+export const countUnread = async (db: Db, viewer: string) =>
+  only(await unreadStatement(db).execute({ viewer })).unread;
 
 export async function markRead(db: Db, viewer: string, id: number) {
   const rows = await db

@@ -9,7 +9,8 @@ const isLike = (column: SQLWrapper, pattern: string) => sql`(${column} like publ
 export const holdsWords = (column: SQLWrapper, query: string) =>
   and(...patternsOf(query).map((word) => isLike(column, `%${word}%`)));
 
-export const startsWithFirstWord = (column: SQLWrapper, query: string) => isLike(column, `${patternsOf(query)[0]}%`);
+export const startsWithFirstWord = (column: SQLWrapper, query: string) =>
+  isLike(column, `${patternsOf(query)[0]}%`);
 
 /** A CPF, card number or protocol without its punctuation; undefined for a query that holds no digit. */
 export const asNumber = (query: string) => (/\d/.test(query) ? query.replace(/[\s./-]/g, '') : undefined);

@@ -28,11 +28,16 @@ const selectTreatments = (db: Db, filter: SQL | undefined) =>
 
 function toTreatment(row: Awaited<ReturnType<typeof selectTreatments>>[number]): Treatment {
   const names = new Map(Object.entries(row.procedureNames ?? {}));
-  return { ...row, procedures: row.procedures.map((done) => ({ ...done, name: names.get(done.code) ?? null })) };
+  return {
+    ...row,
+    procedures: row.procedures.map((done) => ({ ...done, name: names.get(done.code) ?? null })),
+  };
 }
 
 export const findTreatment = async (db: Db, scope: Scope, id: string) =>
-  (await selectTreatments(db, and(eq(treatments.id, id), inScope(scope, treatments.memberId)))).map(toTreatment)[0];
+  (await selectTreatments(db, and(eq(treatments.id, id), inScope(scope, treatments.memberId)))).map(
+    toTreatment,
+  )[0];
 
 const { placeholder } = sql;
 

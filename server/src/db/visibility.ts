@@ -17,7 +17,9 @@ export type Scope = string | typeof EVERYONE;
 export const inScope = (scope: Scope, memberId: string | SQLWrapper) =>
   scope === EVERYONE ? undefined : seenBy(scope, memberId);
 
-type Preparable<Rows> = { prepare: (name: string) => { execute: (values: Record<string, unknown>) => Promise<Rows> } };
+type Preparable<Rows> = {
+  prepare: (name: string) => { execute: (values: Record<string, unknown>) => Promise<Rows> };
+};
 
 /** A hot read, prepared once for members and once for staff. `visible` is its `inScope`. */
 export function preparedInScope<Rows>(

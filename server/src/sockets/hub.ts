@@ -1,8 +1,9 @@
 import type { Language } from '@dental/domain/text/language';
-import type { ChangedSubject, ClientEvents, ServerEvents } from '@dental/domain/wire/socket';
+import type { ClientEvents, ServerEvents } from '@dental/domain/wire/socket';
 import type { Pool } from 'pg';
 import { Server } from 'socket.io';
 import type { Caller } from '../callers';
+import { createAnnouncer } from './announcer';
 import { openRelay } from './relay';
 
 const MAX_EVENT_BYTES = 32 * 1024;
@@ -26,13 +27,14 @@ export async function openHub(pool: Pool | undefined, onError: (error: unknown) 
 
   const relay = pool && (await openRelay(io, pool, { onError, onGap: dropConnections }));
 
-  /** Call after the commit. An app that misses it reads everything again on reconnecting. */
-  function announce(rooms: string[], subjects: ChangedSubject[]) {
-    // No room at all would mean everyone.
-    if (rooms.length) io.to(rooms).emit('changed', subjects);
+  const { announce, flush } = createAnnouncer((rooms, subjects) => io.to(rooms).emit('changed', subjects));
+
+  async function close() {
+    flush();
+    await relay?.close();
   }
 
-  return { io, announce, close: async () => relay?.close() };
+  return { io, announce, close };
 }
 
 export type Hub = Awaited<ReturnType<typeof openHub>>;

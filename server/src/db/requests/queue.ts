@@ -24,7 +24,16 @@ export async function listQueue(db: Db, { status: statuses = [...REQUEST_STATUSE
   // The index is in due order within one status, so each status gives its first page and those are merged.
   const wanted = sql`unnest(${sql.param(statuses)}::text[]) wanted`;
   const firstRows = db
-    .select({ id, protocol, type, status, amountCentavos, dueDate, createdAt, memberName: shownName(members).as('member_name') })
+    .select({
+      id,
+      protocol,
+      type,
+      status,
+      amountCentavos,
+      dueDate,
+      createdAt,
+      memberName: shownName(members).as('member_name'),
+    })
     .from(requests)
     .innerJoin(members, eq(members.id, requests.memberId))
     .where(

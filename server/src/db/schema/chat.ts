@@ -30,12 +30,16 @@ export const chatMessages = pgTable(
 export const inboxRank = sql<number>`coalesce(date_part('epoch', waiting_since at time zone 'UTC') - 1e11, 1e11 - date_part('epoch', last_at at time zone 'UTC'))`;
 
 /** One row a chat, so that the inbox reads no messages. */
-export const chats = pgTable('chats', {
-  memberId: text()
-    .primaryKey()
-    .references(() => members.id),
-  lastText: text().notNull(),
-  lastAt: instant().notNull(),
-  /** The first message that no agent has answered. */
-  waitingSince: instant(),
-}, (table) => [index('chats_inbox').on(inboxRank, table.memberId)]);
+export const chats = pgTable(
+  'chats',
+  {
+    memberId: text()
+      .primaryKey()
+      .references(() => members.id),
+    lastText: text().notNull(),
+    lastAt: instant().notNull(),
+    /** The first message that no agent has answered. */
+    waitingSince: instant(),
+  },
+  (table) => [index('chats_inbox').on(inboxRank, table.memberId)],
+);

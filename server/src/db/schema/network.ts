@@ -30,8 +30,12 @@ export const providers = pgTable(
       .using('gist', table.position)
       .where(sql`active and position is not null`),
     index('providers_search').using('gin', table.searchName.op('gin_trgm_ops')),
-    index('providers_active_name').on(sql`search_name collate "C"`, table.id).where(sql`active`),
-    index('providers_active_city').on(table.searchCity, table.uf, sql`search_name collate "C"`, table.id).where(sql`active`),
+    index('providers_active_name')
+      .on(sql`search_name collate "C"`, table.id)
+      .where(sql`active`),
+    index('providers_active_city')
+      .on(table.searchCity, table.uf, sql`search_name collate "C"`, table.id)
+      .where(sql`active`),
     index('providers_cep').on(sql`cep collate "C"`),
   ],
 );
