@@ -45,6 +45,9 @@ export const procedureCode = readBy(spelling.parseProcedureCode, 'code.invalid')
 export const businessPhone = readBy(spelling.parseBusinessPhone, 'phone.invalid');
 export const mobile = readBy((typed) => parsePhone(spelling.withoutZeroFraction(typed)), 'phone.invalid');
 
+/** Text that is most often digits, such as a street number. */
+export const numbering = (max: number) => z.string().transform(spelling.withoutNumberFormat).pipe(text(max));
+
 const notSerial = z
   .string()
   .refine((typed) => !/^\d{4,5}(?:[.,]\d+)?$/.test(typed), importProblem('date.serial'));

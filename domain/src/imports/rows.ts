@@ -17,7 +17,7 @@ const name = text(200);
 const address = {
   cep: cell.cep.nullish(),
   street: text(200).nullish(),
-  number: text(20).nullish(),
+  number: cell.numbering(20).nullish(),
   complement: text(100).nullish(),
   district: text(100).nullish(),
   city: text(100).nullish(),
@@ -29,7 +29,7 @@ const plans = z.object({
   name,
   reimbursementCovered: cell.yesNo,
   reimbursementCapBRL: cell.centavos.nullish(),
-  ansProductNumber: text(40).nullish(),
+  ansProductNumber: cell.numbering(40).nullish(),
   coverageArea: text(200).nullish(),
 });
 
@@ -60,7 +60,7 @@ const contracts = z.object({
     { active: ['ativo'], suspended: ['suspenso'], cancelled: ['canceled', 'cancelado'] },
     'contractStatus.invalid',
   ),
-  number: text(40).nullish(),
+  number: cell.numbering(40).nullish(),
 });
 
 const members = z

@@ -60,17 +60,19 @@ export const parseSheetCep = (typed: string) =>
   parseCep(withoutZeroFraction(typed).replace(/^[1-9]\d{3}-?\d{3}$/, '0$&'));
 
 export const parseCns = (typed: string) =>
-  /^\d{15}$/.exec(withoutZeroFraction(typed).replace(/[ .-]/g, ''))?.[0] ?? null;
+  /^\d{15}$/.exec(withoutNumberFormat(typed).replace(/[ .-]/g, ''))?.[0] ?? null;
 
 export const parseCardNumber = (typed: string) =>
   /^[a-z0-9][a-z0-9./-]{0,39}$/i.exec(typed.replace(/ /g, ''))?.[0] ?? null;
 
-/** `81.000.030` is a TUSS code that a spreadsheet showed as a number. */
-export function parseProcedureCode(typed: string) {
-  const code = withoutZeroFraction(typed);
-  if (/^\d{1,3}(?:[., ]\d{3})+$/.test(code)) return code.replace(/\D/g, '');
-  return /^[\w.-]{1,20}$/.test(code) ? code : null;
-}
+/** `81.000.030` and `120.0` are codes that a spreadsheet showed as numbers. Other text stays as it is. */
+export const withoutNumberFormat = (typed: string) =>
+  withoutZeroFraction(typed).replace(/^[1-9]\d{0,2}(?:[., ]\d{3})+$/, (grouped) =>
+    grouped.replace(/\D/g, ''),
+  );
+
+export const parseProcedureCode = (typed: string) =>
+  /^[\w.-]{1,20}$/.exec(withoutNumberFormat(typed))?.[0] ?? null;
 
 /** A clinic may also have an 0800 or a 4004 number. */
 export function parseBusinessPhone(typed: string) {

@@ -107,7 +107,7 @@ test.each([
   expect(await server.context.db.$count(members)).toBe(2);
 });
 
-test('a procedure code with thousands marks is the same code', async () => {
+test('a code that a spreadsheet showed as a number is the same code', async () => {
   const header = 'id;planId;procedureCode;name;category;waitingDays;reimbursable;referenceValueBRL';
   expect(await send('coverage', [header, 'V1;P1;81000030;Consulta;Geral;0;true;1290.5'])).toEqual(
     counts(1, 0, 0),
@@ -115,6 +115,11 @@ test('a procedure code with thousands marks is the same code', async () => {
   expect(await send('coverage', [header, 'V1;P1;81.000.030;Consulta;Geral;0;sim;1.290,50'])).toEqual(
     counts(0, 0, 1),
   );
+
+  const sendPlan = (number) => send('plans', ['id;nome;reembolso;registro ANS', `P1;Pleno;sim;${number}`]);
+  expect(await sendPlan('499999990')).toEqual(counts(0, 1, 0));
+  for (const shown of ['499999990.0', '499.999.990', '499 999 990'])
+    expect(await sendPlan(shown)).toEqual(counts(0, 0, 1));
 });
 
 test('what a member edited survives', async () => {
