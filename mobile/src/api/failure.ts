@@ -24,3 +24,7 @@ export class ServerFailure extends Error {
 
 export const failureMessage = (error: unknown) =>
   error instanceof ServerFailure ? error.message : COMMON_WORDS.unexpected;
+
+/** Whether the server has said no, in a way that trying again will not change. A 401 only pauses. */
+export const isRefusal = (error: unknown): error is ServerFailure =>
+  error instanceof ServerFailure && !error.isTemporary && error.status !== 401;

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { shelfOf } from '@/device/files/shelf';
 import { systemNotices } from '@/device/notifications/systemNotices';
+import { discardAllCopies } from '@/device/pickers/copies';
 import { closeDrafts, openDrafts, wipeDrafts } from '@/stores/drafts/actions';
 import { listDrafts } from '@/stores/drafts/store';
 import { currentAccountId, useSession } from '@/stores/session';
@@ -14,7 +15,7 @@ async function resumeUnsentWork(account: string, signal: AbortSignal) {
   if (signal.aborted) return;
   startOutbox({ account, signal });
   const interrupted = listDrafts().find((draft) => draft.isPicking);
-  if (interrupted && (await recoverPhotos(interrupted.id)) && !signal.aborted) {
+  if (interrupted && (await recoverPhotos(interrupted)) && !signal.aborted) {
     router.navigate(routeOfDraft(interrupted));
   }
 }
@@ -37,4 +38,9 @@ export function startAccountWork(account: string) {
 
 /** For that account's own sign-out only. */
 export const wipeAccountWork = (account: string) =>
-  Promise.allSettled([wipeDrafts(account), shelfOf(account, 'viewed').clear(), systemNotices.clear()]);
+  Promise.allSettled([
+    wipeDrafts(account),
+    shelfOf(account, 'viewed').clear(),
+    discardAllCopies(),
+    systemNotices.clear(),
+  ]);

@@ -1,7 +1,7 @@
 import { isPdf, MEDIA_TYPES, UPLOADS_PATH, type FileExtension } from '@dental/domain/rules/attachments';
 import { requestPath } from '@/api/requests';
 import { downloadFile } from '@/api/uploads';
-import { handOverPdf } from '@/device/files/handOver';
+import { sharePdf, showPdf } from '@/device/files/pdf';
 import { shelfOf } from '@/device/files/shelf';
 import type { ShelfName } from '@/device/files/types';
 import { currentAccountId } from '@/stores/session';
@@ -43,12 +43,13 @@ export async function localUriOf(file: StoredFile) {
 }
 
 /** Spares the download of a file that this device has just uploaded. */
-export const keepUploaded = (url: string, uri: string) => ownShelf('viewed').copyIn(nameOf({ url }), uri);
+export const keepUploaded = async (url: string, uri: string) =>
+  ownShelf('viewed').copyIn(nameOf({ url }), uri);
 
-export const openPdf = async (file: StoredFile) => handOverPdf(await localUriOf(file), nameOf(file));
+export const openPdf = async (file: StoredFile) => showPdf(await localUriOf(file), nameOf(file));
 
 export async function saveRequestPdf({ id, protocol }: { id: string; protocol: string }) {
   const name = `${protocol}.pdf`;
   await fetchOnto(`${requestPath(id)}/pdf`, name);
-  await handOverPdf(await uriOn('viewed', name), name);
+  await sharePdf(await uriOn('viewed', name), name);
 }

@@ -1,4 +1,4 @@
-type Size = { width: number; height: number };
+export type Size = { width: number; height: number };
 
 /** Bounds the area and not the longer side, which would make a long till receipt unreadable. */
 export function fitWithin({ width, height }: Size, maxPixels: number): Size {

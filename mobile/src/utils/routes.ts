@@ -7,7 +7,11 @@ export const routeOfDocuments = (id: string): Href => ({
   params: { id },
 });
 
+/** `draft` is the id that the request will have. `type` and `prior` count only for a new one. */
+export const routeOfForm = (params: { draft: string; type?: string; prior?: string }): Href => ({
+  pathname: '/requests/new',
+  params,
+});
+
 export const routeOfDraft = (draft: { id: string; requestId?: string }): Href =>
-  draft.requestId
-    ? routeOfDocuments(draft.requestId)
-    : { pathname: '/requests/new', params: { draft: draft.id } };
+  draft.requestId ? routeOfDocuments(draft.requestId) : routeOfForm({ draft: draft.id });

@@ -1,13 +1,15 @@
 import { randomUUID } from 'node:crypto';
-import { File } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { getPendingResultAsync } from 'expo-image-picker';
 import { router } from 'expo-router';
 import * as SecureStore from 'expo-secure-store';
 import { STALL_MS } from '@/api/uploads';
 import { keyValue } from '@/device/keyValue';
 import { blankAnswers, payoutOf } from '@/hooks/requests/form/values';
-import { attachFiles } from '@/services/outbox/attachments';
+import { wipeAccountWork } from '@/services/accountWork';
+import { attachFiles, detachFile } from '@/services/outbox/attachments';
 import { enqueue, takeBack } from '@/services/outbox/queue';
+import { uploadAhead } from '@/services/outbox/uploads';
 import { useIsOffline } from '@/stores/connectivity';
 import { changeDraft, saveDraft } from '@/stores/drafts/actions';
 import { blankDraft } from '@/stores/drafts/format';
@@ -18,7 +20,9 @@ import { cachedPhoto, REQUEST, resetPhone, scriptServer, settle, startApp } from
 
 jest.mock('expo-image-picker', () => ({ getPendingResultAsync: jest.fn(async () => null) }));
 jest.mock('expo-router', () => ({ router: { navigate: jest.fn() } }));
-jest.mock('@/device/notifications/systemNotices', () => ({ systemNotices: { onTap: () => () => {} } }));
+jest.mock('@/device/notifications/systemNotices', () => ({
+  systemNotices: { onTap: () => () => {}, clear() {} },
+}));
 
 const failure = (status) => [status, { code: 'failed', message: `Failed with ${status}` }];
 
@@ -29,8 +33,7 @@ async function writeDraft(providerName = 'Clínica') {
   await savePayout(holder.id, id, { ...payoutOf(), pixKeyType: 'email', pixKey: 'ana@example.test' });
   const { uri } = cachedPhoto();
   await attachFiles(id, [{ uri, label: null, mediaType: 'image/jpeg', bytes: 5 }]);
-  // The system clears its cache when it likes.
-  new File(uri).delete();
+  expect(new File(uri).exists).toBe(false);
   return id;
 }
 
@@ -110,6 +113,45 @@ test('a photo taken while Android had killed the app reaches its draft, which re
   expect(router.navigate).toHaveBeenCalledWith({ pathname: '/requests/new', params: { draft: id } });
 });
 
+test('when Android ended the process at once, the photo is found where the camera wrote it', async () => {
+  scriptServer();
+  await startApp();
+  const id = await writeDraft();
+  const folder = new Directory(Paths.cache, 'ImagePicker');
+  folder.create();
+  const [earlier, unused, taken] = ['earlier', 'unused', 'taken'].map(
+    (name) => new File(folder, `${name}.jpg`),
+  );
+  const writtenAt = { [earlier.uri]: Date.now() - 1 };
+  jest.spyOn(File.prototype, 'lastModified', 'get').mockImplementation(function () {
+    return writtenAt[this.uri] ?? Date.now();
+  });
+  jest.spyOn(File.prototype, 'type', 'get').mockReturnValue('image/jpeg');
+  earlier.write('for the chat');
+  await changeDraft(id, { isPicking: true, updatedAt: Date.now() });
+  unused.create();
+  taken.write('receipt');
+
+  await startApp();
+  const [, recovered, ...others] = getDraft(id).files;
+  expect(others).toEqual([]);
+  expect(await new File(Paths.document, 'drafts', holder.id, recovered.name).text()).toBe('receipt');
+  await wipeAccountWork(holder.id);
+  expect(earlier.exists).toBe(false);
+});
+
+test('a file that is removed stops going up', async () => {
+  const callsTo = scriptServer({ 'POST /uploads': () => new Promise(() => {}) });
+  await startApp();
+  const id = await writeDraft();
+  uploadAhead(id);
+  await settle();
+  const [{ config }] = callsTo('POST /uploads');
+  expect(config.signal.aborted).toBe(false);
+  await detachFile(id, getDraft(id).files[0].name);
+  expect(config.signal.aborted).toBe(true);
+});
+
 test('a keychain that refuses is reported, and the request still leaves', async () => {
   const callsTo = scriptServer();
   await startApp();
@@ -122,7 +164,7 @@ test('a keychain that refuses is reported, and the request still leaves', async 
   expect(useDraftsStore.getState().unsavedKeys).toEqual([]);
 });
 
-test('a version 1 record opens, and asks again for payout data that is gone; unreadable records are left alone', async () => {
+test('a version 1 record opens, and asks again for payout data that cannot be decrypted; unreadable records are left alone', async () => {
   const callsTo = scriptServer();
   const stored = {
     'draft.holder.one': JSON.stringify({
@@ -141,11 +183,12 @@ test('a version 1 record opens, and asks again for payout data that is gone; unr
     'draft.holder.torn': '{"version":1,"id"',
   };
   await keyValue.multiSet(Object.entries(stored));
+  SecureStore.getItemAsync.mockRejectedValueOnce(new Error('DecryptException'));
   await startApp();
   expect(Object.keys(useDraftsStore.getState().drafts)).toEqual(['one']);
   expect(getDraft('one')).toMatchObject({
     stage: 'editing',
-    refusal: { message: 'Enter a Pix key or a bank account.' },
+    refusal: { fields: { pixKey: 'Enter a Pix key or a bank account.' } },
   });
   expect(callsTo('POST /requests')).toEqual([]);
   expect(await keyValue.getItem('draft.holder.later')).toBe(stored['draft.holder.later']);

@@ -1,6 +1,7 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { getDocumentAsync } from 'expo-document-picker';
 import * as ImagePicker from 'expo-image-picker';
+import { startActivityAsync } from 'expo-intent-launcher';
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import { shareAsync } from 'expo-sharing';
 import { BackHandler, Platform } from 'react-native';
@@ -131,6 +132,26 @@ test('the detail lists what is missing, and hands its PDF to the share sheet', a
     expect.stringMatching(`^file:.*/${REQUEST.protocol}.pdf$`),
     expect.objectContaining({ mimeType: 'application/pdf' }),
   );
+});
+
+test("an attached PDF opens in Android's reader, or in the share sheet where there is none", async () => {
+  const url = '/uploads/report.pdf';
+  scriptServer({
+    'GET /requests/request': () => [200, { ...REQUEST, attachmentUrls: [url] }],
+    [`GET ${url}`]: () => [200, new TextEncoder().encode('%PDF-').buffer],
+  });
+  await open('/requests/request');
+  await press('Open Document 1');
+  if (Platform.OS === 'android') {
+    expect(startActivityAsync).toHaveBeenCalledWith(
+      'android.intent.action.VIEW',
+      expect.objectContaining({ type: 'application/pdf', flags: 1 }),
+    );
+    expect(shareAsync).not.toHaveBeenCalled();
+    startActivityAsync.mockRejectedValueOnce(new Error('ActivityNotFoundException'));
+    await press('Open Document 1');
+  }
+  expect(shareAsync).toHaveBeenCalledTimes(1);
 });
 
 test.each([

@@ -13,7 +13,7 @@ import { holder, membership } from '../support/family';
 
 // These tests are about the phone's own paths, so the server's answers are scripted. e2e/ meets the real one.
 
-export const PROCEDURE = {
+const PROCEDURE = {
   id: '1',
   procedureCode: '85100196',
   name: 'Restauração em resina',

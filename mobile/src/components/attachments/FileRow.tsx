@@ -1,6 +1,7 @@
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Trash from 'lucide-react-native/icons/trash';
 import { View } from 'react-native';
+import { FieldNote } from '@/components/ui/FieldNote';
 import { IconButton } from '@/components/ui/IconButton';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text, type TextTone } from '@/components/ui/Text';
@@ -10,7 +11,7 @@ import { useTransfers, type UploadState } from '@/stores/transfers';
 import { Thumbnail } from './Thumbnail';
 
 function standingOf(file: DraftFile, upload: UploadState | undefined): [string, TextTone] {
-  if (file.refusal) return [file.refusal, 'alert'];
+  if (file.refusal) return [ATTACHMENT_WORDS.notAccepted, 'alert'];
   if (file.url) return [ATTACHMENT_WORDS.uploaded, 'success'];
   if (upload === 'failed') return [ATTACHMENT_WORDS.failed, 'warning'];
   if (upload === undefined) return [ATTACHMENT_WORDS.waiting, 'muted'];
@@ -24,23 +25,26 @@ export function FileRow({ file, position, onRetry, onRemove }: FileRowProps) {
   const label = file.label ?? `${ATTACHMENT_WORDS.photo} ${position}`;
   const [standing, tone] = standingOf(file, upload);
   return (
-    <View className="flex-row items-center py-12 pl-12 pr-4">
-      <Thumbnail file={{ draftFile: file.name }} label={label} size={56} />
-      <View className="flex-1 gap-2 pl-12 pr-4">
-        <Text variant="label" numberOfLines={1} ellipsizeMode="middle">
-          {label}
-        </Text>
-        <Text variant="note" tone={tone} role={file.refusal ? 'alert' : undefined}>
-          {standing}
-        </Text>
-        {typeof upload === 'number' && <ProgressBar label={label} share={upload} />}
+    <View className="gap-8 p-12">
+      <View className="-mr-8 flex-row items-center">
+        <Thumbnail file={{ draftFile: file.name }} label={label} size={56} />
+        <View className="flex-1 gap-2 pl-12 pr-4">
+          <Text variant="label" numberOfLines={1} ellipsizeMode="middle">
+            {label}
+          </Text>
+          <Text variant="note" tone={tone}>
+            {standing}
+          </Text>
+          {typeof upload === 'number' && <ProgressBar label={label} share={upload} />}
+        </View>
+        {onRetry && upload === 'failed' && (
+          <IconButton icon={RotateCw} tone="brand" label={ATTACHMENT_WORDS.retry(label)} onPress={onRetry} />
+        )}
+        {onRemove && (
+          <IconButton icon={Trash} tone="muted" label={ATTACHMENT_WORDS.remove(label)} onPress={onRemove} />
+        )}
       </View>
-      {onRetry && upload === 'failed' && (
-        <IconButton icon={RotateCw} tone="brand" label={ATTACHMENT_WORDS.retry(label)} onPress={onRetry} />
-      )}
-      {onRemove && (
-        <IconButton icon={Trash} tone="muted" label={ATTACHMENT_WORDS.remove(label)} onPress={onRemove} />
-      )}
+      <FieldNote error={file.refusal ?? undefined} />
     </View>
   );
 }

@@ -1,4 +1,5 @@
 import { Image } from 'expo-image';
+import { StatusBar } from 'expo-status-bar';
 import X from 'lucide-react-native/icons/x';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
@@ -26,6 +27,7 @@ export function ImageViewer({ uri, label, onClose }: ImageViewerProps) {
 
   return (
     <Overlay label={label} onClose={onClose}>
+      <StatusBar style="light" />
       <View className="flex-1 bg-black" style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}>
         <View className="flex-row items-center gap-4 p-4">
           <IconButton icon={X} tone="white" label={COMMON_WORDS.close} onPress={onClose} />

@@ -4,7 +4,7 @@ import Images from 'lucide-react-native/icons/images';
 import { Pressable, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import type { FileSource } from '@/device/pickers/pick';
+import type { FileSource } from '@/device/pickers/types';
 import { ATTACHMENT_WORDS } from '@/locales/attachments';
 import { classes } from '@/utils/classes';
 

@@ -8,20 +8,24 @@ import { RowGroup } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { StatusChip } from '@/components/ui/StatusChip';
 import { Text } from '@/components/ui/Text';
+import { useRequests } from '@/hooks/requests/queries';
 import { NOTIFICATION_WORDS } from '@/locales/notifications';
 import { openNotification } from '@/services/notifications/inbox';
 
 const ICONS = { request: ReceiptText, treatment: Stethoscope, chat: MessageCircle };
 
 export function NotificationRow({ notification }: { notification: Notification }) {
-  const { kind, title, body, read, createdAt } = notification;
+  const { kind, refId, title, body, read, createdAt } = notification;
+  // A push may be read by anyone, so it gives only the protocol number. Here the dentist says more.
+  const request = useRequests().data?.find(({ id }) => id === refId);
   return (
     <RowGroup>
       <ListRow
         icon={ICONS[kind]}
         tone={read ? 'neutral' : 'brand'}
         title={title}
-        detail={body}
+        detail={request?.providerName ?? body}
+        trailing={false}
         onPress={() => openNotification(notification)}
       >
         <View className="flex-row flex-wrap items-center gap-8 pt-4">

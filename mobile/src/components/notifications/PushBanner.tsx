@@ -1,5 +1,4 @@
 import { usePathname } from 'expo-router';
-import Bell from 'lucide-react-native/icons/bell';
 import X from 'lucide-react-native/icons/x';
 import { useEffect } from 'react';
 import { View } from 'react-native';
@@ -37,15 +36,14 @@ export function PushBanner() {
       style={{ top: insets.top + 8 }}
     >
       <View
-        className="w-full max-w-[480px] flex-row items-center overflow-hidden rounded-overlay border border-line bg-card"
+        className="w-full max-w-[480px] flex-row items-center overflow-hidden rounded-overlay border border-brand bg-card"
         style={{ boxShadow: '0 8px 24px rgba(0, 0, 0, 0.2)' }}
       >
         <ListRow
-          icon={Bell}
           title={notification.title}
           detail={notification.body}
           trailing={false}
-          className="flex-1"
+          className="flex-1 pr-0"
           onPress={() => {
             dismiss();
             openNotification(notification);

@@ -5,14 +5,13 @@ import { formatReais } from '@dental/domain/input/money';
 import { displayName } from '@dental/domain/rules/card';
 import { PIX_KEY_TYPE_NAMES, REQUEST_TYPE_NAMES } from '@dental/domain/text/requests';
 import { ValueRow } from '@/components/ui/ValueRow';
-import { useCoverage } from '@/hooks/coverage';
 import { useMembership } from '@/hooks/members';
+import { useProcedureNames } from '@/hooks/requests/names';
 import { LANGUAGE } from '@/locales/language';
 import { FILING_WORDS } from '@/locales/requests/filing';
 import { PAYOUT_WORDS } from '@/locales/requests/payout';
 import { TRACKING_WORDS } from '@/locales/requests/tracking';
-import type { PayoutFacts, ServiceFacts } from '@/services/outbox/filing';
-import { countEach } from '@/utils/countEach';
+import type { PayoutFacts, ServiceFacts } from '@/stores/drafts/facts';
 
 // A request's data in rows, the same before it is sent and after.
 
@@ -35,14 +34,11 @@ export function DentistFacts({ facts: { providerName, providerCro, providerTaxId
 }
 
 export function ProcedureFacts({ facts }: FactsProps) {
-  const coverage = useCoverage(useMembership().member.id).data;
-  const lines = countEach(facts.procedureCodes).map(({ item: code, count }) => {
-    const name = coverage?.find((item) => item.procedureCode === code)?.name ?? code;
-    return count > 1 ? `${count} × ${name}` : name;
-  });
+  const names = useProcedureNames(facts.procedureCodes);
+  const lines = names.length > 1 ? names.map((name) => `• ${name}`) : names;
   return (
     <>
-      <ValueRow label={FILING_WORDS.steps.procedures.title} value={lines.join('\n')} />
+      <ValueRow label={TRACKING_WORDS.procedures} value={lines.join('\n')} />
       <ValueRow label={TRACKING_WORDS.teeth} value={facts.teeth.join(', ')} />
     </>
   );

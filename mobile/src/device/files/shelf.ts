@@ -26,7 +26,7 @@ export function shelfOf(account: string, shelf: ShelfName): Shelf {
   };
 }
 
-function deleted<Entry extends File | Directory>(entry: Entry) {
+export function deleted<Entry extends File | Directory>(entry: Entry) {
   if (entry.exists) entry.delete();
   return entry;
 }

@@ -1,16 +1,8 @@
 import { MEDIA_TYPES } from '@dental/domain/rules/attachments';
 import { getDocumentAsync } from 'expo-document-picker';
 import * as ImagePicker from 'expo-image-picker';
-
-export type FileSource = 'camera' | 'photos' | 'files';
-
-/** A file as a picker gives it, in a cache that the system may clear. */
-export type PickedFile = {
-  uri: string;
-  label: string | null;
-  mediaType: string | null;
-  bytes: number | null;
-};
+import { photosLeftSince } from './copies';
+import type { FileSource, PickedFile } from './types';
 
 const fromPhotos = (result: ImagePicker.ImagePickerResult): PickedFile[] =>
   (result.assets ?? []).map((asset) => ({
@@ -53,8 +45,11 @@ export async function pickFiles(source: FileSource, limit: number): Promise<Pick
   }
 }
 
-/** Android may kill the app behind the camera. It then hands the photos to the next start. */
-export async function photosPickedWhileDead() {
-  const result = await ImagePicker.getPendingResultAsync();
-  return result && 'assets' in result ? fromPhotos(result) : [];
+/**
+ * Android may kill the app behind the camera. The library hands the photos to the next start only when the system
+ * destroyed the activity first. When it ended the process at once, the camera's file is all that there is.
+ */
+export async function photosPickedWhileDead(since: number) {
+  const result = await ImagePicker.getPendingResultAsync().catch(() => null);
+  return result && 'assets' in result ? fromPhotos(result) : photosLeftSince(since);
 }

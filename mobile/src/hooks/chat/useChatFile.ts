@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
-import { pickFiles, type FileSource } from '@/device/pickers/pick';
+import { pickFiles } from '@/device/pickers/pick';
+import type { FileSource } from '@/device/pickers/types';
 import { prepareFile, type ReadyFile } from '@/device/pickers/prepare';
 import { ATTACHMENT_WORDS } from '@/locales/attachments';
 

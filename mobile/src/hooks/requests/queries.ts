@@ -1,16 +1,21 @@
-import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
+import { skipToken, useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
 import { KEYS } from '@/api/keys';
 import { cancelRequest, getRequest } from '@/api/requests';
 import { familyRequestsQuery, rememberRequest } from '@/services/requestCache';
 import { serverData } from '@/services/serverData';
+import { readPayout } from '@/stores/drafts/payouts';
+import { useCoverage } from '../coverage';
 import { useMembership } from '../members';
 
 export const useRequests = () => useInfiniteQuery(familyRequestsQuery(useMembership().beneficiaries));
 
 /** The list holds whole requests, so any of them opens at once, and offline. The newer copy wins. */
-export function useRequest(id: string) {
+export function useRequest(id: string | undefined) {
   const list = useRequests();
-  const detail = useQuery({ queryKey: KEYS.requests.detail(id), queryFn: () => getRequest(id) });
+  const detail = useQuery({
+    queryKey: KEYS.requests.detail(id ?? ''),
+    queryFn: id ? () => getRequest(id) : skipToken,
+  });
   const listed = list.data?.find((request) => request.id === id);
   const isListNewer =
     listed &&
@@ -26,3 +31,12 @@ export const useCancelRequest = (id: string) =>
     // An agent may have started on it first.
     onError: () => void serverData.invalidateQueries({ queryKey: KEYS.requests.all }),
   });
+
+/** The family shares one plan, and so one list of procedures. */
+export const usePlanCoverage = () => useCoverage(useMembership().member.id);
+
+/** Undefined until secure storage has answered. */
+export function useStoredPayout(id: string) {
+  const account = useMembership().member.id;
+  return useQuery({ queryKey: KEYS.payout(id), queryFn: () => readPayout(account, id), gcTime: 0 }).data;
+}

@@ -1,10 +1,11 @@
 import { problemText } from '@dental/domain/text/problems';
 import { useEffect, useState } from 'react';
-import { pickFiles, type FileSource } from '@/device/pickers/pick';
+import { pickFiles } from '@/device/pickers/pick';
+import type { FileSource } from '@/device/pickers/types';
 import { ATTACHMENT_WORDS } from '@/locales/attachments';
 import { LANGUAGE } from '@/locales/language';
 import { attachFiles, detachFile, roomLeftIn } from '@/services/outbox/attachments';
-import { uploadAhead } from '@/services/outbox/queue';
+import { uploadAhead } from '@/services/outbox/uploads';
 import { useIsOffline } from '@/stores/connectivity';
 import { changeDraft } from '@/stores/drafts/actions';
 import type { DraftFile } from '@/stores/drafts/format';
@@ -27,7 +28,7 @@ export function useAttachments(draftId: string, beforePick?: () => Promise<void>
 
   // A file goes up as soon as it is attached, and again when the connection returns.
   useEffect(() => {
-    if (names && !isOffline) void uploadAhead(draftId);
+    if (names && !isOffline) uploadAhead(draftId);
   }, [draftId, names, isOffline]);
 
   async function pick(source: FileSource) {
@@ -35,13 +36,15 @@ export function useAttachments(draftId: string, beforePick?: () => Promise<void>
     setProblems([]);
     await beforePick?.();
     // Written before the picker opens, since Android may kill the app behind it.
-    await changeDraft(draftId, { isPicking: true });
+    await changeDraft(draftId, { isPicking: true, updatedAt: Date.now() });
     const picked = await pickFiles(source, roomLeftIn(draftId));
-    void changeDraft(draftId, { isPicking: false });
-    if (picked === 'unavailable') return setUnavailable(source);
-    setIsPreparing(true);
-    setProblems(await attachFiles(draftId, picked));
-    setIsPreparing(false);
+    setUnavailable(picked === 'unavailable' ? source : null);
+    if (picked !== 'unavailable') {
+      setIsPreparing(true);
+      setProblems(await attachFiles(draftId, picked));
+      setIsPreparing(false);
+    }
+    await changeDraft(draftId, { isPicking: false });
   }
 
   return {
@@ -51,7 +54,7 @@ export function useAttachments(draftId: string, beforePick?: () => Promise<void>
     problems,
     pick,
     remove: (name: string) => void detachFile(draftId, name),
-    retry: () => void uploadAhead(draftId),
+    retry: () => uploadAhead(draftId),
   };
 }
 

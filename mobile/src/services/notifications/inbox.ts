@@ -2,18 +2,21 @@ import type { NotificationPage } from '@dental/domain/wire/notifications';
 import { infiniteQueryOptions, type InfiniteData } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { KEYS } from '@/api/keys';
-import { getNotifications, markNotificationRead } from '@/api/notifications';
+import { getNotifications } from '@/api/notifications';
 import type { NoticeTarget } from '@/device/notifications/types';
+import { routeOfRequest } from '@/utils/routes';
 import { serverData } from '../serverData';
+import { noteRead, sendReads } from './reads';
 
 export const notificationsQuery = infiniteQueryOptions({
   queryKey: KEYS.notifications,
   initialPageParam: '',
-  queryFn: ({ pageParam }) => getNotifications(pageParam || undefined),
+  // The server first hears what was read here, so that its list never undoes that.
+  queryFn: ({ pageParam }) => sendReads().then(() => getNotifications(pageParam || undefined)),
   getNextPageParam: (page) => page.nextCursor,
 });
 
-function withRead(data: InfiniteData<NotificationPage, string>, id: string) {
+function withRead(data: InfiniteData<NotificationPage>, id: string) {
   const wasUnread = data.pages.some((page) => page.items.some((item) => item.id === id && !item.read));
   const pages = data.pages.map((page) => ({
     ...page,
@@ -23,21 +26,18 @@ function withRead(data: InfiniteData<NotificationPage, string>, id: string) {
   return { ...data, pages };
 }
 
-/** Shown at once. If the server does not hear of it, the notification comes back unread. */
 async function markRead(id: string) {
-  serverData.setQueryData<InfiniteData<NotificationPage, string>>(
-    KEYS.notifications,
-    (data) => data && withRead(data, id),
-  );
-  await markNotificationRead(id).catch(() => undefined);
-  await serverData.invalidateQueries({ queryKey: KEYS.notifications });
+  const { queryKey } = notificationsQuery;
+  // The list is no fresher for this, and the offline banner must not say so.
+  const updatedAt = serverData.getQueryState(queryKey)?.dataUpdatedAt;
+  serverData.setQueryData(queryKey, (data) => data && withRead(data, id), { updatedAt });
+  await noteRead(id).catch(() => undefined);
+  await serverData.invalidateQueries({ queryKey });
 }
 
 export function openNotification({ id, kind, refId }: NoticeTarget) {
   void markRead(id);
-  if (kind === 'chat') return router.navigate('/chat');
-  router.navigate({
-    pathname: kind === 'request' ? '/requests/[id]' : '/treatments/[id]',
-    params: { id: refId },
-  });
+  if (kind === 'chat') router.navigate('/chat');
+  else if (kind === 'request') router.navigate(routeOfRequest(refId));
+  else router.navigate({ pathname: '/treatments/[id]', params: { id: refId } });
 }

@@ -1,9 +1,12 @@
 import { MAX_ATTACHMENTS } from '@dental/domain/rules/limits';
 import { newId } from '@/device/ids';
-import { photosPickedWhileDead, type PickedFile } from '@/device/pickers/pick';
+import { discardCopy } from '@/device/pickers/copies';
+import { photosPickedWhileDead } from '@/device/pickers/pick';
 import { prepareFile } from '@/device/pickers/prepare';
+import type { PickedFile } from '@/device/pickers/types';
 import { ATTACHMENT_WORDS } from '@/locales/attachments';
 import { changeDraft, changeFiles } from '@/stores/drafts/actions';
+import type { Draft } from '@/stores/drafts/format';
 import { getDraft } from '@/stores/drafts/store';
 import { ownShelf } from '../files';
 
@@ -19,6 +22,7 @@ async function attach(draftId: string, picked: PickedFile) {
   if (getDraft(draftId)?.stage !== 'editing') await shelf.remove(name);
   else
     await changeFiles(draftId, (files) => [...files, { name, label: ready.label, url: null, refusal: null }]);
+  [picked.uri, ready.uri].forEach(discardCopy);
   return null;
 }
 
@@ -42,9 +46,10 @@ export async function detachFile(draftId: string, name: string) {
 }
 
 /** Gives a draft the photos that were taken while the app was dead. True when there were any. */
-export async function recoverPhotos(draftId: string) {
-  await changeDraft(draftId, { isPicking: false });
-  const photos = await photosPickedWhileDead();
-  await attachFiles(draftId, photos);
+export async function recoverPhotos({ id, updatedAt }: Draft) {
+  // Cleared first, so that a photo that crashes the app does so only once.
+  await changeDraft(id, { isPicking: false });
+  const photos = await photosPickedWhileDead(updatedAt);
+  await attachFiles(id, photos);
   return photos.length > 0;
 }

@@ -4,7 +4,6 @@ import { changeDraft } from '@/stores/drafts/actions';
 import { getDraft, listDrafts } from '@/stores/drafts/store';
 import { useTransfers } from '@/stores/transfers';
 import { sendDraft, settleIfArrived, type Sender } from './send';
-import { uploadFilesOf } from './uploads';
 
 const FIRST_WAIT_MS = 1_000;
 const LONGEST_WAIT_MS = 60_000;
@@ -79,11 +78,6 @@ export async function enqueue(id: string) {
   await changeDraft(id, { stage: 'queued', refusal: null, updatedAt: Date.now() });
   outbox?.waits.delete(id);
   void drain();
-}
-
-/** Starts a draft's uploads while it is still being written. A failure shows at its file. */
-export async function uploadAhead(id: string) {
-  if (outbox) await uploadFilesOf(id, outbox.signal).catch(() => undefined);
 }
 
 /** Makes a queued item editable again. False while nobody knows whether it arrived. */

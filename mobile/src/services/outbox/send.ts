@@ -1,16 +1,16 @@
 import { problemText } from '@dental/domain/text/problems';
 import type { ReimbursementRequest } from '@dental/domain/wire/requests';
-import type { ServerFailure } from '@/api/failure';
+import { isRefusal, type ServerFailure } from '@/api/failure';
 import { getRequest, postDocuments, postRequest } from '@/api/requests';
 import { LANGUAGE } from '@/locales/language';
 import { changeDraft, changeFiles, removeDraft } from '@/stores/drafts/actions';
+import { payoutFacts, serviceFacts } from '@/stores/drafts/facts';
 import type { Draft, Refusal } from '@/stores/drafts/format';
 import { readPayout } from '@/stores/drafts/payouts';
 import { getDraft } from '@/stores/drafts/store';
 import { useTransfers } from '@/stores/transfers';
 import { rememberRequest } from '../requestCache';
-import { payoutFacts, serviceFacts } from './filing';
-import { isRefusal, uploadFilesOf } from './uploads';
+import { uploadFilesOf } from './uploads';
 
 /** The sign-in that a send belongs to. Its signal fires as that ends, so nothing leaves under the next. */
 export type Sender = { account: string; signal: AbortSignal };
@@ -71,7 +71,7 @@ export async function sendDraft(queued: Draft, sender: Sender) {
     if (await settleIfArrived(queued, sender.signal)) return;
     if (getDraft(id)?.stage === 'in_doubt') await changeDraft(id, { stage: 'queued' });
   }
-  await uploadFilesOf(id, sender.signal);
+  await uploadFilesOf(id);
 
   const draft = getDraft(id);
   const post = draft && (await postingOf(draft, sender));
@@ -80,7 +80,7 @@ export async function sendDraft(queued: Draft, sender: Sender) {
   const fileRefusal = draft.files.find((file) => file.refusal)?.refusal;
   if (fileRefusal || !post) {
     const message = fileRefusal ?? problemText('payout.required', LANGUAGE);
-    return giveBack(draft, { message, fields: {} }, sender.signal);
+    return giveBack(draft, { message, fields: fileRefusal ? {} : { pixKey: message } }, sender.signal);
   }
   if (draft.files.some((file) => !file.url)) return;
 

@@ -51,7 +51,7 @@ type Common = {
   stage: 'editing' | 'queued' | 'in_doubt';
   files: DraftFile[];
   refusal: Refusal | null;
-  /** True while a picker is open. At a start, it means that the app was killed behind one. */
+  /** True from the opening of a picker until its files are attached. At a start, it means a kill in between. */
   isPicking: boolean;
 };
 

@@ -1,7 +1,7 @@
-import { secrets } from '@/device/secrets';
+import { vault } from '@/device/vault';
 import { storageName } from '@/utils/storageName';
 import { DRAFT_VERSION, type Payout } from './format';
-import { writeInOrder } from './writes';
+import { isUnsaved, writeInOrder } from './writes';
 
 // One entry a draft: some versions of iOS refuse a keychain value of more than about 2 KB.
 
@@ -16,20 +16,20 @@ const inMemory = new Map<string, string>();
 export async function savePayout(account: string, id: string, payout: Payout) {
   const key = keyOf(account, id);
   const text = JSON.stringify({ version: DRAFT_VERSION, payout });
-  if (inMemory.get(key) === text) return;
+  if (inMemory.get(key) === text && !isUnsaved(key)) return;
   inMemory.set(key, text);
-  await writeInOrder(key, () => secrets.set(key, text));
+  await writeInOrder(key, () => vault.set(key, text));
 }
 
-/** Null when there is none, as after a restore onto another phone. Rejects while the keychain is locked. */
+/** Null when there is none, or Android's keystore can no longer decrypt it: the member then types it again. */
 export async function readPayout(account: string, id: string): Promise<Payout | null> {
   const key = keyOf(account, id);
-  const text = inMemory.get(key) ?? (await secrets.get(key));
+  const text = inMemory.get(key) ?? (await vault.get(key).catch(() => null));
   return text ? JSON.parse(text).payout : null;
 }
 
 export function removePayout(account: string, id: string) {
   const key = keyOf(account, id);
   inMemory.delete(key);
-  return writeInOrder(key, () => secrets.remove(key));
+  return writeInOrder(key, () => vault.remove(key));
 }

@@ -1,3 +1,4 @@
+import { REQUEST_TYPE_NAMES } from '@dental/domain/text/requests';
 import type { ReimbursementRequest } from '@dental/domain/wire/requests';
 import { router } from 'expo-router';
 import { Page } from '@/components/app/Page';
@@ -6,6 +7,7 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { useDocumentRound } from '@/hooks/requests/useDocumentRound';
+import { LANGUAGE } from '@/locales/language';
 import { TRACKING_WORDS } from '@/locales/requests/tracking';
 import { routeOfRequest } from '@/utils/routes';
 import { DiscardButton } from '../sending/DiscardButton';
@@ -19,7 +21,7 @@ export function AddDocuments({ request }: { request: ReimbursementRequest }) {
   return (
     <DraftScreen id={id} kind="documents" onFollow={() => router.dismissTo(routeOfRequest(request.id))}>
       <Page
-        eyebrow={request.providerName}
+        eyebrow={REQUEST_TYPE_NAMES[LANGUAGE][request.type]}
         title={TRACKING_WORDS.addDocument}
         hint={isWanted ? TRACKING_WORDS.addHint : undefined}
         barContent={draft && <DiscardButton draft={draft} />}

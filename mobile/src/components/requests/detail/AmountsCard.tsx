@@ -5,7 +5,7 @@ import { Card } from '@/components/ui/Card';
 import { Text, type TextTone } from '@/components/ui/Text';
 import { ValueRow } from '@/components/ui/ValueRow';
 import { TRACKING_WORDS } from '@/locales/requests/tracking';
-import { ProtocolRow } from './ProtocolRow';
+import { ProtocolRow } from '../ProtocolRow';
 
 function Amount({ label, reais, tone }: { label: string; reais: number; tone?: TextTone }) {
   return (

@@ -11,7 +11,7 @@ import { SENDING_WORDS } from '@/locales/requests/sending';
 import { TRACKING_WORDS } from '@/locales/requests/tracking';
 import { useDrafts } from '@/stores/drafts/store';
 import { useDraftState } from '@/stores/transfers';
-import { routeOfDocuments } from '@/utils/routes';
+import { routeOfDocuments, routeOfForm } from '@/utils/routes';
 import { lookOfDraft } from '../statusLooks';
 
 type RequestProps = { request: ReimbursementRequest };
@@ -35,8 +35,7 @@ function AskRefund({ request }: RequestProps) {
   const begun = useDrafts().find(
     (draft) => draft.kind === 'request' && draft.answers.priorRequestId === request.id,
   );
-  const open = () =>
-    router.push({ pathname: '/requests/new', params: { draft: begun?.id ?? newId(), prior: request.id } });
+  const open = () => router.push(routeOfForm({ draft: begun?.id ?? newId(), prior: request.id }));
   return <Button label={TRACKING_WORDS.askRefund} onPress={open} />;
 }
 

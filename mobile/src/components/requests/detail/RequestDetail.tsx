@@ -7,7 +7,7 @@ import { Page } from '@/components/app/Page';
 import { ThumbnailGrid } from '@/components/attachments/ThumbnailGrid';
 import { Card, RowGroup, Section } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
-import { useBeneficiaryName } from '@/hooks/requests/useBeneficiaryName';
+import { useBeneficiaryName } from '@/hooks/requests/names';
 import { LANGUAGE } from '@/locales/language';
 import { FILING_WORDS } from '@/locales/requests/filing';
 import { TRACKING_WORDS } from '@/locales/requests/tracking';

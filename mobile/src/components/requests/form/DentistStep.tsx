@@ -1,7 +1,7 @@
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { FormField } from '@/components/ui/FormField';
-import { useLastUsed } from '@/hooks/requests/form/useOpeningValues';
+import { useLastUsed } from '@/hooks/requests/form/useLastUsed';
 import { dentistOf } from '@/hooks/requests/form/values';
 import { FILING_WORDS } from '@/locales/requests/filing';
 import { Offer } from './Offer';

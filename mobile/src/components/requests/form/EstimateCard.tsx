@@ -4,18 +4,18 @@ import { ESTIMATE_WORDS } from '@dental/domain/text/requests';
 import { View } from 'react-native';
 import { Banner } from '@/components/ui/Banner';
 import { Text } from '@/components/ui/Text';
-import { useBenefits, useCoverage } from '@/hooks/coverage';
-import { useMembership } from '@/hooks/members';
+import { useBenefits } from '@/hooks/coverage';
+import { usePlanCoverage } from '@/hooks/requests/queries';
 import { useToday } from '@/hooks/useToday';
 import { LANGUAGE } from '@/locales/language';
 import { FILING_WORDS } from '@/locales/requests/filing';
-import type { ServiceFacts } from '@/services/outbox/filing';
+import type { ServiceFacts } from '@/stores/drafts/facts';
 
 /** What should come back, and what limits it. It waits for a procedure and an amount. */
 export function EstimateCard({ facts }: { facts: ServiceFacts }) {
   const words = ESTIMATE_WORDS[LANGUAGE];
   const today = useToday();
-  const coverage = useCoverage(useMembership().member.id).data;
+  const coverage = usePlanCoverage().data;
   const benefits = useBenefits(facts.memberId);
   if (!coverage || !facts.procedureCodes.length || !facts.amountBRL || benefits.isLoading) return null;
   if (!benefits.data) return <Banner tone="neutral" message={FILING_WORDS.noEstimate} />;

@@ -10,8 +10,7 @@ import { SearchField } from '@/components/ui/SearchField';
 import { Sheet } from '@/components/ui/Sheet';
 import { Loaded } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
-import { useCoverage } from '@/hooks/coverage';
-import { useMembership } from '@/hooks/members';
+import { usePlanCoverage } from '@/hooks/requests/queries';
 import { FILING_WORDS } from '@/locales/requests/filing';
 
 /** A plan may list hundreds, and a search finds the rest. */
@@ -25,7 +24,7 @@ export const describeProcedure = ({ procedureCode, referenceValueBRL }: Coverage
 type ProcedureSheetProps = { onPick: (code: string) => void; onClose: () => void };
 
 export function ProcedureSheet({ onPick, onClose }: ProcedureSheetProps) {
-  const coverage = useCoverage(useMembership().member.id);
+  const coverage = usePlanCoverage();
   const [query, setQuery] = useState('');
   const reimbursable = coverage.data?.filter((item) => item.reimbursable) ?? [];
   // Receipts often print a code with dots: 8.100.006-5.

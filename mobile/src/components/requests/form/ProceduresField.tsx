@@ -10,8 +10,7 @@ import { RowGroup } from '@/components/ui/Card';
 import { FieldNote } from '@/components/ui/FieldNote';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
-import { useCoverage } from '@/hooks/coverage';
-import { useMembership } from '@/hooks/members';
+import { usePlanCoverage } from '@/hooks/requests/queries';
 import type { RequestValues } from '@/hooks/requests/form/values';
 import { LANGUAGE } from '@/locales/language';
 import { FILING_WORDS } from '@/locales/requests/filing';
@@ -19,7 +18,7 @@ import { countEach } from '@/utils/countEach';
 import { describeProcedure, ProcedureSheet } from './ProcedureSheet';
 
 export function ProceduresField({ control }: { control: Control<RequestValues> }) {
-  const coverage = useCoverage(useMembership().member.id).data;
+  const coverage = usePlanCoverage().data;
   const { field, fieldState } = useController({ control, name: 'procedureCodes' });
   const [isPicking, setIsPicking] = useState(false);
   const codes = field.value;
@@ -36,7 +35,7 @@ export function ProceduresField({ control }: { control: Control<RequestValues> }
             const name = procedure?.name ?? code;
             return (
               <View key={code} className="flex-row flex-wrap items-center justify-end py-8 pl-16">
-                <View className="min-w-[160px] flex-1 py-4">
+                <View className="min-w-[180px] flex-1 py-4 pr-8">
                   <Text className="font-medium">{name}</Text>
                   <Text variant="note" tone={procedure?.reimbursable ? 'muted' : 'alert'}>
                     {procedure?.reimbursable ? describeProcedure(procedure) : FILING_WORDS.notReimbursable}

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { FormField } from '@/components/ui/FormField';
 import { useValues } from '@/hooks/requests/form/useValues';
 import { FILING_WORDS } from '@/locales/requests/filing';
-import { serviceFacts } from '@/services/outbox/filing';
+import { serviceFacts } from '@/stores/drafts/facts';
 import { EstimateCard } from './EstimateCard';
 import { ProceduresField } from './ProceduresField';
 import type { StepProps } from './stepProps';

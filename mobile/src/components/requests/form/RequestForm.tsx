@@ -42,6 +42,12 @@ export function RequestForm({ id, openingValues }: { id: string; openingValues: 
 
   useEffect(() => showRequestsOf(type), [type]);
 
+  function pressNext() {
+    // The files' error stands above a list that may be long.
+    if (step === 'documents') scrollRef.current?.scrollTo({ y: 0 });
+    void next();
+  }
+
   return (
     <Page
       scrollRef={scrollRef}
@@ -65,7 +71,7 @@ export function RequestForm({ id, openingValues }: { id: string; openingValues: 
           <Button
             label={wasReviewed ? FILING_WORDS.toReview : FILING_WORDS.next}
             isBusy={attachments.isPreparing}
-            onPress={next}
+            onPress={pressNext}
           />
         )
       }

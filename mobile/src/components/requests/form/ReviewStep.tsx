@@ -7,7 +7,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { useValues } from '@/hooks/requests/form/useValues';
 import { FILING_WORDS } from '@/locales/requests/filing';
-import { payoutFacts, serviceFacts } from '@/services/outbox/filing';
+import { payoutFacts, serviceFacts } from '@/stores/drafts/facts';
 import type { DraftFile, Step } from '@/stores/drafts/format';
 import { AmountFact, DentistFacts, PayoutFact, ProcedureFacts, StartFacts } from '../Facts';
 import { EstimateCard } from './EstimateCard';

@@ -4,6 +4,7 @@ import { LANGUAGE_TAGS } from '@dental/domain/text/language';
 import Calendar from 'lucide-react-native/icons/calendar';
 import { Suspense, use, useState } from 'react';
 import { useController, type Control } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 import { FormField } from '@/components/ui/FormField';
 import { IconButton } from '@/components/ui/IconButton';
 import { DatePicker } from '@/device/pickers/datePicker';
@@ -45,7 +46,11 @@ export function ServiceDateField({ control, onSubmit }: ServiceDateFieldProps) {
               icon={Calendar}
               tone="brand"
               label={FILING_WORDS.pickDate}
-              onPress={() => setIsOpen(true)}
+              onPress={() => {
+                // iOS would draw the keyboard over the picker.
+                Keyboard.dismiss();
+                setIsOpen(true);
+              }}
             />
           )
         }

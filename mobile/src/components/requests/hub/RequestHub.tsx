@@ -15,6 +15,7 @@ import { HUB_WORDS } from '@/locales/requests/hub';
 import type { Draft } from '@/stores/drafts/format';
 import { useDrafts } from '@/stores/drafts/store';
 import { showRequestsOf, useShownRequestType } from '@/stores/requestHub';
+import { routeOfForm } from '@/utils/routes';
 import { FilingBarred } from '../FilingBarred';
 import { SupportButton } from '../SupportButton';
 import { DraftRow, RequestRow } from './rows';
@@ -41,7 +42,7 @@ export function RequestHub() {
     ),
     ...requests.filter((request) => request.type === type),
   ];
-  const create = () => router.push({ pathname: '/requests/new', params: { draft: newId(), type } });
+  const create = () => router.push(routeOfForm({ draft: newId(), type }));
 
   return (
     <ListPage

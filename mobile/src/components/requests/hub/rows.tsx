@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { StatusChip } from '@/components/ui/StatusChip';
 import { Text } from '@/components/ui/Text';
-import { useBeneficiaryName } from '@/hooks/requests/useBeneficiaryName';
+import { useBeneficiaryName, useProcedureNames } from '@/hooks/requests/names';
 import { useToday } from '@/hooks/useToday';
 import { SENDING_WORDS } from '@/locales/requests/sending';
 import { TRACKING_WORDS } from '@/locales/requests/tracking';
@@ -19,13 +19,15 @@ import { dueLineOf, lookOfDraft, lookOfStatus, type StatusLook } from '../status
 type RowProps = {
   look: StatusLook;
   title: string;
+  procedureCodes?: string[];
   amount?: string;
   details: (string | false | undefined)[];
   alert?: string;
   onPress: () => void;
 };
 
-function Row({ look, title, amount, details, alert, onPress }: RowProps) {
+function Row({ look, title, procedureCodes = [], amount, details, alert, onPress }: RowProps) {
+  const procedures = useProcedureNames(procedureCodes).join(', ');
   return (
     <Card onPress={onPress}>
       <View className="flex-row flex-wrap items-center justify-between gap-8">
@@ -36,6 +38,11 @@ function Row({ look, title, amount, details, alert, onPress }: RowProps) {
         <Text className="font-medium" numberOfLines={2}>
           {title}
         </Text>
+        {procedures ? (
+          <Text variant="note" numberOfLines={1}>
+            {procedures}
+          </Text>
+        ) : null}
         <Text variant="note" tone="muted">
           {details.filter(Boolean).join(' · ')}
         </Text>
@@ -57,6 +64,7 @@ export function RequestRow({ request }: { request: ReimbursementRequest }) {
     <Row
       look={lookOfStatus(request.status)}
       title={request.providerName}
+      procedureCodes={request.procedureCodes}
       amount={formatReais(request.approvedBRL ?? request.amountBRL)}
       details={[name, isAwaited ? dueLineOf(request) : formatDate(dayOf(request.createdAt))]}
       alert={isLate ? TRACKING_WORDS.overdue : undefined}
@@ -77,6 +85,7 @@ export function DraftRow({ draft }: { draft: Draft }) {
           ? SENDING_WORDS.documentsFor(draft.providerName)
           : draft.answers.providerName.trim() || SENDING_WORDS.untitled
       }
+      procedureCodes={answers?.procedureCodes}
       amount={centavos ? formatMoney(centavos) : undefined}
       details={[name, formatDate(dayOf(draft.updatedAt))]}
       alert={draft.refusal?.message}

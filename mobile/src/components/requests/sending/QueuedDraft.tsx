@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { Card, RowGroup } from '@/components/ui/Card';
 import { SENDING_WORDS } from '@/locales/requests/sending';
 import { checkConnection } from '@/services/connectivity';
-import { serviceFacts } from '@/services/outbox/filing';
+import { serviceFacts } from '@/stores/drafts/facts';
 import { sendNow, takeBack } from '@/services/outbox/queue';
 import type { Draft } from '@/stores/drafts/format';
 import { useDraftState } from '@/stores/transfers';
@@ -42,11 +42,6 @@ export function QueuedDraft({ draft }: { draft: Draft }) {
     >
       <DraftNotices draft={draft} />
       {edit.data === false && <Banner tone="warning" message={SENDING_WORDS.inDoubt} />}
-      <RowGroup>
-        {draft.files.map((file, index) => (
-          <FileRow key={file.name} file={file} position={index + 1} />
-        ))}
-      </RowGroup>
       {facts && (
         <Card>
           <StartFacts facts={facts} />
@@ -55,6 +50,11 @@ export function QueuedDraft({ draft }: { draft: Draft }) {
           <AmountFact facts={facts} />
         </Card>
       )}
+      <RowGroup>
+        {draft.files.map((file, index) => (
+          <FileRow key={file.name} file={file} position={index + 1} />
+        ))}
+      </RowGroup>
     </Page>
   );
 }

@@ -9,7 +9,7 @@ import { useIsOffline } from '@/stores/connectivity';
 import type { Draft } from '@/stores/drafts/format';
 import { useHasUnsavedWork } from '@/stores/drafts/store';
 import { useDraftState, useUploadedPercent } from '@/stores/transfers';
-import { ProtocolRow } from '../detail/ProtocolRow';
+import { ProtocolRow } from '../ProtocolRow';
 import { dueLineOf } from '../statusLooks';
 
 type SendOutcomeProps = {

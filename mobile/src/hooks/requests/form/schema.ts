@@ -6,11 +6,11 @@ import { date, parsed, problem, typedAmountBRL } from '@dental/domain/wire/field
 import { requestFields } from '@dental/domain/wire/requests';
 import { z } from 'zod';
 import { PAYOUT_WORDS } from '@/locales/requests/payout';
-import { splitTeeth } from '@/services/outbox/filing';
+import { splitTeeth } from '@/stores/drafts/facts';
 import type { RequestValues } from './values';
 
 /** `reimbursableCodes` is null until the plan's coverage has been read. The server then has the last word. */
-export type FilingContext = { today: PlainDate; reimbursableCodes: string[] | null };
+type FilingContext = { today: PlainDate; reimbursableCodes: string[] | null };
 
 const obeying =
   <Value>(rule: (value: Value) => ProblemKey | null) =>

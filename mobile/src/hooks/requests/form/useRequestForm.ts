@@ -2,16 +2,16 @@ import { dayOf } from '@dental/domain/input/dates';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useState } from 'react';
 import { useForm, type Resolver } from 'react-hook-form';
-import { useCoverage } from '@/hooks/coverage';
 import { useMembership } from '@/hooks/members';
 import { enqueue } from '@/services/outbox/queue';
-import { saveDraft } from '@/stores/drafts/actions';
-import { blankDraft, STEPS, type Step } from '@/stores/drafts/format';
+import { STEPS, type Step } from '@/stores/drafts/format';
 import { LAST_PAYOUT, savePayout } from '@/stores/drafts/payouts';
 import { getDraft } from '@/stores/drafts/store';
+import { usePlanCoverage } from '../queries';
 import { filesProblem } from '../useAttachments';
+import { refusedFields, stepToResume, storeForm } from './draft';
 import { requestSchema } from './schema';
-import { ALL_FIELDS, splitValues, STEP_FIELDS, stepOf, type RequestValues } from './values';
+import { ALL_FIELDS, splitValues, STEP_FIELDS, type RequestValues } from './values';
 
 type Codes = { reimbursableCodes: string[] | null };
 
@@ -22,20 +22,10 @@ const resolver: Resolver<RequestValues, Codes> = (values, context, options) => {
   return (check as unknown as Resolver<RequestValues, Codes>)(values, context, options);
 };
 
-async function store(account: string, id: string, values: RequestValues, step: Step) {
-  const { answers, payout } = splitValues(values);
-  const draft = getDraft(id) ?? blankDraft(id);
-  if (draft.stage !== 'editing') return;
-  await Promise.all([
-    saveDraft({ ...draft, kind: 'request', answers, step, updatedAt: Date.now() }),
-    savePayout(account, id, payout),
-  ]);
-}
-
 /** The steps of a new request. Every change is written to its draft. */
 export function useRequestForm(id: string, defaultValues: RequestValues) {
   const account = useMembership().member.id;
-  const coverage = useCoverage(account).data;
+  const coverage = usePlanCoverage().data;
   const reimbursableCodes =
     coverage?.flatMap((item) => (item.reimbursable ? item.procedureCode : [])) ?? null;
   const form = useForm<RequestValues, Codes>({ defaultValues, resolver, context: { reimbursableCodes } });
@@ -47,7 +37,7 @@ export function useRequestForm(id: string, defaultValues: RequestValues) {
     return form.subscribe({
       formState: { values: true },
       callback({ values }) {
-        void store(account, id, structuredClone(values), step);
+        storeForm(account, id, values, step);
         // An error leaves as it is mended, and none appears while a field is still being typed.
         const faulty = ALL_FIELDS.filter((field) => form.getFieldState(field).invalid);
         if (faulty.length) void form.trigger(faulty);
@@ -56,16 +46,13 @@ export function useRequestForm(id: string, defaultValues: RequestValues) {
   }, [form, account, id, step]);
 
   useEffect(() => {
-    for (const [path, message] of Object.entries(getDraft(id)?.refusal?.fields ?? {})) {
-      const field = ALL_FIELDS.find((name) => name === path.replace(/\.\d+$/, ''));
-      if (field) form.setError(field, { message });
-    }
+    for (const { field, message } of refusedFields(id)) form.setError(field, { message });
   }, [form, id]);
 
   function goTo(next: Step) {
     setStep(next);
     if (next === 'review') setWasReviewed(true);
-    void store(account, id, form.getValues(), next);
+    storeForm(account, id, form.getValues(), next);
   }
 
   async function isSound(checked: Step) {
@@ -93,19 +80,10 @@ export function useRequestForm(id: string, defaultValues: RequestValues) {
     for (const checked of STEPS) {
       if (!(await isSound(checked))) return goTo(checked);
     }
-    void store(account, id, form.getValues(), 'review');
+    storeForm(account, id, form.getValues(), 'review');
     void savePayout(account, LAST_PAYOUT, splitValues(form.getValues()).payout);
     await enqueue(id);
   }
 
   return { form, step, wasReviewed, areFilesChecked, goTo, next, back, submit };
-}
-
-/** Where a draft reopens: at the first field that the server refused, or where it was left. */
-function stepToResume(id: string): Step {
-  const draft = getDraft(id);
-  if (draft?.kind !== 'request') return 'start';
-  if (draft.files.some((file) => file.refusal)) return 'documents';
-  const refused = Object.keys(draft.refusal?.fields ?? {});
-  return stepOf(ALL_FIELDS.find((field) => refused.some((path) => path.startsWith(field)))) ?? draft.step;
 }

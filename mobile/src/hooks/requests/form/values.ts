@@ -3,11 +3,11 @@ import { formatAmount, toCentavos } from '@dental/domain/input/money';
 import type { RequestType } from '@dental/domain/rules/requestStatus';
 import type { ReimbursementRequest } from '@dental/domain/wire/requests';
 import type { FieldPath } from 'react-hook-form';
-import type { PayoutFacts } from '@/services/outbox/filing';
+import type { PayoutFacts } from '@/stores/drafts/facts';
 import { STEPS, type Answers, type Payout, type Step } from '@/stores/drafts/format';
 
 export type RequestValues = Answers & Payout;
-export type RequestField = FieldPath<RequestValues>;
+type RequestField = FieldPath<RequestValues>;
 
 export const STEP_FIELDS: Record<Step, RequestField[]> = {
   start: ['priorRequestId', 'type', 'memberId', 'serviceDate'],

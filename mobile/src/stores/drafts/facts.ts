@@ -3,7 +3,7 @@ import { parseCro, parseTaxId } from '@dental/domain/input/identifiers';
 import { parseMoney, toReais } from '@dental/domain/input/money';
 import { parseAccount, parseBankCode, parseBranch, parsePixKey } from '@dental/domain/input/payout';
 import type { ReimbursementRequest } from '@dental/domain/wire/requests';
-import type { Answers, Payout } from '@/stores/drafts/format';
+import type { Answers, Payout } from './format';
 
 export type PayoutFacts = Pick<ReimbursementRequest, 'bank' | 'pixKey' | 'pixKeyType'>;
 
