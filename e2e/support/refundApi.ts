@@ -15,8 +15,13 @@ export const familyOf = (api: ApiClient, cpf = LOGINS.holder): Promise<Membershi
   api.post('/session/match', { cpf });
 
 /** The holder files a small refund. `changes` replace its fields. */
-export async function fileRequest(holder: ApiClient, providerName: string, changes: object = {}) {
-  const { member } = await familyOf(holder);
+export async function fileRequest(
+  holder: ApiClient,
+  providerName: string,
+  changes: object = {},
+  cpf?: string,
+) {
+  const { member } = await familyOf(holder, cpf);
   const coverage: Page<Coverage> = await holder.get(`/members/${member.id}/coverage`);
   const { url } = await holder.upload(await receiptPhoto('receipt.jpg'));
   const request: ReimbursementRequest = await holder.post('/requests', {

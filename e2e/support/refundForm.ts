@@ -31,20 +31,26 @@ export async function startRequest(page: Page) {
   await button(page, 'New').click();
 }
 
-/** From the hub to the step that asks for documents. */
-export async function fillUpToDocuments(page: Page, dentist: string) {
+/** Takes the first procedure that a search finds. */
+export async function addProcedure(page: Page, search: string) {
+  await button(page, 'Add procedure').click();
+  await page.getByRole('searchbox').fill(search);
+  await page.getByRole('dialog').getByRole('button', { name: /\d{8}/ }).first().click();
+}
+
+export async function fillUpToProcedures(page: Page, dentist: string) {
   await startRequest(page);
   await field(page, 'Service date').fill(formatDate(daysFromToday(-3)));
   await continueTo(page, 'Dentist');
   await field(page, 'Name of the dentist or clinic').fill(dentist);
   await field(page, 'CRO').fill('12345/sp');
   await continueTo(page, 'Procedures');
-  await button(page, 'Add procedure').click();
-  await page
-    .getByRole('dialog')
-    .getByRole('button', { name: /reference/ })
-    .first()
-    .click();
+}
+
+/** From the hub to the step that asks for documents. */
+export async function fillUpToDocuments(page: Page, dentist: string) {
+  await fillUpToProcedures(page, dentist);
+  await addProcedure(page, 'raiz residual');
   await field(page, 'Amount paid (R$)').fill('R$ 1.850,00');
   await continueTo(page, 'Documents');
 }

@@ -8,7 +8,7 @@ import * as form from '../support/refundForm';
 
 const { button } = form;
 
-test('a 14 MB photo is shrunk and set upright, a WebP becomes a JPEG, and a PDF stays as it is', async ({
+test('a 14 MB photo is shrunk and set upright, a WebP and a large clear PNG become JPEGs on white, and a PDF stays as it is', async ({
   page,
   apiAs,
 }) => {
@@ -20,22 +20,31 @@ test('a 14 MB photo is shrunk and set upright, a WebP becomes a JPEG, and a PDF 
   expect(huge.buffer.length).toBeGreaterThan(14e6);
   const clear = sharp({ create: { width: 40, height: 40, channels: 4, background: '#0000' } });
   const webp = { name: 'clear.webp', mimeType: 'image/webp', buffer: await clear.webp().toBuffer() };
+  const clearPng = sharp({ create: { width: 800, height: 800, channels: 4, background: '#0000' } });
+  const png = {
+    name: 'clear.png',
+    mimeType: 'image/png',
+    buffer: await clearPng.png({ compressionLevel: 0 }).toBuffer(),
+  };
   const pdf = smallPdf('report.pdf');
 
   await signInToApp(page);
-  await form.fillRefund(page, 'Clínica dos Formatos', [huge, webp, pdf]);
+  await form.fillRefund(page, 'Clínica dos Formatos', [huge, pdf, webp, png]);
   await form.submitForProtocol(page);
 
   const holder = await apiAs(LOGINS.holder);
   const [request] = await requestsFor(holder, 'Clínica dos Formatos');
-  const [photo, converted, document] = await Promise.all(
+  const [photo, document, ...converted] = await Promise.all(
     request.attachmentUrls.map(async (url) => (await holder.raw.get(url)).body()),
   );
   const { width, height } = await sharp(photo).metadata();
   expect(photo.length).toBeLessThan(2e6);
   expect(height).toBeGreaterThan(Math.max(width, 1600));
-  expect((await sharp(converted).metadata()).format).toBe('jpeg');
-  expect((await sharp(converted).stats()).channels[0].min).toBeGreaterThan(250);
+  expect(converted).toHaveLength(2);
+  for (const picture of converted) {
+    expect((await sharp(picture).metadata()).format).toBe('jpeg');
+    expect((await sharp(picture).stats()).channels[0].min).toBeGreaterThan(250);
+  }
   expect(document.equals(pdf.buffer)).toBe(true);
 
   // With the phone's own copies gone, the files come from the server.
@@ -44,7 +53,7 @@ test('a 14 MB photo is shrunk and set upright, a WebP becomes a JPEG, and a PDF 
   await page.reload();
   const [download] = await Promise.all([
     page.waitForEvent('download'),
-    button(page, 'Open Document 3').click(),
+    button(page, 'Open Document 2').click(),
   ]);
   expect((await readFile(await download.path())).equals(pdf.buffer)).toBe(true);
   await button(page, 'Open Document 1').click();

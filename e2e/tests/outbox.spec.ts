@@ -7,17 +7,26 @@ import * as form from '../support/refundForm';
 
 const { button, rowOf } = form;
 
-const storedFiles = (page) =>
-  page.evaluate(
-    () =>
-      new Promise((resolve) => {
-        const opening = indexedDB.open('keyval-store');
-        opening.onsuccess = () => {
-          const keys = opening.result.transaction('keyval').objectStore('keyval').getAllKeys();
-          keys.onsuccess = () => resolve(keys.result);
-        };
-      }),
-  );
+const STORES = { files: ['keyval-store', 'keyval'], vault: ['vault', 'entries'] };
+
+/** One of the app's IndexedDB stores, with each value as text. */
+const storedIn = (page, name) =>
+  page.evaluate(async ([database, store]) => {
+    const result = (call) => new Promise((resolve) => (call.onsuccess = () => resolve(call.result)));
+    const entries = (await result(indexedDB.open(database))).transaction(store).objectStore(store);
+    const [keys, values] = await Promise.all([result(entries.getAllKeys()), result(entries.getAll())]);
+    const textOf = (value) =>
+      value.data ? new TextDecoder().decode(value.data) : `extractable: ${value.extractable}`;
+    return Object.fromEntries(keys.map((key, index) => [key, textOf(values[index])]));
+  }, STORES[name]);
+
+async function queueOffline(page, dentist) {
+  await signInToApp(page);
+  await goOffline(page);
+  await form.fillRefund(page, dentist);
+  await expect(shown(page, 'Estimated refund')).toBeVisible();
+  await form.submitToQueue(page);
+}
 
 test('a draft survives a reload with its files, and its payout data stays out of plain storage', async ({
   page,
@@ -27,14 +36,27 @@ test('a draft survives a reload with its files, and its payout data stays out of
   await page.reload();
   await expect(shown(page, 'Pix (Phone) (11) 98765-4374')).toBeVisible();
   await expect(page.getByRole('img', { name: 'Document 1' })).toHaveJSProperty('naturalWidth', 300);
-  const stored = Object.entries(JSON.parse(await storedText(page)));
-  expect(stored.filter(([, value]) => /98765-?4374/.test(String(value))).map(([key]) => key)).toEqual([
-    expect.stringMatching(/^payout\./),
-  ]);
+  const { key, ...sealed } = await storedIn(page, 'vault');
+  expect(key).toBe('extractable: false');
+  expect(JSON.stringify(sealed) + (await storedText(page))).not.toMatch(/98765-?4374/);
+
+  // An entry of the first release is read, and leaves plain storage.
+  const plain = {
+    version: 1,
+    payout: { method: 'pix', pixKeyType: 'email', pixKey: 'ana@example.test', bank: {} },
+  };
+  await page.evaluate(
+    ([name, text]) => localStorage.setItem(name, text),
+    [Object.keys(sealed)[0], JSON.stringify(plain)],
+  );
+  await page.reload();
+  await expect(shown(page, 'Pix (E-mail) ana@example.test')).toBeVisible();
+  expect(await storedText(page)).not.toContain('ana@example.test');
 
   await button(page, 'Discard draft').click();
   await button(page, 'Discard').click();
-  await expect.poll(() => storedText(page)).not.toMatch(/Rascunho|98765-4374/);
+  await expect.poll(() => storedText(page)).not.toContain('Rascunho');
+  await expect.poll(() => storedIn(page, 'vault')).toEqual({ key });
 });
 
 test('submitted offline, closed, reopened and reconnected, it arrives once', async ({
@@ -42,11 +64,7 @@ test('submitted offline, closed, reopened and reconnected, it arrives once', asy
   context,
   apiAs,
 }) => {
-  await signInToApp(page);
-  await goOffline(page);
-  await form.fillRefund(page, 'Clínica Sem Sinal');
-  await expect(shown(page, 'Estimated refund')).toBeVisible();
-  await form.submitToQueue(page);
+  await queueOffline(page, 'Clínica Sem Sinal');
   await page.close();
 
   const reopened = await context.newPage();
@@ -126,10 +144,7 @@ test('sign-out says how much is unsent, and erases it only when told to', async 
   context,
   apiAs,
 }) => {
-  await signInToApp(page);
-  await goOffline(page);
-  await form.fillRefund(page, 'Clínica da Saída');
-  await form.submitToQueue(page);
+  await queueOffline(page, 'Clínica da Saída');
   await openTab(page, 'Profile');
   await button(page, 'Sign out').click();
   await expect(page.getByRole('dialog')).toContainText('1 unsent request will be deleted.');
@@ -141,8 +156,9 @@ test('sign-out says how much is unsent, and erases it only when told to', async 
   await form.submitToQueue(page);
 
   await signOut(page);
-  await expect.poll(() => storedText(page)).not.toMatch(/draft\.|payout\./);
-  await expect.poll(() => storedFiles(page)).toEqual([]);
+  await expect.poll(() => storedText(page)).not.toContain('draft.');
+  await expect.poll(() => storedIn(page, 'files')).toEqual({});
+  await expect.poll(async () => Object.keys(await storedIn(page, 'vault'))).toEqual(['key']);
   await context.setOffline(false);
   await signInToApp(page);
   await openTab(page, 'Reimbursement');
@@ -156,10 +172,7 @@ test('two browser tabs that hold one queue send it once, and keep no draft of it
   context,
   apiAs,
 }) => {
-  await signInToApp(page);
-  await goOffline(page);
-  await form.fillRefund(page, 'Clínica das Duas Abas');
-  await form.submitToQueue(page);
+  await queueOffline(page, 'Clínica das Duas Abas');
   const other = await context.newPage();
   await other.goto('/app/reimbursement');
   await expect(rowOf(other, 'Clínica das Duas Abas')).toHaveText([/Waiting to send/]);

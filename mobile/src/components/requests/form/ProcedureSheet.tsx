@@ -1,8 +1,10 @@
 import { formatReais } from '@dental/domain/input/money';
+import { DURATIONS_MS } from '@dental/domain/look/scales';
 import { searchBy } from '@dental/domain/text/search';
 import type { Coverage } from '@dental/domain/wire/coverage';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
+import type { TextInput } from 'react-native';
 import { RowGroup } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
@@ -36,6 +38,13 @@ export function ProcedureSheet({ onPick, onClose }: ProcedureSheetProps) {
   );
   const [only] = found.length === 1 ? found : [];
 
+  // With `autoFocus`, the sheet would not know which button to give the focus back to.
+  const searchRef = useRef<TextInput>(null);
+  useEffect(() => {
+    const timer = setTimeout(() => searchRef.current?.focus(), DURATIONS_MS.enter);
+    return () => clearTimeout(timer);
+  }, []);
+
   return (
     <Sheet
       isOpen
@@ -44,7 +53,7 @@ export function ProcedureSheet({ onPick, onClose }: ProcedureSheetProps) {
       onClose={onClose}
       header={
         <SearchField
-          autoFocus
+          ref={searchRef}
           label={FILING_WORDS.searchProcedure}
           value={query}
           onChangeText={setQuery}
