@@ -2,7 +2,7 @@ import { localized, type Language, type Localized } from '@dental/domain/text/la
 import { problemText, type ProblemKey } from '@dental/domain/text/problems';
 import type { ErrorBody } from '@dental/domain/wire/common';
 
-export type FieldProblems = Record<string, ProblemKey | Localized<string>>;
+type FieldProblems = Record<string, ProblemKey | Localized<string>>;
 
 const inLanguage = (problem: FieldProblems[string], language: Language) =>
   typeof problem === 'string' ? problemText(problem, language) : problem[language];

@@ -12,7 +12,7 @@ const ADMITS = {
   admin: (caller: Caller) => caller.kind === 'staff' && caller.role === 'admin',
 };
 
-export type Access = 'public' | keyof typeof ADMITS;
+type Access = 'public' | keyof typeof ADMITS;
 
 declare module 'fastify' {
   interface FastifyContextConfig {

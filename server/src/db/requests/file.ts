@@ -14,6 +14,9 @@ import type { RequestRow } from './read';
 
 const { placeholder } = sql;
 
+/** A planner that can see a list's length plans the statement anew on every call. */
+const unseenList = (name: string) => sql`(select ${placeholder(name)}::text[])::text[]`;
+
 const groundsStatement = prepared((db) => {
   const filer = alias(members, 'filer');
   return db
@@ -23,11 +26,11 @@ const groundsStatement = prepared((db) => {
       filerName: shownName(filer),
       reimbursableCodes: sql<string[]>`array(
         select procedure_code from coverage
-        where plan_id = ${plans.id} and reimbursable and procedure_code = any(${placeholder('codes')})
+        where plan_id = ${plans.id} and reimbursable and procedure_code = any(${unseenList('codes')})
       )`,
       ownUrls: sql<string[]>`array(
         select (select url from uploads where url = wanted and uploader = ${placeholder('uploader')})
-        from unnest(${placeholder('urls')}::text[]) wanted
+        from unnest(${unseenList('urls')}) wanted
       )`,
     })
     .from(members)

@@ -1,7 +1,7 @@
 import { toReais } from '@dental/domain/input/money';
 import { REQUEST_STATUSES } from '@dental/domain/rules/requestStatus';
 import type { QueueQuery } from '@dental/domain/wire/staffRequests';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, inArray, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Db } from '../database';
 import { shownName } from '../members';
@@ -13,9 +13,23 @@ import { asNumber } from '../search';
 
 const PROTOCOL_LENGTH = 20;
 
-function matching(query: string) {
+const FEW_MEMBERS = 100;
+
+/** A few members are found once, here. For a common name it is quicker to walk the queue until a page is full. */
+async function matching(db: Db, query: string) {
   const number = asNumber(query);
-  return number?.length === PROTOCOL_LENGTH ? eq(requests.protocol, number) : memberMatches(query);
+  if (number?.length === PROTOCOL_LENGTH) return eq(requests.protocol, number);
+  const found = await db
+    .select({ id: members.id })
+    .from(members)
+    .where(memberMatches(query))
+    .limit(FEW_MEMBERS);
+  return found.length < FEW_MEMBERS
+    ? inArray(
+        requests.memberId,
+        found.map(({ id }) => id),
+      )
+    : memberMatches(query);
 }
 
 export async function listQueue(db: Db, { status: statuses = [...REQUEST_STATUSES], q, cursor }: QueueQuery) {
@@ -39,7 +53,7 @@ export async function listQueue(db: Db, { status: statuses = [...REQUEST_STATUSE
     .where(
       and(
         sql`${status} = wanted`,
-        q ? matching(q) : undefined,
+        q ? await matching(db, q) : undefined,
         after && sql`(${dueDate}, ${protocol}) > (${after[0]}, ${after[1]})`,
       ),
     )
