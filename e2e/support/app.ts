@@ -19,13 +19,10 @@ export const storedText = (page: Page) => page.evaluate(() => JSON.stringify({ .
 /** Waits until the build's files and the whole family's records are in the browser. */
 export async function waitUntilStored(page: Page, familySize: number) {
   await page.waitForFunction((size) => {
-    const count = (row: string) =>
-      JSON.parse(localStorage[`cache.${row}`] ?? 'null')?.clientState.queries.length ?? 0;
-    const hasRecords =
-      count('card') === 2 &&
-      count('glossary') > 0 &&
-      count('plan') === 2 * size &&
-      count('treatments') >= size;
+    const [card, glossary, plan, treatments] = ['card', 'glossary', 'plan', 'treatments'].map(
+      (row) => JSON.parse(localStorage[`cache.${row}`] ?? 'null')?.clientState.queries.length ?? 0,
+    );
+    const hasRecords = card === 2 && glossary > 0 && plan === 2 * size && treatments >= size;
     return hasRecords && navigator.serviceWorker.controller !== null;
   }, familySize);
 }
