@@ -14,13 +14,16 @@ import { SECTION_NAMES } from '@/locales/sections';
 import { useSearches } from '@/stores/work';
 
 const COLUMNS: Column<AuditEntry>[] = [
-  { title: WORDS.when, cell: ({ at }) => <span className="whitespace-nowrap">{formatInstant(at)}</span> },
-  { title: WORDS.who, cell: ({ staffName }) => staffName },
-  { title: WORDS.what, cell: ({ action }) => <span className="font-medium">{WORDS.actions[action]}</span> },
+  { title: WORDS.when, cell: ({ at }) => <span className="lg:whitespace-nowrap">{formatInstant(at)}</span> },
+  { title: WORDS.who, cell: ({ staffName }) => <p className="lg:min-w-[8rem]">{staffName}</p> },
+  {
+    title: WORDS.what,
+    cell: ({ action }) => <span className="font-medium lg:whitespace-nowrap">{WORDS.actions[action]}</span>,
+  },
   { title: MEMBER_FILE_WORDS.member, cell: ({ memberName }) => memberName },
   {
     title: WORDS.target,
-    cell: ({ target }) => target && <span className="break-all text-muted">{target}</span>,
+    cell: ({ target }) => target && <p className="break-all text-muted lg:min-w-[13rem]">{target}</p>,
   },
 ];
 

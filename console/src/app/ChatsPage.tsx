@@ -17,11 +17,11 @@ export function ChatsPage() {
   const pages = useInbox();
   return (
     <Page eyebrow={COMMON_WORDS.operations} title={SECTION_NAMES.chats} subtitle={WORDS.subtitle}>
-      <div className="relative min-h-[360px] flex-1">
+      <div className="relative min-h-[22rem] flex-1">
         <div className={clsx(SURFACE, 'absolute inset-0 flex overflow-hidden')}>
           <div
             className={clsx(
-              'flex w-full shrink-0 flex-col gap-8 overflow-y-auto md:w-[340px] md:border-r',
+              'flex w-full shrink-0 flex-col gap-8 overflow-y-auto md:w-[21rem] md:border-r',
               memberId && 'max-md:hidden',
             )}
           >

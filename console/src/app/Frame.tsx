@@ -26,7 +26,7 @@ export function Frame() {
       <main
         id="content"
         tabIndex={-1}
-        className="flex min-w-0 flex-1 flex-col gap-16 p-16 outline-none focus-visible:outline-none md:p-24"
+        className="flex min-w-0 flex-1 flex-col gap-16 p-16 outline-none focus-visible:outline-none 2xl:p-24"
       >
         <ConnectionBanner />
         <Outlet />

@@ -47,7 +47,7 @@ export function ImportsPage() {
             }}
           />
         </fieldset>
-        <div className="flex flex-wrap gap-8">
+        <div className="flex flex-wrap gap-8 max-sm:*:grow">
           <Button
             label={WORDS.check}
             icon={ListChecks}

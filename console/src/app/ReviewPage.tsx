@@ -37,10 +37,10 @@ function Desk({ review }: { review: Review }) {
   useShortcut('n', next.go);
 
   const summary = (
-    <div className="flex flex-wrap items-center gap-x-12 tabular-nums">
+    <div className="flex flex-wrap items-center gap-x-12 tabular-nums max-md:mt-4">
       <RequestStatusChip status={request.status} />
       <span className="font-medium text-ink">{REQUEST_TYPE_NAMES[LANGUAGE][request.type]}</span>
-      <span className="-mr-8 flex items-center">
+      <span className="flex items-center md:-mr-8">
         {request.protocol}
         <CopyButton name={QUEUE_WORDS.protocol} value={request.protocol} />
       </span>
@@ -58,14 +58,14 @@ function Desk({ review }: { review: Review }) {
       actions={<Button {...nextButton} variant="outline" />}
     >
       <FailureBanner error={next.error} />
-      <div className="grid items-start gap-16 md:grid-cols-[minmax(0,1fr)_340px] xl:grid-cols-[minmax(0,1fr)_626px] 2xl:grid-cols-[minmax(0,1fr)_720px]">
+      <div className="grid items-start gap-16 grid-cols-1 lg:grid-cols-[minmax(0,1fr)_24rem] xl:grid-cols-[minmax(0,1fr)_37.5rem] 2xl:grid-cols-[minmax(0,1fr)_45rem]">
         <FileViewer
           urls={request.attachmentUrls}
-          className="h-[70dvh] min-h-[360px] md:sticky md:top-16 md:h-[calc(100dvh-160px)]"
+          className="h-[70dvh] min-h-[360px] lg:sticky lg:top-16 lg:h-[calc(100dvh-8.5rem)]"
         />
         <div className="flex min-w-0 flex-col gap-16">
           <Cautions review={review} />
-          <div className="grid grid-cols-1 items-start gap-16 xl:grid-cols-[minmax(0,28fr)_minmax(0,33fr)]">
+          <div className="grid grid-cols-1 items-start gap-16 md:grid-cols-2 lg:grid-cols-1 xl:grid-cols-[minmax(0,27fr)_minmax(0,33fr)]">
             <div className="flex flex-col gap-16">
               <ServiceCard review={review} />
               <BeneficiaryCard review={review} />

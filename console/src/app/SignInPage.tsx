@@ -18,7 +18,7 @@ export function SignInPage() {
       <form
         noValidate
         onSubmit={submit}
-        className="flex w-full max-w-[400px] flex-col gap-16 rounded-sheet border bg-card p-24"
+        className="flex w-full max-w-[25rem] flex-col gap-16 rounded-sheet border bg-card p-16 sm:p-24"
       >
         <div className="text-center">
           <h1 className="text-headline font-semibold text-brand">{COMMON_WORDS.console}</h1>

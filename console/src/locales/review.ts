@@ -22,7 +22,7 @@ export const REVIEW_WORDS = inBrowserLanguage(
       approved: 'Valor aprovado',
       history: 'Histórico',
       actor: { member: 'beneficiário', agent: 'atendente' },
-      check: 'Confira antes de decidir',
+      check: 'Pontos de atenção',
       flags: {
         same_file: 'Um arquivo igual foi enviado em',
         same_service: 'Mesmo beneficiário, data e procedimento em',
@@ -53,7 +53,7 @@ export const REVIEW_WORDS = inBrowserLanguage(
       approved: 'Amount approved',
       history: 'History',
       actor: { member: 'member', agent: 'agent' },
-      check: 'Check before deciding',
+      check: 'Worth a second look',
       flags: {
         same_file: 'The same file was sent in',
         same_service: 'Same member, date and procedure in',

@@ -5,7 +5,7 @@
 @layer base {
   body {
     @apply bg-page text-label text-ink antialiased;
-    overflow-wrap: break-word;
+    @apply break-words max-sm:[overflow-wrap:anywhere];
   }
   :focus-visible {
     @apply outline outline-2 outline-offset-2 outline-brand;
@@ -13,8 +13,9 @@
   textarea {
     field-sizing: content;
   }
-  .lucide {
-    @apply shrink-0;
+  /* Icons grow with the text beside them. */
+  svg[class~='lucide'] {
+    @apply size-[1.286em] shrink-0;
   }
 }
 

@@ -39,7 +39,7 @@ input[aria-invalid] + .note { color: var(--alert); }
 .field input[aria-invalid]:focus-visible { outline-color: var(--alert); }
 .reveal:not([hidden]) { display: flex; align-items: center; gap: 8px; min-height: ${TOUCH_TARGET_PT}px; margin: -12px 0;
   font-weight: 400; color: var(--muted); }
-.reveal input { flex: none; width: 20px; height: 20px; min-height: 0; accent-color: var(--brand); }
+.reveal input { flex: none; width: 1.25rem; height: 1.25rem; min-height: 0; accent-color: var(--brand); }
 button { margin-top: 8px; background: var(--brand); color: var(--on-fill); font-weight: 600; cursor: pointer; }
 a { color: var(--brand); }
 nav { margin-top: -12px; }

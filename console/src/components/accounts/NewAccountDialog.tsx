@@ -23,7 +23,7 @@ const Credentials = ({ account, password, totpUri, onClose }: StaffCredentials &
       <figcaption className="text-center text-muted">{WORDS.scan}</figcaption>
     </figure>
     <Copyable name={WORDS.secret} value={new URL(totpUri).searchParams.get('secret') ?? totpUri} />
-    <Button label={WORDS.handedOver} className="shrink-0" onClick={onClose} />
+    <Button label={WORDS.handedOver} onClick={onClose} />
   </Dialog>
 );
 

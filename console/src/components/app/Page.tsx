@@ -1,5 +1,8 @@
+import clsx from 'clsx';
 import type { ReactNode } from 'react';
 import { COMMON_WORDS } from '@/locales/common';
+
+const LONG_TITLE = 48;
 
 type PageProps = {
   eyebrow: ReactNode;
@@ -15,9 +18,16 @@ export const Page = ({ eyebrow, title, tabTitle = title, subtitle, actions, chil
   <>
     <title>{`${tabTitle} · ${COMMON_WORDS.console}`}</title>
     <header className="flex flex-wrap items-end justify-between gap-12">
-      <div className="min-w-0 flex-1 basis-[280px]">
+      <div className="min-w-0 flex-1 basis-[18rem]">
         <div className="font-semibold text-brand">{eyebrow}</div>
-        <h1 className="text-headline font-bold md:text-title">{title}</h1>
+        <h1
+          className={clsx(
+            'font-bold',
+            title.length > LONG_TITLE ? 'text-heading' : 'text-headline md:text-title',
+          )}
+        >
+          {title}
+        </h1>
         {subtitle && <div className="text-muted">{subtitle}</div>}
       </div>
       {actions && <div className="flex flex-wrap gap-8 max-sm:w-full max-sm:*:grow">{actions}</div>}

@@ -24,7 +24,7 @@ export function ShortcutsButton({ className }: { className: string }) {
   return (
     <>
       <button type="button" className={className} onClick={() => setIsOpen(true)}>
-        <Keyboard size={18} />
+        <Keyboard />
         {WORDS.short}
       </button>
       {isOpen && (

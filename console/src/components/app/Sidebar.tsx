@@ -14,27 +14,28 @@ import { ShortcutsButton } from './ShortcutsButton';
 
 const linkLook = ({ isActive }: { isActive: boolean }) =>
   clsx(
-    'flex min-h-48 items-center gap-12 rounded-control px-12 font-medium active:opacity-70 xl:min-h-40',
-    isActive ? 'bg-brand-tint font-semibold text-brand' : 'hover:bg-line',
+    'relative flex min-h-48 items-center gap-x-12 gap-y-4 rounded-control px-12 py-8 font-medium active:opacity-70',
+    'xl:flex-col xl:px-0 xl:text-caption xl:[&>svg]:text-body',
+    isActive ? 'bg-brand-tint text-brand' : 'hover:bg-line',
   );
 
-/** A column beside the page on a desk's screen, and a bar with a menu on anything narrower. */
+/** A rail on a desk's screen, which leaves a request's files their room, and a bar with a menu on anything narrower. */
 export function Sidebar({ account }: { account: StaffAccount }) {
   const [isOpen, setIsOpen] = useState(false);
   const links = (sections: typeof AGENT_SECTIONS) =>
     sections.map(({ path, name, icon: Icon }) => (
       <NavLink key={path} to={path} className={linkLook} onClick={() => setIsOpen(false)}>
-        <Icon size={18} />
+        <Icon />
         {name}
         {path === '/chats' && <UnansweredBadge />}
       </NavLink>
     ));
 
   return (
-    <header className="flex shrink-0 flex-col bg-recessed px-8 max-xl:border-b xl:sticky xl:top-0 xl:h-dvh xl:w-[200px] xl:overflow-y-auto xl:border-r">
-      <div className="flex items-center gap-8 py-4 pl-8 xl:py-24">
-        <Mark size={28} />
-        <p className="flex-1 font-bold">{COMMON_WORDS.console}</p>
+    <header className="flex shrink-0 flex-col bg-recessed px-8 max-xl:border-b xl:sticky xl:top-0 xl:h-dvh xl:w-[6rem] xl:overflow-y-auto xl:border-r xl:px-4">
+      <div className="flex items-center justify-center gap-8 py-4 max-xl:pl-8 xl:py-16">
+        <Mark size={32} />
+        <p className="min-w-0 flex-1 truncate font-bold xl:sr-only">{COMMON_WORDS.console}</p>
         <IconButton
           label={COMMON_WORDS.menu}
           icon={isOpen ? X : Menu}
@@ -43,24 +44,24 @@ export function Sidebar({ account }: { account: StaffAccount }) {
           onClick={() => setIsOpen(!isOpen)}
         />
       </div>
-      <div className={clsx('flex flex-1 flex-col gap-16', !isOpen && 'max-xl:hidden')}>
+      <div className={clsx('flex flex-1 flex-col gap-4', !isOpen && 'max-xl:hidden')}>
         <nav aria-label={COMMON_WORDS.sections} className="flex flex-1 flex-col gap-2">
           {links(AGENT_SECTIONS)}
           {account.role === 'admin' && (
             <>
-              <p className="px-12 pb-4 pt-16 text-caption text-muted">{COMMON_WORDS.administration}</p>
+              <hr className="my-4" />
               {links(ADMIN_SECTIONS)}
             </>
           )}
         </nav>
-        <ShortcutsButton className={clsx(linkLook({ isActive: false }), '-mb-8 max-md:hidden')} />
-        <div className="flex items-center gap-4 border-t py-12 pl-12">
-          <div className="min-w-0 flex-1">
-            <p className="truncate font-medium" title={account.name}>
-              {account.name}
-            </p>
-            <p className="text-caption text-muted">{SESSION_WORDS.role[account.role]}</p>
-          </div>
+        <ShortcutsButton className={clsx(linkLook({ isActive: false }), 'max-md:hidden')} />
+        <div className="flex items-center justify-between gap-x-4 border-t py-8 max-xl:pl-12 xl:flex-col">
+          <p
+            title={`${account.name} · ${SESSION_WORDS.role[account.role]}`}
+            className="line-clamp-2 min-w-0 max-w-full text-muted xl:text-center xl:text-caption"
+          >
+            {account.name}
+          </p>
           <IconButton label={SESSION_WORDS.signOut} icon={LogOut} onClick={signOut} />
         </div>
       </div>

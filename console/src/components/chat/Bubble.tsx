@@ -38,7 +38,7 @@ export function Bubble({ message: { sender, text, attachmentUrl, sentAt, read } 
   return (
     <li
       className={clsx(
-        'relative flex max-w-[min(85%,560px)] flex-col gap-2',
+        'relative flex max-w-[min(90%,35rem)] flex-col gap-2',
         isOurs ? 'items-end self-end' : 'items-start self-start',
       )}
     >

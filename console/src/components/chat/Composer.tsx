@@ -21,7 +21,7 @@ export function Composer({ memberId }: { memberId: string }) {
           <IconButton label={WORDS.remove} icon={X} onClick={attachment.reset} />
         </p>
       )}
-      <div className="flex items-end gap-4">
+      <div className="flex items-end justify-between gap-4 max-xs:flex-wrap">
         <input
           ref={picker}
           type="file"
@@ -45,7 +45,7 @@ export function Composer({ memberId }: { memberId: string }) {
           rows={1}
           maxLength={MAX_MESSAGE_LENGTH}
           value={text}
-          className={clsx(CONTROL_LOOK, 'max-h-[160px] resize-none')}
+          className={clsx(CONTROL_LOOK, 'max-h-[10rem] resize-none max-xs:order-first')}
           onChange={({ target }) => type(target.value)}
           onKeyDown={(event) => {
             if (event.key !== 'Enter' || event.shiftKey || event.nativeEvent.isComposing) return;

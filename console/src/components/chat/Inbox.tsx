@@ -31,7 +31,7 @@ export function Inbox({ chats }: { chats: ChatSummary[] }) {
                 {dayOf(lastAt) === today ? formatTime(lastAt) : formatDate(dayOf(lastAt))}
               </time>
             </span>
-            <span className="flex items-center justify-between gap-8">
+            <span className="flex items-center justify-between gap-8 max-xs:flex-wrap">
               <span className="truncate text-muted">{lastText || FILE_WORDS.attachment}</span>
               {unanswered && <StatusChip label={CHAT_WORDS.unanswered} tone="warning" icon={Clock} />}
             </span>

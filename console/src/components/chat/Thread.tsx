@@ -31,7 +31,7 @@ export function Thread({ memberId }: { memberId: string }) {
           aria-label={WORDS.back}
           className={buttonLook({ variant: 'ghost', tone: 'neutral' }, 'md:hidden')}
         >
-          <ChevronLeft size={20} />
+          <ChevronLeft />
         </Link>
         <h2 className="min-w-0 truncate p-4 text-body">
           <Link to={memberPath(memberId)} className="link">

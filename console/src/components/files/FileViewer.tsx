@@ -30,7 +30,7 @@ export function FileViewer({ urls, className }: { urls: string[]; className: str
       aria-label={WORDS.files}
       className={clsx(SURFACE, 'flex flex-col overflow-hidden', className)}
     >
-      <div className="flex min-h-[57px] items-center border-b p-8">
+      <div className="flex min-h-[57px] items-center border-b p-8 max-xs:flex-wrap">
         <Chips label={WORDS.files}>
           {urls.map((each, index) => (
             <Chip
@@ -39,7 +39,7 @@ export function FileViewer({ urls, className }: { urls: string[]; className: str
               isOn={index === shown}
               onClick={() => setShown(index)}
             >
-              {isPdf(each) ? <FileText size={16} /> : <Image size={16} />}
+              {isPdf(each) ? <FileText /> : <Image />}
               {urls.length > MAX_NAMED_FILES ? index + 1 : nameOf(each, index)}
             </Chip>
           ))}
@@ -60,15 +60,16 @@ export function FileViewer({ urls, className }: { urls: string[]; className: str
             title={WORDS.download}
             className={buttonLook({ variant: 'ghost', tone: 'neutral' }, 'shrink-0 max-md:ml-auto')}
           >
-            <Download size={18} />
+            <Download />
           </a>
         )}
       </div>
-      <div key={url} className="min-h-0 flex-1 bg-recessed">
+      <div key={url} className="min-h-0 flex-1 overflow-x-auto bg-recessed">
         <Loaded query={address}>
           {(src) =>
             isPdf(url) ? (
-              <iframe title={name} src={`${src}#navpanes=0&view=FitH`} className="size-full" />
+              // Chromium's password prompt is 512 points wide, and a narrower frame would cut it.
+              <iframe title={name} src={`${src}#navpanes=0&view=FitH`} className="size-full min-w-[516px]" />
             ) : (
               <ZoomableImage src={src} name={name} />
             )

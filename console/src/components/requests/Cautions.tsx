@@ -17,15 +17,20 @@ export function Cautions({ review: { flags, estimate, member, contract } }: { re
   return (
     <Banner tone="warning" title={WORDS.check}>
       <ul className="flex flex-col gap-4">
-        {flags.map(({ kind, requestId, protocol }) => (
-          <li key={kind + requestId}>
+        {[...new Set(flags.map(({ kind }) => kind))].map((kind) => (
+          <li key={kind} className="flex flex-wrap gap-x-8 gap-y-4">
             {WORDS.flags[kind]}{' '}
-            <Link
-              to={requestPath(requestId)}
-              className="font-medium tabular-nums underline underline-offset-2"
-            >
-              {protocol}
-            </Link>
+            {flags
+              .filter((flag) => flag.kind === kind)
+              .map(({ requestId, protocol }) => (
+                <Link
+                  key={requestId}
+                  to={requestPath(requestId)}
+                  className="font-medium tabular-nums underline underline-offset-2"
+                >
+                  {protocol}
+                </Link>
+              ))}
           </li>
         ))}
         {warnings.map((warning) => (

@@ -37,7 +37,7 @@ export function DecisionForm({ review, mover }: { review: Review; mover: Mover }
         ref={choices}
         role="radiogroup"
         aria-label={WORDS.decision}
-        className="flex rounded-control border border-field-line p-2"
+        className="flex rounded-control border border-field-line p-2 max-xs:flex-col"
       >
         {decisionsFor(review.request).map((choice) => (
           <label

@@ -5,7 +5,7 @@ import { LANGUAGE } from '@/locales/language';
 import { REVIEW_WORDS } from '@/locales/review';
 
 export const DocumentList = ({ documents }: { documents: string[] }) => (
-  <ul className="list-disc pl-16">
+  <ul className="list-disc pl-[1.2em]">
     {documents.map((document) => (
       <li key={document}>{document}</li>
     ))}
@@ -17,8 +17,8 @@ export const History = ({ events }: { events: RequestEvent[] }) => (
   <ol>
     {events.toReversed().map(({ status, at, actor, actorName, note, pendingDocuments }, index) => (
       <li key={index} className="group relative pb-12 pl-16 last:pb-0">
-        <span className="absolute -bottom-4 left-[3px] top-16 border-l-2 group-last:hidden" />
-        <span className="absolute left-0 top-[6px] size-8 rounded-pill bg-field-line group-first:bg-brand" />
+        <span className="absolute -bottom-4 left-[3px] top-[0.8lh] border-l-2 group-last:hidden" />
+        <span className="absolute left-0 top-[calc(0.5lh-4px)] size-8 rounded-pill bg-field-line group-first:bg-brand" />
         <p className="flex flex-wrap items-baseline justify-between gap-x-8 font-semibold">
           {REQUEST_STATUS_NAMES[LANGUAGE][status]}
           <time dateTime={at} className="text-caption font-normal tabular-nums text-muted">

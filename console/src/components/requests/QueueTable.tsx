@@ -27,7 +27,7 @@ export function QueueTable({ items }: { items: QueueItem[] }) {
         {
           title: WORDS.due,
           cell: (request) => (
-            <span className="flex flex-wrap items-center gap-x-8 max-lg:justify-end xl:flex-nowrap">
+            <span className="flex flex-wrap items-center gap-x-8 xs:max-lg:justify-end xl:flex-nowrap">
               {formatDate(request.dueDate)}
               <DueChip request={request} today={today} />
             </span>

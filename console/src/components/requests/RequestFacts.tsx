@@ -1,3 +1,4 @@
+import { bankName } from '@dental/domain/input/banks';
 import { formatDate } from '@dental/domain/input/dates';
 import { formatCpf, formatPhone, formatTaxId } from '@dental/domain/input/display';
 import { formatReais } from '@dental/domain/input/money';
@@ -36,7 +37,7 @@ export function ServiceCard({ review: { request, procedures } }: { review: Revie
           ({ item: { code, name, referenceValueBRL }, count }) => (
             <li key={code}>
               <p className="font-medium">{name}</p>
-              <p className="flex justify-between gap-8">
+              <p className="flex flex-wrap justify-between gap-x-8">
                 <span className="text-muted">{code}</span>
                 <span>
                   {count > 1 && <b>{count} × </b>}
@@ -90,7 +91,7 @@ export const PayoutCard = ({ request: { bank, pixKey, pixKeyType } }: { request:
         pixKey && pixKeyType
           ? [[WORDS.pixKey(PIX_KEY_TYPE_NAMES[LANGUAGE][pixKeyType]), PIX_KEY_FORMATS[pixKeyType](pixKey)]]
           : [
-              [WORDS.bank, bank?.code],
+              [WORDS.bank, bank && [bank.code, bankName(bank.code)].filter(Boolean).join(' · ')],
               [WORDS.branch, bank?.branch],
               [WORDS.account, bank?.account],
             ]

@@ -60,7 +60,7 @@ export function Treatments({ memberId }: { memberId: string }) {
                 <Button
                   label={WORDS.change}
                   variant="ghost"
-                  className="whitespace-nowrap"
+                  className="lg:whitespace-nowrap"
                   onClick={() => setChanging(treatment)}
                 />
               ),

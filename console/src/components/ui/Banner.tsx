@@ -18,7 +18,7 @@ export function Banner({ tone = 'accent', title, children }: BannerProps) {
       role={tone === 'alert' ? 'alert' : 'status'}
       className={clsx('flex gap-8 rounded-card bg-[--tint] p-12', TONE_CLASSES[tone])}
     >
-      <Icon size={18} className="mt-[1px] text-[--tone]" />
+      <Icon className="mt-[0.07em] text-[--tone] max-xs:hidden" />
       <div className="flex min-w-0 flex-1 flex-col gap-4">
         {title && <p className="font-semibold text-[--tone]">{title}</p>}
         {children}

@@ -4,8 +4,8 @@ import type { ComponentProps } from 'react';
 import { TONE_CLASSES, type AnyTone } from '@/theme/tones';
 
 const VARIANTS = {
-  solid: 'bg-[--tone] text-on-fill hover:opacity-90',
-  soft: 'bg-[--tint] text-[--tone] hover:opacity-90',
+  solid: 'bg-[--tone] text-on-fill hover:brightness-90 dark:hover:brightness-110',
+  soft: 'bg-[--tint] text-[--tone] hover:shadow-[inset_0_0_0_1px_var(--tone)]',
   outline: 'border border-field-line text-[--tone] hover:bg-[--tint]',
   ghost: 'text-[--tone] hover:bg-[--tint]',
 };
@@ -45,7 +45,7 @@ export function Button(props: ButtonProps) {
       onClick={isBusy ? (event) => event.preventDefault() : onClick}
       {...rest}
     >
-      {isBusy ? <LoaderCircle size={18} className="motion-safe:animate-spin" /> : Icon && <Icon size={18} />}
+      {isBusy ? <LoaderCircle className="motion-safe:animate-spin" /> : Icon && <Icon />}
       <span className={clsx(isLabelHidden && 'sr-only')}>{label}</span>
     </button>
   );

@@ -13,7 +13,7 @@ export const Chips = ({ label, isOneLine, children }: ChipsProps) => (
     role="group"
     aria-label={label}
     className={clsx(
-      'flex flex-wrap gap-4',
+      'flex min-w-0 flex-wrap gap-4',
       isOneLine &&
         'max-md:-mx-16 max-md:-my-4 max-md:flex-nowrap max-md:overflow-x-auto max-md:px-16 max-md:py-4',
     )}

@@ -25,8 +25,8 @@ export function Dialog({ title, isWide, onClose, children }: DialogProps) {
       closedby={onClose ? 'closerequest' : 'none'}
       onCancel={onClose ?? ((event) => event.preventDefault())}
       className={clsx(
-        'flex-col gap-16 rounded-overlay border bg-card p-24 text-left font-normal text-ink backdrop:bg-scrim open:flex max-sm:p-16',
-        isWide ? 'w-[880px]' : 'w-[440px]',
+        'max-w-[calc(100%-16px)] flex-col gap-16 rounded-overlay border bg-card p-24 text-left font-normal text-ink backdrop:bg-scrim *:shrink-0 open:flex max-sm:p-16 [&>form>*]:shrink-0',
+        isWide ? 'w-[55rem]' : 'w-[28rem]',
       )}
     >
       <h2 id={titleId} className="text-heading font-semibold">

@@ -6,9 +6,9 @@ export const Facts = ({ facts }: { facts: [label: string, value: ReactNode][] })
     {facts
       .filter(([, value]) => value)
       .map(([label, value]) => (
-        <div key={label} className="flex flex-wrap justify-between gap-x-12">
+        <div key={label} className="flex-wrap justify-between gap-x-12 xs:flex">
           <dt className="text-muted">{label}</dt>
-          <dd className="ml-auto min-w-0 text-right font-medium">{value}</dd>
+          <dd className="ml-auto min-w-0 font-medium">{value}</dd>
         </div>
       ))}
   </dl>

@@ -36,29 +36,28 @@ export function SearchField({ label, value, onSearch, isDeliberate }: SearchFiel
   return (
     <form
       role="search"
-      className="relative flex w-full max-w-[480px] gap-8"
+      className="flex w-full max-w-[30rem] flex-wrap gap-8"
       onSubmit={(event) => {
         event.preventDefault();
         search();
       }}
     >
-      <Search
-        size={18}
-        className="pointer-events-none absolute left-12 top-[50%] translate-y-[-50%] text-muted"
-      />
-      <input
-        ref={input}
-        type="search"
-        aria-label={label}
-        placeholder={label}
-        defaultValue={value}
-        maxLength={MAX_SEARCH_LENGTH}
-        autoComplete="off"
-        autoFocus={isDeliberate && !value}
-        className={clsx(CONTROL_LOOK, 'pl-40')}
-        onChange={({ target }) => onType(target.value)}
-      />
-      {isDeliberate && <Button label={COMMON_WORDS.search} type="submit" className="shrink-0" />}
+      <div className="relative flex flex-[9_1_10rem] items-center">
+        <Search className="pointer-events-none absolute left-12 text-muted" />
+        <input
+          ref={input}
+          type="search"
+          aria-label={label}
+          placeholder={label}
+          defaultValue={value}
+          maxLength={MAX_SEARCH_LENGTH}
+          autoComplete="off"
+          autoFocus={isDeliberate && !value}
+          className={clsx(CONTROL_LOOK, 'pl-[calc(1.25rem+20px)]')}
+          onChange={({ target }) => onType(target.value)}
+        />
+      </div>
+      {isDeliberate && <Button label={COMMON_WORDS.search} type="submit" className="grow" />}
     </form>
   );
 }

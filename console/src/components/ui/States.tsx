@@ -6,7 +6,7 @@ import { Button } from './Button';
 
 export const LoadingState = () => (
   <p role="status" className="flex items-center justify-center gap-8 p-48 text-muted">
-    <LoaderCircle size={20} className="text-brand motion-safe:animate-spin" />
+    <LoaderCircle className="text-brand motion-safe:animate-spin" />
     {COMMON_WORDS.loading}
   </p>
 );
@@ -15,19 +15,19 @@ type EmptyStateProps = { icon: LucideIcon; title: string; message?: string; chil
 
 export const EmptyState = ({ icon: Icon, title, message, children }: EmptyStateProps) => (
   <div role="status" className="flex flex-col items-center gap-8 px-16 py-48 text-center">
-    <span className="rounded-pill bg-brand-tint p-12 text-brand">
-      <Icon size={24} />
+    <span className="rounded-pill bg-brand-tint p-12 text-heading text-brand">
+      <Icon />
     </span>
     <p className="text-body font-semibold">{title}</p>
-    {message && <p className="max-w-[420px] text-muted">{message}</p>}
+    {message && <p className="max-w-[28rem] text-muted">{message}</p>}
     {children}
   </div>
 );
 
 export const ErrorState = ({ message, onRetry }: { message: string; onRetry: () => void }) => (
   <div className="flex flex-col items-center gap-12 px-16 py-32 text-center">
-    <span className="rounded-pill bg-alert-tint p-12 text-alert">
-      <CircleAlert size={24} />
+    <span className="rounded-pill bg-alert-tint p-12 text-heading text-alert">
+      <CircleAlert />
     </span>
     <p role="alert">{message}</p>
     <Button label={COMMON_WORDS.retry} variant="soft" onClick={onRetry} />

@@ -39,10 +39,10 @@ export function Table<Row>({ label, columns, rows, keyOf }: TableProps<Row>) {
                   data-title={title === COMMON_WORDS.actions ? undefined : title}
                   className={clsx(
                     'py-2 empty:max-lg:hidden lg:px-12 lg:py-4',
-                    isEnd && 'text-right',
+                    isEnd && 'xs:text-right',
                     index === 0
                       ? 'col-span-full max-lg:block max-lg:font-semibold'
-                      : 'items-center justify-between gap-x-12 [&:not([data-title])]:col-span-full before:mr-auto before:shrink-0 before:text-muted max-lg:flex max-lg:text-right max-lg:before:content-[attr(data-title)]',
+                      : 'items-center justify-between gap-x-12 [&:not([data-title])]:col-span-full before:mr-auto before:shrink-0 before:text-muted max-xs:before:block xs:max-lg:flex xs:max-lg:text-right max-lg:before:content-[attr(data-title)]',
                   )}
                 >
                   {cell(row)}
