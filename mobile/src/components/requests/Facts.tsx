@@ -38,7 +38,7 @@ export function ProcedureFacts({ facts }: FactsProps) {
   const lines = names.length > 1 ? names.map((name) => `• ${name}`) : names;
   return (
     <>
-      <ValueRow label={TRACKING_WORDS.procedures} value={lines.join('\n')} />
+      <ValueRow label={FILING_WORDS.steps.procedures.title} value={lines.join('\n')} />
       <ValueRow label={TRACKING_WORDS.teeth} value={facts.teeth.join(', ')} />
     </>
   );

@@ -1,4 +1,4 @@
-import { countEach } from '@/utils/countEach';
+import { countEach } from '@dental/domain/text/countEach';
 import { shortName } from '@/utils/names';
 import { useMembership } from '../members';
 import { usePlanCoverage } from './queries';

@@ -9,7 +9,7 @@ export const FILING_WORDS = inDeviceLanguage(
       steps: {
         start: { title: 'Novo pedido', hint: 'Leva poucos minutos, e fica salvo se você parar.' },
         dentist: { title: 'Dentista', hint: 'Copie os dados do recibo ou do orçamento.' },
-        procedures: { title: 'Tratamento', hint: 'Veja quanto deve voltar antes de enviar.' },
+        procedures: { title: 'Procedimentos', hint: 'Veja quanto deve voltar antes de enviar.' },
         documents: { title: 'Documentos', hint: 'Fotografe a folha inteira, com boa luz.' },
         payout: { title: 'Recebimento', hint: 'Onde você quer receber o dinheiro.' },
         review: { title: 'Revisão', hint: 'Confira tudo antes de enviar.' },

@@ -1,3 +1,4 @@
+import { countEach } from '@dental/domain/text/countEach';
 import { problemText } from '@dental/domain/text/problems';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
@@ -14,7 +15,6 @@ import { usePlanCoverage } from '@/hooks/requests/queries';
 import type { RequestValues } from '@/hooks/requests/form/values';
 import { LANGUAGE } from '@/locales/language';
 import { FILING_WORDS } from '@/locales/requests/filing';
-import { countEach } from '@/utils/countEach';
 import { describeProcedure, ProcedureSheet } from './ProcedureSheet';
 
 export function ProceduresField({ control }: { control: Control<RequestValues> }) {

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { PageFrame } from '@/components/app/PageFrame';
 import type { Draft } from '@/stores/drafts/format';
@@ -12,6 +13,8 @@ type DraftScreenProps = { id: string; kind: Draft['kind']; onFollow: () => void;
 export function DraftScreen({ id, kind, onFollow, children }: DraftScreenProps) {
   const draft = useDraft(id);
   const arrival = useTransfers((state) => state.arrivals[id]);
+  // A modal would also cover the screen that a tapped notification opens above this one.
+  const isFocused = useIsFocused();
   const isEditing = !arrival && (!draft || draft.stage === 'editing');
   // Only who has just pressed "send" waits under the outcome card. Who opens a queued item sees the item.
   const [wasEditedHere, setWasEditedHere] = useState(isEditing);
@@ -21,7 +24,7 @@ export function DraftScreen({ id, kind, onFollow, children }: DraftScreenProps) 
   return (
     <>
       {draft && !wasEditedHere ? <QueuedDraft draft={draft} /> : <PageFrame />}
-      {(arrival || wasEditedHere) && (
+      {isFocused && (arrival || wasEditedHere) && (
         <SendOutcome kind={kind} draft={draft} arrival={arrival} onFollow={onFollow} />
       )}
     </>
