@@ -7,6 +7,9 @@ import { inRoot } from '../../scripts/lib/run.mjs';
 /** Demo data as first seeded. Copying it is far cheaper than seeding again. */
 export const SEEDED_DIR = inRoot('.cache/seeded-demo');
 
+/** The built command, or an installed package's. */
+export const COMMAND = process.env.E2E_COMMAND ?? inRoot('dist/server/main.js');
+
 export async function freePort() {
   const probe = net.createServer().listen(0, '127.0.0.1');
   await once(probe, 'listening');
@@ -36,9 +39,8 @@ export class DemoServer {
   /** `settings` are environment variables, for this run alone. */
   async start(settings: Record<string, string> = {}) {
     if (this.process) return;
-    const command = process.env.E2E_COMMAND ?? inRoot('dist/server/main.js');
     const env = { PATH: process.env.PATH, PORT: String(this.port), DATA_DIR: this.dataDir, ...settings };
-    const child = spawn(process.execPath, [command, 'demo'], { env });
+    const child = spawn(process.execPath, [COMMAND, 'demo'], { env });
     this.process = child;
     await new Promise<void>((resolve, reject) => {
       child.stderr.on('data', (text) => (this.output += text));

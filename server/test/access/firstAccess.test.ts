@@ -1,36 +1,16 @@
-import { once } from 'node:events';
-import { text } from 'node:stream/consumers';
-import { SMTPServer } from 'smtp-server';
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
 import { signIn } from '../../src/cli/signIn';
 import { addFamily, CPFS, makeStorage, PASSWORD, startLive } from './install';
+import { startMailServer } from './surroundings';
 import { APP_REQUEST, connect, nextEvent, signInNewStaff, VERIFIER, visit } from './visitors';
 
-const inbox = [];
-/** SMTP statuses, one for each of the next messages. */
-const refusals = [];
-const smtp = new SMTPServer({
-  authOptional: true,
-  disabledCommands: ['STARTTLS'],
-  disableReverseLookup: true,
-  onRcptTo({ address }, _session, done) {
-    const responseCode = refusals.shift();
-    done(responseCode && Object.assign(new Error(`Not for ${address}`), { responseCode }));
-  },
-  async onData(message, { envelope }, done) {
-    inbox.push({ to: envelope.rcptTo[0].address, code: /Your code is (\d+)/.exec(await text(message))[1] });
-    done();
-  },
-});
+const smtp = await startMailServer();
+const { inbox, refusals } = smtp;
 let storage, server;
 
 beforeAll(async () => {
-  await once(smtp.listen(0, '127.0.0.1'), 'listening');
   storage = await makeStorage();
-  server = await startLive({
-    ...storage.settings,
-    SMTP_URL: `smtp://127.0.0.1:${smtp.server.address().port}`,
-  });
+  server = await startLive({ ...storage.settings, SMTP_URL: smtp.url });
   await addFamily(server.context);
 });
 beforeEach(() => void server.pass(16));

@@ -1,13 +1,12 @@
-import { execFileSync } from 'node:child_process';
 import { once } from 'node:events';
 import fs from 'node:fs';
 import http from 'node:http';
 import https from 'node:https';
-import path from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
 import { mayReturnTo } from '../../src/auth/redirects';
 import { readConfig } from '../../src/config';
 import { LIVE_SETTINGS, makeStorage, startLive } from './install';
+import { selfSignedCertificate } from './surroundings';
 import { connect, nextEvent, signInNewStaff } from './visitors';
 
 async function newStorage() {
@@ -57,16 +56,10 @@ test('the demo returns to Metro and Expo Go on this machine alone', () => {
 
 test('it serves https with its own certificate', async () => {
   const settings = await newStorage();
-  const [TLS_CERT_FILE, TLS_KEY_FILE] = ['cert.pem', 'key.pem'].map((name) =>
-    path.join(settings.DATA_DIR, name),
-  );
-  const request = 'req -x509 -newkey rsa:2048 -nodes -subj /CN=test -addext subjectAltName=IP:127.0.0.1';
-  execFileSync('openssl', [...request.split(' '), '-out', TLS_CERT_FILE, '-keyout', TLS_KEY_FILE], {
-    stdio: 'ignore',
-  });
-  const server = await startLive({ ...settings, TLS_CERT_FILE, TLS_KEY_FILE, TRUSTED_PROXIES: '' });
+  const certificate = selfSignedCertificate(settings.DATA_DIR);
+  const server = await startLive({ ...settings, ...certificate, TRUSTED_PROXIES: '' });
   const [response] = await once(
-    https.get(`${server.url}/health`, { ca: fs.readFileSync(TLS_CERT_FILE) }),
+    https.get(`${server.url}/health`, { ca: fs.readFileSync(certificate.TLS_CERT_FILE) }),
     'response',
   );
   expect(response.resume().statusCode).toBe(200);

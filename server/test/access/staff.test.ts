@@ -1,7 +1,8 @@
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { renewStaffCredentials } from '../../src/services/staffAccounts';
 import { addFamily, makeStorage, startLive } from './install';
-import { connect, nextEvent, signInNewStaff, totpOf } from './visitors';
+import { totpOf } from './surroundings';
+import { connect, nextEvent, signInNewStaff } from './visitors';
 
 let storage, server, admin;
 

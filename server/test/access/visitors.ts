@@ -1,9 +1,9 @@
-import { createHash, createHmac, randomUUID } from 'node:crypto';
-import { base32 } from '@better-auth/utils/base32';
+import { createHash, randomUUID } from 'node:crypto';
 import { io } from 'socket.io-client';
 import { onTestFinished } from 'vitest';
 import { signIn } from '../../src/cli/signIn';
 import { createStaffAccount } from '../../src/services/accounts';
+import { totpOf } from './surroundings';
 
 export const VERIFIER = 'v'.repeat(43);
 export const APP_REQUEST = {
@@ -24,15 +24,6 @@ export async function visit(server, page, form?, { address = '203.0.113.1', ...q
     },
   );
   return { status: response.status, headers: response.headers, html: await response.text() };
-}
-
-/** RFC 6238, as an authenticator app does it from the QR code's address. */
-export function totpOf(uri, now) {
-  const counter = Buffer.alloc(8);
-  counter.writeBigUInt64BE(BigInt(Math.floor(now / 30_000)));
-  const secret = base32.decode(new URL(uri).searchParams.get('secret'));
-  const digest = createHmac('sha1', secret).update(counter).digest();
-  return String((digest.readUInt32BE(digest[19] & 15) & 0x7fffffff) % 1e6).padStart(6, '0');
 }
 
 export async function signInNewStaff({ url, context }, role, name = 'Álvaro') {
