@@ -8,7 +8,7 @@ import { languageFor } from '../http/failures';
 import { asDownload } from '../http/files';
 import { viewerOf } from '../http/guard';
 import { found } from '../refusal';
-import { addDocuments, cancelRequest } from '../services/requests/answering';
+import { addDocuments, cancelRequest, refuseIfAnswered } from '../services/requests/answering';
 import { fileRequest, refuseIfFiled } from '../services/requests/filing';
 import { printRequest } from '../services/requests/printout';
 
@@ -71,13 +71,20 @@ export const requestRoutes: Routes = (api, context) => {
   api.post(
     '/requests/:id/documents',
     {
+      attachValidation: true,
       schema: {
         summary: 'Send the missing documents, which returns a request to review',
         body: documentRound,
         ...oneRequest,
       },
     },
-    (request) => addDocuments(context, viewerOf(request), request.params.id, request.body),
+    async (request) => {
+      const { params, body, validationError } = request;
+      if (!validationError) return addDocuments(context, viewerOf(request), params.id, body);
+      if ([params, body].every((named) => uuidParams.safeParse(named).success))
+        await refuseIfAnswered(context, viewerOf(request), params.id, body.id);
+      throw validationError;
+    },
   );
 
   api.get(

@@ -51,7 +51,7 @@ function withSameService(db: Db, request: RequestRow) {
     .limit(MAX_FLAGS_OF_A_KIND);
 }
 
-/** The filer's previous request, if it was to be paid elsewhere. */
+/** The filer's last approved request, or else their first, if it was to be paid elsewhere. Filing twice hides no change. */
 async function withOtherPayout(db: Db, { filedBy, createdAt, bank, pixKey }: RequestRow) {
   const family = db
     .select({ id: members.id })
@@ -68,7 +68,10 @@ async function withOtherPayout(db: Db, { filedBy, createdAt, bank, pixKey }: Req
         ne(requests.status, 'cancelled'),
       ),
     )
-    .orderBy(desc(requests.createdAt))
+    .orderBy(
+      sql`case when ${requests.approvedOn} is not null then ${requests.createdAt} end desc nulls last`,
+      requests.createdAt,
+    )
     .limit(1);
   return previous.filter((earlier) => earlier.pixKey !== pixKey || !isDeepStrictEqual(earlier.bank, bank));
 }

@@ -7,7 +7,7 @@ import type { Context } from '../../context';
 import { only, type Db } from '../../db/database';
 import { findMemberFile } from '../../db/members';
 import { attachFiles, moveRequests, type Move } from '../../db/requests/move';
-import { lockRequest, toRequest, type RequestRow } from '../../db/requests/read';
+import { findRequest, lockRequest, toRequest, type RequestRow } from '../../db/requests/read';
 import { requests, type StoredEvent } from '../../db/schema/requests';
 import { memberUploader, ownUploads } from '../../db/uploads';
 import { found } from '../../refusal';
@@ -68,3 +68,9 @@ export const addDocuments = (context: Context, viewer: string, id: string, round
       return { details: { roundId: round.id, roundUrls: urls }, changes: { attachmentUrls } };
     },
   });
+
+/** A round that cannot even be read is not what was sent under this id. */
+export async function refuseIfAnswered({ db }: Context, viewer: string, id: string, roundId: string) {
+  const request = await findRequest(db, viewer, id);
+  if (request?.history.some((event) => event.roundId === roundId.toLowerCase())) throw idReused();
+}
