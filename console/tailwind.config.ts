@@ -17,11 +17,12 @@ export default {
   content: ['./index.html', './src/**/*.{ts,tsx}'],
   theme: { ...tailwindTheme, screens, fontSize, extend: { borderColor: { DEFAULT: 'var(--line)' } } },
   plugins: [
-    plugin(({ addBase }) =>
+    plugin(({ addBase, addVariant }) => {
       addBase({
         ':root': colorVariables('light'),
         '@media (prefers-color-scheme: dark)': { ':root': colorVariables('dark') },
-      }),
-    ),
+      });
+      addVariant('touch', '@media (pointer: coarse)');
+    }),
   ],
 } satisfies Config;

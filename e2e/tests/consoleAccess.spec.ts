@@ -3,12 +3,12 @@ import { expect, LOGINS, signInToConsole, test } from '../support/fixtures';
 import { familyOf, fileRequest } from '../support/refundApi';
 
 const LOOKS = [
-  { colorScheme: 'light', width: 1280 },
-  { colorScheme: 'dark', width: 320 },
+  { colorScheme: 'light', width: 1280, textPercent: 100 },
+  { colorScheme: 'dark', width: 320, textPercent: 200 },
 ] as const;
 
-for (const { colorScheme, width } of LOOKS) {
-  test(`every console page is accessible and fits ${width} points, in ${colorScheme}`, async ({
+for (const { colorScheme, width, textPercent } of LOOKS) {
+  test(`every console page is accessible and fits ${width} points at ${textPercent}% text, in ${colorScheme}`, async ({
     page: desk,
     apiAs,
   }) => {
@@ -18,6 +18,8 @@ for (const { colorScheme, width } of LOOKS) {
     const { id } = await fileRequest(holder, `Clínica ${'Odontológica'.repeat(12)}`);
     await desk.setViewportSize({ width, height: 800 });
     await desk.emulateMedia({ colorScheme });
+    const devtools = await desk.context().newCDPSession(desk);
+    await devtools.send('Page.setFontSizes', { fontSizes: { standard: (16 * textPercent) / 100 } });
     const paths = [
       'requests',
       `requests/${id}`,
@@ -25,6 +27,7 @@ for (const { colorScheme, width } of LOOKS) {
       `chats/${member.id}`,
       'members',
       `members/${member.id}`,
+      'imports',
       'accounts',
       'audit',
       'nowhere',
@@ -38,6 +41,7 @@ for (const { colorScheme, width } of LOOKS) {
         width,
       );
     }
+    await expect(desk.locator('body')).toHaveCSS('font-size', `${(14 * textPercent) / 100}px`);
   });
 }
 

@@ -1,12 +1,10 @@
+import { channelOf, TYPING_LASTS_MS } from '@dental/domain/rules/chat';
 import type { ChatSignal } from '@dental/domain/wire/socket';
 import { useEffect, useState, useSyncExternalStore } from 'react';
 import { readInbox, readMessages } from '@/api/chat';
 import { KEYS } from '@/api/keys';
-import { channelOf } from '@/services/liveUpdates';
 import { socket, useConnection } from '@/services/socket';
 import { usePages } from './usePages';
-
-const TYPING_SHOWN_MS = 4000;
 
 export const useInbox = () => usePages(KEYS.inbox, readInbox);
 
@@ -24,7 +22,7 @@ function useIsTyping(channelId: string) {
       if (signal.channelId !== channelId || signal.by !== 'member') return;
       setIsTyping(true);
       clearTimeout(timer);
-      timer = window.setTimeout(() => setIsTyping(false), TYPING_SHOWN_MS);
+      timer = window.setTimeout(() => setIsTyping(false), TYPING_LASTS_MS);
     };
     const onMessage = (message: { channelId: string }) =>
       message.channelId === channelId && setIsTyping(false);

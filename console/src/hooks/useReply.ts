@@ -1,4 +1,5 @@
-import { MAX_UPLOAD_BYTES } from '@dental/domain/rules/limits';
+import { TYPING_EVERY_MS } from '@dental/domain/rules/chat';
+import { MAX_UPLOAD_BYTES, MAX_UPLOAD_MB } from '@dental/domain/rules/limits';
 import type { NewMessage } from '@dental/domain/wire/chat';
 import { useMutation } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
@@ -10,8 +11,6 @@ import { addMessage } from '@/services/liveUpdates';
 import { socket, useConnection } from '@/services/socket';
 import { replyDrafts } from '@/stores/work';
 
-const TYPING_SIGNAL_MS = 2000;
-
 async function deliver(message: NewMessage) {
   const result = await socket
     .timeout(TIMEOUT_MS)
@@ -22,7 +21,7 @@ async function deliver(message: NewMessage) {
 }
 
 async function attach(file: File) {
-  if (file.size > MAX_UPLOAD_BYTES) throw new Error(CHAT_WORDS.tooLarge(MAX_UPLOAD_BYTES / 2 ** 20));
+  if (file.size > MAX_UPLOAD_BYTES) throw new Error(CHAT_WORDS.tooLarge(MAX_UPLOAD_MB));
   return { name: file.name, url: await uploadFile(file) };
 }
 
@@ -41,7 +40,7 @@ export function useReply(memberId: string) {
 
   function type(typed: string) {
     keep(typed);
-    if (!isConnected || Date.now() - signalledAt.current < TYPING_SIGNAL_MS) return;
+    if (!isConnected || Date.now() - signalledAt.current < TYPING_EVERY_MS) return;
     signalledAt.current = Date.now();
     socket.emit('typing', { memberId });
   }

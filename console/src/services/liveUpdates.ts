@@ -7,8 +7,6 @@ import { connect, socket } from './socket';
 
 const BURST_MS = 200;
 
-export const channelOf = (memberId: string) => `chat:${memberId}`;
-
 /** Reads lists again once for a whole burst of changes, such as a paid batch. */
 function refresher(...keys: QueryKey[]) {
   let timer: number | undefined;

@@ -63,7 +63,7 @@ export const ESTIMATE_WORDS = localized<EstimateWords>(
   {
     toBeAssessed: 'A ser avaliado',
     limitedBy: {
-      amount: 'Limitado ao valor pago.',
+      amount: 'Limitado ao valor pago ou orçado.',
       reference: 'Limitado ao valor de referência do plano para estes procedimentos.',
       cap: 'Limitado ao que resta do teto anual do plano.',
     },
@@ -76,7 +76,7 @@ export const ESTIMATE_WORDS = localized<EstimateWords>(
   {
     toBeAssessed: 'To be assessed',
     limitedBy: {
-      amount: 'Limited by the amount paid.',
+      amount: 'Limited by the amount paid or quoted.',
       reference: "Limited by the plan's reference value for these procedures.",
       cap: "Limited by what is left of the plan's yearly cap.",
     },

@@ -1,8 +1,9 @@
 import type { ErrorBody } from '@dental/domain/wire/common';
 import type { AuthorizeQuery } from '@dental/domain/wire/session';
 import { LOGIN_WORDS, MIN_PASSWORD_LENGTH } from '../text/login';
+import { field } from './field';
 import { html, type Markup } from './html';
-import { field, layout, type Reader } from './layout';
+import { layout, type Reader } from './layout';
 
 export const LOGIN_PATHS = {
   signIn: '/session/authorize',

@@ -54,7 +54,7 @@ export function Sidebar({ account }: { account: StaffAccount }) {
             </>
           )}
         </nav>
-        <ShortcutsButton className={clsx(linkLook({ isActive: false }), 'max-md:hidden')} />
+        <ShortcutsButton className={clsx(linkLook({ isActive: false }), 'touch:hidden')} />
         <div className="flex items-center justify-between gap-x-4 border-t py-8 max-xl:pl-12 xl:flex-col">
           <p
             title={`${account.name} · ${SESSION_WORDS.role[account.role]}`}

@@ -47,7 +47,7 @@ export function FileViewer({ urls, className }: { urls: string[]; className: str
         <IconButton
           label={WORDS.fullScreen}
           icon={Maximize}
-          className="ml-auto max-md:hidden"
+          className="ml-auto touch:hidden"
           onClick={() =>
             document.fullscreenElement ? document.exitFullscreen() : frame.current?.requestFullscreen()
           }
@@ -58,7 +58,7 @@ export function FileViewer({ urls, className }: { urls: string[]; className: str
             download={url.split('/').at(-1)}
             aria-label={WORDS.download}
             title={WORDS.download}
-            className={buttonLook({ variant: 'ghost', tone: 'neutral' }, 'shrink-0 max-md:ml-auto')}
+            className={buttonLook({ variant: 'ghost', tone: 'neutral' }, 'shrink-0 touch:ml-auto')}
           >
             <Download />
           </a>
@@ -69,7 +69,12 @@ export function FileViewer({ urls, className }: { urls: string[]; className: str
           {(src) =>
             isPdf(url) ? (
               // Chromium's password prompt is 512 points wide, and a narrower frame would cut it.
-              <iframe title={name} src={`${src}#navpanes=0&view=FitH`} className="size-full min-w-[516px]" />
+              <iframe
+                title={name}
+                src={`${src}#navpanes=0&view=FitH`}
+                tabIndex={0}
+                className="size-full min-w-[516px]"
+              />
             ) : (
               <ZoomableImage src={src} name={name} />
             )

@@ -16,7 +16,7 @@ export function Cautions({ review: { flags, estimate, member, contract } }: { re
   if (!flags.length && !warnings.length) return null;
   return (
     <Banner tone="warning" title={WORDS.check}>
-      <ul className="flex flex-col gap-4">
+      <ul className="flex flex-col divide-y divide-[--tint] *:py-4 last:*:pb-0">
         {[...new Set(flags.map(({ kind }) => kind))].map((kind) => (
           <li key={kind} className="flex flex-wrap gap-x-8 gap-y-4">
             {WORDS.flags[kind]}{' '}

@@ -1,25 +1,18 @@
 import { formatMoney, formatReais } from '@dental/domain/input/money';
 import type { Review } from '@dental/domain/wire/staffRequests';
-import clsx from 'clsx';
-import { useRef } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Chip, Chips } from '@/components/ui/Chips';
 import { Field, TextArea } from '@/components/ui/Field';
 import { fieldOf } from '@/hooks/forms';
 import { decisionsFor, needsOpening, type Mover } from '@/hooks/review';
 import { useDecisionForm } from '@/hooks/useDecisionForm';
-import { useShortcut } from '@/hooks/useShortcut';
 import { DECISION_WORDS as WORDS } from '@/locales/decision';
 import { COMMON_DOCUMENTS } from '@/locales/stockPhrases';
-import { TONE_CLASSES } from '@/theme/tones';
-
-const TONES = { approved: 'brand', pending_docs: 'warning', denied: 'alert' } as const;
+import { DECISION_TONES, DecisionChoice } from './DecisionChoice';
 
 export function DecisionForm({ review, mover }: { review: Review; mover: Mover }) {
   const { form, status, approvedBRL, submit, ...decision } = useDecisionForm(review, mover);
   const isOpening = mover.variables?.status === 'in_review';
-  const choices = useRef<HTMLDivElement>(null);
-  useShortcut('d', () => choices.current?.querySelector<HTMLElement>(':checked')?.focus());
 
   return (
     <form
@@ -33,31 +26,7 @@ export function DecisionForm({ review, mover }: { review: Review; mover: Mover }
         else if (event.target instanceof HTMLInputElement) event.preventDefault();
       }}
     >
-      <div
-        ref={choices}
-        role="radiogroup"
-        aria-label={WORDS.decision}
-        className="flex rounded-control border border-field-line p-2 max-xs:flex-col"
-      >
-        {decisionsFor(review.request).map((choice) => (
-          <label
-            key={choice}
-            className={clsx(
-              'relative flex min-h-48 flex-auto items-center justify-center rounded-control px-4 text-center font-medium outline-2 outline-brand has-[:focus-visible]:outline md:min-h-32',
-              TONE_CLASSES[TONES[choice]],
-              choice === status ? 'bg-[--tint] font-semibold text-[--tone]' : 'hover:bg-line',
-            )}
-          >
-            <input
-              type="radio"
-              value={choice}
-              className="absolute inset-0 size-full cursor-pointer opacity-0"
-              {...form.register('status')}
-            />
-            {WORDS.choice[choice]}
-          </label>
-        ))}
-      </div>
+      <DecisionChoice choices={decisionsFor(review.request)} field={form.register('status')} />
       {status === 'approved' && (
         <Field
           label={WORDS.amount}
@@ -98,7 +67,7 @@ export function DecisionForm({ review, mover }: { review: Review; mover: Mover }
       <TextArea label={WORDS.note} rows={1} {...fieldOf(form, 'note')} />
       <Button
         type="submit"
-        tone={TONES[status]}
+        tone={DECISION_TONES[status]}
         label={
           status === 'approved' && approvedBRL
             ? `${WORDS.send.approved} ${formatReais(approvedBRL)}`

@@ -1,6 +1,6 @@
 import { bankName } from '@dental/domain/input/banks';
 import { formatDate } from '@dental/domain/input/dates';
-import { formatCpf, formatPhone, formatTaxId } from '@dental/domain/input/display';
+import { formatCpf, formatPixKey, formatTaxId } from '@dental/domain/input/display';
 import { formatReais } from '@dental/domain/input/money';
 import { countEach } from '@dental/domain/text/countEach';
 import { MEMBER_WORDS } from '@dental/domain/text/members';
@@ -76,20 +76,12 @@ export const BeneficiaryCard = ({ review: { member, plan } }: { review: Review }
   </Card>
 );
 
-const PIX_KEY_FORMATS = {
-  cpf: formatTaxId,
-  cnpj: formatTaxId,
-  phone: formatPhone,
-  email: String,
-  random: String,
-};
-
 export const PayoutCard = ({ request: { bank, pixKey, pixKeyType } }: { request: ReimbursementRequest }) => (
   <Card title={WORDS.payout}>
     <Facts
       facts={
         pixKey && pixKeyType
-          ? [[WORDS.pixKey(PIX_KEY_TYPE_NAMES[LANGUAGE][pixKeyType]), PIX_KEY_FORMATS[pixKeyType](pixKey)]]
+          ? [[WORDS.pixKey(PIX_KEY_TYPE_NAMES[LANGUAGE][pixKeyType]), formatPixKey(pixKeyType, pixKey)]]
           : [
               [WORDS.bank, bank && [bank.code, bankName(bank.code)].filter(Boolean).join(' · ')],
               [WORDS.branch, bank?.branch],

@@ -7,11 +7,11 @@ type StatusChipProps = { label: string; tone: AnyTone; icon: LucideIcon };
 export const StatusChip = ({ label, tone, icon: Icon }: StatusChipProps) => (
   <span
     className={clsx(
-      'inline-flex items-center gap-4 rounded-sheet text-left xs:whitespace-nowrap bg-[--tint] px-8 py-4 align-middle text-caption font-semibold text-[--tone]',
+      'inline-flex items-baseline gap-4 rounded-sheet text-left xs:whitespace-nowrap bg-[--tint] px-8 py-4 align-middle text-caption font-semibold text-[--tone]',
       TONE_CLASSES[tone],
     )}
   >
-    <Icon />
+    <Icon className="self-center" />
     {label}
   </span>
 );

@@ -17,7 +17,7 @@ type TableProps<Row> = {
 export function Table<Row>({ label, columns, rows, keyOf }: TableProps<Row>) {
   return (
     <div className={clsx(SURFACE, 'overflow-x-auto')}>
-      <table aria-label={label} className="w-full tabular-nums max-lg:block">
+      <table aria-label={label} className="w-full tabular-nums max-lg:block max-lg:[overflow-wrap:anywhere]">
         <thead className="border-b bg-recessed text-caption text-muted max-lg:hidden">
           <tr>
             {columns.map(({ title, isEnd }) => (
@@ -42,7 +42,7 @@ export function Table<Row>({ label, columns, rows, keyOf }: TableProps<Row>) {
                     isEnd && 'xs:text-right',
                     index === 0
                       ? 'col-span-full max-lg:block max-lg:font-semibold'
-                      : 'items-center justify-between gap-x-12 [&:not([data-title])]:col-span-full before:mr-auto before:shrink-0 before:text-muted max-xs:before:block xs:max-lg:flex xs:max-lg:text-right max-lg:before:content-[attr(data-title)]',
+                      : 'items-baseline justify-between gap-x-12 [&:not([data-title])]:col-span-full before:mr-auto before:shrink-0 before:text-muted max-xs:before:block xs:max-lg:flex xs:max-lg:text-right max-lg:before:content-[attr(data-title)]',
                   )}
                 >
                   {cell(row)}
