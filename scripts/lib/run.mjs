@@ -19,6 +19,10 @@ export function run(program, args, env = {}) {
 }
 
 // An outer `npm install --global` or `npm pack --dry-run` hands its flags down, and they are not meant for this one.
-const OWN_FLAGS = { npm_config_global: undefined, npm_config_dry_run: undefined };
+const OWN_FLAGS = {
+  npm_config_global: undefined,
+  npm_config_install_links: undefined,
+  npm_config_dry_run: undefined,
+};
 
 export const npm = (args, env) => run('npm', args, { ...OWN_FLAGS, ...env });

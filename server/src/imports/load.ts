@@ -4,7 +4,7 @@ import { sql } from 'drizzle-orm';
 import type { Db } from '../db/database';
 import { BATCH_ROWS, Batches } from './batches';
 import type { AnyLoader } from './loaders';
-import { idsOf, type Pair, type Run } from './loaders/loader';
+import { idsOf, type Pair, type Checking, type Saving } from './loaders/loader';
 import type { Numbered } from './reading/rows';
 import { isAmong, saveRecords } from './records';
 
@@ -32,7 +32,7 @@ const changesRecord = <Values>(loader: AnyLoader<Values>, { values, stored }: Pa
 /** Checks every row against the records, and finds those that change one. It locks and writes nothing. */
 export async function compare<Values extends Keyed>(
   loader: AnyLoader<Values>,
-  run: Run,
+  run: Checking,
   file: Batches<Numbered<Values>>,
   onProgress: OnProgress,
 ) {
@@ -55,10 +55,10 @@ export async function compare<Values extends Keyed>(
   return { counts, changes: [first, later] };
 }
 
-/** `run.db` is a transaction. Gives the members whose open apps should hear of it. */
+/** Gives the members whose open apps should hear of it. */
 export async function save<Values extends Keyed>(
   loader: AnyLoader<Values>,
-  run: Run,
+  run: Saving,
   changes: Batches<Numbered<Values>>[],
   onProgress: OnProgress,
 ) {

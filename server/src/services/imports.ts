@@ -20,35 +20,42 @@ export type ImportOrder<Kind = ImportKind> = {
   onProgress?: OnProgress;
 };
 
-async function run<Kind extends ImportKind>(
-  context: Context,
-  order: ImportOrder<Kind>,
-): Promise<ImportReport> {
-  const { kind, dryRun, by, onProgress = () => undefined } = order;
+type Order<Kind> = Required<ImportOrder<Kind>>;
+
+/** Only imports write what is checked, so this needs no transaction, which would hold the embedded database. */
+async function check<Kind extends ImportKind>({ db, now }: Context, { kind, file, onProgress }: Order<Kind>) {
   const loader = LOADERS[kind]();
   const faults = new Faults();
   const rows = new Batches<Numbered<ImportRow<Kind>>>();
-  const { idsInFile, ignoredColumns } = await readRows(kind, order.file, faults, (row) => {
+  const { idsInFile, ignoredColumns } = await readRows(kind, file, faults, (row) => {
     rows.add(row);
     loader.note?.(row.values);
     if (rows.size % BATCH_ROWS === 0) onProgress({ stage: 'reading', done: rows.size });
   });
-
-  // Only imports write what is checked. So checking needs no transaction, which would hold the embedded database.
-  const now = context.now();
-  const job = { db: context.db, now: now.toISOString(), faults, idsInFile };
-  const { counts, changes } = await compare(loader, job, rows, onProgress);
+  const run = { db, now: now().toISOString(), faults, idsInFile };
+  const { counts, changes } = await compare(loader, run, rows, onProgress);
   faults.refuseIfAny();
-  if (dryRun) return { ...counts, ignoredColumns };
+  return { report: { ...counts, ignoredColumns }, changes };
+}
 
-  const affected = await context.db.transaction(async (tx) => {
-    const target = `${kind}: +${counts.created} ~${counts.updated} =${counts.unchanged}`;
-    await recordAudit(tx, by, now, { action: 'import.run', target });
-    return save(loader, { ...job, db: tx }, changes, onProgress);
+async function checkAndSave<Kind extends ImportKind>(
+  context: Context,
+  order: Order<Kind>,
+): Promise<ImportReport> {
+  const { kind, by, onProgress } = order;
+  const { report, changes } = await check(context, order);
+  if (order.dryRun) return report;
+
+  const loader = LOADERS[kind]();
+  const now = context.now();
+  const affected = await context.db.transaction(async (db) => {
+    const target = `${kind}: +${report.created} ~${report.updated} =${report.unchanged}`;
+    await recordAudit(db, by, now, { action: 'import.run', target });
+    return save(loader, { db, now: now.toISOString() }, changes, onProgress);
   });
   for await (const memberIds of affected)
     context.hub.announce(memberIds.map(memberRoom), loader.subjects ?? []);
-  return { ...counts, ignoredColumns };
+  return report;
 }
 
 const importing = new WeakSet<Context>();
@@ -58,7 +65,9 @@ export async function importFile(context: Context, order: ImportOrder) {
   if (importing.has(context)) throw importRunning();
   importing.add(context);
   try {
-    return await inTurn(context.database, 'import', () => run(context, order));
+    return await inTurn(context.database, 'import', () =>
+      checkAndSave(context, { onProgress: () => undefined, ...order }),
+    );
   } finally {
     importing.delete(context);
   }

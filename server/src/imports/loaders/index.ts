@@ -26,7 +26,7 @@ const glossaryLoader = (): Loader<ImportRow<'glossary'>, typeof glossary> => ({
 
 export type AnyLoader<Values> = Loader<Values, KeyedTable, Record<string, unknown>>;
 
-/** Each import makes its own, as a loader remembers the rows that it has seen. */
+/** A loader remembers the rows that it has seen, so checking and saving each make their own. */
 export const LOADERS: { [Kind in ImportKind]: () => AnyLoader<ImportRow<Kind>> } = {
   plans: planLoader,
   coverage: coverageLoader,

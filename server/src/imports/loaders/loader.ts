@@ -11,8 +11,9 @@ import type { Numbered } from '../reading/rows';
 /** A row beside the record that has its id, if any. */
 export type Pair<Values, Stored> = Numbered<Values> & { stored: Stored | undefined };
 
-/** One import, as a loader sees it. */
-export type Run = { db: Db; now: string; faults: Faults; idsInFile: Pick<Set<string>, 'has'> };
+/** One import, as a loader sees it. While it saves, `db` is its transaction. */
+export type Saving = { db: Db; now: string };
+export type Checking = Saving & { faults: Faults; idsInFile: Pick<Set<string>, 'has'> };
 
 /** How one kind of row becomes a record. Each step gets a batch of rows. */
 export type Loader<Values, Table extends KeyedTable, Stored = Table['$inferSelect']> = {
@@ -20,7 +21,7 @@ export type Loader<Values, Table extends KeyedTable, Stored = Table['$inferSelec
   /** Sees every row of the file before any is checked. */
   note?(values: Values): void;
   /** Names what the rows get wrong about each other and about the records. Writes nothing. */
-  check?(pairs: Pair<Values, Stored>[], run: Run): Promise<void>;
+  check?(pairs: Pair<Values, Stored>[], run: Checking): Promise<void>;
   /** The fields to store. Every row of a file names the same ones; an undefined one stays as it is. */
   toRecord(values: Values, stored: Stored | undefined): Partial<Stored>;
   /** Rows that others refer to, and that must be saved before them. */
@@ -30,7 +31,7 @@ export type Loader<Values, Table extends KeyedTable, Stored = Table['$inferSelec
     pair: Pair<Values, Stored>,
   ): Extract<keyof ImportReport, 'withoutCoordinates' | 'outdated'> | undefined;
   /** Runs on what was just saved, and gives the members whose open apps should read `subjects` again. */
-  afterSave?(pairs: Pair<Values, Stored>[], run: Run): Promise<string[]>;
+  afterSave?(pairs: Pair<Values, Stored>[], run: Saving): Promise<string[]>;
   subjects?: ChangedSubject[];
 };
 
@@ -39,7 +40,7 @@ export const idsOf = (pairs: Numbered<{ id: string }>[]) => pairs.map(({ values 
 /** Names each row whose `field` is the id of nothing in `table`. */
 export async function checkReferences<Field extends string>(
   pairs: Numbered<Record<NoInfer<Field>, string>>[],
-  { db, faults }: Run,
+  { db, faults }: Checking,
   [field, table, problem]: [Field, KeyedTable, ImportProblem],
 ) {
   const wanted = [...new Set(pairs.map(({ values }) => values[field]))];

@@ -4,7 +4,7 @@ import { formatCpf } from '@dental/domain/input/display';
 import { members } from '../../db/schema/members';
 import { contracts } from '../../db/schema/plans';
 import { isAmong } from '../records';
-import { checkReferences, idsOf, membersAndHolders, type Loader, type Pair, type Run } from './loader';
+import { checkReferences, idsOf, membersAndHolders, type Loader, type Pair, type Checking } from './loader';
 import { uniqueKey } from './unique';
 
 type Values = ImportRow<'members'>;
@@ -12,7 +12,7 @@ type Stored = typeof members.$inferSelect;
 /** Each holder's contract, by the holder's id. */
 type HolderContracts = Map<string, string>;
 
-function membersBy({ db }: Run, field: 'id' | 'cpf' | 'holderId', wanted: string[]) {
+function membersBy({ db }: Checking, field: 'id' | 'cpf' | 'holderId', wanted: string[]) {
   const { id, cpf, role, holderId, contractId } = members;
   return db
     .select({ id, cpf, role, holderId, contractId })
@@ -21,7 +21,7 @@ function membersBy({ db }: Run, field: 'id' | 'cpf' | 'holderId', wanted: string
 }
 
 /** A holder sees their dependents' records, so a wrong link would show one family to another. */
-async function checkHolders(pairs: Pair<Values, Stored>[], run: Run, holdersInFile: HolderContracts) {
+async function checkHolders(pairs: Pair<Values, Stored>[], run: Checking, holdersInFile: HolderContracts) {
   const { idsInFile, faults } = run;
   const elsewhere = pairs.flatMap(({ values: { holderId } }) =>
     holderId && !idsInFile.has(holderId) ? holderId : [],
