@@ -87,7 +87,7 @@ test('an upload cut midway is sent again', async ({ page, server, apiAs }) => {
     });
   await throttle(10_000);
   await form.attach(page, [await receiptPhoto('receipt.jpg', { width: 1200, height: 1600, grain: 20 })]);
-  await expect(shown(page, /^Uploading… [1-9]\d?%$/)).toBeVisible();
+  await expect(shown(page, /^Uploading [1-9]\d?%$/)).toBeVisible();
   await form.fillFromDocuments(page);
   await button(page, 'Submit request').click();
   await expect(page.getByRole('dialog', { name: 'Sending…' })).toBeVisible();

@@ -3,6 +3,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { getPendingResultAsync } from 'expo-image-picker';
 import { router } from 'expo-router';
 import * as SecureStore from 'expo-secure-store';
+import { AppState } from 'react-native';
 import { STALL_MS } from '@/api/uploads';
 import { keyValue } from '@/device/keyValue';
 import { blankAnswers, payoutOf } from '@/hooks/requests/form/values';
@@ -84,6 +85,22 @@ test('a failing item backs off for as long as it takes, uploads once, and blocks
   expect(getDraft(bad).stage).toBe('in_doubt');
   expect(await takeBack(bad)).toBe(true);
   expect(getDraft(bad).stage).toBe('editing');
+});
+
+test('a return to the foreground ends the wait', async () => {
+  let answer = failure(429);
+  scriptServer({ 'POST /requests': () => answer });
+  const listeners = jest.spyOn(AppState, 'addEventListener');
+  await startApp();
+  const id = await writeDraft();
+  await enqueue(id);
+  await settle(600_000);
+  expect(getDraft(id)).toBeDefined();
+
+  answer = [201, { ...REQUEST, id }];
+  listeners.mock.calls.forEach(([, listener]) => listener('active'));
+  await settle();
+  expect(getDraft(id)).toBeUndefined();
 });
 
 test('an upload lives as long as it moves, and is cut when it stalls', async () => {

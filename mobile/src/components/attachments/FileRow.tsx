@@ -44,7 +44,10 @@ export function FileRow({ file, position, onRetry, onRemove }: FileRowProps) {
           <IconButton icon={Trash} tone="muted" label={ATTACHMENT_WORDS.remove(label)} onPress={onRemove} />
         )}
       </View>
-      <FieldNote error={file.refusal ?? undefined} />
+      <FieldNote
+        error={file.refusal ?? undefined}
+        hint={upload === 'failed' ? ATTACHMENT_WORDS.failedHint : undefined}
+      />
     </View>
   );
 }

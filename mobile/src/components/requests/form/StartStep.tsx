@@ -27,8 +27,8 @@ export function StartStep({ form: { control, setValue }, onNext }: StepProps) {
           <Banner tone="brand" message={FILING_WORDS.fromPrior}>
             <Button
               label={FILING_WORDS.unlink}
-              variant="ghost"
-              className="-ml-16 self-start"
+              variant="outline"
+              className="mt-8"
               onPress={() => setValue('priorRequestId', null)}
             />
           </Banner>
