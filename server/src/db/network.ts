@@ -91,10 +91,11 @@ async function byName(
   db: Db,
   filter: SQL | undefined,
   origin: Position | undefined,
-  cursor: string | undefined,
+  { cep, cursor }: ProviderQuery,
 ) {
   const after = readCursor(cursor, z.tuple([textKey, textKey]));
-  const name = sql`${searchName} collate "C"`;
+  // A CEP has few providers, yet the planner may walk every name to find them. No index fits `concat`.
+  const name = sql`${cep ? sql`concat(${searchName})` : searchName} collate "C"`;
   // The ids come from a name index alone, so a long walk along it reads no provider.
   const ids = db
     .select({ id: providers.id })
@@ -114,10 +115,8 @@ async function byName(
   );
 }
 
-export async function searchProviders(
-  db: Db,
-  { lat, lng, specialty, q, city, uf, cep, sort, cursor }: ProviderQuery,
-) {
+export async function searchProviders(db: Db, query: ProviderQuery) {
+  const { lat, lng, specialty, q, city, uf, cep, sort, cursor } = query;
   const origin = lat === undefined || lng === undefined ? undefined : { lat, lng };
   const wanted = and(
     isActive,
@@ -130,7 +129,7 @@ export async function searchProviders(
   const filter = cep ? and(wanted, await sharesLongestPrefix(db, wanted, cep)) : wanted;
   return origin && sort !== 'name'
     ? nearestFirst(db, filter, origin, cursor)
-    : byName(db, filter, origin, cursor);
+    : byName(db, filter, origin, query);
 }
 
 /** One spelling of each specialty that an active provider has. */
