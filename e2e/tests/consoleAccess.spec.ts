@@ -47,10 +47,11 @@ for (const { colorScheme, width, textPercent } of LOOKS) {
 
 test('a page that cannot load says so, and loads on a retry', async ({ openConsole }) => {
   const desk = await openConsole();
-  await desk.route('**/staff/batches', (route) => route.abort());
-  await desk.getByRole('link', { name: 'Payments' }).click();
+  // A member's file, since a list would also load again by itself.
+  await desk.route('**/staff/members/marina', (route) => route.abort());
+  await desk.goto('/console/members/marina');
   await expect(desk.getByRole('alert')).toContainText('The server did not answer.');
   await desk.unrouteAll();
   await desk.getByRole('button', { name: 'Try again' }).click();
-  await expect(desk.getByRole('button', { name: 'Create batch' })).toBeVisible();
+  await expect(desk.getByRole('button', { name: 'Issue access code' })).toBeVisible();
 });
