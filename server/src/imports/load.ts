@@ -71,7 +71,7 @@ export async function save<Values extends Keyed>(
       const locked = pairUp(rows, await storedQuery(run.db, loader, rows).for('no key update'));
       const pairs = locked.filter((pair) => changesRecord(loader, pair));
       const records = pairs.map(({ values, stored }) => loader.toRecord(values, stored));
-      await saveRecords(run.db, loader.table, records);
+      await saveRecords(run.db, loader.table, records, loader.fixedColumns);
       for (const memberId of new Set(await loader.afterSave?.(pairs, run))) affected.add(memberId);
       onProgress({ stage: 'saving', done: (done += rows.length), total });
     }

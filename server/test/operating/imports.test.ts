@@ -1,12 +1,15 @@
 import { parseCpf } from '@dental/domain/input/identifiers';
+import { MAX_IMPORT_BYTES } from '@dental/domain/wire/imports';
 import { eq } from 'drizzle-orm';
 import { zipSync, strToU8 } from 'fflate';
 import iconv from 'iconv-lite';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import writeWorkbook from 'write-excel-file/node';
+import { signIn } from '../../src/cli/signIn';
 import { members } from '../../src/db/schema/members';
 import { notifications } from '../../src/db/schema/notifications';
-import { makeStorage, startLive } from '../access/install';
+import { createMemberAccount } from '../../src/services/accounts';
+import { CPFS, makeStorage, PASSWORD, startLive } from '../access/install';
 import { signInNewStaff } from '../access/visitors';
 
 const HEADER = 'id,cpf,name,birthDate,role,holderId,contractId,cardNumber,validUntil,cep';
@@ -135,8 +138,16 @@ test('what a member edited survives', async () => {
 });
 
 test('providers may lack coordinates, but not lie abroad', async () => {
-  const file = ['id;type;name;lat;lng', 'D1;clinic;Sé;-23,55;-46,63', 'D2;dentist;Ana;;'];
+  const file = [
+    'id;type;name;lat;lng;city;cep',
+    'D1;clinic;Sé;-23,55;-46,63',
+    'D2;dentist;Ana;;;Ji-Paraná;76900-058',
+  ];
   expect(await send('providers', file)).toEqual({ ...counts(2, 0, 0), withoutCoordinates: 1 });
+  await createMemberAccount(server.context, { cpf: CPFS.holder, password: PASSWORD });
+  const member = await signIn(server.url, CPFS.holder, PASSWORD);
+  for (const query of ['city=ji-parana', 'cep=76900058', 'q=ana'])
+    expect((await server.call(`GET /providers?${query}`, member)).body.items).toMatchObject([{ id: 'D2' }]);
   expect((await send('providers', [...file, 'D3;clinic;Rio;22,9;-43,2'])).rows).toMatchObject([
     { row: 4, column: 'lat' },
   ]);
@@ -172,6 +183,7 @@ test('rows that span many batches see each other, and a late fault saves none', 
 
 test('what is too large, or no table, is refused', async () => {
   const swollen = zipSync({ 'xl/worksheets/sheet1.xml': strToU8(' '.repeat(30e6)) });
+  expect((await send('plans', Buffer.alloc(MAX_IMPORT_BYTES + 1, 'a'))).status).toBe(413);
   expect((await send('plans', swollen)).status).toBe(413);
   expect((await send('plans', swollen.subarray(0, 500))).status).toBe(415);
   expect((await send('plans', '%PDF-1.7\n')).status).toBe(415);

@@ -18,6 +18,8 @@ export type Checking = Saving & { faults: Faults; idsInFile: Pick<Set<string>, '
 /** How one kind of row becomes a record. Each step gets a batch of rows. */
 export type Loader<Values, Table extends KeyedTable, Stored = Table['$inferSelect']> = {
   table: Table;
+  /** Unique columns that never change. Merely setting one would hold up every new row that refers to the record. */
+  fixedColumns?: string[];
   /** Sees every row of the file before any is checked. */
   note?(values: Values): void;
   /** Names what the rows get wrong about each other and about the records. Writes nothing. */

@@ -63,6 +63,7 @@ export function memberLoader(): Loader<Values, typeof members> {
   const holdersInFile: HolderContracts = new Map();
   return {
     table: members,
+    fixedColumns: ['cpf'],
     note({ id, role, contractId }) {
       if (role === 'holder') holdersInFile.set(id, contractId);
     },

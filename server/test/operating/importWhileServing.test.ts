@@ -1,0 +1,67 @@
+import fs from 'node:fs';
+import path from 'node:path';
+import { sql } from 'drizzle-orm';
+import { describe, expect, onTestFinished, test } from 'vitest';
+import { signIn } from '../../src/cli/signIn';
+import { createMemberAccount } from '../../src/services/accounts';
+import { addFamily, CPFS, PASSWORD, startLive } from '../access/install';
+import { connect, nextEvent } from '../access/visitors';
+import { command, newInstall } from './commands';
+
+const cpf = CPFS.holder;
+
+async function serveOneMember() {
+  const settings = await newInstall();
+  const server = await startLive(settings);
+  onTestFinished(server.close);
+  await addFamily(server.context);
+  await createMemberAccount(server.context, { cpf, password: PASSWORD });
+  const token = await signIn(server.url, cpf, PASSWORD);
+
+  function importLines(kind, ...lines) {
+    const file = path.join(settings.DATA_DIR, 'import.csv');
+    fs.writeFileSync(file, lines.join('\n'));
+    return command(settings, 'import', kind, file);
+  }
+  const readCard = async () => (await server.call('POST /session/match', token, { cpf })).body;
+  return { db: server.context.db, phone: await connect(server, token), importLines, readCard };
+}
+
+// The embedded database takes no command while its server runs.
+describe.runIf(process.env.TEST_DATABASE_URL)("a command's import beside a running server", () => {
+  test('a suspension reaches an open app', async () => {
+    const { phone, importLines, readCard } = await serveOneMember();
+    const changed = nextEvent(phone, 'changed');
+    await importLines('contracts', 'id;segmento;plano;situação', 'contract;individual;plan;suspenso');
+    expect(await changed).toEqual(['membership']);
+    expect((await readCard()).contract.status).toBe('suspended');
+  });
+
+  test('a member whose row is being saved reads their card and writes to support', async () => {
+    const { db, phone, importLines, readCard } = await serveOneMember();
+    const isHeld = async () =>
+      (
+        await db.execute(
+          sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`,
+        )
+      ).rowCount;
+    let importing;
+    await db.transaction(async (tx) => {
+      // Holders are saved first, so this stops the import between the holder's row and the commit.
+      await tx.execute(sql`select from members where id = 'ownAddress' for no key update`);
+      importing = importLines(
+        'members',
+        'id;cpf;name;birthDate;role;holderId;contractId;cardNumber;validUntil',
+        `holder;${cpf};Novo Nome;01/01/1990;titular;;contract;1;31/12/2099`,
+        `ownAddress;${CPFS.ownAddress};Outro Nome;01/01/1990;dependente;holder;contract;2;31/12/2099`,
+      );
+      await expect.poll(isHeld, { timeout: 100_000 }).toBe(1);
+      expect((await readCard()).member.name).toBe('Conceição holder');
+      const echo = nextEvent(phone, 'message:new');
+      await phone.emitWithAck('message:send', { memberId: 'holder', text: 'Olá' });
+      expect(await echo).toMatchObject({ text: 'Olá' });
+    });
+    await importing;
+    expect((await readCard()).member.name).toBe('Novo Nome');
+  });
+});
