@@ -35,6 +35,8 @@ export default defineConfig([
   {
     languageOptions: { globals: globals.node },
     settings: {
+      // Else the search for cycles parses every library.
+      'import/ignore': ['node_modules'],
       'import/resolver': {
         typescript: {
           project: WORKSPACES.map((name) => `${name}/tsconfig.json`),
