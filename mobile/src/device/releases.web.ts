@@ -3,6 +3,15 @@ import { onForeground } from './foreground';
 /** Where a reload interrupts nothing. On any other screen, a new release waits for the next opening. */
 const AT_REST = /^\/app\/?(card)?$/;
 
+async function lookForRelease(workers: ServiceWorkerContainer) {
+  // With no slash, so that the bare `/app` opens offline too.
+  const current = await workers.register('/app/sw.js', { scope: '/app' });
+  // A worker for `/app/` would go on taking the pages, after this one has cleared its files.
+  const narrower = await workers.getRegistration('/app/');
+  if (narrower !== current) await narrower?.unregister();
+  await current.update();
+}
+
 /** Keeps the web build's files for offline use, and moves to a new release by itself. */
 export function followReleases() {
   const workers = navigator.serviceWorker;
@@ -14,13 +23,7 @@ export function followReleases() {
     hasRelease = true;
   });
 
-  const update = () =>
-    workers
-      // With no slash, so that the bare `/app` opens offline too.
-      .register('/app/sw.js', { scope: '/app' })
-      .then(() => workers.ready)
-      .then((registration) => registration.update())
-      .catch(() => undefined);
+  const update = () => lookForRelease(workers).catch(() => undefined);
   void update();
   onForeground(update);
 }
