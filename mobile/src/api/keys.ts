@@ -9,11 +9,7 @@ export const KEYS = {
     list: (...scope: unknown[]) => ['requests', 'list', ...scope],
     detail: (id: string) => ['requests', 'detail', id],
   },
-  treatments: {
-    all: ['treatments'],
-    list: (memberId: string, ...scope: unknown[]) => ['treatments', 'list', memberId, ...scope],
-    detail: (id: string) => ['treatments', 'detail', id],
-  },
+  treatments: (memberId: string) => ['treatments', 'list', memberId],
   notifications: ['notifications'],
   glossary: ['glossary'],
   network: {

@@ -4,7 +4,7 @@ import { getTreatments } from '@/api/treatments';
 import { useMembership } from './members';
 
 export const treatmentsQuery = (memberId: string) =>
-  queryOptions({ queryKey: KEYS.treatments.list(memberId), queryFn: () => getTreatments(memberId) });
+  queryOptions({ queryKey: KEYS.treatments(memberId), queryFn: () => getTreatments(memberId) });
 
 export const useTreatments = (memberId: string) => useQuery(treatmentsQuery(memberId));
 

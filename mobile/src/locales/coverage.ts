@@ -6,6 +6,7 @@ export const COVERAGE_WORDS = inDeviceLanguage(
     {
       title: 'Cobertura',
       hint: 'O que dá para fazer agora, e quanto volta no reembolso.',
+      networkHint: 'O que dá para fazer agora.',
       search: 'Buscar por nome ou código',
       noMatch: 'Nenhum procedimento encontrado',
       noMatchHint: 'Tente outra palavra ou o código. Na dúvida, fale com o atendimento.',
@@ -32,6 +33,7 @@ export const COVERAGE_WORDS = inDeviceLanguage(
     {
       title: 'Coverage',
       hint: 'What can be done now, and what you get back.',
+      networkHint: 'What can be done now.',
       search: 'Search by name or code',
       noMatch: 'No procedure found',
       noMatchHint: 'Try another word, or the code. If in doubt, ask support.',

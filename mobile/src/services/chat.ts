@@ -1,10 +1,9 @@
+import { TYPING_EVERY_MS } from '@dental/domain/rules/chat';
 import type { NewMessage } from '@dental/domain/wire/chat';
 import { ServerFailure } from '@/api/failure';
 import { REQUEST_TIMEOUT_MS } from '@/constants/server';
 import { CHAT_WORDS } from '@/locales/chat';
 import { socket } from './socket';
-
-const TYPING_EVERY_MS = 2_000;
 
 /** Gives the stored message, or rejects with a `ServerFailure`. */
 export async function sendMessage(message: NewMessage) {

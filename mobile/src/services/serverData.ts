@@ -25,4 +25,7 @@ export const serverData = new QueryClient({
   },
 });
 
+/** Reads again all that is on screen, for a pull to refresh. */
+export const refreshServerData = () => serverData.invalidateQueries();
+
 serverData.setQueryDefaults(['network'], { gcTime: UNSTORED_LIFETIME_MS });

@@ -45,7 +45,7 @@ export function openStoredData(accountId: string) {
   };
 
   const rows = Object.entries(ROWS).map(([row, subjects]) => {
-    const holds = (query: Query) => !query.meta?.isTransient && subjects.includes(String(query.queryKey[0]));
+    const holds = (query: Query) => subjects.includes(String(query.queryKey[0]));
     return {
       holds,
       queryClient: serverData,

@@ -25,7 +25,7 @@ export default function CoverageRoute() {
     <ListPage
       eyebrow={plan.name}
       title={words.title}
-      hint={words.hint}
+      hint={plan.reimbursementCovered ? words.hint : words.networkHint}
       query={query}
       updatedAt={query.dataUpdatedAt}
       items={rows}
@@ -54,7 +54,7 @@ export default function CoverageRoute() {
       <BeneficiarySwitcher />
       <FaultBanner person={person} />
       <SearchField label={words.search} value={search} onChangeText={setSearch} />
-      {benefits && !search && <CapSummary benefits={benefits} />}
+      {benefits && !search && !fault && <CapSummary benefits={benefits} />}
     </ListPage>
   );
 }

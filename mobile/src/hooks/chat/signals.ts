@@ -1,10 +1,9 @@
+import { TYPING_LASTS_MS } from '@dental/domain/rules/chat';
 import type { ChatMessage } from '@dental/domain/wire/chat';
 import type { ChatSignal } from '@dental/domain/wire/socket';
 import { useEffect, useState, useSyncExternalStore } from 'react';
 import { socket } from '@/services/socket';
 import { useIsOffline } from '@/stores/connectivity';
-
-const TYPING_LASTS_MS = 5_000;
 
 function onSocketChange(listener: () => void) {
   socket.on('connect', listener).on('disconnect', listener);

@@ -7,7 +7,7 @@ import { CardActions } from '@/components/card/CardActions';
 import { CardCarousel } from '@/components/card/CardCarousel';
 import { BeneficiarySwitcher } from '@/components/members/BeneficiarySwitcher';
 import { CARD_WORDS as words } from '@/locales/card';
-import { serverData } from '@/services/serverData';
+import { refreshServerData } from '@/services/serverData';
 
 /** Below this height the eyebrow gives way, so that the QR code needs no scrolling. */
 const SHORT_SCREEN_PT = 700;
@@ -17,11 +17,7 @@ const showQr = () => router.navigate('/card-qr');
 function CardScreen() {
   const isShort = useWindowDimensions().height < SHORT_SCREEN_PT;
   return (
-    <Page
-      eyebrow={isShort ? undefined : words.eyebrow}
-      title={words.title}
-      onRefresh={() => serverData.invalidateQueries()}
-    >
+    <Page eyebrow={isShort ? undefined : words.eyebrow} title={words.title} onRefresh={refreshServerData}>
       <View className="-mt-12 gap-8">
         <BeneficiarySwitcher />
         <CardCarousel onShowQr={showQr} />

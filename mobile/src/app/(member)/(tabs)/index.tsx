@@ -12,7 +12,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { useBeneficiary, useInsurer, useMembership } from '@/hooks/members';
 import { useUnreadCount } from '@/hooks/notifications';
 import { HOME_WORDS as words } from '@/locales/home';
-import { serverData } from '@/services/serverData';
+import { refreshServerData } from '@/services/serverData';
 import { firstName } from '@/utils/names';
 
 function HomeScreen() {
@@ -24,7 +24,7 @@ function HomeScreen() {
     <Page
       eyebrow={insurer?.name ?? plan.name}
       title={words.greeting(firstName(member))}
-      onRefresh={() => serverData.invalidateQueries()}
+      onRefresh={refreshServerData}
       action={
         <IconButton
           icon={Bell}
