@@ -1,15 +1,13 @@
-import { MAX_UPLOAD_BYTES } from '@dental/domain/rules/limits';
+import { MAX_UPLOAD_MB } from '@dental/domain/rules/limits';
 import { localized } from '@dental/domain/text/language';
 import { inDeviceLanguage } from './language';
-
-const MAX_MB = MAX_UPLOAD_BYTES / 2 ** 20;
 
 export const ATTACHMENT_WORDS = inDeviceLanguage(
   localized(
     {
       source: { camera: 'Câmera', photos: 'Fotos', files: 'Arquivos' },
       rules: (max: number) =>
-        `Até ${max} fotos ou PDFs, de até ${MAX_MB} MB cada. Fotos grandes são reduzidas.`,
+        `Até ${max} fotos ou PDFs, de até ${MAX_UPLOAD_MB} MB cada. Fotos grandes são reduzidas.`,
       unavailable: {
         camera: 'Sem acesso à câmera. Escolha um arquivo, ou libere a câmera nos ajustes do aparelho.',
         photos: 'Não foi possível abrir as suas fotos. Escolha um arquivo.',
@@ -18,7 +16,7 @@ export const ATTACHMENT_WORDS = inDeviceLanguage(
       chooseFile: 'Escolher arquivo',
       fault: {
         empty: 'O arquivo está vazio.',
-        tooLarge: `O arquivo passa de ${MAX_MB} MB. Divida-o ou fotografe as páginas.`,
+        tooLarge: `O arquivo passa de ${MAX_UPLOAD_MB} MB. Divida-o ou fotografe as páginas.`,
         wrongKind: 'Só aceitamos JPEG, PNG ou PDF.',
         unreadable:
           'A imagem está danificada ou num formato que este aparelho não lê, como HEIC. Envie em JPEG, PNG ou PDF.',
@@ -46,7 +44,8 @@ export const ATTACHMENT_WORDS = inDeviceLanguage(
     },
     {
       source: { camera: 'Camera', photos: 'Photos', files: 'Files' },
-      rules: (max) => `Up to ${max} photos or PDFs, of ${MAX_MB} MB at most each. Large photos are shrunk.`,
+      rules: (max) =>
+        `Up to ${max} photos or PDFs, of ${MAX_UPLOAD_MB} MB at most each. Large photos are shrunk.`,
       unavailable: {
         camera: "No access to the camera. Choose a file, or allow the camera in the phone's settings.",
         photos: 'Your photos could not be opened. Choose a file instead.',
@@ -55,7 +54,7 @@ export const ATTACHMENT_WORDS = inDeviceLanguage(
       chooseFile: 'Choose a file',
       fault: {
         empty: 'The file is empty.',
-        tooLarge: `The file is over ${MAX_MB} MB. Split it, or photograph its pages.`,
+        tooLarge: `The file is over ${MAX_UPLOAD_MB} MB. Split it, or photograph its pages.`,
         wrongKind: 'Only JPEG, PNG or PDF is accepted.',
         unreadable:
           'The image is damaged, or in a format that this device cannot read, such as HEIC. Send a JPEG, PNG or PDF.',

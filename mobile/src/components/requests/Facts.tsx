@@ -1,6 +1,6 @@
 import { bankName } from '@dental/domain/input/banks';
 import { formatDate } from '@dental/domain/input/dates';
-import { formatPhone, formatTaxId } from '@dental/domain/input/display';
+import { formatPixKey, formatTaxId } from '@dental/domain/input/display';
 import { formatReais } from '@dental/domain/input/money';
 import { displayName } from '@dental/domain/rules/card';
 import { PIX_KEY_TYPE_NAMES, REQUEST_TYPE_NAMES } from '@dental/domain/text/requests';
@@ -54,8 +54,7 @@ export function describePayout({ bank, pixKey, pixKeyType }: PayoutFacts) {
     return `${name} (${bank.code})\n${PAYOUT_WORDS.describeAccount(bank.branch, bank.account)}`;
   }
   if (!pixKey || !pixKeyType) return undefined;
-  const key = pixKeyType === 'phone' ? formatPhone(pixKey) : formatTaxId(pixKey);
-  return `Pix (${PIX_KEY_TYPE_NAMES[LANGUAGE][pixKeyType]})\n${key}`;
+  return `Pix (${PIX_KEY_TYPE_NAMES[LANGUAGE][pixKeyType]})\n${formatPixKey(pixKeyType, pixKey)}`;
 }
 
 export const PayoutFact = ({ facts }: { facts: PayoutFacts }) => (
