@@ -23,7 +23,7 @@ const statusOf = ({ paidAt }: Batch) =>
 export function BatchTable({ batches }: { batches: Batch[] }) {
   const spreadsheet = useSpreadsheet();
   const actionsOf = ({ number, totalBRL, paidAt }: Batch) => (
-    <div className="flex flex-wrap justify-end gap-8">
+    <div className="flex grow flex-wrap justify-end gap-8 max-lg:pt-8 max-sm:*:grow">
       {!paidAt && (
         <ConfirmButton
           label={DECISION_WORDS.pay}

@@ -13,6 +13,10 @@ import { ZoomableImage } from './ZoomableImage';
 
 const MAX_NAMED_FILES = 2;
 
+/** Chromium's password prompt is 512 points wide, so a narrower screen shows a wide frame scaled down. */
+const PDF_FRAME =
+  'size-full origin-top-left [@media(width<560px)]:size-[200%] [@media(width<560px)]:scale-50';
+
 const nameOf = (url: string, index: number) => (isPdf(url) ? WORDS.pdf : WORDS.image)(index + 1);
 
 /** One upload at a time. Only a file that is looked at is fetched, and so audited. */
@@ -64,17 +68,11 @@ export function FileViewer({ urls, className }: { urls: string[]; className: str
           </a>
         )}
       </div>
-      <div key={url} className="min-h-0 flex-1 overflow-x-auto bg-recessed">
+      <div key={url} className="min-h-0 flex-1 overflow-clip bg-recessed">
         <Loaded query={address}>
           {(src) =>
             isPdf(url) ? (
-              // Chromium's password prompt is 512 points wide, and a narrower frame would cut it.
-              <iframe
-                title={name}
-                src={`${src}#navpanes=0&view=FitH`}
-                tabIndex={0}
-                className="size-full min-w-[516px]"
-              />
+              <iframe title={name} src={`${src}#navpanes=0&view=FitH`} className={PDF_FRAME} />
             ) : (
               <ZoomableImage src={src} name={name} />
             )

@@ -45,7 +45,11 @@ export function Button(props: ButtonProps) {
       onClick={isBusy ? (event) => event.preventDefault() : onClick}
       {...rest}
     >
-      {isBusy ? <LoaderCircle className="motion-safe:animate-spin" /> : Icon && <Icon />}
+      {isBusy ? (
+        <LoaderCircle className="motion-safe:animate-spin" />
+      ) : (
+        Icon && <Icon className={clsx(!isLabelHidden && 'max-xs:hidden')} />
+      )}
       <span className={clsx(isLabelHidden && 'sr-only')}>{label}</span>
     </button>
   );
