@@ -12,8 +12,8 @@ type RelayEvents = {
 const never = () => new Promise<never>(() => undefined);
 
 /**
- * Carries events between processes through PostgreSQL, and resolves once it listens. The adapter never
- * gives back a connection that was cut, and may then ask for two, so it borrows through here.
+ * Carries events between processes through PostgreSQL, and resolves once it listens. After a cut the adapter
+ * may ask for two connections, and would hear everything twice, so it borrows through here.
  */
 export async function openRelay(io: Pick<Server, 'adapter' | 'sockets'>, pool: Pool, events: RelayEvents) {
   const sending = createBackground(() => undefined);
@@ -31,7 +31,7 @@ export async function openRelay(io: Pick<Server, 'adapter' | 'sockets'>, pool: P
       listener = undefined;
       release(true);
     };
-    return client.once('end', () => client.release()).once('drain', () => onListening());
+    return client.once('drain', () => onListening());
   }
 
   function connect() {

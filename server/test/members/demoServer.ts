@@ -11,7 +11,7 @@ import { openContext } from '../../src/context';
 
 export const daysAgo = (days) => addDays(dayOf(Date.now()), -days);
 
-function clientOf(url, token?) {
+export function clientOf(url, token?) {
   async function call(route, body?) {
     const [method, path] = route.split(' ');
     const isJson = body && !(body instanceof FormData);

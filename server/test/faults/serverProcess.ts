@@ -1,0 +1,86 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import fs from 'node:fs';
+import net from 'node:net';
+import path from 'node:path';
+import { expect, onTestFinished } from 'vitest';
+import { signIn } from '../../src/cli/signIn';
+import { DEMO_LOGINS, DEMO_PASSWORD } from '../../src/demo/logins';
+import { PACKAGE_DIR } from '../../src/paths';
+import { makeStorage } from '../access/install';
+import { clientOf } from '../members/demoServer';
+
+export const isPostgres = Boolean(process.env.TEST_DATABASE_URL);
+
+/** Storage that outlives a process: PostgreSQL, or else the embedded database on disk. */
+export async function lastingStorage() {
+  const { name, settings, remove } = await makeStorage();
+  onTestFinished(remove);
+  return { name, settings: { ...settings, ...(!isPostgres && { DATABASE_URL: '' }) } };
+}
+
+async function freePort() {
+  const probe = net.createServer().listen(0, '127.0.0.1');
+  await once(probe, 'listening');
+  const { port } = probe.address();
+  await once(probe.close(), 'close');
+  return port;
+}
+
+/** The built server on the demo's records, as a child process that can be killed and started again. */
+export async function serverProcess(settings) {
+  const port = await freePort();
+  const url = `http://127.0.0.1:${port}`;
+  const env = { PATH: process.env.PATH, LOG_LEVEL: 'debug', PORT: port, ...settings };
+  let child, ended;
+  let isListening = false;
+  let output = '';
+
+  /** Resolves once it listens, and rejects if it ends first. */
+  function start() {
+    child = spawn(process.execPath, [path.join(PACKAGE_DIR, 'dist/server/main.js'), 'demo'], { env });
+    isListening = false;
+    ended = once(child, 'close');
+    for (const stream of [child.stdout, child.stderr]) stream.on('data', (text) => (output += text));
+    return new Promise((resolve, reject) => {
+      child.stdout.on('data', (text) => text.includes('/openapi.json\n') && resolve(undefined));
+      ended.then(() => reject(new Error(`The server did not start:\n${output.slice(-2000)}`)));
+    }).then(() => (isListening = true));
+  }
+
+  const isRunning = () => child.exitCode === null && child.signalCode === null;
+
+  async function end(signal) {
+    expect(isRunning(), `the server ended by itself:\n${output.slice(-2000)}`).toBe(true);
+    child.kill(signal);
+    return (await ended)[0];
+  }
+
+  async function kill() {
+    await end('SIGKILL');
+    // Spares the wait for the embedded database's lock to go stale.
+    const lock = path.join(settings.DATA_DIR, 'database.lock');
+    if (fs.existsSync(lock)) fs.utimesSync(lock, 0, 0);
+  }
+
+  onTestFinished(async () => void (child && isRunning() && (await end('SIGKILL'))));
+
+  const tokenOf = (name) => signIn(url, DEMO_LOGINS[name].login, DEMO_PASSWORD);
+
+  return {
+    url,
+    start,
+    kill,
+    isRunning,
+    isListening: () => isListening,
+    tokenOf,
+    signIn: async (name) => clientOf(url, await tokenOf(name)),
+    /** A connection that never went back to the pool would keep this from ending. */
+    stop: async () => expect(await end('SIGTERM')).toBe(0),
+    /** Everything that it printed, but the demo's greeting. */
+    log: () => output.replace(/^\n {2}Made-up demo logins[^]*?\/openapi\.json\n/gm, ''),
+    /** The most memory that it has held. Linux alone tells. */
+    peakMegabytes: () =>
+      /VmHWM:\s+(\d+)/.exec(fs.readFileSync(`/proc/${child.pid}/status`, 'utf8'))[1] / 1024,
+  };
+}
