@@ -1,7 +1,7 @@
 import type { PlainDate } from '../input/dates';
 import type { Contract, Member } from '../wire/members';
 
-export type CardFault = 'suspended' | 'cancelled' | 'expired';
+type CardFault = 'suspended' | 'cancelled' | 'expired';
 
 /** Why a card is not valid, or null. It is valid through its last day. */
 export function cardFault(
