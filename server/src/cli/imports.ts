@@ -8,7 +8,7 @@ import {
   type ImportRefusal,
   type ImportReport,
 } from '@dental/domain/wire/imports';
-import { tooBig } from '../imports/faults';
+import { tooBig } from '../imports/refusals';
 import { Refusal } from '../refusal';
 import { importFile } from '../services/imports';
 import { COMMAND_LINE, runTask } from './task';

@@ -15,7 +15,7 @@ import type { Routes } from '../http/api';
 import { languageFor, refusalFor } from '../http/failures';
 import { staffOf } from '../http/guard';
 import { sentFile } from '../http/multipart';
-import { tooBig } from '../imports/faults';
+import { tooBig } from '../imports/refusals';
 import { inScratchFolder } from '../scratch';
 import { importFile, type ImportOrder } from '../services/imports';
 

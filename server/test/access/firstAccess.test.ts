@@ -1,5 +1,6 @@
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
 import { signIn } from '../../src/cli/signIn';
+import { checkMailServer } from '../../src/services/mail';
 import { addFamily, CPFS, makeStorage, PASSWORD, startLive } from './install';
 import { startMailServer } from './surroundings';
 import { APP_REQUEST, connect, nextEvent, signInNewStaff, VERIFIER, visit } from './visitors';
@@ -81,6 +82,17 @@ test('mail that is put off is sent again, and a refusal is logged without the ad
   await askForCode(CPFS.holder);
   expect(server.logged.join()).toMatch(/"smtpStatus":550.*mail not sent/);
   expect(server.logged.join()).not.toContain('casa@');
+});
+
+test('a start tries the mail server, and logs only a failure', async () => {
+  const { context, logged } = server;
+  await checkMailServer(context);
+  expect(logged.join()).not.toContain('SMTP_URL');
+  await checkMailServer({
+    ...context,
+    config: { ...context.config, smtpUrl: `${smtp.url}?requireTLS=true` },
+  });
+  expect(logged.at(-1)).toContain('SMTP_URL');
 });
 
 test('mails and guesses are limited', async () => {

@@ -6,7 +6,8 @@ import { MAX_IMPORT_BYTES } from '@dental/domain/wire/imports';
 import { CsvError, parse } from 'csv-parse';
 import iconv from 'iconv-lite';
 import { chardet } from 'jschardet';
-import { fileFault, notATable } from '../faults';
+import { fileFault } from '../faults';
+import { notATable } from '../refusals';
 import type { Table } from './line';
 
 const ENCODINGS = ['utf-8', 'windows-1252', 'utf-16le', 'utf-16be'];

@@ -3,7 +3,8 @@ import { problemWords, repeatsRow } from '@dental/domain/imports/problems';
 import { ROW_SCHEMAS, type ImportRow } from '@dental/domain/imports/rows';
 import { MAX_IMPORT_ROWS, type ImportKind } from '@dental/domain/wire/imports';
 import type { z } from 'zod';
-import { noRows, tooBig, type Faults } from '../faults';
+import { noRows, type Faults } from '../faults';
+import { tooBig } from '../refusals';
 import { findTable } from './table';
 
 const TOTALS = /^(?:(?:sub)?tota(?:l|is|ls)|total geral|grand total|soma)(?::.*)?$/i;

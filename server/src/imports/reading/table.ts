@@ -1,7 +1,8 @@
 import { columnsOf, matchHeader } from '@dental/domain/imports/columns';
 import type { ImportKind } from '@dental/domain/wire/imports';
 import { fileTypeFromFile } from 'file-type';
-import { FaultyRows, noRows, notATable, type Faults } from '../faults';
+import { FaultyRows, noRows, type Faults } from '../faults';
+import { notATable } from '../refusals';
 import { csvTables } from './csv';
 import { xlsxTables } from './xlsx';
 

@@ -1,5 +1,5 @@
 import path from 'node:path';
-import { notATable } from '../faults';
+import { notATable } from '../refusals';
 import type { Line, Table } from './line';
 import { MAX_HELD_BYTES, openXmlParts, type Element, type XmlParts } from './xmlParts';
 

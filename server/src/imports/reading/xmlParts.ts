@@ -3,7 +3,7 @@ import { promisify } from 'node:util';
 import { SaxesParser } from 'saxes';
 import yauzl, { type Entry, type Options, type ZipFile } from 'yauzl';
 import { Refusal } from '../../refusal';
-import { notATable, workbookTooBig } from '../faults';
+import { notATable, workbookTooBig } from '../refusals';
 
 const MB = 1024 * 1024;
 const MAX_PARTS = 2000;

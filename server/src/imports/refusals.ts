@@ -1,0 +1,29 @@
+import { MAX_IMPORT_MB, MAX_IMPORT_ROWS } from '@dental/domain/wire/imports';
+import { refusal } from '../refusal';
+
+// What is wrong with a file as a whole. Its rows' problems are faults.
+
+export const tooBig = refusal(
+  413,
+  'import_too_large',
+  `Um arquivo pode ter até ${MAX_IMPORT_MB} MB e ${MAX_IMPORT_ROWS.toLocaleString('pt-BR')} linhas. Divida-o.`,
+  `A file may hold up to ${MAX_IMPORT_MB} MB and ${MAX_IMPORT_ROWS.toLocaleString('en')} rows. Split it.`,
+);
+export const workbookTooBig = refusal(
+  413,
+  'import_too_large',
+  'Descompactada, esta planilha é grande demais. Divida-a ou salve-a como CSV.',
+  'Unpacked, this workbook is too large. Split it, or save it as CSV.',
+);
+export const notATable = refusal(
+  415,
+  'not_a_table',
+  'Envie um CSV ou um xlsx íntegro e sem senha. Salve arquivos xls e ods como xlsx.',
+  'Send a CSV, or an undamaged xlsx with no password. Save xls and ods files as xlsx.',
+);
+export const importRunning = refusal(
+  409,
+  'import_running',
+  'Outra importação está em andamento. Espere que termine.',
+  'Another import is running. Wait for it to end.',
+);
