@@ -1,8 +1,8 @@
-import { createRequire } from 'node:module';
 import { buffer } from 'node:stream/consumers';
 import { MARK } from '@dental/domain/look/mark';
 import { PALETTES, TEAL, type Tone } from '@dental/domain/look/palette';
 import { LANGUAGE_TAGS, type Language } from '@dental/domain/text/language';
+import { addFonts, type FontName } from './pdfFonts';
 
 /** A row with no value is left out. */
 export type Section = { heading: string; rows: [label: string, value: string | null | false][] };
@@ -19,37 +19,32 @@ type Sheet = {
 };
 
 type Pdf = PDFKit.PDFDocument;
-type Style = { font: string; size: number; color: string };
+type Style = { font: FontName; size: number; color: string };
 
 const MARGIN = 56;
 const FOOT_HEIGHT = 76;
 const LABEL_WIDTH = 132;
 const COLORS = PALETTES.light;
 
-// The built-in fonts hold Windows-1252 alone, which misspells many names.
-const fontFile = (weight: string) =>
-  createRequire(import.meta.url).resolve(`@expo-google-fonts/inter/${weight}/Inter_${weight}.ttf`);
-const REGULAR = fontFile('400Regular');
-const BOLD = fontFile('600SemiBold');
-
 const STYLES = {
-  eyebrow: { font: BOLD, size: 10, color: COLORS.brand },
-  title: { font: BOLD, size: 22, color: COLORS.ink },
-  heading: { font: BOLD, size: 12, color: COLORS.ink },
-  label: { font: REGULAR, size: 10, color: COLORS.muted },
-  value: { font: REGULAR, size: 10, color: COLORS.ink },
-  footer: { font: REGULAR, size: 8, color: COLORS.muted },
-};
+  eyebrow: { font: 'bold', size: 10, color: COLORS.brand },
+  title: { font: 'bold', size: 22, color: COLORS.ink },
+  heading: { font: 'bold', size: 12, color: COLORS.ink },
+  label: { font: 'regular', size: 10, color: COLORS.muted },
+  value: { font: 'regular', size: 10, color: COLORS.ink },
+  footer: { font: 'regular', size: 8, color: COLORS.muted },
+} satisfies Record<string, Style>;
 
 const EMOJI_OR_INVISIBLE =
   /\p{Extended_Pictographic}\ufe0f|[\p{Emoji_Presentation}\p{Default_Ignorable_Code_Point}]|\u20e3/gu;
 
-/** The font has no emoji, and a run of blank lines would print blank pages. */
+/** The font has no emoji, a run of blank lines would print blank pages, and pdfkit is slow to split a huge word. */
 const printable = (text: string) =>
   text
     .normalize('NFC')
     .replace(EMOJI_OR_INVISIBLE, '')
     .replace(/[\p{Cc} ]+/gu, (gap) => (gap.includes('\n') ? '\n' : ' '))
+    .replace(/\S{80}(?=\S)/gu, '$&\n')
     .trim();
 
 const pen = (pdf: Pdf, { font, size, color }: Style) => pdf.font(font).fontSize(size).fillColor(color);
@@ -116,6 +111,7 @@ export async function drawPdf(sheet: Sheet) {
     lang: LANGUAGE_TAGS[sheet.language ?? 'pt'],
     info: { Title: [sheet.title, sheet.subtitle].filter(Boolean).join(' · ') },
   });
+  await addFonts(pdf);
   drawHead(pdf, sheet);
   for (const section of sheet.sections) drawSection(pdf, section);
   drawFeet(pdf, sheet.footer);
