@@ -68,6 +68,10 @@ test.each(['utf-8', 'windows-1252', 'utf-16'])(
   },
 );
 
+test.each(['BM Odonto', 'MZ Saúde'])('a title of "%s" does not pass for a binary file', async (title) => {
+  expect(await send('members', [title, HEADER, HOLDER])).toEqual(counts(0, 0, 1));
+});
+
 test('a workbook with numbers and dates equals the clean file, unless it lost digits', async () => {
   const day = (date) => ({ value: new Date(date), format: 'dd/mm/yyyy' });
   const withCard = (card) =>

@@ -8,21 +8,18 @@ import { xlsxTables } from './xlsx';
 
 const MAX_ROWS_ABOVE_HEADER = 50;
 
-/** By content, whatever the file is called. UTF-16's byte-order mark passes for an MPEG frame. */
-async function tablesIn(file: string) {
-  const { ext, mime = '' } = (await fileTypeFromFile(file)) ?? {};
-  if (ext === 'xlsx' || ext === 'xlsm' || ext === 'zip') return xlsxTables(file);
-  if (/^(?:application|image)\//.test(mime)) throw notATable();
-  return csvTables(file);
-}
+const WORKBOOK_KINDS = ['xlsx', 'xlsm', 'zip'];
 
 /** The first table with a header for this kind, left open at the line below that header. */
 export async function findTable(kind: ImportKind, file: string, faults: Faults) {
+  // By content, whatever the file is called.
+  const { ext = '', mime = '' } = (await fileTypeFromFile(file)) ?? {};
+  const isWorkbook = WORKBOOK_KINDS.includes(ext);
   const columns = columnsOf(kind);
   let nearest: (ReturnType<typeof matchHeader> & { row: number }) | undefined;
   let unreadable: FaultyRows | undefined;
 
-  for (const { lines: open, hasSeparators } of await tablesIn(file)) {
+  for (const { lines: open, hasSeparators } of await (isWorkbook ? xlsxTables : csvTables)(file)) {
     const lines = open();
     try {
       for (let looked = 0; looked <= MAX_ROWS_ABOVE_HEADER; looked++) {
@@ -40,6 +37,8 @@ export async function findTable(kind: ImportKind, file: string, faults: Faults) 
     }
   }
 
+  // Asked last, since text may start like another kind of file: a title of "BM Odonto" like a bitmap.
+  if (!isWorkbook && !nearest?.found.length && /^(?:application|image)\//.test(mime)) throw notATable();
   if (unreadable && !nearest?.found.length) throw unreadable;
   const { row, missing = [] } = nearest ?? { row: 1 };
   for (const { field } of missing) faults.add(row, field, 'column.missing');
