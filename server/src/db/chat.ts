@@ -1,3 +1,4 @@
+import { channelOf } from '@dental/domain/rules/chat';
 import type { ChatMessage } from '@dental/domain/wire/chat';
 import { and, desc, eq, lt, ne, sql } from 'drizzle-orm';
 import { z } from 'zod';
@@ -8,8 +9,6 @@ import { chatMessages, chats, inboxRank as rank } from './schema/chat';
 import { members } from './schema/members';
 
 type Sender = ChatMessage['sender'];
-
-export const channelOf = (memberId: string) => `chat:${memberId}`;
 
 const toMessage = ({ memberId, position, ...message }: typeof chatMessages.$inferSelect): ChatMessage => ({
   ...message,

@@ -8,10 +8,10 @@ import {
   staffAccountChange,
   staffCredentials,
 } from '@dental/domain/wire/staff';
+import { listAudit } from '../db/audit';
 import type { Routes } from '../http/api';
 import { staffOf } from '../http/guard';
 import { createStaffAccount } from '../services/accounts';
-import { listAudit } from '../services/audit';
 import { issueAgentCode, signMemberOut } from '../services/memberAccess';
 import { listStaffAccounts, setStaffDisabled } from '../services/staffAccounts';
 
@@ -79,6 +79,6 @@ export const staffAccessRoutes: Routes = (api, context) => {
         response: { 200: pageOf(auditEntry) },
       },
     },
-    ({ query }) => listAudit(context, query),
+    ({ query }) => listAudit(context.db, query),
   );
 };

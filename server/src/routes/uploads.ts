@@ -1,6 +1,5 @@
 import fs from 'node:fs';
 import path from 'node:path';
-import { buffer } from 'node:stream/consumers';
 import { MEDIA_TYPES, UPLOAD_NAME, UPLOADS_PATH, type FileExtension } from '@dental/domain/rules/attachments';
 import { MAX_UPLOAD_BYTES } from '@dental/domain/rules/limits';
 import { uploadResult } from '@dental/domain/wire/common';
@@ -11,10 +10,10 @@ import type { Routes } from '../http/api';
 import { asDownload } from '../http/files';
 import { staffOf, viewerOf } from '../http/guard';
 import { sentFile } from '../http/multipart';
-import { fileForMember, fileForStaff, saveUpload } from '../services/uploads';
+import { fileForMember, fileForStaff, receiveUpload } from '../services/uploads';
 import { fileTooLarge } from '../text/uploads';
 
-const receiveFile = (request: FastifyRequest) => buffer(sentFile(request, MAX_UPLOAD_BYTES, fileTooLarge));
+const fileOf = (request: FastifyRequest) => sentFile(request, MAX_UPLOAD_BYTES, fileTooLarge);
 
 async function sendFile(reply: FastifyReply, file: string) {
   const { size } = await fs.promises.stat(file);
@@ -36,14 +35,10 @@ export const uploadRoutes: Routes = (api, context) => {
   };
 
   api.post('/uploads', upload, async (request, reply) =>
-    reply
-      .status(201)
-      .send(await saveUpload(context, memberUploader(viewerOf(request)), await receiveFile(request))),
+    reply.status(201).send(await receiveUpload(context, memberUploader(viewerOf(request)), fileOf(request))),
   );
   api.post('/staff/uploads', upload, async (request, reply) =>
-    reply
-      .status(201)
-      .send(await saveUpload(context, uploaderOf(staffOf(request)), await receiveFile(request))),
+    reply.status(201).send(await receiveUpload(context, uploaderOf(staffOf(request)), fileOf(request))),
   );
   api.get('/uploads/:name', download, async (request, reply) =>
     sendFile(reply, await fileForMember(context, viewerOf(request), UPLOADS_PATH + request.params.name)),

@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
+import { channelOf } from '@dental/domain/rules/chat';
 import type { ChatMessage, newMessage } from '@dental/domain/wire/chat';
 import type { z } from 'zod';
 import type { Caller } from '../callers';
 import type { Context } from '../context';
 import { recordAudit } from '../db/audit';
-import { channelOf, findMessage, insertMessage, markChatRead } from '../db/chat';
+import { findMessage, insertMessage, markChatRead } from '../db/chat';
 import { findMemberFile } from '../db/members';
 import { markAllReadAbout, notifyMember } from '../db/notifications';
 import { ownUploads, uploaderOf } from '../db/uploads';

@@ -1,4 +1,6 @@
 import { createHash, randomUUID } from 'node:crypto';
+import fs from 'node:fs/promises';
+import path from 'node:path';
 import { UPLOADS_PATH } from '@dental/domain/rules/attachments';
 import type { Staff } from '../callers';
 import type { Context } from '../context';
@@ -12,7 +14,9 @@ import {
   ownUploads,
   uploaderOf,
 } from '../db/uploads';
+import { oneAtATime } from '../oneAtATime';
 import { invalid, notFound } from '../refusal';
+import { inScratchFolder } from '../scratch';
 import { quotaUsedUp } from '../text/uploads';
 import { acceptFile } from './files/intake';
 import { pathOf, removeFile, storeFile } from './files/store';
@@ -46,6 +50,17 @@ export async function saveUpload(context: Context, uploader: string, received: B
   });
   return { url };
 }
+
+/** Judging a file takes many times its size in memory. Taking turns also keeps uploads from passing the quota together. */
+const inTurn = oneAtATime();
+
+/** The file waits on disk, so slow senders and a long line cost no memory. */
+export const receiveUpload = (context: Context, uploader: string, chunks: AsyncIterable<Buffer>) =>
+  inScratchFolder(context.config.dataDir, async (folder) => {
+    const file = path.join(folder, 'upload');
+    await fs.writeFile(file, chunks);
+    return inTurn(async () => saveUpload(context, uploader, await fs.readFile(file)));
+  });
 
 /** Someone else's upload is refused in the same words as one that was cleared away. */
 export function requireOwnUploads(urls: string[], ownUrls: string[]) {

@@ -1,3 +1,4 @@
+import { channelOf } from '@dental/domain/rules/chat';
 import type { Language } from '@dental/domain/text/language';
 import type { ClientEvents, ServerEvents } from '@dental/domain/wire/socket';
 import type { Pool } from 'pg';
@@ -8,11 +9,11 @@ import { openRelay } from './relay';
 
 const MAX_EVENT_BYTES = 32 * 1024;
 
-export type SocketData = { caller: Caller; language: Language };
-export type Io = Server<ClientEvents, ServerEvents, Record<string, never>, SocketData>;
+type SocketData = { caller: Caller; language: Language };
+type Io = Server<ClientEvents, ServerEvents, Record<string, never>, SocketData>;
 
 /** A member's room: their chat, and all else that is theirs alone. */
-export const memberRoom = (memberId: string) => `chat:${memberId}`;
+export const memberRoom = channelOf;
 export const STAFF_ROOM = 'staff';
 /** These two exist so that a revocation finds its sockets. */
 export const userRoom = (userId: string) => `user:${userId}`;

@@ -1,13 +1,11 @@
-import { MAX_UPLOAD_BYTES } from '@dental/domain/rules/limits';
+import { MAX_UPLOAD_MB } from '@dental/domain/rules/limits';
 import { refusal } from '../refusal';
-
-const MAX_MB = MAX_UPLOAD_BYTES / 1024 / 1024;
 
 export const fileTooLarge = refusal(
   413,
   'file_too_large',
-  `O arquivo passa de ${MAX_MB} MB. Envie um menor, ou divida o PDF.`,
-  `The file is over ${MAX_MB} MB. Send a smaller one, or split the PDF.`,
+  `O arquivo passa de ${MAX_UPLOAD_MB} MB. Envie um menor, ou divida o PDF.`,
+  `The file is over ${MAX_UPLOAD_MB} MB. Send a smaller one, or split the PDF.`,
 );
 
 export const imageTooLarge = (megapixels: number) =>
@@ -16,6 +14,14 @@ export const imageTooLarge = (megapixels: number) =>
     'image_too_large',
     `A imagem passa de ${megapixels} megapixels. Envie uma com resolução menor.`,
     `The image is over ${megapixels} megapixels. Send one with a lower resolution.`,
+  )();
+
+export const imageTooLong = (pixels: number) =>
+  refusal(
+    413,
+    'image_too_large',
+    `Um lado da imagem passa de ${pixels} pixels. Recorte-a ou envie em partes.`,
+    `A side of the image is over ${pixels} pixels. Crop it, or send it in parts.`,
   )();
 
 export const quotaUsedUp = refusal(

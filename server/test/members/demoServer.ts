@@ -64,5 +64,5 @@ export async function startDemo() {
   for (const [name, { login }] of Object.entries(DEMO_LOGINS)) {
     clients[name] = clientOf(url, await signIn(url, login, DEMO_PASSWORD));
   }
-  return { context, ...clients };
+  return { context, url, ...clients };
 }

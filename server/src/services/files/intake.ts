@@ -1,11 +1,13 @@
 import type { FileExtension } from '@dental/domain/rules/attachments';
 import { fileTypeFromBuffer } from 'file-type';
-import sharp from 'sharp';
-import { brokenFile, emptyFile, imageTooLarge, wrongKind } from '../../text/uploads';
+import sharp, { type Metadata } from 'sharp';
+import { brokenFile, emptyFile, imageTooLarge, imageTooLong, wrongKind } from '../../text/uploads';
 
 const MAX_MEGAPIXELS = 110;
+/** Decoding holds hundreds of whole rows, so a strip a million pixels wide would take gigabytes. */
+const MAX_SIDE_PIXELS = 20_000;
 /** A progressive JPEG or interlaced PNG must be decoded whole, where others stream. */
-const MAX_PROGRESSIVE_MEGAPIXELS = 25;
+const MAX_WHOLE_DECODE_MB = 80;
 /** Ample for small print, and it bounds the memory that turning a photo upright takes. */
 const STORED_MEGAPIXELS = 16;
 const JPEG_QUALITY = 85;
@@ -16,7 +18,14 @@ const PDF_HEADER_WINDOW = 1024;
 // Each upload is read once, so libvips' cache would only hold memory.
 sharp.cache(false);
 
-export type AcceptedFile = { extension: FileExtension; bytes: Buffer };
+type AcceptedFile = { extension: FileExtension; bytes: Buffer };
+
+function maxMegapixelsOf({ isProgressive, format, channels, depth, chromaSubsampling }: Metadata) {
+  if (!isProgressive) return MAX_MEGAPIXELS;
+  const samplesPerPixel = chromaSubsampling === '4:2:0' ? 1.5 : channels;
+  const bytesPerSample = format === 'jpeg' || depth === 'ushort' ? 2 : 1;
+  return Math.floor(MAX_WHOLE_DECODE_MB / (samplesPerPixel * bytesPerSample));
+}
 
 /** Upright, and with no metadata: sharp writes none unless asked, so the location goes with the rest. */
 async function cleanImage(bytes: Buffer, extension: 'jpg' | 'png'): Promise<AcceptedFile> {
@@ -25,14 +34,19 @@ async function cleanImage(bytes: Buffer, extension: 'jpg' | 'png'): Promise<Acce
   const unreadable = (): never => {
     throw brokenFile();
   };
-  const { autoOrient: size, isProgressive, isPalette } = await image.metadata().catch(unreadable);
+  const metadata = await image.metadata().catch(unreadable);
+  const { autoOrient: size, isPalette } = metadata;
   const megapixels = (size.width * size.height) / 1e6;
-  const limit = isProgressive ? MAX_PROGRESSIVE_MEGAPIXELS : MAX_MEGAPIXELS;
+  const limit = maxMegapixelsOf(metadata);
   if (megapixels > limit) throw imageTooLarge(limit);
+  if (Math.max(size.width, size.height) > MAX_SIDE_PIXELS) throw imageTooLong(MAX_SIDE_PIXELS);
   if (megapixels > STORED_MEGAPIXELS)
     image.resize(Math.ceil(size.width * Math.sqrt(STORED_MEGAPIXELS / megapixels)));
+  // Optimised coding would hold the whole picture a second time, to save a few percent.
   const encoded =
-    extension === 'jpg' ? image.jpeg({ quality: JPEG_QUALITY }) : image.png({ palette: isPalette });
+    extension === 'jpg'
+      ? image.jpeg({ quality: JPEG_QUALITY, optimiseCoding: false })
+      : image.png({ palette: isPalette });
   return { extension, bytes: await encoded.toBuffer().catch(unreadable) };
 }
 
