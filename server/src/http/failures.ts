@@ -2,6 +2,7 @@ import { languageOf } from '@dental/domain/text/language';
 import { isProblemKey, type ProblemKey } from '@dental/domain/text/problems';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { ZodError, type core } from 'zod';
+import { isDiskFull } from '../diskSpace';
 import { invalid, notFound, refusal, Refusal, tooOften } from '../refusal';
 
 const MAX_FIELDS_NAMED = 30;
@@ -47,13 +48,6 @@ const BY_STATUS: Record<number, () => Refusal> = {
   415: wrongContentType,
   429: tooOften,
 };
-
-/** The file system's and PostgreSQL's codes for a full disk. */
-const DISK_FULL_CODES: unknown[] = ['ENOSPC', 'EDQUOT', '53100'];
-
-const isDiskFull = (error: unknown): boolean =>
-  error instanceof Error &&
-  (('code' in error && DISK_FULL_CODES.includes(error.code)) || isDiskFull(error.cause));
 
 function problemsOf(issue: core.$ZodIssue): [string, ProblemKey][] {
   if (issue.code === 'unrecognized_keys') return issue.keys.map((key) => [key, 'readOnly']);

@@ -14,6 +14,7 @@ import {
   ownUploads,
   uploaderOf,
 } from '../db/uploads';
+import { isDiskFull } from '../diskSpace';
 import { oneAtATime } from '../oneAtATime';
 import { invalid, notFound } from '../refusal';
 import { inScratchFolder } from '../scratch';
@@ -35,19 +36,15 @@ export async function saveUpload(context: Context, uploader: string, received: B
   const { extension, bytes } = await acceptFile(received);
   const url = `${UPLOADS_PATH}${randomUUID()}.${extension}`;
   const sha256 = createHash('sha256').update(received).digest('hex');
+  const row = { url, uploader, sha256, size: bytes.length, createdAt: context.now().toISOString() };
   try {
     await storeFile(filesDir, url, bytes);
+    await insertUpload(db, row);
   } catch (error) {
-    await removeFile(filesDir, url);
+    // After other faults, such as a cut connection, the row may exist all the same.
+    if (isDiskFull(error)) await removeFile(filesDir, url);
     throw error;
   }
-  await insertUpload(db, {
-    url,
-    uploader,
-    sha256,
-    size: bytes.length,
-    createdAt: context.now().toISOString(),
-  });
   return { url };
 }
 

@@ -53,9 +53,11 @@ export function clientOf(url, token?) {
 }
 
 /** The real server on the demo's records, with a client for each demo login. */
-export async function startDemo() {
+export async function startDemo(settings = {}) {
   const storage = await makeStorage();
-  const context = await openContext(readConfig({ ...storage.settings, LOG_LEVEL: 'error' }, 'demo'));
+  const context = await openContext(
+    readConfig({ ...storage.settings, LOG_LEVEL: 'error', ...settings }, 'demo'),
+  );
   await seedDemo(context);
   const api = await buildApp(context);
   const url = await api.listen({ host: '127.0.0.1', port: 0 });
