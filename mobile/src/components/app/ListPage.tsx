@@ -58,7 +58,7 @@ export function ListPage<Item>({
           <View style={{ paddingBottom: gap }}>{renderItem(item, index)}</View>
         )}
         tabIndex={0}
-        initialNumToRender={16}
+        initialNumToRender={8}
         contentContainerClassName={`${PAGE_COLUMN} px-16 pb-24`}
         keyboardShouldPersistTaps="handled"
         // A browser would also take it for the scroll that a shorter list causes.
