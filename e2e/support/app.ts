@@ -50,6 +50,7 @@ const MOST_TAB_STOPS = 60;
 
 /** Presses Tab until the target has the focus. */
 export async function tabTo(target: Locator) {
+  await expect(target).toBeVisible();
   for (let stops = 0; stops < MOST_TAB_STOPS; stops++) {
     if (await target.evaluate((element) => element === document.activeElement)) break;
     await target.page().keyboard.press('Tab');

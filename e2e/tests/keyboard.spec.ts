@@ -1,5 +1,5 @@
 import { formatDate } from '@dental/domain/input/dates';
-import { expectAccessible, shown } from '../support/app';
+import { expectAccessible, shown, tabTo } from '../support/app';
 import { receiptPhoto, smallPdf } from '../support/files';
 import { expect, LOGINS, signInToApp, test } from '../support/fixtures';
 import { decide, familyOf, requestsFor } from '../support/refundApi';
@@ -9,14 +9,6 @@ import { radio } from '../support/screens';
 const DENTIST = 'Clínica do Teclado';
 
 function keyboardOf(page) {
-  async function tabTo(target) {
-    await expect(target).toBeVisible();
-    for (let presses = 0; presses < 60; presses++) {
-      if (await target.evaluate((element) => element === document.activeElement)) return;
-      await page.keyboard.press('Tab');
-    }
-    throw new Error(`Tab never reaches ${target}`);
-  }
   async function enter(target, text = '') {
     await tabTo(target);
     await page.keyboard.type(text);
@@ -27,7 +19,7 @@ function keyboardOf(page) {
     await chooser.setFiles(file);
     await expect(shown(page, 'Ready')).toBeVisible();
   }
-  return { tabTo, enter, attach };
+  return { enter, attach };
 }
 
 test('a request is filed and answered by keyboard alone, and a screen reader is told where it stands', async ({
@@ -36,7 +28,7 @@ test('a request is filed and answered by keyboard alone, and a screen reader is 
 }) => {
   const holder = await apiAs(LOGINS.holder);
   const [, dependent] = (await familyOf(holder)).beneficiaries;
-  const { tabTo, enter, attach } = keyboardOf(page);
+  const { enter, attach } = keyboardOf(page);
   const dialog = page.getByRole('dialog');
   const expectStep = (name) => expect(page.getByRole('group', { name })).toBeFocused();
   await signInToApp(page);
