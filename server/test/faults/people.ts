@@ -104,7 +104,7 @@ export async function playBeneficiary({ memberId, holder, agents, ledger, diceFo
     const judged = await read(request);
     if (judged.status === 'in_review') await decide(judged, { status: 'denied', reason: 'Acima do teto' });
     else if (judged.type === 'prior') await payOrLink(dice, judged);
-    else if (dice.chance(0.2)) await decide(judged, { status: 'paid' }, 'in_batch');
+    else if (dice.chance(0.2)) await decide(judged, { status: 'paid' }, 'in_batch', 'illegal_move');
   }
 
   /** An agent pays a prior request just as the member makes a refund of it. */

@@ -3,13 +3,16 @@ import { fileTypeFromBuffer } from 'file-type';
 import sharp, { type Metadata } from 'sharp';
 import { brokenFile, emptyFile, imageTooLarge, imageTooLong, wrongKind } from '../../text/uploads';
 
-const MAX_MEGAPIXELS = 110;
+/** A phone's largest photo, and an A4 scan at 600 dpi. A JPEG shrinks as it is decoded, where a PNG cannot. */
+const MAX_MEGAPIXELS = { jpeg: 110, png: 40 };
 /** Decoding holds hundreds of whole rows, so a strip a million pixels wide would take gigabytes. */
 const MAX_SIDE_PIXELS = 20_000;
 /** A progressive JPEG or interlaced PNG must be decoded whole, where others stream. */
 const MAX_WHOLE_DECODE_MB = 80;
 /** Ample for small print, and it bounds the memory that turning a photo upright takes. */
 const STORED_MEGAPIXELS = 16;
+/** Choosing a palette holds the whole picture several times over. */
+const MAX_PALETTE_MEGAPIXELS = 4;
 const JPEG_QUALITY = 85;
 
 /** The format lets other bytes come before a PDF's header. */
@@ -21,7 +24,7 @@ sharp.cache(false);
 type AcceptedFile = { extension: FileExtension; bytes: Buffer };
 
 function maxMegapixelsOf({ isProgressive, format, channels, depth, chromaSubsampling }: Metadata) {
-  if (!isProgressive) return MAX_MEGAPIXELS;
+  if (!isProgressive) return format === 'jpeg' ? MAX_MEGAPIXELS.jpeg : MAX_MEGAPIXELS.png;
   const samplesPerPixel = chromaSubsampling === '4:2:0' ? 1.5 : channels;
   const bytesPerSample = format === 'jpeg' || depth === 'ushort' ? 2 : 1;
   return Math.floor(MAX_WHOLE_DECODE_MB / (samplesPerPixel * bytesPerSample));
@@ -46,7 +49,7 @@ async function cleanImage(bytes: Buffer, extension: 'jpg' | 'png'): Promise<Acce
   const encoded =
     extension === 'jpg'
       ? image.jpeg({ quality: JPEG_QUALITY, optimiseCoding: false })
-      : image.png({ palette: isPalette });
+      : image.png({ palette: isPalette && megapixels <= MAX_PALETTE_MEGAPIXELS });
   return { extension, bytes: await encoded.toBuffer().catch(unreadable) };
 }
 
