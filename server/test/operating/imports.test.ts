@@ -192,5 +192,5 @@ test('what is too large, or no table, is refused', async () => {
   expect((await send('plans', swollen.subarray(0, 500))).status).toBe(415);
   expect((await send('plans', '%PDF-1.7\n')).status).toBe(415);
   expect((await send('plans', '')).status).toBe(422);
-  expect((await send('plans', Buffer.from([0, 1, 2, 3, 0, 0, 0, 5, 0x81]))).status).toBe(415);
+  expect((await send('plans', Buffer.from(Array.from({ length: 256 }, (_, byte) => byte)))).status).toBe(415);
 });

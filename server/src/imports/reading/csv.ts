@@ -11,6 +11,8 @@ import { notATable } from '../refusals';
 import type { Table } from './line';
 
 const ENCODINGS = ['utf-8', 'windows-1252', 'utf-16le', 'utf-16be'];
+/** Put first, as the detector takes a title such as "BMG" for the start of a bitmap. */
+const BLANK_LINES = Buffer.from('\n\n\n\n');
 const SEPARATORS = [';', ',', '\t'];
 /** Small pieces, so that members' calls are answered between them. */
 const CHUNK_BYTES = 16 * 1024;
@@ -43,7 +45,7 @@ async function* linesOf(file: string, encoding: string, delimiter: string) {
 }
 
 export async function csvTables(file: string): Promise<Table[]> {
-  const { encoding } = chardet.detect(await readFile(file), {
+  const { encoding } = chardet.detect(Buffer.concat([BLANK_LINES, await readFile(file)]), {
     includeEncodings: ENCODINGS,
     maxBytes: MAX_IMPORT_BYTES,
   });
