@@ -11,6 +11,7 @@ import { foreignKeys, lastMigration, rowsOf, storedColumns } from './catalog';
 import { FORMAT, manifest, MANIFEST_FILE, tableFile, type Manifest } from './manifest';
 
 const BATCH_ROWS = 1000;
+const MAX_MANIFEST_BYTES = 1024 * 1024;
 const JOURNAL_FILE = 'meta/_journal.json';
 
 const fromLaterRelease = () =>
@@ -26,6 +27,8 @@ export async function unpackBackup(archive: string, folder: string) {
   try {
     // In step, as a failed extraction would otherwise go on writing into a folder that is being removed.
     tar.extract({ file: archive, cwd: folder, sync: true, strict: true, preserveOwner: false, filter });
+    if ((await fs.stat(path.join(folder, MANIFEST_FILE))).size > MAX_MANIFEST_BYTES)
+      throw new Error('Its manifest is too large.');
     found = await readJson(folder, MANIFEST_FILE);
   } catch (cause) {
     if ((cause as NodeJS.ErrnoException).code === 'ENOSPC') throw cause;
