@@ -12,6 +12,8 @@ import { FORMAT, manifest, MANIFEST_FILE, tableFile, type Manifest } from './man
 
 const BATCH_ROWS = 1000;
 const MAX_MANIFEST_BYTES = 1024 * 1024;
+/** Each read is unpacked whole in memory, and may grow a thousandfold. */
+const READ_BYTES = 64 * 1024;
 const JOURNAL_FILE = 'meta/_journal.json';
 
 const fromLaterRelease = () =>
@@ -26,7 +28,15 @@ export async function unpackBackup(archive: string, folder: string) {
   let found;
   try {
     // In step, as a failed extraction would otherwise go on writing into a folder that is being removed.
-    tar.extract({ file: archive, cwd: folder, sync: true, strict: true, preserveOwner: false, filter });
+    tar.extract({
+      file: archive,
+      cwd: folder,
+      sync: true,
+      strict: true,
+      preserveOwner: false,
+      filter,
+      maxReadSize: READ_BYTES,
+    });
     if ((await fs.stat(path.join(folder, MANIFEST_FILE))).size > MAX_MANIFEST_BYTES)
       throw new Error('Its manifest is too large.');
     found = await readJson(folder, MANIFEST_FILE);
