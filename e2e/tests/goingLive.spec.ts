@@ -21,7 +21,7 @@ const FILES = {
   plans: ['ID;Nome;Cobre reembolso;Teto de reembolso', 'P1;Pleno;sim;1.850,00'],
   coverage: [
     'ID;Plano;TUSS;Nome;Categoria;Carência;Reembolsável;Valor de referência',
-    'V1;P1;81000030;Consulta odontológica;Diagnóstico;0;sim;90,00',
+    'V1;P1;82000859;Exodontia de raiz residual;Cirurgia;0;sim;90,00',
   ],
   contracts: ['ID;Segmento;Plano;Situação', 'C1;individual;P1;ativo'],
   members: [
