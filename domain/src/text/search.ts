@@ -1,10 +1,10 @@
-/** Text as it is compared: no accents, lower case, single spaces. */
+/** Text as it is compared, here and by the database's `fold`: `Olho-d’Água` is `olho dagua`. */
 export const fold = (text: string) =>
   text
     .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/[\u0300-\u036f'`´‘’]/g, '')
     .toLowerCase()
-    .replace(/\s+/g, ' ')
+    .replace(/[\s\u2010-\u2015-]+/g, ' ')
     .trim();
 
 /** The items whose text holds every word of the query, in any order. */

@@ -1,4 +1,5 @@
 import { distanceKm } from '@dental/domain/rules/distance';
+import { fold } from '@dental/domain/text/search';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { providers } from '../../src/db/schema/network';
@@ -47,6 +48,16 @@ test('case and accents never matter, a wildcard is text, and a CEP takes its lon
   expect(await searchAllPages({ q: '%' })).toEqual([]);
   expect((await searchAllPages({ cep: '04022-020' })).map(({ cep }) => cep)).toEqual(['04022000']);
 });
+
+test.each(["Olho-d'Água", 'olho d’agua', 'OLHO D´ÁGUA', 'Olho–dAgua'])(
+  "%s is one city, to the database and to the phone's own searches",
+  async (city) => {
+    const clinic = { id: 'olho', type: 'clinic', name: 'Clínica', specialties: [], city: "Olho-d'Água" };
+    await context.db.insert(providers).values(clinic).onConflictDoNothing();
+    expect(await searchAllPages({ city })).toMatchObject([{ id: 'olho' }]);
+    expect(fold(city)).toBe('olho dagua');
+  },
+);
 
 test('concurrent edits leave one rating, and the mean of it', async () => {
   const rate = (stars, providerId = 'provider-1') => holder.call('POST /ratings', { providerId, stars });

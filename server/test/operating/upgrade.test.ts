@@ -23,6 +23,7 @@ const FIRST_RELEASE_ROWS = [
   `insert into contracts (id, segment, plan_id, status) values ('C1', 'individual', 'P1', 'active')`,
   `insert into members (id, cpf, name, birth_date, role, contract_id, card_number, valid_until)
    values ('M1', '${CPFS.holder}', 'Conceição', '1990-01-01', 'holder', 'C1', '0042', '2099-12-31')`,
+  `insert into providers (id, type, name, specialties, city) values ('D1', 'clinic', 'Clínica', '{}', 'Ji-Paraná')`,
   `insert into requests (id, fingerprint, protocol, member_id, filed_by, type, status, provider_name, provider_cro,
      procedure_codes, teeth, amount_centavos, attachment_urls, history, due_date, created_at)
    values ('${REQUEST_ID}', '', '12345620270101000001', 'M1', 'M1', 'prior', 'submitted', 'Clínica', 'CRO-SP 12345',
@@ -55,6 +56,9 @@ test("the first release's database and its backup both open in this one", { time
     const token = await signIn(server.url, CPFS.holder, PASSWORD);
     expect((await server.call('GET /members/M1/requests', token)).body.items).toMatchObject([
       { id: REQUEST_ID, amountBRL: 1850.5, status: 'submitted' },
+    ]);
+    expect((await server.call('GET /providers?city=Ji-Parana', token)).body.items).toMatchObject([
+      { id: 'D1' },
     ]);
   }
 });
