@@ -14,6 +14,18 @@ test.each(['29/02/2027', '31/04/2027', '03/13/2027', '00/01/2027', '10/03/27', '
   (typed) => expect(parseDate(typed)).toBeNull(),
 );
 
+test.each([
+  ['10/mar/2027', '2027-03-10'],
+  ['1º de Março de 2027', '2027-03-01'],
+  ['31-DEZ-2027', '2027-12-31'],
+  ['5 de set. de 2027', '2027-09-05'],
+  ['13 May 2027', '2027-05-13'],
+  ['August 2, 2027', '2027-08-02'],
+  ['30 fev 2027', null],
+  ['10 ju 2027', null],
+  ['10 marte 2027', null],
+])('%j, with its month by name, is %j', (typed, day) => expect(parseDate(typed)).toBe(day));
+
 test('10/03 is shown as 10/03', () => expect(formatDate('2027-03-10')).toBe('10/03/2027'));
 
 test('at 22:00 in São Paulo, tomorrow is still refused', () => {

@@ -28,13 +28,25 @@ const SPELLINGS = [
   /^(?<year>\d{4})[-/.](?<month>\d{1,2})[-/.](?<day>\d{1,2})$/,
   /^(?<day>\d{1,2})[-/. ](?<month>\d{1,2})[-/. ](?<year>\d{4})$/,
   /^(?<day>\d{2})(?<month>\d{2})(?<year>\d{4})$/,
+  /^(?<day>\d{1,2})º?(?: de |[-/. ])(?<name>[a-zç]{3,9})\.?(?: de |[-/. ])(?<year>\d{4})$/,
+  /^(?<name>[a-zç]{3,9})\.? (?<day>\d{1,2}),? (?<year>\d{4})$/,
 ];
 
-/** A real day from `10/03/2027`, `1-3-2027`, `10032027` or `2027-03-10`; otherwise null. */
+// prettier-ignore
+const MONTH_NAMES = [
+  'janeiro january', 'fevereiro february', 'março marco march', 'abril april', 'maio may', 'junho june', 'julho july',
+  'agosto august', 'setembro september', 'outubro october', 'novembro november', 'dezembro december',
+];
+
+/** 0 for what starts no month's name. */
+const monthNamed = (start: string) => MONTH_NAMES.findIndex((names) => ` ${names}`.includes(` ${start}`)) + 1;
+
+/** A real day from `10/03/2027`, `1-3-2027`, `10032027`, `2027-03-10` or `10 de março de 2027`; otherwise null. */
 export function parseDate(typed: string): PlainDate | null {
-  const parts = SPELLINGS.map((spelling) => spelling.exec(typed.trim())?.groups).find(Boolean);
+  const text = typed.trim().toLowerCase();
+  const parts = SPELLINGS.find((spelling) => spelling.test(text))?.exec(text)?.groups;
   if (!parts) return null;
-  const { year = '', month = '', day = '' } = parts;
+  const { year = '', name = '', month = String(monthNamed(name)), day = '' } = parts;
   const date = `${year}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`;
   const isReal = year >= '1900' && !Number.isNaN(Date.parse(date)) && addDays(date, 0) === date;
   return isReal ? date : null;
