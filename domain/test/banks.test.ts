@@ -13,6 +13,10 @@ test.each([
   expect(searchBanks(typed)[0].name).toEqual(name);
 });
 
+test('the middle of a word finds no bank', () => {
+  expect(searchBanks('ita').filter(({ name }) => !/\bita/i.test(name))).toEqual([]);
+});
+
 test('an unlisted code has no name', () => {
   expect([bankName('001'), bankName('000')]).toEqual(['Banco do Brasil', undefined]);
 });
