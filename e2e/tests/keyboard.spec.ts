@@ -100,7 +100,7 @@ test('a request is filed and answered by keyboard alone, and a screen reader is 
     await expect(page.getByRole('dialog', { name: 'Request submitted' })).toMatchAriaSnapshot(`
       - status:
         - heading "Request submitted"
-        - text: /Answer by/
+        - text: /Decision by/
       - text: /Protocol \\d{20}/
       - button "Copy protocol number"
     `);

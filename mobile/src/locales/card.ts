@@ -90,7 +90,7 @@ export const CARD_WORDS = inDeviceLanguage(
       dental: 'Dental',
       waitingCount: (count) => `${count} ${count === 1 ? 'procedure' : 'procedures'} in a waiting period`,
       waitingEnds: (date) => `The last one ends on ${date}`,
-      phones: { service: 'Member service', ombudsman: 'Ombudsman', regulator: 'Disque ANS' },
+      phones: { service: 'Member service', ombudsman: 'Ouvidoria (ombudsman)', regulator: 'Disque ANS' },
     },
   ),
 );

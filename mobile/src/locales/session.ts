@@ -21,8 +21,8 @@ export const SESSION_WORDS = inDeviceLanguage(
       signOutHint: 'A carteirinha sai deste aparelho. Para entrar de novo, você vai precisar de internet.',
       unsent: (count: number) =>
         count === 1
-          ? '1 solicitação ainda não enviada será apagada.'
-          : `${count} solicitações ainda não enviadas serão apagadas.`,
+          ? '1 pedido ainda não enviado será apagado.'
+          : `${count} pedidos ainda não enviados serão apagados.`,
     },
     {
       headline: 'Your dental plan, always at hand',
@@ -35,7 +35,7 @@ export const SESSION_WORDS = inDeviceLanguage(
       planNotFound: 'Plan not found',
       planNotFoundHint:
         'No plan is linked to this CPF. If you joined recently, it may not be on file yet. Talk to us.',
-      callOmbudsman: (phone) => `Ombudsman: ${phone}`,
+      callOmbudsman: (phone) => `Ouvidoria: ${phone}`,
       otherAccount: 'Sign in with another CPF',
       signOut: 'Sign out',
       signOutTitle: 'Sign out of this device?',

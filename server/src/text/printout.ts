@@ -12,7 +12,7 @@ export const PRINTOUT_WORDS = localized(
     missing: 'Documentos pendentes',
     reanalysis: 'Reanálise',
     ombudsman: 'Ouvidoria',
-    request: 'Solicitação',
+    request: 'Pedido',
     beneficiary: 'Beneficiário',
     card: 'Carteirinha',
     plan: 'Plano',

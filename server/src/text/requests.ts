@@ -15,7 +15,7 @@ export const FILING_BARS: Record<FilingBar, () => Refusal> = {
   contract_inactive: refusal(
     403,
     'contract_inactive',
-    'Seu contrato está suspenso ou cancelado e não aceita novas solicitações. Fale com o atendimento.',
+    'Seu contrato está suspenso ou cancelado e não aceita novos pedidos. Fale com o atendimento.',
     'Your contract is suspended or cancelled, and takes no new requests. Contact support.',
   ),
 };

@@ -27,7 +27,7 @@ const TILES = [
 
 /** Two to a row, or one with large text. */
 export function HomeTiles() {
-  const flexBasis = useIsTextLarge() ? '100%' : '40%';
+  const layout = useIsTextLarge() ? 'basis-[100%] flex-row items-center gap-12' : 'basis-[40%] gap-8';
   return (
     <Section title={words.services}>
       <View className="flex-row flex-wrap gap-8">
@@ -36,11 +36,12 @@ export function HomeTiles() {
             key={subject}
             role="button"
             onPress={() => router.navigate(href)}
-            style={{ flexBasis }}
-            className="grow gap-8 rounded-card border border-line bg-card p-12 active:bg-brand-tint"
+            className={`${layout} grow rounded-card border border-line bg-card p-12 active:bg-brand-tint`}
           >
             <IconTile icon={icon} />
-            <Text variant="label">{words.tiles[subject]}</Text>
+            <Text variant="label" className="shrink">
+              {words.tiles[subject]}
+            </Text>
           </Pressable>
         ))}
       </View>

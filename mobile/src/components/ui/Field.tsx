@@ -72,7 +72,7 @@ export function Field({
           textAlignVertical={props.multiline ? 'top' : 'center'}
           // No line height: iOS would push a single line off centre.
           className={classes(
-            'min-w-0 flex-1 self-stretch p-12 text-[16px] text-ink web:outline-none web:placeholder-shown:text-ink',
+            'min-w-0 flex-1 self-stretch p-12 text-[16px] text-ink web:text-ellipsis web:outline-none web:placeholder-shown:text-ink',
             props.multiline && 'min-h-80',
           )}
           value={value && masked(value)}

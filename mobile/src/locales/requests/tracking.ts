@@ -70,7 +70,7 @@ export const TRACKING_WORDS = inDeviceLanguage(
       priorApproved:
         'Your prior request is approved. After the treatment, ask for the refund with the receipt.',
       priorUsed: 'Your prior request is approved, and its refund has been asked for.',
-      answerBy: (date) => `Answer by ${date}`,
+      answerBy: (date) => `Decision by ${date}`,
       paymentBy: (date) => `Payment by ${date}`,
       late: (date) => `The due date passed on ${date}. Contact support and quote the protocol number.`,
       sendSoon: (date) => `Send them as soon as you can: the request is due on ${date}.`,
