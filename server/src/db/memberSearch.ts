@@ -1,7 +1,7 @@
-import { and, eq, inArray, not, or, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, inArray, not, or, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Db } from './database';
-import { PAGE_LIMIT, readCursor, textKey, toPage } from './paging';
+import { PAGE_LIMIT, readCursor, textKey, toPage, wholePage } from './paging';
 import { members } from './schema/members';
 import { asNumber, holdsWords, startsWithFirstWord } from './search';
 
@@ -13,28 +13,35 @@ export function memberMatches(query: string) {
     : or(eq(members.cpf, number), inArray(members.cardNumber, [number, query]));
 }
 
-const name = sql`${members.searchName} collate "C"`;
+const { id, socialName, role, birthDate, searchName } = members;
+const LISTED = { id, name: members.name, socialName, role, birthDate, searchName };
+
+const name = sql`${searchName} collate "C"`;
 
 /** The ids come from the name index alone, so a long walk along it reads no member. */
 function firstByName(db: Db, filter: SQL | undefined) {
-  const ids = db
-    .select({ id: members.id })
-    .from(members)
-    .where(filter)
-    .orderBy(name, members.id)
-    .limit(PAGE_LIMIT);
-  return db.select().from(members).where(inArray(members.id, ids)).orderBy(name, members.id);
+  const ids = db.select({ id }).from(members).where(filter).orderBy(name, id).limit(PAGE_LIMIT);
+  return db.select(LISTED).from(members).where(inArray(id, ids)).orderBy(name, id);
+}
+
+/** A CPF or a full name matches less than a page, and one look then finds and orders it all. */
+async function allIfFew(db: Db, query: string, leads: SQL) {
+  const ids = db.select({ id }).from(members).where(memberMatches(query)).limit(PAGE_LIMIT);
+  const rows = await db.select(LISTED).from(members).where(inArray(id, ids)).orderBy(desc(leads), name, id);
+  return rows.length < PAGE_LIMIT && rows;
 }
 
 /** Names that start with the first word come first: they are the likeliest, and the index leads straight to them. */
 export async function searchMembers(db: Db, query: string, cursor: string | undefined) {
   const [lastName, lastId, lastGroup = 0] = readCursor(cursor, z.tuple([textKey, textKey, z.int()])) ?? [];
   const leads = startsWithFirstWord(name, query);
+  const few = !cursor && (await allIfFew(db, query, leads));
+  if (few) return wholePage(few);
   const rows = [];
   for (const [group, filter] of [leads, not(leads)].entries()) {
     if (group < lastGroup || rows.length >= PAGE_LIMIT) continue;
     const after =
-      cursor && group === lastGroup ? sql`(${name}, ${members.id}) > (${lastName}, ${lastId})` : undefined;
+      cursor && group === lastGroup ? sql`(${name}, ${id}) > (${lastName}, ${lastId})` : undefined;
     const found = await firstByName(db, and(memberMatches(query), filter, after));
     rows.push(...found.map((member) => ({ member, group })));
   }

@@ -1,7 +1,19 @@
 import { distanceKm, EARTH_RADIUS_KM, type Position } from '@dental/domain/rules/distance';
 import { SEARCH_RADIUS_KM } from '@dental/domain/rules/limits';
 import type { Provider, ProviderQuery } from '@dental/domain/wire/network';
-import { and, asc, desc, eq, getTableColumns, inArray, max, min, sql, type SQL } from 'drizzle-orm';
+import {
+  and,
+  asc,
+  desc,
+  eq,
+  getTableColumns,
+  inArray,
+  isNotNull,
+  max,
+  min,
+  sql,
+  type SQL,
+} from 'drizzle-orm';
 import geohash from 'ngeohash';
 import { z } from 'zod';
 import { only, type Db } from './database';
@@ -14,6 +26,8 @@ type ProviderRow = Pick<typeof providers.$inferSelect, keyof typeof SHOWN>;
 
 /** The search radius as a straight line through the unit sphere. */
 const RADIUS_CHORD = 2 * Math.sin(SEARCH_RADIUS_KM / EARTH_RADIUS_KM / 2);
+
+const CROWD = 500;
 
 const isActive = sql`${providers.active}`;
 
@@ -32,9 +46,21 @@ export async function findProvider(db: Db, id: string) {
 const pointAt = ({ lat, lng }: Position) => sql`public.unit_vector(${lat}, ${lng})`;
 const chordTo = (origin: Position) => sql<number>`(${position} <-> ${pointAt(origin)})`;
 
-/** The box lets the index stop at the radius, where few providers match. */
-const isNear = (origin: Position) =>
-  sql`${position} is not null and ${position} <@ cube_enlarge(${pointAt(origin)}, ${RADIUS_CHORD}, 3) and ${chordTo(origin)} <= ${RADIUS_CHORD}`;
+const isInReach = (origin: Position) => sql`${chordTo(origin)} <= ${RADIUS_CHORD}`;
+
+/** The same, with a box that the index can serve. In a crowded place it is quicker to walk the names without one. */
+async function isNear(db: Db, origin: Position) {
+  const [farthest] = await db
+    .select({ chord: chordTo(origin) })
+    .from(providers)
+    .where(and(isActive, isNotNull(position)))
+    .orderBy(chordTo(origin))
+    .offset(CROWD)
+    .limit(1);
+  const isCrowded = farthest && farthest.chord <= RADIUS_CHORD;
+  const isInBox = sql`${position} <@ cube_enlarge(${pointAt(origin)}, ${RADIUS_CHORD}, 3)`;
+  return and(isCrowded ? undefined : isInBox, isInReach(origin));
+}
 
 const isInCity = (city: string) => sql`${searchCity} = public.fold(${city})`;
 
@@ -67,17 +93,18 @@ async function nearestFirst(db: Db, filter: SQL | undefined, origin: Position, c
   const chord = chordTo(origin);
   const remaining = and(
     filter,
+    isNotNull(position),
     after && sql`(${chord}, ${providers.id}) > (${after[0]}::float8, ${after[1]})`,
   );
   // The index orders by distance alone. Taking the ties too lets the id order providers in one building.
-  // The planner expects few rows in the box and would sort a whole city; a limit it cannot read keeps it on the index.
   const nearest = sql`(
-    select * from ${providers} where ${remaining} order by ${chord} fetch first (select ${PAGE_LIMIT}::int) rows with ties
+    select id from ${providers} where ${remaining} order by ${chord} fetch first (${PAGE_LIMIT}::int) rows with ties
   )`;
+  // The radius comes last: the planner expects few providers within it, and would read a whole city's.
   const rows = await db
     .select({ ...SHOWN, chord })
     .from(providers)
-    .where(inArray(providers.id, sql`(select id from ${nearest} nearest)`))
+    .where(and(inArray(providers.id, nearest), isInReach(origin)))
     .orderBy(chord, providers.id)
     .limit(PAGE_LIMIT);
   return toPage(
@@ -120,16 +147,15 @@ export async function searchProviders(db: Db, query: ProviderQuery) {
   const origin = lat === undefined || lng === undefined ? undefined : { lat, lng };
   const wanted = and(
     isActive,
-    origin && isNear(origin),
-    specialty ? sql`public.fold(${specialty}) = any(${searchSpecialties})` : undefined,
+    specialty ? sql`${searchSpecialties} @> array[public.fold(${specialty})]` : undefined,
     q ? holdsWords(searchName, q) : undefined,
     city ? isInCity(city) : undefined,
     uf && eq(providers.uf, uf),
   );
-  const filter = cep ? and(wanted, await sharesLongestPrefix(db, wanted, cep)) : wanted;
-  return origin && sort !== 'name'
-    ? nearestFirst(db, filter, origin, cursor)
-    : byName(db, filter, origin, query);
+  const isByDistance = origin && sort !== 'name';
+  const near = origin && (cep || !isByDistance) ? and(wanted, await isNear(db, origin)) : wanted;
+  const filter = cep ? and(near, await sharesLongestPrefix(db, near, cep)) : near;
+  return isByDistance ? nearestFirst(db, filter, origin, cursor) : byName(db, filter, origin, query);
 }
 
 /** One spelling of each specialty that an active provider has. */

@@ -7,11 +7,11 @@ import { startDemo } from './demoServer';
 
 const { context, holder } = await startDemo();
 
-// More providers in one building than fit a page, so that ties cross pages.
+// A crowd in one building, so that ties cross pages and both plans of a search by name run.
 const building = { type: 'clinic', name: 'Edifício', specialties: [], lat: -23.55, lng: -46.63 };
 await context.db
   .insert(providers)
-  .values(Array.from({ length: 60 }, (_, room) => ({ ...building, id: `room-${room}` })));
+  .values(Array.from({ length: 520 }, (_, room) => ({ ...building, id: `room-${room}` })));
 const everyProvider = await context.db.select().from(providers);
 
 async function searchAllPages(query) {

@@ -53,6 +53,17 @@ test('a name search gives each member once, first those whose name starts with i
   expect(await allPages('/staff/members', { q: '%' })).toEqual([]);
 });
 
+test('so does a search that finds less than a page', async () => {
+  const few = ['Ana Xênia', 'Xênia Lopes', 'Xênia Abreu'].map((name, n) => ({
+    ...marina,
+    id: `few-${n}`,
+    cpf: `8888888888${n}`,
+    name,
+  }));
+  await db.insert(members).values(few);
+  expect(idsOf(await allPages('/staff/members', { q: 'xenia' }))).toEqual(['few-2', 'few-1', 'few-0']);
+});
+
 test.each(['quirino', 'uchoa', 'nobody'])(
   'the queue for "%s" runs in due order across statuses and pages',
   async (q) => {

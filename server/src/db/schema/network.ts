@@ -30,6 +30,7 @@ export const providers = pgTable(
       .using('gist', table.position)
       .where(sql`active and position is not null`),
     index('providers_search').using('gin', table.searchName.op('gin_trgm_ops')),
+    index('providers_specialties').using('gin', table.searchSpecialties),
     index('providers_active_name')
       .on(sql`search_name collate "C"`, table.id)
       .where(sql`active`),

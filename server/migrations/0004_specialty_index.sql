@@ -1,0 +1,1 @@
+CREATE INDEX "providers_specialties" ON "providers" USING gin ("search_specialties");
