@@ -1,7 +1,6 @@
 import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import fs from 'node:fs/promises';
-import net, { type AddressInfo } from 'node:net';
 import { inRoot } from '../../scripts/lib/run.mjs';
 
 /** Demo data as first seeded. Copying it is far cheaper than seeding again. */
@@ -9,14 +8,6 @@ export const SEEDED_DIR = inRoot('.cache/seeded-demo');
 
 /** The built command, or an installed package's. */
 export const COMMAND = process.env.E2E_COMMAND ?? inRoot('dist/server/main.js');
-
-export async function freePort() {
-  const probe = net.createServer().listen(0, '127.0.0.1');
-  await once(probe, 'listening');
-  const { port } = probe.address() as AddressInfo;
-  await once(probe.close(), 'close');
-  return port;
-}
 
 /** A real `dental-member demo` process. It keeps its address and data through a stop and a start. */
 export class DemoServer {

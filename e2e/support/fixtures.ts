@@ -3,7 +3,8 @@ import os from 'node:os';
 import path from 'node:path';
 import { test as base, type Page } from '@playwright/test';
 import { openApi, type ApiClient } from './api';
-import { DemoServer, freePort } from './demoServer';
+import { DemoServer } from './demoServer';
+import { freePort } from '../../scripts/lib/freePort.mjs';
 import { signInToConsole } from './signIn';
 
 export { expect } from '@playwright/test';

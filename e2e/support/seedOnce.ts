@@ -1,7 +1,8 @@
 import { dayOf } from '@dental/domain/input/dates';
 import { build } from '../../scripts/lib/build.mjs';
 import { fingerprintOf, makeIfStale } from '../../scripts/lib/stale.mjs';
-import { DemoServer, freePort, SEEDED_DIR } from './demoServer';
+import { DemoServer, SEEDED_DIR } from './demoServer';
+import { freePort } from '../../scripts/lib/freePort.mjs';
 
 /** Builds only the server, which takes a second. `npm run build` makes the app and the console. */
 export default async function seedOnce() {

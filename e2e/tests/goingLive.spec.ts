@@ -6,7 +6,8 @@ import { expect, test } from '@playwright/test';
 import { selfSignedCertificate, startMailServer, totpOf } from '../../server/test/access/surroundings';
 import { cardOf, openTab, scanQr, shown } from '../support/app';
 import { approve, confirm, createBatch, openRequest, openSection, tableRows } from '../support/console';
-import { COMMAND, freePort } from '../support/demoServer';
+import { COMMAND } from '../support/demoServer';
+import { freePort } from '../../scripts/lib/freePort.mjs';
 import { button, field, fillRefund, submitForProtocol } from '../support/refundForm';
 
 const ADMIN = 'ana@example.test';

@@ -1,7 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import fs from 'node:fs';
-import net from 'node:net';
 import path from 'node:path';
 import { expect, onTestFinished } from 'vitest';
 import { signIn } from '../../src/cli/signIn';
@@ -9,6 +8,7 @@ import { DEMO_LOGINS, DEMO_PASSWORD } from '../../src/demo/logins';
 import { PACKAGE_DIR } from '../../src/paths';
 import { makeStorage } from '../access/install';
 import { clientOf } from '../members/demoServer';
+import { freePort } from '../../../scripts/lib/freePort.mjs';
 
 export const isPostgres = Boolean(process.env.TEST_DATABASE_URL);
 
@@ -17,14 +17,6 @@ export async function lastingStorage() {
   const { name, settings, remove } = await makeStorage();
   onTestFinished(remove);
   return { name, settings: { ...settings, ...(!isPostgres && { DATABASE_URL: '' }) } };
-}
-
-async function freePort() {
-  const probe = net.createServer().listen(0, '127.0.0.1');
-  await once(probe, 'listening');
-  const { port } = probe.address();
-  await once(probe.close(), 'close');
-  return port;
 }
 
 /** The built server on the demo's records, as a child process that can be killed and started again. */
