@@ -10,7 +10,7 @@ import { importRunning } from '../imports/refusals';
 import { compare, save, type OnProgress } from '../imports/load';
 import { LOADERS } from '../imports/loaders';
 import { readRows, type Numbered } from '../imports/reading/rows';
-import { memberRoom } from '../sockets/hub';
+import { APPS_ROOM, memberRoom } from '../sockets/hub';
 
 export type ImportOrder<Kind = ImportKind> = {
   kind: Kind;
@@ -54,8 +54,9 @@ async function checkAndSave<Kind extends ImportKind>(
     await recordAudit(db, by, now, { action: 'import.run', target });
     return save(loader, { db, now: now.toISOString() }, changes, onProgress);
   });
-  for await (const memberIds of affected)
-    context.hub.announce(memberIds.map(memberRoom), loader.subjects ?? []);
+  const tell = (rooms: string[]) => context.hub.announce(rooms, loader.subjects ?? []);
+  if (loader.concernsEveryone && report.created + report.updated) tell([APPS_ROOM]);
+  for await (const memberIds of affected) tell(memberIds.map(memberRoom));
   return report;
 }
 

@@ -5,7 +5,7 @@ import type { Caller } from '../callers';
 import type { Context } from '../context';
 import type { Api } from '../http/api';
 import { identify } from '../services/identity';
-import { memberRoom, STAFF_ROOM, tokenRoom, userRoom } from './hub';
+import { APPS_ROOM, memberRoom, STAFF_ROOM, tokenRoom, userRoom } from './hub';
 
 const MINUTE_MS = 60_000;
 
@@ -46,6 +46,7 @@ export function acceptSockets(api: Api, context: Context) {
       if (!caller || !homeRoom) return next(new Error('unauthorized'));
       socket.data = { caller, language: languageOf(typeof language === 'string' ? language : null) };
       await socket.join([homeRoom, userRoom(caller.id), tokenRoom(hashOfToken(token))]);
+      if (caller.kind === 'account') await socket.join(APPS_ROOM);
       next();
     } catch (err) {
       context.log.error({ err }, 'socket failed');

@@ -35,6 +35,8 @@ export type Loader<Values, Table extends KeyedTable, Stored = Table['$inferSelec
   /** Runs on what was just saved, and gives the members whose open apps should read `subjects` again. */
   afterSave?(pairs: Pair<Values, Stored>[], run: Saving): Promise<string[]>;
   subjects?: ChangedSubject[];
+  /** After any change, every open app reads `subjects` again. */
+  concernsEveryone?: boolean;
 };
 
 export const idsOf = (pairs: Numbered<{ id: string }>[]) => pairs.map(({ values }) => values.id);

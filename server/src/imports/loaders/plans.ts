@@ -1,33 +1,24 @@
 import type { ImportRow } from '@dental/domain/imports/rows';
-import { and, inArray } from 'drizzle-orm';
-import type { Db } from '../../db/database';
-import { members } from '../../db/schema/members';
+import { and } from 'drizzle-orm';
 import { contracts, coverage, plans } from '../../db/schema/plans';
 import { isAmong } from '../records';
-import { checkReferences, idsOf, membersAndHolders, type Loader } from './loader';
+import { checkReferences, type Loader } from './loader';
 import { uniqueKey } from './unique';
 
-function membersOnPlans(db: Db, planIds: string[]) {
-  const theirContracts = db
-    .select({ id: contracts.id })
-    .from(contracts)
-    .where(isAmong(contracts.planId, planIds));
-  return membersAndHolders(db, inArray(members.contractId, theirContracts));
-}
+/** One of these rows may concern a million members, of whom few have the app open. */
+const TELLS_EVERY_APP = { subjects: ['membership' as const], concernsEveryone: true };
 
 export const planLoader = (): Loader<ImportRow<'plans'>, typeof plans> => ({
   table: plans,
   toRecord: ({ reimbursementCapBRL, ...values }) => ({ ...values, capCentavos: reimbursementCapBRL }),
-  afterSave: (pairs, { db }) => membersOnPlans(db, idsOf(pairs)),
-  subjects: ['membership'],
+  ...TELLS_EVERY_APP,
 });
 
 export const contractLoader = (): Loader<ImportRow<'contracts'>, typeof contracts> => ({
   table: contracts,
   check: (pairs, run) => checkReferences(pairs, run, ['planId', plans, 'plan.unknown']),
   toRecord: (values) => values,
-  afterSave: (pairs, { db }) => membersAndHolders(db, isAmong(members.contractId, idsOf(pairs))),
-  subjects: ['membership'],
+  ...TELLS_EVERY_APP,
 });
 
 const procedureKey = ({ planId, procedureCode }: { planId: string; procedureCode: string }) =>
@@ -35,7 +26,6 @@ const procedureKey = ({ planId, procedureCode }: { planId: string; procedureCode
 
 export function coverageLoader(): Loader<ImportRow<'coverage'>, typeof coverage> {
   const claimProcedure = uniqueKey('procedureCode');
-  const plansTold = new Set<string>();
   return {
     table: coverage,
     async check(pairs, run) {
@@ -56,13 +46,6 @@ export function coverageLoader(): Loader<ImportRow<'coverage'>, typeof coverage>
       }
     },
     toRecord: ({ referenceValueBRL, ...values }) => ({ ...values, referenceCentavos: referenceValueBRL }),
-    afterSave(pairs, { db }) {
-      const planIds = pairs.flatMap(({ values, stored }) => [values.planId, stored?.planId ?? values.planId]);
-      return membersOnPlans(
-        db,
-        planIds.filter((id) => !plansTold.has(id) && plansTold.add(id)),
-      );
-    },
-    subjects: ['membership'],
+    ...TELLS_EVERY_APP,
   };
 }
