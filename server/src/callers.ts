@@ -7,3 +7,5 @@ export type Caller = Account | Staff;
 
 /** Whom the audit log names for a change: a member of staff, or the command line. */
 export type Author = Pick<Staff, 'id' | 'name'>;
+
+export const COMMAND_LINE: Author = { id: 'command-line', name: 'dental-member' };

@@ -8,10 +8,11 @@ import {
   type ImportRefusal,
   type ImportReport,
 } from '@dental/domain/wire/imports';
+import { COMMAND_LINE } from '../callers';
 import { tooBig } from '../imports/refusals';
 import { Refusal } from '../refusal';
 import { importFile } from '../services/imports';
-import { COMMAND_LINE, runTask } from './task';
+import { runTask } from './task';
 
 type Options = { dryRun: boolean; language: Language };
 

@@ -1,9 +1,6 @@
-import type { Author } from '../callers';
 import { readConfig } from '../config';
 import { openContext, type OpenContext } from '../context';
 import { claimData, modeOfFolder } from './installation';
-
-export const COMMAND_LINE: Author = { id: 'command-line', name: 'dental-member' };
 
 /** The demo's defaults stand in for the other settings, which are not needed to find the folder. */
 export const dataFolder = () => readConfig({ DATA_DIR: process.env.DATA_DIR }, 'demo').dataDir;

@@ -1,11 +1,13 @@
+import { searchBy } from '@dental/domain/text/search';
 import type { AuditAction } from '@dental/domain/wire/staff';
-import { and, desc, eq, getTableColumns, lt, sql } from 'drizzle-orm';
-import type { Author } from '../callers';
+import { and, desc, eq, getTableColumns, inArray, isNotNull, lt, or } from 'drizzle-orm';
+import { COMMAND_LINE, type Author } from '../callers';
 import type { Db } from './database';
+import { isOfMembersFound } from './memberSearch';
 import { PAGE_LIMIT, readCursor, serialKey, toPage } from './paging';
 import { audit } from './schema/audit';
+import { users } from './schema/auth';
 import { members } from './schema/members';
-import { holdsWords } from './search';
 
 type Deed = { action: AuditAction; memberId?: string; target?: string };
 
@@ -14,7 +16,14 @@ export async function recordAudit(db: Db, staff: Author, at: Date, deed: Deed) {
   await db.insert(audit).values({ ...deed, at: at.toISOString(), staffId: staff.id, staffName: staff.name });
 }
 
-const bothNames = sql`(public.fold(${audit.staffName}) || ' ' || coalesce(${members.searchName}, ''))`;
+async function naming(db: Db, query: string) {
+  const staff = await db
+    .select({ id: users.id, name: users.name })
+    .from(users)
+    .where(isNotNull(users.staffEmail));
+  const authorIds = searchBy([...staff, COMMAND_LINE], query, ({ name }) => name).map(({ id }) => id);
+  return or(inArray(audit.staffId, authorIds), await isOfMembersFound(db, audit.memberId, query));
+}
 
 /** Newest first. `q` finds the agent's name or the member's. */
 export async function listAudit(db: Db, { q, cursor }: { q?: string; cursor?: string }) {
@@ -23,9 +32,7 @@ export async function listAudit(db: Db, { q, cursor }: { q?: string; cursor?: st
     .select({ ...getTableColumns(audit), memberName: members.name })
     .from(audit)
     .leftJoin(members, eq(members.id, audit.memberId))
-    .where(
-      and(q ? holdsWords(bothNames, q) : undefined, before === undefined ? undefined : lt(audit.id, before)),
-    )
+    .where(and(q ? await naming(db, q) : undefined, before === undefined ? undefined : lt(audit.id, before)))
     .orderBy(desc(audit.id))
     .limit(PAGE_LIMIT);
   return toPage(

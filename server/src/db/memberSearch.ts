@@ -1,4 +1,4 @@
-import { and, desc, eq, inArray, not, or, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, inArray, not, or, sql, type Column, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Db } from './database';
 import { PAGE_LIMIT, readCursor, textKey, toPage, wholePage } from './paging';
@@ -17,6 +17,18 @@ const { id, socialName, role, birthDate, searchName } = members;
 const LISTED = { id, name: members.name, socialName, role, birthDate, searchName };
 
 const name = sql`${searchName} collate "C"`;
+
+const FEW_MEMBERS = 100;
+
+/**
+ * Filters a list that joins `members` on `memberId`. A few members are found once, here. For a common name it is
+ * quicker to walk the list until a page is full.
+ */
+export async function isOfMembersFound(db: Db, memberId: Column, query: string) {
+  const found = await db.select({ id }).from(members).where(memberMatches(query)).limit(FEW_MEMBERS);
+  const ids = found.map((member) => member.id);
+  return ids.length < FEW_MEMBERS ? inArray(memberId, ids) : memberMatches(query);
+}
 
 /** The ids come from the name index alone, so a long walk along it reads no member. */
 function firstByName(db: Db, filter: SQL | undefined) {

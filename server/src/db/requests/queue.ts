@@ -1,11 +1,11 @@
 import { toReais } from '@dental/domain/input/money';
 import { REQUEST_STATUSES } from '@dental/domain/rules/requestStatus';
 import type { QueueQuery } from '@dental/domain/wire/staffRequests';
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Db } from '../database';
 import { shownName } from '../members';
-import { memberMatches } from '../memberSearch';
+import { isOfMembersFound } from '../memberSearch';
 import { PAGE_LIMIT, readCursor, textKey, toPage } from '../paging';
 import { members } from '../schema/members';
 import { requests } from '../schema/requests';
@@ -13,23 +13,11 @@ import { asNumber } from '../search';
 
 const PROTOCOL_LENGTH = 20;
 
-const FEW_MEMBERS = 100;
-
-/** A few members are found once, here. For a common name it is quicker to walk the queue until a page is full. */
 async function matching(db: Db, query: string) {
   const number = asNumber(query);
-  if (number?.length === PROTOCOL_LENGTH) return eq(requests.protocol, number);
-  const found = await db
-    .select({ id: members.id })
-    .from(members)
-    .where(memberMatches(query))
-    .limit(FEW_MEMBERS);
-  return found.length < FEW_MEMBERS
-    ? inArray(
-        requests.memberId,
-        found.map(({ id }) => id),
-      )
-    : memberMatches(query);
+  return number?.length === PROTOCOL_LENGTH
+    ? eq(requests.protocol, number)
+    : isOfMembersFound(db, requests.memberId, query);
 }
 
 export async function listQueue(db: Db, { status: statuses = [...REQUEST_STATUSES], q, cursor }: QueueQuery) {

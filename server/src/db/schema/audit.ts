@@ -13,5 +13,8 @@ export const audit = pgTable(
     memberId: text(),
     target: text(),
   },
-  (table) => [index('audit_member').on(table.memberId, table.id)],
+  (table) => [
+    index('audit_member').on(table.memberId, table.id),
+    index('audit_staff').on(table.staffId, table.id),
+  ],
 );
