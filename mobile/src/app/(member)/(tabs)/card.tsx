@@ -9,13 +9,14 @@ import { BeneficiarySwitcher } from '@/components/members/BeneficiarySwitcher';
 import { CARD_WORDS as words } from '@/locales/card';
 import { refreshServerData } from '@/services/serverData';
 
-/** Below this height the eyebrow gives way, so that the QR code needs no scrolling. */
+/** Below this height, or with large text, the eyebrow gives way, so that the QR code needs no scrolling. */
 const SHORT_SCREEN_PT = 700;
 
 const showQr = () => router.navigate('/card-qr');
 
 function CardScreen() {
-  const isShort = useWindowDimensions().height < SHORT_SCREEN_PT;
+  const { height, fontScale } = useWindowDimensions();
+  const isShort = height / fontScale < SHORT_SCREEN_PT;
   return (
     <Page eyebrow={isShort ? undefined : words.eyebrow} title={words.title} onRefresh={refreshServerData}>
       <View className="-mt-12 gap-8">
