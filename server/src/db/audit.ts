@@ -1,4 +1,4 @@
-import { searchBy } from '@dental/domain/text/search';
+import { fold } from '@dental/domain/text/search';
 import type { AuditAction } from '@dental/domain/wire/staff';
 import { and, desc, eq, getTableColumns, inArray, isNotNull, lt, or } from 'drizzle-orm';
 import { COMMAND_LINE, type Author } from '../callers';
@@ -16,16 +16,29 @@ export async function recordAudit(db: Db, staff: Author, at: Date, deed: Deed) {
   await db.insert(audit).values({ ...deed, at: at.toISOString(), staffId: staff.id, staffName: staff.name });
 }
 
+/** Each word of the query is in the member's name, unless the author's name holds it. */
 async function naming(db: Db, query: string) {
   const staff = await db
     .select({ id: users.id, name: users.name })
     .from(users)
     .where(isNotNull(users.staffEmail));
-  const authorIds = searchBy([...staff, COMMAND_LINE], query, ({ name }) => name).map(({ id }) => id);
-  return or(inArray(audit.staffId, authorIds), await isOfMembersFound(db, audit.memberId, query));
+  const words = query.split(/\s+/);
+  const authorsByRest = new Map<string, string[]>();
+  for (const { id, name } of [...staff, COMMAND_LINE]) {
+    const left = words.filter((word) => !fold(name).includes(fold(word)));
+    const rest = left.join(' ');
+    if (left.length < words.length) authorsByRest.set(rest, [...(authorsByRest.get(rest) ?? []), id]);
+  }
+
+  const matches = [await isOfMembersFound(db, audit.memberId, query)];
+  for (const [rest, authorIds] of authorsByRest) {
+    const isOfMember = rest ? await isOfMembersFound(db, audit.memberId, rest) : undefined;
+    matches.push(and(inArray(audit.staffId, authorIds), isOfMember));
+  }
+  return or(...matches);
 }
 
-/** Newest first. `q` finds the agent's name or the member's. */
+/** Newest first. `q` finds the agent's name, the member's, or both. */
 export async function listAudit(db: Db, { q, cursor }: { q?: string; cursor?: string }) {
   const before = readCursor(cursor, serialKey);
   const rows = await db

@@ -70,7 +70,7 @@ test('renewed credentials replace the lost ones', async () => {
   });
 });
 
-test('the audit log is paged, newest first, and searched by either name', async () => {
+test('the audit log is paged, newest first, and searched by either name or both', async () => {
   const agent = await signInNewStaff(server, 'agent', 'Zé Lima');
   for (let codes = 0; codes < 50; codes++)
     await server.call('POST /staff/members/holder/access-code', agent.token);
@@ -88,6 +88,8 @@ test('the audit log is paged, newest first, and searched by either name', async 
     nextCursor: null,
   });
   expect((await read('q=conceicao+noaddress')).items).toHaveLength(1);
+  expect((await read('q=noaddress+ze+lima')).items).toMatchObject([{ action: 'member.sign_out' }]);
+  expect((await read('q=ze+lima+nobody')).items).toEqual([]);
 });
 
 test('a staff token ends after 12 hours', async () => {
