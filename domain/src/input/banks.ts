@@ -1,5 +1,5 @@
 import { getBanks } from '@brazilian-utils/brazilian-utils/get-banks';
-import { fold, searchBy } from '../text/search';
+import { fold, hasWordStarting, searchBy } from '../text/search';
 
 // Apart from `payout`, since the central bank's list is 37 KB.
 
@@ -31,9 +31,9 @@ export const bankName = (code: string) => banks().find((bank) => bank.code === c
 
 /** The query must start a word, or "ita" would bring every "Capital" along with Itaú. */
 export function searchBanks(query: string) {
-  const [firstWord] = fold(query).split(' ');
+  const [firstWord = ''] = fold(query).split(' ');
   const rank = ({ code }: { code: string }) => Number(code in EVERYDAY_NAMES);
   return searchBy(banks(), query, ({ known }) => known)
-    .filter(({ known }) => ` ${fold(known)}`.includes(` ${firstWord}`))
+    .filter(({ known }) => hasWordStarting(fold(known), firstWord))
     .sort((a, b) => rank(b) - rank(a));
 }

@@ -1,3 +1,5 @@
+import { hasWordStarting } from '../text/search';
+
 /** A calendar day, `YYYY-MM-DD`. It has no time zone, and compares as text. */
 export type PlainDate = string;
 
@@ -39,12 +41,12 @@ const MONTH_NAMES = [
 ];
 
 /** 0 for what starts no month's name. */
-const monthNamed = (start: string) => MONTH_NAMES.findIndex((names) => ` ${names}`.includes(` ${start}`)) + 1;
+const monthNamed = (start: string) => MONTH_NAMES.findIndex((names) => hasWordStarting(names, start)) + 1;
 
 /** A real day from `10/03/2027`, `1-3-2027`, `10032027`, `2027-03-10` or `10 de março de 2027`; otherwise null. */
 export function parseDate(typed: string): PlainDate | null {
   const text = typed.trim().toLowerCase();
-  const parts = SPELLINGS.find((spelling) => spelling.test(text))?.exec(text)?.groups;
+  const parts = SPELLINGS.map((spelling) => spelling.exec(text)?.groups).find(Boolean);
   if (!parts) return null;
   const { year = '', name = '', month = String(monthNamed(name)), day = '' } = parts;
   const date = `${year}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`;

@@ -7,6 +7,8 @@ export const fold = (text: string) =>
     .replace(/[\s\u2010-\u2015-]+/g, ' ')
     .trim();
 
+export const hasWordStarting = (text: string, start: string) => ` ${text}`.includes(` ${start}`);
+
 /** The items whose text holds every word of the query, in any order. */
 export function searchBy<Item>(items: Item[], query: string, textOf: (item: Item) => string): Item[] {
   const words = fold(query).split(' ');

@@ -27,6 +27,7 @@ type ProviderRow = Pick<typeof providers.$inferSelect, keyof typeof SHOWN>;
 /** The search radius as a straight line through the unit sphere. */
 const RADIUS_CHORD = 2 * Math.sin(SEARCH_RADIUS_KM / EARTH_RADIUS_KM / 2);
 
+/** A place with more providers than this in reach is crowded. */
 const CROWD = 500;
 
 const isActive = sql`${providers.active}`;

@@ -13,6 +13,7 @@ import { IconTile } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { HOME_WORDS as words } from '@/locales/home';
 import { useIsTextLarge } from '@/theme/textScale';
+import { classes } from '@/utils/classes';
 
 const TILES = [
   { subject: 'card', href: '/card', icon: IdCard },
@@ -36,7 +37,10 @@ export function HomeTiles() {
             key={subject}
             role="button"
             onPress={() => router.navigate(href)}
-            className={`${layout} grow rounded-card border border-line bg-card p-12 active:bg-brand-tint`}
+            className={classes(
+              'grow rounded-card border border-line bg-card p-12 active:bg-brand-tint',
+              layout,
+            )}
           >
             <IconTile icon={icon} />
             <Text variant="label" className="shrink">

@@ -8,6 +8,7 @@ import { CardCarousel } from '@/components/card/CardCarousel';
 import { BeneficiarySwitcher } from '@/components/members/BeneficiarySwitcher';
 import { CARD_WORDS as words } from '@/locales/card';
 import { refreshServerData } from '@/services/serverData';
+import { useTextScale } from '@/theme/textScale';
 
 /** Below this height, or with large text, the eyebrow gives way, so that the QR code needs no scrolling. */
 const SHORT_SCREEN_PT = 700;
@@ -15,8 +16,7 @@ const SHORT_SCREEN_PT = 700;
 const showQr = () => router.navigate('/card-qr');
 
 function CardScreen() {
-  const { height, fontScale } = useWindowDimensions();
-  const isShort = height / fontScale < SHORT_SCREEN_PT;
+  const isShort = useWindowDimensions().height / useTextScale() < SHORT_SCREEN_PT;
   return (
     <Page eyebrow={isShort ? undefined : words.eyebrow} title={words.title} onRefresh={refreshServerData}>
       <View className="-mt-12 gap-8">
