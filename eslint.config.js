@@ -5,20 +5,44 @@ import tseslint from 'typescript-eslint';
 
 const WORKSPACES = ['domain', 'server', 'console', 'mobile'];
 
-/** Imports in `mobile/src` run down this list, never up. */
-const MOBILE_LAYERS = ['app', 'providers', 'components', 'hooks', 'services', 'api', 'stores', 'device'];
-const MOBILE_BASE = ['theme', 'tokens', 'locales', 'constants', 'utils'];
-const inMobile = (folder) => `./mobile/src/${folder}`;
+/** In each workspace's `src`, imports run down its list, never up. Folders in one row may import each other. */
+const LAYERS = {
+  mobile: [
+    ...['app', 'providers', 'components', 'hooks', 'services', 'api', 'stores', 'device'].map((name) => [
+      name,
+    ]),
+    ['theme', 'tokens', 'locales', 'constants', 'utils'],
+  ],
+  server: [
+    ['cli', 'demo', 'app.ts'],
+    ['routes', 'sockets'],
+    ['auth'],
+    ['services', 'imports', 'backup'],
+    ['db'],
+    ['platform'],
+  ],
+};
+const inSource = (workspace) => (name) => `./${workspace}/src/${name}`;
 
 const zones = [
   ...WORKSPACES.map((name) => ({
     target: `./${name}/src`,
     from: WORKSPACES.filter((other) => other !== name && other !== 'domain').map((other) => `./${other}`),
   })),
-  ...MOBILE_LAYERS.map((layer, index) => ({
-    target: [...MOBILE_LAYERS.slice(index + 1), ...MOBILE_BASE].map(inMobile),
-    from: inMobile(layer),
-  })),
+  ...Object.entries(LAYERS).flatMap(([workspace, layers]) =>
+    layers.slice(0, -1).map((layer, index) => ({
+      target: layers
+        .slice(index + 1)
+        .flat()
+        .map(inSource(workspace)),
+      from: layer.map(inSource(workspace)),
+    })),
+  ),
+  {
+    target: ['routes', 'sockets'].map(inSource('server')),
+    from: './server/src/db',
+    message: 'A way in parses, calls one service and answers.',
+  },
 ];
 
 export default defineConfig([
@@ -59,6 +83,18 @@ export default defineConfig([
     rules: {
       ...Object.assign({}, ...tseslint.configs.recommended.map((config) => config.rules)),
       '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
+    },
+  },
+  {
+    files: ['server/src/**'],
+    ignores: ['server/src/db/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [{ group: ['drizzle-orm', 'drizzle-orm/*'], message: 'Every statement stands in db/.' }],
+        },
+      ],
     },
   },
   { files: ['mobile/test/**'], languageOptions: { globals: globals.jest } },

@@ -1,5 +1,5 @@
 import { createHash, createHmac } from 'node:crypto';
-import type { Config } from '../config';
+import type { Config } from '../platform/config';
 
 /** How better-auth stores a token. */
 export const hashOfToken = (token: string) => createHash('sha256').update(token).digest('base64url');

@@ -3,7 +3,7 @@ import type { AuthorizeQuery, CodeExchange } from '@dental/domain/wire/session';
 import { betterAuth } from 'better-auth';
 import { drizzleAdapter } from 'better-auth/adapters/drizzle';
 import { isAPIError } from 'better-auth/api';
-import type { Context } from '../context';
+import type { Context } from '../services/context';
 import { authorizationCodes, clients, logins, passwords, tokens, users } from '../db/schema/auth';
 import { mayReturnTo } from './redirects';
 

@@ -1,5 +1,5 @@
 import os from 'node:os';
-import type { Config } from '../config';
+import type { Config } from '../platform/config';
 
 const LOOPBACK_NAMES = ['localhost', '127.0.0.1', '[::1]'];
 

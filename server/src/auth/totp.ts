@@ -5,7 +5,7 @@ import {
   symmetricDecrypt,
   symmetricEncrypt,
 } from 'better-auth/crypto';
-import type { Config } from '../config';
+import type { Config } from '../platform/config';
 
 const STEP_MS = 30_000;
 /** A phone's clock may be a step early or late. */

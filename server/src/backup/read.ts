@@ -6,7 +6,7 @@ import { sql } from 'drizzle-orm';
 import * as tar from 'tar';
 import type { Db } from '../db/database';
 import { listOfNames, tableNames } from '../db/tables';
-import { MIGRATIONS_DIR } from '../paths';
+import { MIGRATIONS_DIR } from '../platform/paths';
 import { foreignKeys, lastMigration, rowsOf, storedColumns } from './catalog';
 import { FORMAT, manifest, MANIFEST_FILE, tableFile, type Manifest } from './manifest';
 

@@ -2,10 +2,10 @@ import fs from 'node:fs/promises';
 import path from 'node:path';
 import { sql } from 'drizzle-orm';
 import * as tar from 'tar';
-import type { Context } from '../context';
+import type { Context } from '../services/context';
 import type { Db } from '../db/database';
 import { listOfNames, tableNames } from '../db/tables';
-import { inScratchFolder } from '../scratch';
+import { inScratchFolder } from '../platform/scratch';
 import { lastMigration, rowsOf, storedColumns, usedSequences } from './catalog';
 import { FORMAT, MANIFEST_FILE, secretCheckOf, tableFile, type Manifest } from './manifest';
 

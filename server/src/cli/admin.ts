@@ -1,8 +1,8 @@
 import { problemText } from '@dental/domain/text/problems';
 import { newStaffAccount, type StaffCredentials } from '@dental/domain/wire/staff';
-import { COMMAND_LINE } from '../callers';
-import { createStaffAccount } from '../services/accounts';
-import { renewStaffCredentials } from '../services/staffAccounts';
+import { COMMAND_LINE } from '../platform/callers';
+import { createStaffAccount } from '../auth/accounts';
+import { renewStaffCredentials } from '../auth/staffAccounts';
 import { runTask } from './task';
 
 function print({ account, password, totpUri }: StaffCredentials) {

@@ -3,10 +3,10 @@ import path from 'node:path';
 import { secretCheckOf, type Manifest } from '../backup/manifest';
 import { checkIsNew, loadTables, migrationsUpTo, unpackBackup } from '../backup/read';
 import { writeBackup } from '../backup/write';
-import { readConfig } from '../config';
-import { filesDirOf } from '../context';
+import { readConfig } from '../platform/config';
+import { filesDirOf } from '../services/context';
 import { openDatabase } from '../db/open';
-import { inScratchFolder } from '../scratch';
+import { inScratchFolder } from '../platform/scratch';
 import { checkFolder, markFolder, modeOfFolder } from './installation';
 import { dataFolder, runTask } from './task';
 

@@ -8,9 +8,9 @@ import {
   type ImportRefusal,
   type ImportReport,
 } from '@dental/domain/wire/imports';
-import { COMMAND_LINE } from '../callers';
+import { COMMAND_LINE } from '../platform/callers';
 import { tooBig } from '../imports/refusals';
-import { Refusal } from '../refusal';
+import { Refusal } from '../platform/refusal';
 import { importFile } from '../services/imports';
 import { runTask } from './task';
 

@@ -1,13 +1,13 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import { getTableName, sql } from 'drizzle-orm';
-import type { Config, Mode } from '../config';
-import type { Context, OpenContext } from '../context';
+import type { Config, Mode } from '../platform/config';
+import type { Context, OpenContext } from '../services/context';
 import { only } from '../db/database';
 import { installation } from '../db/schema/installation';
 import { members } from '../db/schema/members';
 import { listOfNames, tableNames } from '../db/tables';
-import { inTurn } from '../db/turns';
+import { withAdvisoryLock } from '../db/advisoryLock';
 
 const WRONG_DATA: Record<Mode, string> = {
   serve: 'was made by the demo, whose logins are public. Real data needs a new one',
@@ -46,7 +46,7 @@ export async function claimData({ db, config: { mode, dataDir, databaseUrl } }: 
 
 /** For a database that the demo has claimed. What a killed run left half made is cleared first. */
 export const seedOnce = (context: OpenContext, seed: (context: OpenContext) => Promise<unknown>) =>
-  inTurn(context.database, 'demo seed', async () => {
+  withAdvisoryLock(context.database, 'demo seed', async () => {
     const { db } = context;
     if (only(await db.select().from(installation)).isSeeded) return;
     const tables = (await tableNames(db)).filter((name) => name !== getTableName(installation));

@@ -1,13 +1,13 @@
 import type { AddressInfo } from 'node:net';
 import { buildApp } from '../app';
-import { readConfig, type Config, type Mode } from '../config';
-import { openContext } from '../context';
+import { readConfig, type Config, type Mode } from '../platform/config';
+import { openContext } from '../services/context';
 import { DEMO_LOGINS, DEMO_PASSWORD } from '../demo/logins';
 import { seedDemo } from '../demo/seed';
-import type { Api } from '../http/api';
-import { sweepScratchFolders } from '../scratch';
+import type { Api } from '../routes/http/api';
+import { sweepScratchFolders } from '../platform/scratch';
 import { loadStarterGlossary } from '../services/glossary';
-import { checkMailServer } from '../services/mail';
+import { checkMailServer } from '../platform/mail';
 import { sweepUploads } from '../services/uploads';
 import { checkFolder, claimData, seedOnce } from './installation';
 

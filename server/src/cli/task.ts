@@ -1,5 +1,5 @@
-import { readConfig } from '../config';
-import { openContext, type OpenContext } from '../context';
+import { readConfig } from '../platform/config';
+import { openContext, type OpenContext } from '../services/context';
 import { claimData, modeOfFolder } from './installation';
 
 /** The demo's defaults stand in for the other settings, which are not needed to find the folder. */

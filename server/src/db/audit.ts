@@ -1,7 +1,7 @@
 import { fold } from '@dental/domain/text/search';
 import type { AuditAction } from '@dental/domain/wire/staff';
 import { and, desc, eq, getTableColumns, inArray, isNotNull, lt, or } from 'drizzle-orm';
-import { COMMAND_LINE, type Author } from '../callers';
+import { COMMAND_LINE, type Author } from '../platform/callers';
 import type { Db } from './database';
 import { isOfMembersFound } from './memberSearch';
 import { PAGE_LIMIT, readCursor, serialKey, toPage } from './paging';
@@ -9,11 +9,13 @@ import { audit } from './schema/audit';
 import { users } from './schema/auth';
 import { members } from './schema/members';
 
-type Deed = { action: AuditAction; memberId?: string; target?: string };
+type AuditedAction = { action: AuditAction; memberId?: string; target?: string };
 
 /** For a change, pass its transaction: the change and its record stand or fall together. */
-export async function recordAudit(db: Db, staff: Author, at: Date, deed: Deed) {
-  await db.insert(audit).values({ ...deed, at: at.toISOString(), staffId: staff.id, staffName: staff.name });
+export async function recordAudit(db: Db, staff: Author, at: Date, audited: AuditedAction) {
+  await db
+    .insert(audit)
+    .values({ ...audited, at: at.toISOString(), staffId: staff.id, staffName: staff.name });
 }
 
 /** Each word of the query is in the member's name, unless the author's name holds it. */

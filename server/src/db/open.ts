@@ -1,6 +1,6 @@
 import path from 'node:path';
-import type { Config } from '../config';
-import { MIGRATIONS_DIR } from '../paths';
+import type { Config } from '../platform/config';
+import { MIGRATIONS_DIR } from '../platform/paths';
 import type { Database } from './database';
 
 /** As `DATABASE_URL`: a database that lasts as long as the process. */

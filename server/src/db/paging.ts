@@ -1,7 +1,7 @@
 import { PAGE_SIZE } from '@dental/domain/rules/limits';
 import type { Page } from '@dental/domain/wire/common';
 import { z } from 'zod';
-import { invalid } from '../refusal';
+import { invalid } from '../platform/refusal';
 
 // A cursor is the sort key of a page's last row, so rows added meanwhile neither skip nor repeat others.
 

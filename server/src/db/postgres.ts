@@ -2,7 +2,7 @@ import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
 import { DRIZZLE_OPTIONS, type Database } from './database';
-import { inTurn } from './turns';
+import { withAdvisoryLock } from './advisoryLock';
 
 const POOL_SIZE = 16;
 const CONNECT_TIMEOUT_MS = 10_000;
@@ -50,6 +50,6 @@ export async function openPostgres(
   pool.on('error', () => undefined);
   pool.on('connect', (client) => client.on('error', onError));
   reclaimCutConnections(pool);
-  await inTurn({ pool }, 'migrations', () => migrate(drizzle(pool), { migrationsFolder }));
+  await withAdvisoryLock({ pool }, 'migrations', () => migrate(drizzle(pool), { migrationsFolder }));
   return { db: drizzle(pool, DRIZZLE_OPTIONS), pool, close: () => pool.end() };
 }

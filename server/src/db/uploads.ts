@@ -1,5 +1,5 @@
 import { and, eq, gt, inArray, lt, notExists, or, exists, sum } from 'drizzle-orm';
-import type { Caller } from '../callers';
+import type { Caller } from '../platform/callers';
 import { only, type Db } from './database';
 import { chatMessages } from './schema/chat';
 import { attachments, requests } from './schema/requests';

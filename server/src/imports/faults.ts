@@ -1,7 +1,7 @@
 import { problemWords, type ImportProblem } from '@dental/domain/imports/problems';
 import { localized, type Language, type Localized } from '@dental/domain/text/language';
 import { MAX_FAULTS_NAMED, type ImportRefusal } from '@dental/domain/wire/imports';
-import { Refusal } from '../refusal';
+import { Refusal } from '../platform/refusal';
 
 const MAX_QUOTED_LENGTH = 40;
 

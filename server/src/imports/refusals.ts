@@ -1,5 +1,5 @@
 import { MAX_IMPORT_MB, MAX_IMPORT_ROWS } from '@dental/domain/wire/imports';
-import { refusal } from '../refusal';
+import { refusal } from '../platform/refusal';
 
 // What is wrong with a file as a whole. Its rows' problems are faults.
 

@@ -4,9 +4,9 @@ import { recordAudit } from '../db/audit';
 import { listChats, listMessages } from '../db/chat';
 import { findMemberFile } from '../db/members';
 import { EVERYONE } from '../db/visibility';
-import type { Routes } from '../http/api';
-import { staffOf, viewerOf } from '../http/guard';
-import { found } from '../refusal';
+import type { Routes } from './http/api';
+import { staffOf, viewerOf } from './http/guard';
+import { found } from '../platform/refusal';
 import { serveChat } from '../sockets/chat';
 
 export const chatRoutes: Routes = (api, context) => {

@@ -3,9 +3,9 @@ import { coverage, usage } from '@dental/domain/wire/coverage';
 import { listCoverage, listUsage } from '../db/coverage';
 import { findMemberFile } from '../db/members';
 import { wholePage } from '../db/paging';
-import type { Routes } from '../http/api';
-import { viewerOf } from '../http/guard';
-import { found } from '../refusal';
+import type { Routes } from './http/api';
+import { viewerOf } from './http/guard';
+import { found } from '../platform/refusal';
 
 export const coverageRoutes: Routes = (api, { db }) => {
   api.get(

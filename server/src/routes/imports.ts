@@ -10,13 +10,13 @@ import {
   type ImportEvent,
 } from '@dental/domain/wire/imports';
 import type { FastifyReply } from 'fastify';
-import type { Context } from '../context';
-import type { Routes } from '../http/api';
-import { languageFor, refusalFor } from '../http/failures';
-import { staffOf } from '../http/guard';
-import { sentFile } from '../http/multipart';
+import type { Context } from '../services/context';
+import type { Routes } from './http/api';
+import { languageFor, refusalFor } from './http/failures';
+import { staffOf } from './http/guard';
+import { sentFile } from './http/multipart';
 import { tooBig } from '../imports/refusals';
-import { inScratchFolder } from '../scratch';
+import { inScratchFolder } from '../platform/scratch';
 import { importFile, type ImportOrder } from '../services/imports';
 
 /** An import goes on to its end, even if the caller leaves. */

@@ -1,4 +1,4 @@
-import type { Routes } from '../http/api';
+import type { Routes } from './http/api';
 import { chatRoutes } from './chat';
 import { coverageRoutes } from './coverage';
 import { glossaryRoutes } from './glossary';

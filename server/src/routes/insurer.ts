@@ -1,7 +1,7 @@
 import { insurer } from '@dental/domain/wire/session';
 import { sql } from 'drizzle-orm';
 import { z } from 'zod';
-import type { Routes } from '../http/api';
+import type { Routes } from './http/api';
 
 export const insurerRoutes: Routes = (api, { config, db }) => {
   const open = { access: 'public' } as const;

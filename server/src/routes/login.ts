@@ -2,13 +2,13 @@ import { authorizeQuery, type AuthorizeQuery } from '@dental/domain/wire/session
 import formbody from '@fastify/formbody';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { mayReturnTo } from '../auth/redirects';
-import type { Api } from '../http/api';
-import { languageFor, reportFailure } from '../http/failures';
-import { policyAllowing } from '../http/headers';
-import { addressOf } from '../http/throttle';
-import { askCodeForm, readNewPassword, signInForm, typedForm } from '../pages/forms';
-import type { Markup } from '../pages/html';
-import { LAYOUT_DIRECTIVES } from '../pages/layout';
+import type { Api } from './http/api';
+import { languageFor, reportFailure } from './http/failures';
+import { policyAllowing } from './http/headers';
+import { addressOf } from './http/throttle';
+import { askCodeForm, readNewPassword, signInForm, typedForm } from '../auth/pages/forms';
+import type { Markup } from '../auth/pages/html';
+import { LAYOUT_DIRECTIVES } from '../auth/pages/layout';
 import {
   askCodePage,
   deadEndPage,
@@ -16,10 +16,10 @@ import {
   setPasswordPage,
   signInPage,
   type Visit,
-} from '../pages/login';
-import { refusal } from '../refusal';
-import { askForCode, setPassword } from '../services/firstAccess';
-import { signInMember, type AuthContext } from '../services/session';
+} from '../auth/pages/login';
+import { refusal } from '../platform/refusal';
+import { askForCode, setPassword } from '../auth/firstAccess';
+import { signInMember, type AuthContext } from '../auth/session';
 
 const strangeLink = refusal(
   422,

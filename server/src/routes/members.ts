@@ -7,10 +7,10 @@ import { findMemberFile } from '../db/members';
 import { searchMembers } from '../db/memberSearch';
 import { wholePage } from '../db/paging';
 import { EVERYONE } from '../db/visibility';
-import type { Routes } from '../http/api';
-import { languageFor } from '../http/failures';
-import { accountOf, staffOf, viewerOf } from '../http/guard';
-import { found } from '../refusal';
+import type { Routes } from './http/api';
+import { languageFor } from './http/failures';
+import { accountOf, staffOf, viewerOf } from './http/guard';
+import { found } from '../platform/refusal';
 import { changeProfile, matchMembership } from '../services/members';
 
 export const memberRoutes: Routes = (api, context) => {

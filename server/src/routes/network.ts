@@ -3,8 +3,8 @@ import * as wire from '@dental/domain/wire/network';
 import { z } from 'zod';
 import { listSpecialties } from '../db/network';
 import { wholePage } from '../db/paging';
-import type { Routes } from '../http/api';
-import { viewerOf } from '../http/guard';
+import type { Routes } from './http/api';
+import { viewerOf } from './http/guard';
 import { providerDetail, rateProvider, searchNetwork } from '../services/network';
 
 /** The list takes a scan of every provider, and changes only with an import. */

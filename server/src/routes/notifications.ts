@@ -1,9 +1,9 @@
 import { pageQuery } from '@dental/domain/wire/common';
 import * as wire from '@dental/domain/wire/notifications';
 import { z } from 'zod';
-import type { Routes } from '../http/api';
-import { languageFor } from '../http/failures';
-import { viewerOf } from '../http/guard';
+import type { Routes } from './http/api';
+import { languageFor } from './http/failures';
+import { viewerOf } from './http/guard';
 import { notificationPage, readNotification } from '../services/notifications';
 
 export const notificationRoutes: Routes = (api, context) => {

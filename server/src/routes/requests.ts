@@ -3,11 +3,11 @@ import { idParams, pageOf, pageQuery, uuidParams } from '@dental/domain/wire/com
 import { documentRound, newRequest, reimbursementRequest } from '@dental/domain/wire/requests';
 import { findMemberFile } from '../db/members';
 import { findRequest, listRequests, toRequest } from '../db/requests/read';
-import type { Routes } from '../http/api';
-import { languageFor } from '../http/failures';
-import { asDownload } from '../http/files';
-import { viewerOf } from '../http/guard';
-import { found } from '../refusal';
+import type { Routes } from './http/api';
+import { languageFor } from './http/failures';
+import { asDownload } from './http/files';
+import { viewerOf } from './http/guard';
+import { found } from '../platform/refusal';
 import { addDocuments, cancelRequest, refuseIfAnswered } from '../services/requests/answering';
 import { fileRequest, refuseIfFiled } from '../services/requests/filing';
 import { printRequest } from '../services/requests/printout';

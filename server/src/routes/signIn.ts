@@ -3,13 +3,13 @@ import { staffAccount, staffGrant, staffSignIn } from '@dental/domain/wire/staff
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { hashOfToken } from '../auth/hashes';
 import { openProvider } from '../auth/provider';
-import type { Api, Routes } from '../http/api';
-import { bearerToken, staffOf } from '../http/guard';
-import { addressOf } from '../http/throttle';
-import { forgetExpired, revokeToken } from '../services/identity';
-import { exchangeCode } from '../services/session';
-import { readStaffAccount } from '../services/staffAccounts';
-import { signInStaff } from '../services/staffSession';
+import type { Api, Routes } from './http/api';
+import { bearerToken, staffOf } from './http/guard';
+import { addressOf } from './http/throttle';
+import { forgetExpired, revokeToken } from '../auth/identity';
+import { exchangeCode } from '../auth/session';
+import { readStaffAccount } from '../auth/staffAccounts';
+import { signInStaff } from '../auth/staffSession';
 import { loginPageRoutes } from './login';
 
 const FORGET_EVERY_MS = 60 * 60_000;

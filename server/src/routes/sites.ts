@@ -1,9 +1,9 @@
 import path from 'node:path';
 import fastifyStatic from '@fastify/static';
 import type { FastifyReply } from 'fastify';
-import type { Routes } from '../http/api';
-import { PACKAGE_DIR } from '../paths';
-import { notFound } from '../refusal';
+import type { Routes } from './http/api';
+import { PACKAGE_DIR } from '../platform/paths';
+import { notFound } from '../platform/refusal';
 
 /** Each site, and the names that its bundler gives to files by their content. */
 const HASHED_FILES = {

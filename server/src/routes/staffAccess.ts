@@ -9,11 +9,11 @@ import {
   staffCredentials,
 } from '@dental/domain/wire/staff';
 import { listAudit } from '../db/audit';
-import type { Routes } from '../http/api';
-import { staffOf } from '../http/guard';
-import { createStaffAccount } from '../services/accounts';
-import { issueAgentCode, signMemberOut } from '../services/memberAccess';
-import { listStaffAccounts, setStaffDisabled } from '../services/staffAccounts';
+import type { Routes } from './http/api';
+import { staffOf } from './http/guard';
+import { createStaffAccount } from '../auth/accounts';
+import { issueAgentCode, signMemberOut } from '../auth/memberAccess';
+import { listStaffAccounts, setStaffDisabled } from '../auth/staffAccounts';
 
 export const staffAccessRoutes: Routes = (api, context) => {
   const config = { access: 'admin' } as const;

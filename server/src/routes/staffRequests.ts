@@ -4,10 +4,10 @@ import { batch, batchPage, decision, queueItem, queueQuery, review } from '@dent
 import { z } from 'zod';
 import { listBatches } from '../db/requests/batches';
 import { listQueue } from '../db/requests/queue';
-import type { Routes } from '../http/api';
-import { languageFor } from '../http/failures';
-import { asDownload } from '../http/files';
-import { staffOf } from '../http/guard';
+import type { Routes } from './http/api';
+import { languageFor } from './http/failures';
+import { asDownload } from './http/files';
+import { staffOf } from './http/guard';
 import { createBatch, payBatch } from '../services/requests/batches';
 import { decideRequest } from '../services/requests/deciding';
 import { reviewRequest } from '../services/requests/review';

@@ -4,9 +4,9 @@ import { recordAudit } from '../db/audit';
 import { findMemberFile } from '../db/members';
 import { findTreatment, listTreatments } from '../db/treatments';
 import { EVERYONE, type Scope } from '../db/visibility';
-import type { Routes } from '../http/api';
-import { staffOf, viewerOf } from '../http/guard';
-import { found } from '../refusal';
+import type { Routes } from './http/api';
+import { staffOf, viewerOf } from './http/guard';
+import { found } from '../platform/refusal';
 import { changeTreatment } from '../services/treatments';
 
 export const treatmentRoutes: Routes = (api, context) => {

@@ -6,12 +6,12 @@ import { uploadResult } from '@dental/domain/wire/common';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { memberUploader, uploaderOf } from '../db/uploads';
-import type { Routes } from '../http/api';
-import { asDownload } from '../http/files';
-import { staffOf, viewerOf } from '../http/guard';
-import { sentFile } from '../http/multipart';
+import type { Routes } from './http/api';
+import { asDownload } from './http/files';
+import { staffOf, viewerOf } from './http/guard';
+import { sentFile } from './http/multipart';
 import { fileForMember, fileForStaff, receiveUpload } from '../services/uploads';
-import { fileTooLarge } from '../text/uploads';
+import { fileTooLarge } from '../platform/files/refusals';
 
 const fileOf = (request: FastifyRequest) => sentFile(request, MAX_UPLOAD_BYTES, fileTooLarge);
 

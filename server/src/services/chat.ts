@@ -2,35 +2,35 @@ import { randomUUID } from 'node:crypto';
 import { channelOf } from '@dental/domain/rules/chat';
 import type { ChatMessage, newMessage } from '@dental/domain/wire/chat';
 import type { z } from 'zod';
-import type { Caller } from '../callers';
-import type { Context } from '../context';
+import type { Caller } from '../platform/callers';
+import type { Context } from './context';
 import { recordAudit } from '../db/audit';
 import { findMessage, insertMessage, markChatRead } from '../db/chat';
 import { findMemberFile } from '../db/members';
 import { markAllReadAbout, notifyMember } from '../db/notifications';
 import { ownUploads, uploaderOf } from '../db/uploads';
 import { EVERYONE } from '../db/visibility';
-import { found, invalid } from '../refusal';
-import { memberRoom, STAFF_ROOM } from '../sockets/hub';
-import { idReused } from '../text/requests';
+import { found, invalid } from '../platform/refusal';
+import { memberRoom, STAFF_ROOM } from '../platform/hub';
+import { idReused } from './requests/refusals';
 
 /** Whose chat, and which side of it. */
-export type Seat = { caller: Caller; memberId: string; sender: ChatMessage['sender'] };
+export type Participant = { caller: Caller; memberId: string; sender: ChatMessage['sender'] };
 
-/** The token decides: a member sits in their own chat whatever they name, and an agent in the one named. */
-export const seatOf = (caller: Caller, namedMember: string | undefined): Seat =>
+/** The token decides: a member is in their own chat whatever they name, and an agent in the one named. */
+export const participantOf = (caller: Caller, namedMember: string | undefined): Participant =>
   caller.kind === 'staff'
     ? { caller, memberId: found(namedMember), sender: 'agent' }
     : { caller, memberId: found(caller.memberId), sender: 'member' };
 
-export const roomsOf = ({ memberId }: Seat) => [memberRoom(memberId), STAFF_ROOM];
+export const roomsOf = ({ memberId }: Participant) => [memberRoom(memberId), STAFF_ROOM];
 
 export async function sendMessage(
   { db, hub, now }: Context,
-  seat: Seat,
+  participant: Participant,
   message: z.output<typeof newMessage>,
 ) {
-  const { caller, memberId, sender } = seat;
+  const { caller, memberId, sender } = participant;
   const { id = randomUUID(), text, attachmentUrl } = message;
   if (caller.kind === 'staff') found(await findMemberFile(db, EVERYONE, memberId));
   if (attachmentUrl && !(await ownUploads(db, uploaderOf(caller), [attachmentUrl])).length) {
@@ -53,13 +53,13 @@ export async function sendMessage(
     return first;
   }
 
-  hub.io.to(roomsOf(seat)).emit('message:new', stored);
+  hub.io.to(roomsOf(participant)).emit('message:new', stored);
   if (sender === 'agent') hub.announce([memberRoom(memberId)], ['notifications']);
   return stored;
 }
 
 /** A member who has read the chat has also read the notifications about it. */
-export async function readChat({ db, hub }: Context, { memberId, sender }: Seat) {
+export async function readChat({ db, hub }: Context, { memberId, sender }: Participant) {
   await markChatRead(db, memberId, sender);
   if (sender === 'member' && (await markAllReadAbout(db, memberId, channelOf(memberId)))) {
     hub.announce([memberRoom(memberId)], ['notifications']);

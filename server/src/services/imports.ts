@@ -1,16 +1,16 @@
 import type { ImportRow } from '@dental/domain/imports/rows';
 import type { ImportKind, ImportReport } from '@dental/domain/wire/imports';
-import type { Author } from '../callers';
-import type { Context } from '../context';
+import type { Author } from '../platform/callers';
+import type { Context } from './context';
 import { recordAudit } from '../db/audit';
-import { inTurn } from '../db/turns';
+import { withAdvisoryLock } from '../db/advisoryLock';
 import { BATCH_ROWS, Batches } from '../imports/batches';
 import { Faults } from '../imports/faults';
 import { importRunning } from '../imports/refusals';
 import { compare, save, type OnProgress } from '../imports/load';
 import { LOADERS } from '../imports/loaders';
 import { readRows, type Numbered } from '../imports/reading/rows';
-import { APPS_ROOM, memberRoom } from '../sockets/hub';
+import { APPS_ROOM, memberRoom } from '../platform/hub';
 
 export type ImportOrder<Kind = ImportKind> = {
   kind: Kind;
@@ -67,7 +67,7 @@ export async function importFile(context: Context, order: ImportOrder) {
   if (importing.has(context)) throw importRunning();
   importing.add(context);
   try {
-    return await inTurn(context.database, 'import', () =>
+    return await withAdvisoryLock(context.database, 'import', () =>
       checkAndSave(context, { onProgress: () => undefined, ...order }),
     );
   } finally {

@@ -2,12 +2,12 @@ import { formatPhone } from '@dental/domain/input/display';
 import { localized, type Language } from '@dental/domain/text/language';
 import type { ProfileChange } from '@dental/domain/wire/members';
 import type { Insurer, Membership } from '@dental/domain/wire/session';
-import type { Account } from '../callers';
-import type { Context } from '../context';
+import type { Account } from '../platform/callers';
+import type { Context } from './context';
 import { findMemberFile, listFamily, lockMember, updateProfile } from '../db/members';
-import { found, notFound, refusal } from '../refusal';
-import { memberRoom } from '../sockets/hub';
-import { sendMail } from './mail';
+import { found, notFound, refusal } from '../platform/refusal';
+import { memberRoom } from '../platform/hub';
+import { sendMail } from '../platform/mail';
 
 const planNotFound = refusal(404, 'plan_not_found', 'Plano não encontrado', 'Plan not found');
 

@@ -1,10 +1,10 @@
 import { localized } from '@dental/domain/text/language';
 import type { NewRating, ProviderDetail, ProviderQuery } from '@dental/domain/wire/network';
-import type { Context } from '../context';
+import type { Context } from './context';
 import { findProvider, searchProviders, statesOfCity } from '../db/network';
 import { findRating, saveRating } from '../db/ratings';
 import { hasCompletedTreatment } from '../db/treatments';
-import { found, invalid, refusal } from '../refusal';
+import { found, invalid, refusal } from '../platform/refusal';
 
 const WHICH_STATE = localized(
   'Há cidades com este nome em mais de um estado. Informe o estado.',

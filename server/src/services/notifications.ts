@@ -2,11 +2,11 @@ import { localized, type Language } from '@dental/domain/text/language';
 import { REQUEST_STATUS_NAMES } from '@dental/domain/text/requests';
 import { TREATMENT_STATUS_NAMES } from '@dental/domain/text/treatments';
 import type { Notification, NotificationPage } from '@dental/domain/wire/notifications';
-import type { Context } from '../context';
+import type { Context } from './context';
 import { countUnread, listNotifications, markRead, type NotificationRow } from '../db/notifications';
 import { toPage } from '../db/paging';
 import type { Happening } from '../db/schema/notifications';
-import { found } from '../refusal';
+import { found } from '../platform/refusal';
 
 // These reach a lock screen, so they name no person, procedure, dentist or amount.
 const WORDS = localized(

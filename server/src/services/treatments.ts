@@ -1,13 +1,13 @@
 import type { TreatmentChange } from '@dental/domain/wire/treatments';
-import type { Staff } from '../callers';
-import type { Context } from '../context';
+import type { Staff } from '../platform/callers';
+import type { Context } from './context';
 import { recordAudit } from '../db/audit';
 import { notifyFamilies } from '../db/notifications';
 import type { StoredProcedure } from '../db/schema/treatments';
 import { findTreatment, lockTreatment, updateTreatment } from '../db/treatments';
 import { EVERYONE } from '../db/visibility';
-import { found } from '../refusal';
-import { memberRoom } from '../sockets/hub';
+import { found } from '../platform/refusal';
+import { memberRoom } from '../platform/hub';
 
 /** Any status may follow any other, so that a slip can be mended. The same status again changes nothing. */
 export async function changeTreatment(

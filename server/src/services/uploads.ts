@@ -2,8 +2,9 @@ import { createHash, randomUUID } from 'node:crypto';
 import fs from 'node:fs/promises';
 import path from 'node:path';
 import { UPLOADS_PATH } from '@dental/domain/rules/attachments';
-import type { Staff } from '../callers';
-import type { Context } from '../context';
+import pLimit from 'p-limit';
+import type { Staff } from '../platform/callers';
+import type { Context } from './context';
 import { recordAudit } from '../db/audit';
 import {
   bytesUploadedSince,
@@ -14,13 +15,12 @@ import {
   ownUploads,
   uploaderOf,
 } from '../db/uploads';
-import { isDiskFull } from '../diskSpace';
-import { oneAtATime } from '../oneAtATime';
-import { invalid, notFound } from '../refusal';
-import { inScratchFolder } from '../scratch';
-import { quotaUsedUp } from '../text/uploads';
-import { acceptFile } from './files/intake';
-import { pathOf, removeFile, storeFile } from './files/store';
+import { isDiskFull } from '../platform/diskSpace';
+import { invalid, notFound } from '../platform/refusal';
+import { inScratchFolder } from '../platform/scratch';
+import { quotaUsedUp } from '../platform/files/refusals';
+import { acceptFile } from '../platform/files/intake';
+import { pathOf, removeFile, storeFile } from '../platform/files/store';
 
 /** How long an unattached upload is kept, and the span of the quota. */
 const UPLOAD_WINDOW_MS = 30 * 86_400_000;
@@ -49,14 +49,14 @@ export async function saveUpload(context: Context, uploader: string, received: B
 }
 
 /** Judging a file takes many times its size in memory. Taking turns also keeps uploads from passing the quota together. */
-const inTurn = oneAtATime();
+const oneAtATime = pLimit(1);
 
 /** The file waits on disk, so slow senders and a long line cost no memory. */
 export const receiveUpload = (context: Context, uploader: string, chunks: AsyncIterable<Buffer>) =>
   inScratchFolder(context.config.dataDir, async (folder) => {
     const file = path.join(folder, 'upload');
     await fs.writeFile(file, chunks);
-    return inTurn(async () => saveUpload(context, uploader, await fs.readFile(file)));
+    return oneAtATime(async () => saveUpload(context, uploader, await fs.readFile(file)));
   });
 
 /** Someone else's upload is refused in the same words as one that was cleared away. */

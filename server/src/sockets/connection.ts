@@ -1,11 +1,11 @@
 import { languageOf } from '@dental/domain/text/language';
 import type { Socket } from 'socket.io';
 import { hashOfToken } from '../auth/hashes';
-import type { Caller } from '../callers';
-import type { Context } from '../context';
-import type { Api } from '../http/api';
-import { identify } from '../services/identity';
-import { APPS_ROOM, memberRoom, STAFF_ROOM, tokenRoom, userRoom } from './hub';
+import type { Caller } from '../platform/callers';
+import type { Context } from '../services/context';
+import type { Api } from '../routes/http/api';
+import { identify } from '../auth/identity';
+import { APPS_ROOM, memberRoom, STAFF_ROOM, tokenRoom, userRoom } from '../platform/hub';
 
 const MINUTE_MS = 60_000;
 

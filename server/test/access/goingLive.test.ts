@@ -4,7 +4,7 @@ import http from 'node:http';
 import https from 'node:https';
 import { expect, onTestFinished, test } from 'vitest';
 import { mayReturnTo } from '../../src/auth/redirects';
-import { readConfig } from '../../src/config';
+import { readConfig } from '../../src/platform/config';
 import { LIVE_SETTINGS, makeStorage, startLive } from './install';
 import { selfSignedCertificate } from './surroundings';
 import { connect, nextEvent, signInNewStaff } from './visitors';

@@ -4,11 +4,11 @@ import os from 'node:os';
 import path from 'node:path';
 import pg from 'pg';
 import { buildApp } from '../../src/app';
-import { readConfig } from '../../src/config';
-import { openContext } from '../../src/context';
+import { readConfig } from '../../src/platform/config';
+import { openContext } from '../../src/services/context';
 import { members } from '../../src/db/schema/members';
 import { contracts, coverage, plans } from '../../src/db/schema/plans';
-import { createLog } from '../../src/log';
+import { createLog } from '../../src/platform/log';
 
 // These tests run `serve`, not the demo, so they bring their own few records.
 

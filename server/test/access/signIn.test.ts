@@ -2,8 +2,8 @@ import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
 import { hashOfToken } from '../../src/auth/hashes';
 import { signIn } from '../../src/cli/signIn';
 import { tokens } from '../../src/db/schema/auth';
-import { createMemberAccount } from '../../src/services/accounts';
-import { forgetExpired } from '../../src/services/identity';
+import { createMemberAccount } from '../../src/auth/accounts';
+import { forgetExpired } from '../../src/auth/identity';
 import { addFamily, CPFS, makeStorage, PASSWORD, startLive } from './install';
 import { APP_REQUEST, connect, nextEvent, VERIFIER, visit } from './visitors';
 

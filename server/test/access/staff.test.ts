@@ -1,5 +1,5 @@
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { renewStaffCredentials } from '../../src/services/staffAccounts';
+import { renewStaffCredentials } from '../../src/auth/staffAccounts';
 import { addFamily, makeStorage, startLive } from './install';
 import { totpOf } from './surroundings';
 import { connect, nextEvent, signInNewStaff } from './visitors';

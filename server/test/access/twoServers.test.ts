@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { signIn } from '../../src/cli/signIn';
-import { createMemberAccount } from '../../src/services/accounts';
-import { memberRoom } from '../../src/sockets/hub';
+import { createMemberAccount } from '../../src/auth/accounts';
+import { memberRoom } from '../../src/platform/hub';
 import { addFamily, askPostgres, CPFS, makeStorage, PASSWORD, startLive } from './install';
 import { connect, nextEvent, signInNewStaff, visit } from './visitors';
 

@@ -2,7 +2,7 @@ import { createHash, randomUUID } from 'node:crypto';
 import { io } from 'socket.io-client';
 import { onTestFinished } from 'vitest';
 import { signIn } from '../../src/cli/signIn';
-import { createStaffAccount } from '../../src/services/accounts';
+import { createStaffAccount } from '../../src/auth/accounts';
 import { totpOf } from './surroundings';
 
 export const VERIFIER = 'v'.repeat(43);

@@ -1,8 +1,8 @@
 import { setTimeout as pause } from 'node:timers/promises';
 import { expect, test } from 'vitest';
 import { claimData, seedOnce } from '../../src/cli/installation';
-import { readConfig } from '../../src/config';
-import { openContext } from '../../src/context';
+import { readConfig } from '../../src/platform/config';
+import { openContext } from '../../src/services/context';
 import { members } from '../../src/db/schema/members';
 import { demoMembers } from '../../src/demo/members';
 import { seedDemo } from '../../src/demo/seed';

@@ -5,7 +5,7 @@ import path from 'node:path';
 import { expect, onTestFinished } from 'vitest';
 import { signIn } from '../../src/cli/signIn';
 import { DEMO_LOGINS, DEMO_PASSWORD } from '../../src/demo/logins';
-import { PACKAGE_DIR } from '../../src/paths';
+import { PACKAGE_DIR } from '../../src/platform/paths';
 import { makeStorage } from '../access/install';
 import { clientOf } from '../members/demoServer';
 import { freePort } from '../../../scripts/lib/freePort.mjs';

@@ -6,8 +6,8 @@ import { DEMO_LOGINS, DEMO_PASSWORD } from '../../src/demo/logins';
 import { seedDemo } from '../../src/demo/seed';
 import { makeStorage } from '../access/install';
 import { buildApp } from '../../src/app';
-import { readConfig } from '../../src/config';
-import { openContext } from '../../src/context';
+import { readConfig } from '../../src/platform/config';
+import { openContext } from '../../src/services/context';
 
 export const daysAgo = (days) => addDays(dayOf(Date.now()), -days);
 

@@ -1,7 +1,7 @@
 import { expect, onTestFinished, test } from 'vitest';
 import { checkFolder, claimData, seedOnce } from '../../src/cli/installation';
-import { readConfig } from '../../src/config';
-import { openContext } from '../../src/context';
+import { readConfig } from '../../src/platform/config';
+import { openContext } from '../../src/services/context';
 import { members } from '../../src/db/schema/members';
 import { addFamily, makeStorage } from '../access/install';
 

@@ -4,7 +4,7 @@ import path from 'node:path';
 import iconv from 'iconv-lite';
 import { expect, test } from 'vitest';
 import { csvTables } from '../../src/imports/reading/csv';
-import { inScratchFolder } from '../../src/scratch';
+import { inScratchFolder } from '../../src/platform/scratch';
 
 const rowsIn = (bytes) =>
   inScratchFolder(os.tmpdir(), async (folder) => {

@@ -3,7 +3,7 @@ import path from 'node:path';
 import { sql } from 'drizzle-orm';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { signIn } from '../../src/cli/signIn';
-import { createMemberAccount } from '../../src/services/accounts';
+import { createMemberAccount } from '../../src/auth/accounts';
 import { addFamily, CPFS, PASSWORD, startLive } from '../access/install';
 import { connect, nextEvent } from '../access/visitors';
 import { command, newInstall } from './commands';

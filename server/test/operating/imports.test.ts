@@ -8,7 +8,7 @@ import writeWorkbook from 'write-excel-file/node';
 import { signIn } from '../../src/cli/signIn';
 import { members } from '../../src/db/schema/members';
 import { notifications } from '../../src/db/schema/notifications';
-import { createMemberAccount } from '../../src/services/accounts';
+import { createMemberAccount } from '../../src/auth/accounts';
 import { CPFS, makeStorage, PASSWORD, startLive } from '../access/install';
 import { signInNewStaff } from '../access/visitors';
 

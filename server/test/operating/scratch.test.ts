@@ -2,7 +2,7 @@ import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 import { expect, test } from 'vitest';
-import { inScratchFolder, sweepScratchFolders } from '../../src/scratch';
+import { inScratchFolder, sweepScratchFolders } from '../../src/platform/scratch';
 
 test("what a killed task left is swept once it is too old to be another's", () =>
   inScratchFolder(os.tmpdir(), async (dataDir) => {

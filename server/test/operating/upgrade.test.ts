@@ -6,10 +6,10 @@ import { migrationsUpTo } from '../../src/backup/read';
 import { writeBackup } from '../../src/backup/write';
 import { explain } from '../../src/cli/explain';
 import { signIn } from '../../src/cli/signIn';
-import { readConfig } from '../../src/config';
-import { filesDirOf } from '../../src/context';
+import { readConfig } from '../../src/platform/config';
+import { filesDirOf } from '../../src/services/context';
 import { openDatabase } from '../../src/db/open';
-import { createMemberAccount } from '../../src/services/accounts';
+import { createMemberAccount } from '../../src/auth/accounts';
 import { CPFS, LIVE_SETTINGS, PASSWORD, startLive } from '../access/install';
 import { command, newInstall } from './commands';
 

@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { promisify } from 'node:util';
 import { SaxesParser } from 'saxes';
 import yauzl, { type Entry, type Options, type ZipFile } from 'yauzl';
-import { Refusal } from '../../refusal';
+import { Refusal } from '../../platform/refusal';
 import { notATable, workbookTooBig } from '../refusals';
 
 const MB = 1024 * 1024;

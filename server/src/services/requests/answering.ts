@@ -3,15 +3,15 @@ import { displayName } from '@dental/domain/rules/card';
 import { canMove, type RequestStatus } from '@dental/domain/rules/requestStatus';
 import type { DocumentRound } from '@dental/domain/wire/requests';
 import { eq } from 'drizzle-orm';
-import type { Context } from '../../context';
+import type { Context } from '../context';
 import { only, type Db } from '../../db/database';
 import { findMemberFile } from '../../db/members';
 import { attachFiles, moveRequests, type Move } from '../../db/requests/move';
 import { findRequest, lockRequest, toRequest, type RequestRow } from '../../db/requests/read';
 import { requests, type StoredEvent } from '../../db/schema/requests';
 import { memberUploader, ownUploads } from '../../db/uploads';
-import { found } from '../../refusal';
-import { idReused, illegalMove } from '../../text/requests';
+import { found } from '../../platform/refusal';
+import { idReused, illegalMove } from './refusals';
 import { requireOwnUploads } from '../uploads';
 import { announceRequests } from './announce';
 

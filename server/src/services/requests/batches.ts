@@ -1,10 +1,10 @@
-import type { Staff } from '../../callers';
-import type { Context } from '../../context';
+import type { Staff } from '../../platform/callers';
+import type { Context } from '../context';
 import { recordAudit } from '../../db/audit';
 import { findBatch, gatherBatch, inBatch, markBatchPaid } from '../../db/requests/batches';
 import { moveRequests } from '../../db/requests/move';
-import { found } from '../../refusal';
-import { nothingToBatch } from '../../text/requests';
+import { found } from '../../platform/refusal';
+import { nothingToBatch } from './refusals';
 import { announceRequests } from './announce';
 import { agentEvent } from './deciding';
 

@@ -4,13 +4,13 @@ import { toCentavos } from '@dental/domain/input/money';
 import { filingBar, proceduresProblem, serviceDateProblem } from '@dental/domain/rules/filing';
 import { canBecomeRefund } from '@dental/domain/rules/requestStatus';
 import type { NewRequest } from '@dental/domain/wire/requests';
-import type { Context } from '../../context';
+import type { Context } from '../context';
 import type { Db } from '../../db/database';
-import { findFilingGrounds, insertRequest, type FiledRequest } from '../../db/requests/file';
+import { findFilingTerms, insertRequest, type FiledRequest } from '../../db/requests/filing';
 import { findRequest, lockRequest, toRequest } from '../../db/requests/read';
 import { EVERYONE } from '../../db/visibility';
-import { found, invalid, Refusal } from '../../refusal';
-import { FILING_BARS, idReused, priorAlreadyLinked } from '../../text/requests';
+import { found, invalid, Refusal } from '../../platform/refusal';
+import { FILING_BARS, idReused, priorAlreadyLinked } from './refusals';
 import { requireOwnUploads } from '../uploads';
 import { announceRequests } from './announce';
 
@@ -41,17 +41,17 @@ function contentOf(viewer: string, request: NewRequest) {
 
 /** Gives the filer's name, for the history. */
 async function checkRules(db: Db, viewer: string, request: NewRequest, today: string) {
-  const grounds = found(await findFilingGrounds(db, viewer, request));
-  const bar = filingBar(grounds.plan, grounds.contract);
+  const terms = found(await findFilingTerms(db, viewer, request));
+  const bar = filingBar(terms.plan, terms.contract);
   if (bar) throw FILING_BARS[bar]();
 
   const serviceDate = request.serviceDate && serviceDateProblem(request.serviceDate, today);
-  const procedureCodes = proceduresProblem(request.procedureCodes, grounds.reimbursableCodes);
+  const procedureCodes = proceduresProblem(request.procedureCodes, terms.reimbursableCodes);
   if (serviceDate || procedureCodes) {
     throw invalid({ ...(serviceDate ? { serviceDate } : {}), ...(procedureCodes && { procedureCodes }) });
   }
-  requireOwnUploads(request.attachmentUrls, grounds.ownUrls);
-  return grounds.filerName;
+  requireOwnUploads(request.attachmentUrls, terms.ownUrls);
+  return terms.filerName;
 }
 
 /** The lock keeps an agent from paying the prior request while its refund is being linked. */

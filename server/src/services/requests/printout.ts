@@ -11,13 +11,13 @@ import {
   REQUEST_STATUS_TONES,
   REQUEST_TYPE_NAMES,
 } from '@dental/domain/text/requests';
-import type { Context } from '../../context';
+import type { Context } from '../context';
 import { listCoverage } from '../../db/coverage';
 import { findMemberFile } from '../../db/members';
 import { findRequest, toRequest } from '../../db/requests/read';
-import { found } from '../../refusal';
-import { PRINTOUT_WORDS } from '../../text/printout';
-import { drawPdf, type Section } from '../files/pdf';
+import { found } from '../../platform/refusal';
+import { PRINTOUT_WORDS } from './printoutText';
+import { drawPdf, type Section } from '../../platform/files/pdf';
 import { proceduresOf } from './review';
 
 const joined = (parts: (string | null | false)[], separator = ' · ') => parts.filter(Boolean).join(separator);

@@ -3,8 +3,8 @@ import type { Benefits } from '@dental/domain/rules/benefits';
 import { estimate } from '@dental/domain/rules/estimate';
 import type { Coverage } from '@dental/domain/wire/coverage';
 import type { Review } from '@dental/domain/wire/staffRequests';
-import type { Staff } from '../../callers';
-import type { Context } from '../../context';
+import type { Staff } from '../../platform/callers';
+import type { Context } from '../context';
 import { recordAudit } from '../../db/audit';
 import { listCoverage, listUsage } from '../../db/coverage';
 import type { Db } from '../../db/database';
@@ -12,7 +12,7 @@ import { findMemberFile } from '../../db/members';
 import { listFlags } from '../../db/requests/flags';
 import { findRequest, toRequest, type RequestRow } from '../../db/requests/read';
 import { EVERYONE } from '../../db/visibility';
-import { found } from '../../refusal';
+import { found } from '../../platform/refusal';
 
 /** The day whose plan year a request counts in: its service date or, for a prior request, its approval. */
 export const countingDay = (request: RequestRow, today: string) =>

@@ -3,12 +3,12 @@ import { toReais } from '@dental/domain/input/money';
 import type { Language } from '@dental/domain/text/language';
 import { PIX_KEY_TYPE_NAMES } from '@dental/domain/text/requests';
 import writeExcelFile, { type Column } from 'write-excel-file/node';
-import type { Staff } from '../../callers';
-import type { Context } from '../../context';
+import type { Staff } from '../../platform/callers';
+import type { Context } from '../context';
 import { recordAudit } from '../../db/audit';
 import { findBatch, listPayments, type Payment } from '../../db/requests/batches';
-import { found } from '../../refusal';
-import { SPREADSHEET_WORDS } from '../../text/spreadsheet';
+import { found } from '../../platform/refusal';
+import { SPREADSHEET_WORDS } from './spreadsheetText';
 
 /** An xlsx text cell keeps its leading zeros and is never a formula, in any locale; a CSV promises neither. */
 const textColumn = (

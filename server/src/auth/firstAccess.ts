@@ -1,0 +1,94 @@
+import { randomInt } from 'node:crypto';
+import { localized, type Language } from '@dental/domain/text/language';
+import type { AccessCode } from '@dental/domain/wire/staff';
+import { hashPassword } from 'better-auth/crypto';
+import { and, eq, gt, ne, notExists, or, sql } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
+import { keyedHash } from './hashes';
+import type { Context } from '../services/context';
+import type { Db } from '../db/database';
+import { accessCodes } from '../db/schema/access';
+import { members } from '../db/schema/members';
+import { invalid } from '../platform/refusal';
+import { CODE_DIGITS, CODE_LIFE_MINUTES, LOGIN_WORDS } from './text';
+import { storeMemberAccount } from './accounts';
+import { clearAttempts, countAttempt, forgiveAttempt, type Attempt } from './attempts';
+import { endSignInsWith } from './identity';
+import { sendMail } from '../platform/mail';
+
+const CODE_WRONG = localized(
+  'Código incorreto, vencido ou já usado. Confira-o ou peça outro.',
+  'This code is wrong, expired or already used. Check it or ask for another.',
+);
+
+/** Replaces the last code from the same source. */
+export async function issueCode(
+  { db, config, now }: Context,
+  cpf: string,
+  source: 'mail' | 'agent',
+): Promise<AccessCode> {
+  const code = String(randomInt(10 ** (CODE_DIGITS - 1), 10 ** CODE_DIGITS));
+  const expiresAt = new Date(now().getTime() + CODE_LIFE_MINUTES * 60_000).toISOString();
+  const fresh = { hash: keyedHash(config, cpf, code), expiresAt };
+  await db
+    .insert(accessCodes)
+    .values({ cpf, source, ...fresh })
+    .onConflictDoUpdate({ target: [accessCodes.cpf, accessCodes.source], set: fresh });
+  return { code, expiresAt };
+}
+
+/** An address that a family shares is the holder's alone: whoever reads it could take the others' accounts. */
+async function ownAddressOf(db: Db, cpf: string) {
+  const relative = alias(members, 'relative');
+  const sharers = db
+    .select({ id: relative.id })
+    .from(relative)
+    .where(
+      and(
+        or(eq(relative.id, members.holderId), eq(relative.holderId, members.holderId)),
+        ne(relative.id, members.id),
+        sql`lower(${relative.email}) = lower(${members.email})`,
+      ),
+    );
+  const [member] = await db
+    .select({ email: members.email })
+    .from(members)
+    .where(and(eq(members.cpf, cpf), or(eq(members.role, 'holder'), notExists(sharers))));
+  return member?.email;
+}
+
+async function mailCode(context: Context, cpf: string, language: Language) {
+  const to = await ownAddressOf(context.db, cpf);
+  if (!to) return;
+  const { code } = await issueCode(context, cpf, 'mail');
+  sendMail(context, { to, ...LOGIN_WORDS[language].mail(context.config.insurer.name, code) });
+}
+
+/** Answers before it looks for the member, so that not even its speed tells a customer from a stranger. */
+export async function askForCode(context: Context, cpf: string, address: string, language: Language) {
+  await countAttempt(context, { kind: 'mail', account: cpf, address });
+  context.background.run(mailCode(context, cpf, language));
+}
+
+/** First access and reset alike. It ends every sign-in, and lifts a lock-out. */
+export async function setPassword(
+  context: Context,
+  { cpf, code, password, address }: Record<'cpf' | 'code' | 'password' | 'address', string>,
+) {
+  const attempt: Attempt = { kind: 'code', account: cpf, address };
+  await countAttempt(context, attempt);
+  const passwordHash = await hashPassword(password);
+  await endSignInsWith(context, async (tx) => {
+    const isTheirs = eq(accessCodes.cpf, cpf);
+    const isLive = gt(accessCodes.expiresAt, context.now().toISOString());
+    const spent = await tx
+      .delete(accessCodes)
+      .where(and(isTheirs, isLive, eq(accessCodes.hash, keyedHash(context.config, cpf, code))))
+      .returning();
+    if (!spent.length) throw invalid({ code: CODE_WRONG });
+    await tx.delete(accessCodes).where(isTheirs);
+    return storeMemberAccount(tx, cpf, passwordHash);
+  });
+  await forgiveAttempt(context, attempt);
+  await clearAttempts(context, cpf, ['password', 'mail']);
+}

@@ -1,0 +1,119 @@
+import { and, eq, sql, type Placeholder } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
+import { prepared, type Db } from '../database';
+import { shownName } from '../members';
+import { notifyingFamilies } from '../notifications';
+import { members } from '../schema/members';
+import { contracts, plans } from '../schema/plans';
+import { requests } from '../schema/requests';
+import { memberUploader } from '../uploads';
+import { seenBy } from '../visibility';
+import type { RequestRow } from './read';
+
+// Filing is the hottest write, so it is two statements: one reads all that the rules need, one writes all.
+
+const { placeholder } = sql;
+
+/** A planner that can see a list's length plans the statement anew on every call. */
+const unseenList = (name: string) => sql`(select ${placeholder(name)}::text[])::text[]`;
+
+const termsStatement = prepared((db) => {
+  const filer = alias(members, 'filer');
+  return db
+    .select({
+      plan: { reimbursementCovered: plans.reimbursementCovered },
+      contract: { status: contracts.status },
+      filerName: shownName(filer),
+      reimbursableCodes: sql<string[]>`array(
+        select procedure_code from coverage
+        where plan_id = ${plans.id} and reimbursable and procedure_code = any(${unseenList('codes')})
+      )`,
+      ownUrls: sql<string[]>`array(
+        select (select url from uploads where url = wanted and uploader = ${placeholder('uploader')})
+        from unnest(${unseenList('urls')}) wanted
+      )`,
+    })
+    .from(members)
+    .innerJoin(contracts, eq(contracts.id, members.contractId))
+    .innerJoin(plans, eq(plans.id, contracts.planId))
+    .innerJoin(filer, eq(filer.id, placeholder('viewer')))
+    .where(
+      and(eq(members.id, placeholder('memberId')), seenBy(placeholder('viewer'), placeholder('memberId'))),
+    )
+    .prepare('filing_terms');
+});
+
+type Filing = { memberId: string; procedureCodes: string[]; attachmentUrls: string[] };
+
+export async function findFilingTerms(
+  db: Db,
+  viewer: string,
+  { memberId, procedureCodes, attachmentUrls }: Filing,
+) {
+  const uploader = memberUploader(viewer);
+  const rows = await termsStatement(db).execute({
+    viewer,
+    uploader,
+    memberId,
+    codes: procedureCodes,
+    urls: attachmentUrls,
+  });
+  return rows[0];
+}
+
+// prettier-ignore
+const FILED_COLUMNS = [
+  'id', 'fingerprint', 'memberId', 'filedBy', 'type', 'status', 'providerName', 'providerCro', 'providerTaxId',
+  'procedureCodes', 'teeth', 'serviceDate', 'amountCentavos', 'bank', 'pixKey', 'pixKeyType', 'attachmentUrls',
+  'priorRequestId', 'history', 'dueDate', 'createdAt',
+] as const;
+
+type FiledColumn = (typeof FILED_COLUMNS)[number];
+export type FiledRequest = Pick<RequestRow, FiledColumn>;
+
+const insertStatement = prepared((db) => {
+  const given = Object.fromEntries(FILED_COLUMNS.map((name) => [name, placeholder(name)])) as Record<
+    FiledColumn,
+    Placeholder
+  >;
+  const protocol = sql`${placeholder('protocolPrefix')} || lpad(nextval('protocol_sequence')::text, 6, '0')`;
+  const filed = db.$with('filed').as(
+    db
+      .insert(requests)
+      .values({ ...given, protocol })
+      .onConflictDoNothing({ target: requests.id })
+      .returning({
+        id: requests.id,
+        memberId: requests.memberId,
+        protocol: requests.protocol,
+        urls: requests.attachmentUrls,
+      }),
+  );
+  const attached = db.$with('attached', {}).as(sql`
+    insert into attachments (url, request_id) select jsonb_array_elements_text(attachment_urls), id from filed`);
+  const news = sql`
+    select member_id, id::text as ref_id,
+      jsonb_build_object('kind', 'request', 'status', 'submitted', 'protocol', protocol) as happening
+    from filed`;
+  const notified = notifyingFamilies(db, news, placeholder('createdAt'), placeholder('filedBy'));
+  return db
+    .with(filed, attached, notified)
+    .select({ protocol: filed.protocol, readers: sql<string[]>`array(select reader from notified)` })
+    .from(filed)
+    .prepare('file_request');
+});
+
+const UNDECIDED = {
+  version: 1,
+  approvedCentavos: null,
+  approvedOn: null,
+  reason: null,
+  batchNumber: null,
+  linkedRefundId: null,
+};
+
+/** Writes the request, its attachments and its notifications at once. Undefined when its id is taken. */
+export async function insertRequest(db: Db, request: FiledRequest, protocolPrefix: string) {
+  const [filed] = await insertStatement(db).execute({ ...request, protocolPrefix });
+  return filed && { row: { ...request, ...UNDECIDED, protocol: filed.protocol }, readers: filed.readers };
+}

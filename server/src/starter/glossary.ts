@@ -1,5 +1,0 @@
-import type { GlossaryTerm } from '@dental/domain/wire/glossary';
-import terms from './glossary.json' with { type: 'json' };
-
-/** The dictionary that every new database starts with. An import adds to it or rewords it. */
-export const STARTER_GLOSSARY: GlossaryTerm[] = terms;
