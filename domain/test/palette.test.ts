@@ -19,8 +19,8 @@ function luminance(rgb) {
   return 0.2126 * r + 0.7152 * g + 0.0722 * b;
 }
 
-function contrast(ink, ...grounds) {
-  const pair = [luminance(channels(ink)), luminance(painted(grounds))];
+function contrast(ink, ...backgrounds) {
+  const pair = [luminance(channels(ink)), luminance(painted(backgrounds))];
   return (Math.max(...pair) + 0.05) / (Math.min(...pair) + 0.05);
 }
 

@@ -56,4 +56,4 @@ export function useMove(request: ReimbursementRequest) {
   return { mutation: useMutation({ mutationFn: send, onSettled: refreshRequests }), overtakenBy };
 }
 
-export type Mover = ReturnType<typeof useMove>['mutation'];
+export type StatusChange = ReturnType<typeof useMove>['mutation'];

@@ -6,9 +6,9 @@ import { useForm, useWatch } from 'react-hook-form';
 import { hasStatus } from '@/api/client';
 import { decisionDrafts } from '@/stores/work';
 import { fieldFor, linesOf, prefilled, resolverFor, STOCK_REASONS } from './decisionDraft';
-import type { Mover } from './review';
+import type { StatusChange } from './review';
 
-export function useDecisionForm(review: Review, mover: Mover) {
+export function useDecisionForm(review: Review, statusChange: StatusChange) {
   const { id, amountBRL } = review.request;
   const form = useForm({
     defaultValues: decisionDrafts.get(id) ?? prefilled(review),
@@ -56,7 +56,7 @@ export function useDecisionForm(review: Review, mover: Mover) {
     toggleDocument,
     dropStockReason,
     submit: form.handleSubmit((move) => {
-      if (!mover.isPending) mover.mutate(move, { onError: showAtFields });
+      if (!statusChange.isPending) statusChange.mutate(move, { onError: showAtFields });
     }),
   };
 }

@@ -1,5 +1,3 @@
-import type { PixKeyType } from './payout';
-
 // How stored identifiers are shown. Apart from their parsers, whose libraries the card does not need.
 
 export const digitsOf = (text: string) => text.replace(/\D/g, '');
@@ -18,9 +16,6 @@ export const formatPhone = (phone: string) =>
   phone
     .replace(/^(0[3589]00)(\d{3})(\d{4})$/, '$1 $2 $3')
     .replace(/^(?:\+55)?(\d{2})(\d{4,5})(\d{4})$/, '($1) $2-$3');
-
-export const formatPixKey = (type: PixKeyType, key: string) =>
-  type === 'phone' ? formatPhone(key) : formatTaxId(key);
 
 export const formatCardNumber = (cardNumber: string) =>
   /^\w+$/.test(cardNumber) ? cardNumber.replace(/(.{4})(?=.)/g, '$1 ') : cardNumber;

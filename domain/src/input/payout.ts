@@ -1,4 +1,5 @@
 import { getPixKeyInfo } from '@brazilian-utils/brazilian-utils/get-pix-key-info';
+import { formatPhone, formatTaxId } from './display';
 import { parseCnpj, parseCpf, parsePhone } from './identifiers';
 
 export const PIX_KEY_TYPES = ['cpf', 'cnpj', 'phone', 'email', 'random'] as const;
@@ -19,6 +20,9 @@ const PIX_KEY_PARSERS: Record<PixKeyType, (typed: string) => string | null> = {
 
 /** The key as the central bank's directory writes it, or null. */
 export const parsePixKey = (type: PixKeyType, typed: string) => PIX_KEY_PARSERS[type](typed);
+
+export const formatPixKey = (type: PixKeyType, key: string) =>
+  type === 'phone' ? formatPhone(key) : formatTaxId(key);
 
 /** Every type that a key could be. `11987654374` is both a CPF and a phone. */
 export const possiblePixKeyTypes = (typed: string) =>

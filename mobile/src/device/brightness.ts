@@ -1,4 +1,5 @@
 import { getBrightnessAsync, restoreSystemBrightnessAsync, setBrightnessAsync } from 'expo-brightness';
+import pLimit from 'p-limit';
 import { AppState, Platform } from 'react-native';
 
 /** How to come back to the present brightness. Android's need not be read, and reading it throws on some phones. */
@@ -11,8 +12,8 @@ async function noteBrightness() {
 /** Full brightness for a scanner, until the returned function is called. It needs no permission. */
 export function brightenScreen() {
   let undo: (() => Promise<void>) | undefined;
-  let steps: Promise<unknown> = Promise.resolve();
-  const inTurn = (step: () => Promise<void>) => (steps = steps.then(step).catch(() => undefined));
+  const oneAtATime = pLimit(1);
+  const attempt = (step: () => Promise<void>) => oneAtATime(step).catch(() => undefined);
 
   async function raise() {
     undo ??= await noteBrightness();
@@ -24,13 +25,13 @@ export function brightenScreen() {
     undo = undefined;
   }
 
-  inTurn(raise);
+  attempt(raise);
   // On iOS the brightness is the whole phone's, and would stay up in other apps.
   const subscription = AppState.addEventListener('change', (state) =>
-    inTurn(state === 'active' ? raise : restore),
+    attempt(state === 'active' ? raise : restore),
   );
   return () => {
     subscription.remove();
-    inTurn(restore);
+    attempt(restore);
   };
 }

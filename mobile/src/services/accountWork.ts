@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { shelfOf } from '@/device/files/shelf';
+import { fileStoreOf } from '@/device/files/fileStore';
 import { systemNotices } from '@/device/notifications/systemNotices';
 import { discardAllCopies } from '@/device/pickers/copies';
 import { closeDrafts, openDrafts, wipeDrafts } from '@/stores/drafts/actions';
@@ -40,7 +40,7 @@ export function startAccountWork(account: string) {
 export const wipeAccountWork = (account: string) =>
   Promise.allSettled([
     wipeDrafts(account),
-    shelfOf(account, 'viewed').clear(),
+    fileStoreOf(account, 'viewed').clear(),
     discardAllCopies(),
     systemNotices.clear(),
   ]);

@@ -2,8 +2,8 @@ import { isPdf, MEDIA_TYPES, UPLOADS_PATH, type FileExtension } from '@dental/do
 import { requestPath } from '@/api/requests';
 import { downloadFile } from '@/api/uploads';
 import { sharePdf, showPdf } from '@/device/files/pdf';
-import { shelfOf } from '@/device/files/shelf';
-import type { ShelfName } from '@/device/files/types';
+import { fileStoreOf } from '@/device/files/fileStore';
+import type { FileStoreName } from '@/device/files/types';
 import { currentAccountId } from '@/stores/session';
 
 /** A file on the server, or one that a draft holds. */
@@ -15,21 +15,21 @@ export const nameOf = (file: StoredFile) =>
 export const extensionOf = (name: string): FileExtension =>
   isPdf(name) ? 'pdf' : name.endsWith('.png') ? 'png' : 'jpg';
 
-export function ownShelf(name: ShelfName) {
+export function ownFileStore(name: FileStoreName) {
   const account = currentAccountId();
   if (!account) throw new Error('Nobody is signed in');
-  return shelfOf(account, name);
+  return fileStoreOf(account, name);
 }
 
 async function fetchOnto(path: string, name: string) {
   const account = currentAccountId();
   const bytes = await downloadFile(path);
   if (account !== currentAccountId()) throw new Error('The sign-in has ended');
-  await ownShelf('viewed').write(name, bytes, MEDIA_TYPES[extensionOf(name)]);
+  await ownFileStore('viewed').write(name, bytes, MEDIA_TYPES[extensionOf(name)]);
 }
 
-async function uriOn(shelf: ShelfName, name: string) {
-  const uri = await ownShelf(shelf).uriOf(name);
+async function uriOn(storeName: FileStoreName, name: string) {
+  const uri = await ownFileStore(storeName).uriOf(name);
   if (!uri) throw new Error('The file is not on this device');
   return uri;
 }
@@ -38,13 +38,13 @@ async function uriOn(shelf: ShelfName, name: string) {
 export async function localUriOf(file: StoredFile) {
   const name = nameOf(file);
   if ('draftFile' in file) return uriOn('drafts', name);
-  if (!(await ownShelf('viewed').uriOf(name))) await fetchOnto(file.url, name);
+  if (!(await ownFileStore('viewed').uriOf(name))) await fetchOnto(file.url, name);
   return uriOn('viewed', name);
 }
 
 /** Spares the download of a file that this device has just uploaded. */
 export const keepUploaded = async (url: string, uri: string) =>
-  ownShelf('viewed').copyIn(nameOf({ url }), uri);
+  ownFileStore('viewed').copyIn(nameOf({ url }), uri);
 
 export const openPdf = async (file: StoredFile) => showPdf(await localUriOf(file), nameOf(file));
 

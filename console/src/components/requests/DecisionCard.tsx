@@ -33,28 +33,30 @@ function UnsentWords({ move: { reason, pendingDocuments = [], note } }: { move: 
 }
 
 export function DecisionCard({ review, next }: { review: Review; next: ButtonProps }) {
-  const { mutation: mover, overtakenBy } = useMove(review.request);
+  const { mutation: statusChange, overtakenBy } = useMove(review.request);
   const canDecide = decisionsFor(review.request).length > 0;
-  const isAtField = hasStatus(mover.error, 422) && canDecide && mover.error.body.fields;
+  const isAtField = hasStatus(statusChange.error, 422) && canDecide && statusChange.error.body.fields;
 
   return (
     <Card title={WORDS.decision}>
       {overtakenBy.length > 0 ? (
         <Overtaken events={overtakenBy} />
       ) : (
-        !isAtField && <FailureBanner error={mover.error} />
+        !isAtField && <FailureBanner error={statusChange.error} />
       )}
-      {mover.isSuccess && <Banner tone="success">{WORDS.saved(STATUS_NAMES[mover.variables.status])}</Banner>}
+      {statusChange.isSuccess && (
+        <Banner tone="success">{WORDS.saved(STATUS_NAMES[statusChange.variables.status])}</Banner>
+      )}
       {canDecide ? (
         <>
           <EstimateSummary estimate={review.estimate} />
-          <DecisionForm review={review} mover={mover} />
+          <DecisionForm review={review} statusChange={statusChange} />
         </>
       ) : (
         <>
-          {mover.isError && <UnsentWords move={mover.variables} />}
-          <Standing review={review} mover={mover} />
-          {mover.isSuccess && <Button {...next} autoFocus />}
+          {statusChange.isError && <UnsentWords move={statusChange.variables} />}
+          <Standing review={review} statusChange={statusChange} />
+          {statusChange.isSuccess && <Button {...next} autoFocus />}
         </>
       )}
     </Card>

@@ -4,15 +4,15 @@ import { Button } from '@/components/ui/Button';
 import { Chip, Chips } from '@/components/ui/Chips';
 import { Field, TextArea } from '@/components/ui/Field';
 import { fieldOf } from '@/hooks/forms';
-import { decisionsFor, needsOpening, type Mover } from '@/hooks/review';
+import { decisionsFor, needsOpening, type StatusChange } from '@/hooks/review';
 import { useDecisionForm } from '@/hooks/useDecisionForm';
 import { DECISION_WORDS as WORDS } from '@/locales/decision';
 import { COMMON_DOCUMENTS } from '@/locales/stockPhrases';
 import { DECISION_TONES, DecisionChoice } from './DecisionChoice';
 
-export function DecisionForm({ review, mover }: { review: Review; mover: Mover }) {
-  const { form, status, approvedBRL, submit, ...decision } = useDecisionForm(review, mover);
-  const isOpening = mover.variables?.status === 'in_review';
+export function DecisionForm({ review, statusChange }: { review: Review; statusChange: StatusChange }) {
+  const { form, status, approvedBRL, submit, ...decision } = useDecisionForm(review, statusChange);
+  const isOpening = statusChange.variables?.status === 'in_review';
 
   return (
     <form
@@ -73,15 +73,15 @@ export function DecisionForm({ review, mover }: { review: Review; mover: Mover }
             ? `${WORDS.send.approved} ${formatReais(approvedBRL)}`
             : WORDS.send[status]
         }
-        isBusy={mover.isPending && !isOpening}
+        isBusy={statusChange.isPending && !isOpening}
       />
       {needsOpening(review.request) && (
         <Button
           label={WORDS.startReview}
           variant="ghost"
           className="-my-4"
-          disabled={mover.isPending}
-          onClick={() => mover.mutate({ status: 'in_review' })}
+          disabled={statusChange.isPending}
+          onClick={() => statusChange.mutate({ status: 'in_review' })}
         />
       )}
     </form>

@@ -1,6 +1,7 @@
 import { bankName } from '@dental/domain/input/banks';
 import { formatDate } from '@dental/domain/input/dates';
-import { formatCpf, formatPixKey, formatTaxId } from '@dental/domain/input/display';
+import { formatCpf, formatTaxId } from '@dental/domain/input/display';
+import { formatPixKey } from '@dental/domain/input/payout';
 import { formatReais } from '@dental/domain/input/money';
 import { countEach } from '@dental/domain/text/countEach';
 import { MEMBER_WORDS } from '@dental/domain/text/members';

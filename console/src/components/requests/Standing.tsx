@@ -3,16 +3,16 @@ import { canMove } from '@dental/domain/rules/requestStatus';
 import type { Review } from '@dental/domain/wire/staffRequests';
 import { Link } from 'react-router';
 import { ConfirmButton } from '@/components/ui/ConfirmButton';
-import type { Mover } from '@/hooks/review';
+import type { StatusChange } from '@/hooks/review';
 import { DECISION_WORDS as WORDS } from '@/locales/decision';
 import { REVIEW_WORDS } from '@/locales/review';
 import { requestPath } from '@/utils/paths';
 import { Figure } from './EstimateSummary';
 import { DocumentList } from './History';
 
-type StandingProps = { review: Review; mover: Mover };
+type StandingProps = { review: Review; statusChange: StatusChange };
 
-function Payment({ review: { request, batchNumber }, mover }: StandingProps) {
+function Payment({ review: { request, batchNumber }, statusChange }: StandingProps) {
   if (batchNumber !== null)
     return (
       <Link to="/batches" className="link">
@@ -37,14 +37,14 @@ function Payment({ review: { request, batchNumber }, mover }: StandingProps) {
         variant="outline"
         question={WORDS.payQuestion(formatReais(request.approvedBRL ?? 0))}
         consequence={WORDS.payConsequence}
-        onConfirm={() => mover.mutateAsync({ status: 'paid' })}
+        onConfirm={() => statusChange.mutateAsync({ status: 'paid' })}
       />
     </>
   );
 }
 
 /** Where a request stands once there is nothing to decide. */
-export function Standing({ review, mover }: StandingProps) {
+export function Standing({ review, statusChange }: StandingProps) {
   const { status, approvedBRL, reason, pendingDocuments } = review.request;
   if (status === 'pending_docs') {
     return (
@@ -59,7 +59,7 @@ export function Standing({ review, mover }: StandingProps) {
       {approvedBRL !== null && <Figure label={REVIEW_WORDS.approved} value={formatReais(approvedBRL)} />}
       {reason && <p className="whitespace-pre-line">{reason}</p>}
       {canMove(status, 'paid', 'agent') ? (
-        <Payment review={review} mover={mover} />
+        <Payment review={review} statusChange={statusChange} />
       ) : (
         <p className="text-muted">{WORDS.closed}</p>
       )}

@@ -1,6 +1,7 @@
 import { bankName } from '@dental/domain/input/banks';
 import { formatDate } from '@dental/domain/input/dates';
-import { formatPixKey, formatTaxId } from '@dental/domain/input/display';
+import { formatTaxId } from '@dental/domain/input/display';
+import { formatPixKey } from '@dental/domain/input/payout';
 import { formatReais } from '@dental/domain/input/money';
 import { displayName } from '@dental/domain/rules/card';
 import { PIX_KEY_TYPE_NAMES, REQUEST_TYPE_NAMES } from '@dental/domain/text/requests';

@@ -1,5 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
-import { deleted } from '../files/shelf';
+import { deleted } from '../files/fileStore';
 import type { PickedFile } from './types';
 
 // The libraries leave a copy of all that they touch in these folders of the app's cache.

@@ -8,18 +8,18 @@ import { ATTACHMENT_WORDS } from '@/locales/attachments';
 import { changeDraft, changeFiles } from '@/stores/drafts/actions';
 import type { Draft } from '@/stores/drafts/format';
 import { getDraft } from '@/stores/drafts/store';
-import { ownShelf } from '../files';
+import { ownFileStore } from '../files';
 
 export const roomLeftIn = (draftId: string) => MAX_ATTACHMENTS - (getDraft(draftId)?.files.length ?? 0);
 
 async function attach(draftId: string, picked: PickedFile) {
-  const shelf = ownShelf('drafts');
+  const fileStore = ownFileStore('drafts');
   const ready = await prepareFile(picked);
   if (typeof ready === 'string') return ready;
   const name = `${newId()}.${ready.extension}`;
-  await shelf.copyIn(name, ready.uri);
+  await fileStore.copyIn(name, ready.uri);
   // Shrinking takes a while, in which the draft may have been discarded or sent.
-  if (getDraft(draftId)?.stage !== 'editing') await shelf.remove(name);
+  if (getDraft(draftId)?.stage !== 'editing') await fileStore.remove(name);
   else
     await changeFiles(draftId, (files) => [...files, { name, label: ready.label, url: null, refusal: null }]);
   [picked.uri, ready.uri].forEach(discardCopy);
@@ -40,9 +40,9 @@ export async function attachFiles(draftId: string, picked: PickedFile[]) {
 }
 
 export async function detachFile(draftId: string, name: string) {
-  const shelf = ownShelf('drafts');
+  const fileStore = ownFileStore('drafts');
   await changeFiles(draftId, (files) => files.filter((file) => file.name !== name));
-  await shelf.remove(name);
+  await fileStore.remove(name);
 }
 
 /** Gives a draft the photos that were taken while the app was dead. True when there were any. */

@@ -4,7 +4,7 @@ import { ATTACHMENT_WORDS } from '@/locales/attachments';
 import { changeFile } from '@/stores/drafts/actions';
 import { getDraft, useDraftsStore } from '@/stores/drafts/store';
 import { setUploadState } from '@/stores/transfers';
-import { extensionOf, keepUploaded, ownShelf } from '../files';
+import { extensionOf, keepUploaded, ownFileStore } from '../files';
 
 // The form uploads a file as it is attached, and the queue may ask for the same one meanwhile.
 const running = new Map<string, Promise<void>>();
@@ -13,7 +13,7 @@ const isUnsent = (draftId: string, name: string) =>
   getDraft(draftId)?.files.some((file) => file.name === name && !file.url && !file.refusal);
 
 async function upload(draftId: string, name: string) {
-  const uri = await ownShelf('drafts').uriOf(name);
+  const uri = await ownFileStore('drafts').uriOf(name);
   if (!uri) return changeFile(draftId, name, { refusal: ATTACHMENT_WORDS.gone });
   // It stops as the file is removed, its draft is discarded or the sign-in ends.
   const controller = new AbortController();

@@ -1,4 +1,4 @@
-import { shelfOf } from '@/device/files/shelf';
+import { fileStoreOf } from '@/device/files/fileStore';
 import { keyValue } from '@/device/keyValue';
 import { storageName } from '@/utils/storageName';
 import { DRAFT_VERSION, type Draft, type DraftFile } from './format';
@@ -62,7 +62,7 @@ export async function removeDraft(id: string) {
   // The record goes first: a kill in between must not leave a draft without its files.
   await writeInOrder(key, async () => {
     await keyValue.removeItem(key);
-    await Promise.all(draft.files.map((file) => shelfOf(account, 'drafts').remove(file.name)));
+    await Promise.all(draft.files.map((file) => fileStoreOf(account, 'drafts').remove(file.name)));
   });
   await removePayout(account, id);
 }
@@ -73,5 +73,5 @@ export async function wipeDrafts(account: string) {
   const keys = await keysOf(account);
   const ids = [...keys.map((key) => key.slice(prefix.length)), LAST_PAYOUT];
   await Promise.all(ids.map((id) => removePayout(account, id)));
-  await Promise.all([keyValue.multiRemove(keys), shelfOf(account, 'drafts').clear()]);
+  await Promise.all([keyValue.multiRemove(keys), fileStoreOf(account, 'drafts').clear()]);
 }

@@ -31,7 +31,7 @@ export type Payout = {
 };
 
 export type DraftFile = {
-  /** Its name on the account's `drafts` shelf. */
+  /** Its name on the account's `drafts` file store. */
   name: string;
   label: string | null;
   /** Set once it is uploaded. */

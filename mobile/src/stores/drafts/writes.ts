@@ -1,6 +1,7 @@
+import pLimit from 'p-limit';
 import { useDraftsStore } from './store';
 
-let lastWrite = Promise.resolve();
+const oneAtATime = pLimit(1);
 
 export const isUnsaved = (key: string) => useDraftsStore.getState().unsavedKeys.includes(key);
 
@@ -12,12 +13,10 @@ function record(key: string, hasFailed: boolean) {
 }
 
 /** Writes land in the order that they were asked for. One that fails is shown to the member, and never rejects. */
-export function writeInOrder(key: string, write: () => Promise<unknown>) {
-  lastWrite = lastWrite.then(write).then(
+export const writeInOrder = (key: string, write: () => Promise<unknown>) =>
+  oneAtATime(write).then(
     () => record(key, false),
     () => record(key, true),
   );
-  return lastWrite;
-}
 
-export const writesSettled = () => lastWrite;
+export const writesSettled = () => oneAtATime(() => undefined);

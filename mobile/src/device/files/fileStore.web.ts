@@ -1,7 +1,7 @@
 import { del, get, keys, set } from 'idb-keyval';
 import { storageName } from '@/utils/storageName';
 import { blobAt } from './blobAt';
-import type { Shelf, ShelfName } from './types';
+import type { FileStore, FileStoreName } from './types';
 
 const objectUrls = new Map<string, string>();
 
@@ -16,8 +16,8 @@ async function store(key: string, blob: Blob) {
   await set(key, blob);
 }
 
-export function shelfOf(account: string, shelf: ShelfName): Shelf {
-  const prefix = `${shelf}/${storageName(account)}/`;
+export function fileStoreOf(account: string, storeName: FileStoreName): FileStore {
+  const prefix = `${storeName}/${storageName(account)}/`;
   return {
     copyIn: async (name, sourceUri) => store(prefix + name, await blobAt(sourceUri)),
     write: (name, bytes, type) => store(prefix + name, new Blob([bytes], { type })),

@@ -1,11 +1,11 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { storageName } from '@/utils/storageName';
-import type { Shelf, ShelfName } from './types';
+import type { FileStore, FileStoreName } from './types';
 
-export function shelfOf(account: string, shelf: ShelfName): Shelf {
+export function fileStoreOf(account: string, storeName: FileStoreName): FileStore {
   const folder = new Directory(
-    shelf === 'drafts' ? Paths.document : Paths.cache,
-    shelf,
+    storeName === 'drafts' ? Paths.document : Paths.cache,
+    storeName,
     storageName(account),
   );
 
