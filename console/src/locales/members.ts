@@ -27,7 +27,7 @@ export const MEMBER_FILE_WORDS = inBrowserLanguage(
       reimbursement: 'Reembolso',
       included: 'Incluído',
       notIncluded: 'Não incluído',
-      requests: 'Ver solicitações',
+      requests: 'Ver pedidos',
       chat: 'Abrir conversa',
       access: 'Acesso ao aplicativo',
       accessHint:

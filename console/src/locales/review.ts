@@ -4,7 +4,7 @@ import { inBrowserLanguage } from './language';
 export const REVIEW_WORDS = inBrowserLanguage(
   localized(
     {
-      request: 'Solicitação',
+      request: 'Pedido',
       serviceDate: 'Atendimento',
       dentist: 'Dentista',
       taxId: 'CPF ou CNPJ',

@@ -4,7 +4,7 @@ import { inBrowserLanguage } from './language';
 export const SECTION_NAMES = inBrowserLanguage(
   localized(
     {
-      requests: 'Solicitações',
+      requests: 'Pedidos',
       batches: 'Pagamentos',
       chats: 'Conversas',
       members: 'Beneficiários',

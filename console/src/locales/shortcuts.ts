@@ -10,7 +10,7 @@ export const SHORTCUT_WORDS = inBrowserLanguage(
       keys: {
         '/': 'Buscar',
         'J, K': 'Linha seguinte, linha anterior',
-        N: 'Próxima solicitação',
+        N: 'Próximo pedido',
         F: 'Próximo arquivo',
         D: 'Ir para a decisão',
         'Ctrl + Enter': 'Enviar a decisão',
