@@ -6,9 +6,11 @@ import { createRoot } from 'react-dom/client';
 import { RouterProvider } from 'react-router/dom';
 import { router } from '@/app/routes';
 import { LANGUAGE } from '@/locales/language';
+import { guardAgainstDoublePresses } from '@/services/doublePress';
 import { serverData } from '@/services/serverData';
 
 document.documentElement.lang = LANGUAGE_TAGS[LANGUAGE];
+guardAgainstDoublePresses();
 
 createRoot(document.getElementById('root')!).render(
   <QueryClientProvider client={serverData}>
