@@ -4,15 +4,33 @@ import { addDays, dayOf, daysBetween, formatDate, formatInstant, parseDate } fro
 import { serviceDateProblem } from '../src/rules/filing';
 import { anyDay } from './support/records';
 
-test.each(['10/03/2027', '10/3/2027', '10-03-2027', '10.03.2027', '10032027', '2027-03-10', ' 10 03 2027 '])(
-  '%j is 10 March',
-  (typed) => expect(parseDate(typed)).toBe('2027-03-10'),
-);
+test.each([
+  '10/03/2027',
+  '10/3/2027',
+  '10-03-2027',
+  '10.03.2027',
+  '10032027',
+  '2027-03-10',
+  ' 10 03 2027 ',
+  '10/03/27',
+  '10-mar-27',
+  '20270310',
+  '10 / 03 / 2027',
+  '\u200e10\u201303\u20132027',
+])('%j is 10 March', (typed) => expect(parseDate(typed)).toBe('2027-03-10'));
 
-test.each(['29/02/2027', '31/04/2027', '03/13/2027', '00/01/2027', '10/03/27', '10/03/0027', '', 'ontem'])(
-  '%j is no day',
-  (typed) => expect(parseDate(typed)).toBeNull(),
-);
+test.each([
+  '29/02/2027',
+  '31/04/2027',
+  '03/13/2027',
+  '00/01/2027',
+  '10/03/90',
+  '100327',
+  '10/03/202',
+  '10/03/0027',
+  '',
+  'ontem',
+])('%j is no day', (typed) => expect(parseDate(typed)).toBeNull());
 
 test.each([
   ['10/mar/2027', '2027-03-10'],

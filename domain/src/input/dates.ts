@@ -1,4 +1,5 @@
 import { hasWordStarting } from '../text/search';
+import { parser } from './pasted';
 
 /** A calendar day, `YYYY-MM-DD`. It has no time zone, and compares as text. */
 export type PlainDate = string;
@@ -26,11 +27,13 @@ export const formatDate = (date: PlainDate) => date.split('-').reverse().join('/
 export const formatTime = (at: Instant) => saoPauloClock(at).slice(11, 16);
 export const formatInstant = (at: Instant) => `${formatDate(dayOf(at))} ${formatTime(at)}`;
 
+// A year of two digits is 2000 to 2049. Eight digits fit one order only, since no month is 19 or 20.
 const SPELLINGS = [
   /^(?<year>\d{4})[-/.](?<month>\d{1,2})[-/.](?<day>\d{1,2})$/,
-  /^(?<day>\d{1,2})[-/. ](?<month>\d{1,2})[-/. ](?<year>\d{4})$/,
+  /^(?<day>\d{1,2})[-/. ](?<month>\d{1,2})[-/. ](?<year>\d{4}|[0-4]\d)$/,
+  /^(?<year>\d{4})(?<month>0\d|1[0-2])(?<day>\d{2})$/,
   /^(?<day>\d{2})(?<month>\d{2})(?<year>\d{4})$/,
-  /^(?<day>\d{1,2})º?(?: de |[-/. ])(?<name>[a-zç]{3,9})\.?(?: de |[-/. ])(?<year>\d{4})$/,
+  /^(?<day>\d{1,2})[º°]?(?: de |[-/. ])(?<name>[a-zç]{3,9})\.?(?: de |[-/. ])(?<year>\d{4}|[0-4]\d)$/,
   /^(?<name>[a-zç]{3,9})\.? (?<day>\d{1,2}),? (?<year>\d{4})$/,
 ];
 
@@ -43,13 +46,13 @@ const MONTH_NAMES = [
 /** 0 for what starts no month's name. */
 const monthNamed = (start: string) => MONTH_NAMES.findIndex((names) => hasWordStarting(names, start)) + 1;
 
-/** A real day from `10/03/2027`, `1-3-2027`, `10032027`, `2027-03-10` or `10 de março de 2027`; otherwise null. */
-export function parseDate(typed: string): PlainDate | null {
-  const text = typed.trim().toLowerCase();
+/** A real day from `10/03/2027`, `1-3-27`, `10032027`, `2027-03-10` or `10 de março de 2027`; otherwise null. */
+export const parseDate = parser((typed): PlainDate | null => {
+  const text = typed.toLowerCase().replace(/ ?([-/]) ?/g, '$1');
   const parts = SPELLINGS.map((spelling) => spelling.exec(text)?.groups).find(Boolean);
   if (!parts) return null;
   const { year = '', name = '', month = String(monthNamed(name)), day = '' } = parts;
-  const date = `${year}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`;
-  const isReal = year >= '1900' && !Number.isNaN(Date.parse(date)) && addDays(date, 0) === date;
+  const date = `${year.padStart(4, '20')}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`;
+  const isReal = date >= '1900' && !Number.isNaN(Date.parse(date)) && addDays(date, 0) === date;
   return isReal ? date : null;
-}
+});

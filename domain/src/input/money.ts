@@ -1,3 +1,5 @@
+import { parser } from './pasted';
+
 /** Money is whole centavos inside the product, and reais on the wire. */
 export const toCentavos = (reais: number) => Math.round(reais * 100);
 export const toReais = (centavos: number) => centavos / 100;
@@ -13,14 +15,14 @@ const SPELLINGS = [
 ];
 
 /** Centavos from an amount as people type or paste it, or null when it is no amount or is ambiguous. */
-export function parseMoney(typed: string): number | null {
-  const text = typed.replace(/^\s*(?:R\$?|BRL)|\s/gi, '');
+export const parseMoney = parser((typed) => {
+  const text = typed.replace(/^(?:R\$?|BRL)|(?:R\$|BRL|reais)$| /gi, '');
   const match = SPELLINGS.map((spelling) => spelling.exec(text)).find(Boolean);
   if (!match) return null;
   const [, whole = '', fraction = ''] = match;
   const centavos = Number(whole.replace(/\D/g, '') + fraction.padEnd(2, '0'));
   return Number.isSafeInteger(centavos) ? centavos : null;
-}
+});
 
 /** `1.850,00`, as a field holds it. */
 export function formatAmount(centavos: number) {

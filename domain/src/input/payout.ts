@@ -1,6 +1,7 @@
 import { getPixKeyInfo } from '@brazilian-utils/brazilian-utils/get-pix-key-info';
 import { formatPhone, formatTaxId } from './display';
-import { parseCnpj, parseCpf, parsePhone } from './identifiers';
+import { parseCnpj, parseCpf, parseEmail, parsePhone } from './identifiers';
+import { parser } from './pasted';
 
 export const PIX_KEY_TYPES = ['cpf', 'cnpj', 'phone', 'email', 'random'] as const;
 export type PixKeyType = (typeof PIX_KEY_TYPES)[number];
@@ -14,8 +15,8 @@ const PIX_KEY_PARSERS: Record<PixKeyType, (typed: string) => string | null> = {
   cpf: parseCpf,
   cnpj: parseCnpj,
   phone: (typed) => keyOfKind('phone', `+55${parsePhone(typed)}`),
-  email: (typed) => keyOfKind('email', typed),
-  random: (typed) => keyOfKind('evp', typed),
+  email: (typed) => keyOfKind('email', parseEmail(typed) ?? ''),
+  random: parser((typed) => keyOfKind('evp', typed)),
 };
 
 /** The key as the central bank's directory writes it, or null. */
@@ -28,18 +29,28 @@ export const formatPixKey = (type: PixKeyType, key: string) =>
 export const possiblePixKeyTypes = (typed: string) =>
   PIX_KEY_TYPES.filter((type) => parsePixKey(type, typed));
 
-export const parseBankCode = (typed: string) => /^\d{1,3}$/.exec(typed.trim())?.[0].padStart(3, '0') ?? null;
+export const parseBankCode = parser((typed) => /^(?!0+$)\d{1,3}$/.exec(typed)?.[0].padStart(3, '0'));
 
-/** Digits, then perhaps a check digit, which may be X. Leading zeros stay. */
-function withCheckDigit(typed: string, maxDigits: number) {
-  const text = typed
-    .trim()
+/** Digits, then perhaps a dash and the check. Whatever sets a last character apart marks it as the check. */
+const withDashedCheck = (typed: string) =>
+  typed
     .toUpperCase()
-    .replace(/\./g, '')
-    .replace(/\s*[-–]\s*|\s+(?=.$)|(?=X$)/, '-');
-  const match = /^(\d+)(?:-[\dX])?$/.exec(text.replace(/\s/g, ''));
-  return match?.[1] && match[1].length <= maxDigits ? match[0] : null;
-}
+    .replace(/ ?[-/] ?|[ .]+(?=.$)|(?=[XP]$)/, '-')
+    .replace(/[ .]/g, '');
 
-export const parseBranch = (typed: string) => withCheckDigit(typed, 5);
-export const parseAccount = (typed: string) => withCheckDigit(typed, 20);
+// Leading zeros stay. The check may be X (Banco do Brasil), P (Bradesco) or two digits (Banrisul).
+const BRANCH = /^(?!0+\b)(?:\d{1,5}(?:-[\dXP])?|\d{3,4}-\d\d)$/;
+const ACCOUNT = /^(?!0+\b)(?:\d{1,20}(?:-[\dXP])?|\d{5,20}-\d\d)$/;
+
+export const parseBranch = parser(
+  (typed) => BRANCH.exec(withDashedCheck(typed.replace(/^(\d{4})[ .](\d\d)$/, '$1-$2')))?.[0],
+);
+
+/** Caixa writes the kind of account, its operation, before the number. */
+const OPERATION = /^(?:op\D{0,8})?(\d{3,4})(?: ?[-/] ?(?=[\d.]{3})|[ .](?=\d{5})|,? conta:? )/i;
+
+export const parseAccount = parser((typed) => {
+  const [start = '', operation] = OPERATION.exec(typed) ?? [];
+  const account = ACCOUNT.exec(withDashedCheck(typed.slice(start.length)))?.[0];
+  return account && operation ? `${operation}-${account}` : account;
+});
