@@ -1,0 +1,172 @@
+import type { Family } from './family';
+
+// prettier-ignore
+export const PROSTHETICS: Family[] = [
+  {
+    called: 'coroa, jaqueta, pivô, crown',
+    soughtAs: 'capa, prótese, prótese fixa, dente postiço, dente quebrado',
+    takesTooth: true,
+    documents: ['xraysBeforeAndAfter'],
+    variants: [
+      ['85400106', 'Coroa de porcelana', 'Porcelain crown', 'coroa de cerâmica pura, coroa de zircônia, coroa emax'],
+      ['85400157', 'Coroa de metal e porcelana', 'Porcelain and metal crown', 'coroa metalocerâmica'],
+      ['85400114', 'Coroa de resina reforçada', 'Reinforced resin crown', 'coroa de cerômero'],
+      ['85400149', 'Coroa de metal', 'Metal crown', 'coroa metálica'],
+      ['85400165 85400173', 'Coroa de metal e resina', 'Resin and metal crown', 'coroa metaloplástica'],
+      ['85400092', 'Coroa de acrílico', 'Acrylic crown'],
+      ['85400572', 'Coroa parcial', 'Partial crown'],
+      ['85400076', 'Coroa provisória com pino', 'Temporary crown with a post'],
+      ['85400084', 'Coroa provisória sem pino', 'Temporary crown without a post'],
+      ['83000046 83000020 83000062', 'Coroa pronta em dente de leite', 'Ready-made crown on a milk tooth', 'coroa em decíduo'],
+      ['87000059 87000040 87000067', 'Coroa pronta em dente permanente', 'Ready-made crown on a permanent tooth'],
+    ],
+  },
+  {
+    called: 'implante, implantodontia, implant',
+    soughtAs: 'dente faltando, perdi um dente, parafuso, pino de titânio, missing tooth',
+    takesTooth: true,
+    documents: ['report', 'xraysBeforeAndAfter'],
+    variants: [
+      ['82000980', 'Implante dentário', 'Dental implant', 'implante osseointegrado, implante ósseo integrado, instalação de implante'],
+      ['85500038', 'Coroa de metal e porcelana sobre implante', 'Porcelain and metal crown on an implant', 'coroa metalocerâmica sobre implante'],
+      ['85400122', 'Coroa de porcelana sobre implante', 'Porcelain crown on an implant', 'coroa de zircônia sobre implante'],
+      ['85400130', 'Coroa de resina reforçada sobre implante', 'Reinforced resin crown on an implant', 'coroa de cerômero sobre implante'],
+      ['85500046 85500054', 'Coroa de metal e resina sobre implante', 'Resin and metal crown on an implant', 'coroa metaloplástica sobre implante'],
+      ['85500011 85500020', 'Coroa provisória sobre implante', 'Temporary crown on an implant'],
+      ['85500070', 'Peça de ligação do implante', 'Implant abutment', 'intermediário protético, munhão, pilar protético'],
+      ['82001138', 'Reabertura do implante', 'Uncovering an implant', 'cicatrizador'],
+    ],
+  },
+  {
+    called: 'dentadura, prótese total, denture',
+    soughtAs: 'prótese, chapa, pt, dente postiço, banguela, false teeth',
+    documents: ['report'],
+    variants: [
+      ['85400408', 'Dentadura', 'Full denture', 'prótese total'],
+      ['85400416', 'Dentadura imediata', 'Immediate denture', 'prótese total imediata'],
+      ['85400424', 'Dentadura com céu da boca transparente', 'Denture with a clear palate', 'prótese total incolor'],
+      ['85400610', 'Dentadura personalizada', 'Characterised denture', 'prótese total caracterizada'],
+    ],
+  },
+  {
+    called: 'ponte móvel, prótese parcial removível, prótese removível, ppr, roach, partial denture',
+    soughtAs: 'prótese, dente faltando, dente postiço',
+    documents: ['report'],
+    variants: [
+      ['85400386', 'Ponte móvel com grampos', 'Partial denture with clasps'],
+      ['85400378', 'Ponte móvel de encaixe', 'Partial denture with attachments'],
+      ['85400394', 'Ponte móvel provisória', 'Temporary partial denture', 'perereca'],
+    ],
+  },
+  {
+    called: 'ponte fixa, prótese fixa, ppf, bridge',
+    soughtAs: 'prótese, dente faltando, dente postiço',
+    takesTooth: true,
+    documents: ['xraysBeforeAndAfter'],
+    variants: [
+      ['85400335', 'Ponte fixa de metal e porcelana', 'Porcelain and metal bridge', 'prótese fixa metalocerâmica'],
+      ['85400343', 'Ponte fixa de metal e resina', 'Resin and metal bridge', 'prótese fixa metaloplástica'],
+      ['85400351 85400327', 'Ponte fixa sem metal', 'Metal-free bridge', 'prótese fixa livre de metal'],
+      ['85400360', 'Ponte fixa provisória', 'Temporary bridge'],
+      ['85400300 85400319 85400297 85400289', 'Ponte fixa colada', 'Bonded bridge', 'prótese adesiva, prótese fixa adesiva'],
+    ],
+  },
+  {
+    called: 'restauração indireta, incrustação, inlay, onlay',
+    soughtAs: 'bloco, obturação grande, prótese',
+    takesTooth: true,
+    documents: ['xraysBeforeAndAfter'],
+    variants: [
+      ['85400521 85400513', 'Bloco de porcelana', 'Porcelain inlay or onlay', 'restauração em cerâmica'],
+      ['85400238 85100170', 'Bloco de resina', 'Resin inlay or onlay'],
+      ['85400530 85400548', 'Bloco de resina reforçada', 'Reinforced resin inlay or onlay', 'restauração em cerômero'],
+      ['85400556', 'Bloco de metal', 'Metal inlay', 'restauração metálica fundida, rmf'],
+    ],
+  },
+  {
+    soughtAs: 'pino, núcleo, prótese',
+    takesTooth: true,
+    documents: ['xraysBeforeAndAfter'],
+    variants: [
+      ['85400220', 'Pino de metal', 'Cast metal post', 'núcleo metálico, núcleo fundido, nmf'],
+      ['85400262', 'Pino pronto, como o de fibra de vidro', 'Ready-made post', 'pino de fibra, pino pré-fabricado'],
+      ['85400211', 'Reconstrução da base do dente', 'Core build-up', 'núcleo de preenchimento'],
+      ['85200026', 'Preparo da raiz para pino', 'Preparing a root for a post', 'preparo para núcleo'],
+      ['85200077', 'Retirada de pino', 'Post removal', 'remoção de núcleo, remoção de pino'],
+    ],
+  },
+  {
+    called: 'faceta, veneer',
+    soughtAs: 'lente, lente de contato dental, estética, dente da frente',
+    takesTooth: true,
+    documents: ['report'],
+    variants: [
+      ['85100064', 'Faceta de resina', 'Resin veneer', 'faceta direta'],
+      ['85400181', 'Faceta de porcelana', 'Porcelain veneer', 'faceta de cerâmica, laminado cerâmico'],
+      ['85400190', 'Faceta de resina reforçada', 'Reinforced resin veneer', 'faceta de cerômero'],
+      ['85400432', 'Faceta provisória', 'Temporary veneer'],
+    ],
+  },
+  {
+    soughtAs: 'coroa caiu, coroa solta, bloco caiu, prótese',
+    takesTooth: true,
+    variants: [
+      ['85400467', 'Colar de novo coroa, bloco ou ponte', 'Re-cementing a crown or bridge', 'recimentação, recimentação de coroa'],
+      ['85400505', 'Retirada de coroa, bloco ou ponte', 'Removal of a crown or bridge', 'remoção de coroa, remoção de trabalho protético'],
+      ['85400475', 'Reajuste de coroa provisória', 'Relining a temporary crown', 'reembasamento de coroa provisória'],
+      ['85400440 85400459', 'Bloco provisório', 'Temporary inlay'],
+    ],
+  },
+  {
+    soughtAs: 'dentadura quebrada, dentadura solta, prótese quebrada, prótese machucando',
+    variants: [
+      ['85400050 85400068', 'Conserto de dentadura', 'Denture repair', 'conserto de prótese total'],
+      ['85400033 85400041', 'Conserto de ponte móvel', 'Partial denture repair', 'conserto de prótese parcial removível, conserto de ppr'],
+      ['85400483 85400491', 'Reajuste de dentadura ou ponte móvel folgada', 'Denture reline', 'reembasamento, reembasamento de prótese total'],
+      ['85400602', 'Solda em prótese', 'Soldering a prosthesis', 'ponto de solda'],
+    ],
+  },
+  {
+    soughtAs: 'prótese',
+    variants: [
+      ['85400599', 'Planejamento de prótese', 'Prosthesis planning'],
+      ['81000243', 'Simulação em cera', 'Wax-up', 'enceramento'],
+      ['85400203', 'Guia para dentadura imediata', 'Guide for an immediate denture', 'guia cirúrgico para prótese total imediata'],
+    ],
+  },
+  {
+    called: 'placa de bruxismo, placa oclusal, night guard',
+    soughtAs: 'bruxismo, ranger os dentes, apertamento, placa de mordida, plaquinha, atm, dtm, dor na mandíbula, grinding',
+    documents: ['report'],
+    variants: [
+      ['85400246', 'Placa de bruxismo rígida', 'Hard night guard', 'miorrelaxante, placa estabilizadora'],
+      ['85400270', 'Placa de bruxismo de silicone', 'Soft night guard', 'placa resiliente'],
+      ['85400254 85400580', 'Placa para reposicionar a mandíbula', 'Jaw repositioning splint', 'reposicionadora'],
+    ],
+  },
+  {
+    called: 'ajuste oclusal, ajuste da mordida',
+    soughtAs: 'dente alto, mordida',
+    variants: [
+      ['85400025', 'Ajuste da mordida por desgaste', 'Bite adjustment by grinding'],
+      ['85400017', 'Ajuste da mordida por acréscimo', 'Bite adjustment by adding'],
+    ],
+  },
+  { soughtAs: 'esporte, luta', variants: [['84000015', 'Protetor bucal', 'Mouthguard']] },
+  {
+    soughtAs: 'implante, prótese, implant',
+    documents: ['report', 'xraysBeforeAndAfter'],
+    variants: [
+      ['85500160 85500178 85500143 85500151', 'Dentadura fixa sobre implantes (protocolo)', 'Fixed denture on implants', 'prótese protocolo, protocolo branemark'],
+      ['85500186 85500194 85400564', 'Dentadura provisória sobre implantes', 'Temporary denture on implants', 'prótese total sobre implantes'],
+      ['85500097 85500119 85500100', 'Dentadura de encaixe sobre implantes', 'Snap-on denture on implants', 'overdenture, sobredentadura'],
+      ['85500127 85500135', 'Ponte fixa sobre implantes', 'Bridge on implants', 'prótese fixa sobre implantes'],
+      ['85500208', 'Barra de encaixe sobre implantes', 'Clip bar on implants', 'barra clipe'],
+      ['85500089', 'Revisão de prótese sobre implantes', 'Upkeep of teeth on implants', 'manutenção de prótese sobre implantes'],
+      ['85500062', 'Guia para colocar implante', 'Implant guide', 'guia cirúrgico para implante'],
+      ['85500224', 'Tratamento de inflamação em volta do implante', 'Treatment of inflammation around an implant', 'perimplantite, peri implantite'],
+      ['82001006', 'Implante no osso da maçã do rosto', 'Cheekbone implant', 'implante zigomático'],
+      ['82001324 82001332', 'Retirada de implante', 'Implant removal', 'remoção de implante, remoção de implante dentário'],
+    ],
+  },
+];
