@@ -13,7 +13,9 @@ async function bundleServer(folder) {
   const { dependencies } = JSON.parse(await fs.readFile(inRoot('package.json'), 'utf8'));
   await fs.rm(folder, { recursive: true, force: true });
   await esbuild.build({
-    entryPoints: [inRoot('server/src/cli/main.ts')],
+    absWorkingDir: inRoot(),
+    entryPoints: ['server/src/cli/main.ts', 'server/src/**/*.worker.ts'],
+    entryNames: '[name]',
     outdir: folder,
     bundle: true,
     splitting: true,

@@ -12,8 +12,8 @@ export class Refusal extends Error {
   constructor(
     readonly status: number,
     readonly code: string,
-    private readonly words: Localized<string>,
-    private readonly fields?: FieldProblems,
+    readonly words: Localized<string>,
+    readonly fields?: FieldProblems,
   ) {
     super(words.en);
   }

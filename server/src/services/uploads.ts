@@ -28,12 +28,12 @@ const UPLOAD_WINDOW_MS = 30 * 86_400_000;
 const windowStart = ({ now }: Context) => new Date(now().getTime() - UPLOAD_WINDOW_MS).toISOString();
 
 /** The file is on disk before its row exists, so no row ever names a missing file. */
-export async function saveUpload(context: Context, uploader: string, received: Buffer) {
+export async function saveUpload(context: Context, uploader: string, received: Uint8Array) {
   const { db, config, filesDir } = context;
   const used = await bytesUploadedSince(db, uploader, windowStart(context));
   if (used + received.length > config.uploadQuotaBytes) throw quotaUsedUp();
 
-  const { extension, bytes } = await acceptFile(received);
+  const { extension, bytes } = await acceptFile(Buffer.from(received));
   const url = `${UPLOADS_PATH}${randomUUID()}.${extension}`;
   const sha256 = createHash('sha256').update(received).digest('hex');
   const row = { url, uploader, sha256, size: bytes.length, createdAt: context.now().toISOString() };

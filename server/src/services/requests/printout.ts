@@ -17,7 +17,7 @@ import { findMemberFile } from '../../db/members';
 import { findRequest, toRequest } from '../../db/requests/read';
 import { found } from '../../platform/refusal';
 import { PRINTOUT_WORDS } from './printoutText';
-import { drawPdf, type Section } from '../../platform/files/pdf';
+import { renderPdf, type Section } from '../../platform/files/documents';
 import { proceduresOf } from './review';
 
 const joined = (parts: (string | null | false)[], separator = ' · ') => parts.filter(Boolean).join(separator);
@@ -66,7 +66,7 @@ export async function printRequest(
   ]);
 
   const protocol = `${words.protocol} ${request.protocol}`;
-  const bytes = await drawPdf({
+  const bytes = await renderPdf(viewer, {
     language,
     eyebrow: joined([insurer.name, `ANS ${insurer.ansRegistration}`, insurer.isDemo && words.demo]),
     title: REQUEST_TYPE_NAMES[language][request.type],

@@ -2,49 +2,37 @@ import { formatCpf } from '@dental/domain/input/display';
 import { toReais } from '@dental/domain/input/money';
 import type { Language } from '@dental/domain/text/language';
 import { PIX_KEY_TYPE_NAMES } from '@dental/domain/text/requests';
-import writeExcelFile, { type Column } from 'write-excel-file/node';
 import type { Staff } from '../../platform/callers';
 import type { Context } from '../context';
 import { recordAudit } from '../../db/audit';
 import { findBatch, listPayments, type Payment } from '../../db/requests/batches';
+import { renderWorkbook, type Table } from '../../platform/files/documents';
 import { found } from '../../platform/refusal';
 import { SPREADSHEET_WORDS } from './spreadsheetText';
 
-/** An xlsx text cell keeps its leading zeros and is never a formula, in any locale; a CSV promises neither. */
-const textColumn = (
-  title: string,
-  width: number,
-  textOf: (payment: Payment) => string | null | undefined,
-): Column<Payment> => ({
-  header: { value: title, fontWeight: 'bold' },
-  width,
-  cell: (payment) => ({ value: textOf(payment) ?? undefined, type: String, format: '@' }),
-});
+type Column = Table['columns'][number] & { cellOf: (payment: Payment) => Table['rows'][number][number] };
 
-function columnsIn(language: Language): Column<Payment>[] {
+function columnsIn(language: Language): Column[] {
   const words = SPREADSHEET_WORDS[language];
   return [
-    textColumn(words.protocol, 24, ({ protocol }) => protocol),
-    textColumn(words.beneficiary, 40, ({ beneficiary }) => beneficiary),
-    textColumn(words.payee, 40, ({ payee }) => payee),
-    textColumn('CPF', 16, ({ payeeCpf }) => formatCpf(payeeCpf)),
-    textColumn(
-      words.pixKeyType,
-      18,
-      ({ pixKeyType }) => pixKeyType && PIX_KEY_TYPE_NAMES[language][pixKeyType],
-    ),
-    textColumn(words.pixKey, 40, ({ pixKey }) => pixKey),
-    textColumn(words.bank, 8, ({ bank }) => bank?.code),
-    textColumn(words.branch, 10, ({ bank }) => bank?.branch),
-    textColumn(words.account, 26, ({ bank }) => bank?.account),
+    { title: words.protocol, width: 24, cellOf: ({ protocol }) => protocol },
+    { title: words.beneficiary, width: 40, cellOf: ({ beneficiary }) => beneficiary },
+    { title: words.payee, width: 40, cellOf: ({ payee }) => payee },
+    { title: 'CPF', width: 16, cellOf: ({ payeeCpf }) => formatCpf(payeeCpf) },
     {
-      header: { value: words.amount, fontWeight: 'bold', align: 'right' },
+      title: words.pixKeyType,
+      width: 18,
+      cellOf: ({ pixKeyType }) => pixKeyType && PIX_KEY_TYPE_NAMES[language][pixKeyType],
+    },
+    { title: words.pixKey, width: 40, cellOf: ({ pixKey }) => pixKey },
+    { title: words.bank, width: 8, cellOf: ({ bank }) => bank?.code },
+    { title: words.branch, width: 10, cellOf: ({ bank }) => bank?.branch },
+    { title: words.account, width: 26, cellOf: ({ bank }) => bank?.account },
+    {
+      title: words.amount,
       width: 14,
-      cell: ({ approvedCentavos }) => ({
-        value: toReais(approvedCentavos ?? 0),
-        type: Number,
-        format: '#,##0.00',
-      }),
+      numberFormat: '#,##0.00',
+      cellOf: ({ approvedCentavos }) => toReais(approvedCentavos ?? 0),
     },
   ];
 }
@@ -58,10 +46,10 @@ export async function batchSpreadsheet(
 ) {
   found(await findBatch(db, number));
   await recordAudit(db, staff, now(), { action: 'batch.download', target: String(number) });
-  return writeExcelFile(await listPayments(db, number), {
-    sheet: `${SPREADSHEET_WORDS[language].batch} ${number}`,
-    columns: columnsIn(language),
-    orientation: 'landscape',
-    stickyRowsCount: 1,
-  }).toBuffer();
+  const columns = columnsIn(language);
+  return renderWorkbook(staff.id, {
+    name: `${SPREADSHEET_WORDS[language].batch} ${number}`,
+    columns: columns.map(({ cellOf, ...column }) => column),
+    rows: (await listPayments(db, number)).map((payment) => columns.map(({ cellOf }) => cellOf(payment))),
+  });
 }

@@ -2,12 +2,13 @@ import { buffer } from 'node:stream/consumers';
 import { MARK } from '@dental/domain/look/mark';
 import { PALETTES, TEAL, type Tone } from '@dental/domain/look/palette';
 import { LANGUAGE_TAGS, type Language } from '@dental/domain/text/language';
+import PdfDocument from 'pdfkit';
 import { addFonts, type FontName } from './pdfFonts';
 
 /** A row with no value is left out. */
 export type Section = { heading: string; rows: [label: string, value: string | null | false][] };
 
-type Sheet = {
+export type Sheet = {
   language?: Language;
   eyebrow: string;
   title: string;
@@ -102,8 +103,7 @@ function drawFeet(pdf: Pdf, footer: string) {
 }
 
 /** An A4 document of labelled rows under headings. */
-export async function drawPdf(sheet: Sheet) {
-  const { default: PdfDocument } = await import('pdfkit');
+export async function drawPdf(sheet: Sheet): Promise<Uint8Array> {
   const pdf = new PdfDocument({
     size: 'A4',
     margins: { top: MARGIN, left: MARGIN, right: MARGIN, bottom: FOOT_HEIGHT },
