@@ -47,6 +47,8 @@ export const member = address.extend({
   cns: z.string().nullable(),
   coverageStart: plainDate.nullable(),
   validUntil: plainDate,
+  /** The last day in the plan of someone who leaves it. */
+  endedOn: plainDate.nullable(),
   email: z.string().nullable(),
   mobile: z.string().nullable(),
   notifyEnabled: z.boolean(),

@@ -1,4 +1,6 @@
 import { z } from 'zod';
+import { REQUEST_STATUSES } from '../rules/requestStatus';
+import { TREATMENT_STATUSES } from '../rules/treatmentStatus';
 import { searchQuery, timestamp } from './common';
 import * as field from './fields';
 import { contract, member, plan } from './members';
@@ -62,8 +64,11 @@ export type AccessCode = z.infer<typeof accessCode>;
 export const AUDIT_ACTIONS = [
   'member.search',
   'member.view',
+  'member.contact',
+  'member.code_address',
   'member.access_code',
   'member.sign_out',
+  'request.search',
   'request.view',
   'request.status',
   'file.view',
@@ -72,6 +77,7 @@ export const AUDIT_ACTIONS = [
   'batch.pay',
   'treatment.view',
   'treatment.status',
+  'chat.inbox',
   'chat.view',
   'chat.reply',
   'account.create',
@@ -85,6 +91,28 @@ export type AuditAction = (typeof AUDIT_ACTIONS)[number];
 /** `GET /staff/audit`, newest first, for administrators. `q` is part of an agent's or a member's name. */
 export const auditQuery = searchQuery;
 
+const auditedStatus = z.enum([...REQUEST_STATUSES, ...TREATMENT_STATUSES]);
+
+/** What an action changed. It gives the parts that apply. */
+const auditDetails = z
+  .object({
+    statusBefore: auditedStatus,
+    status: auditedStatus,
+    amountBeforeBRL: z.number(),
+    amountBRL: z.number(),
+    /** How many payments a batch holds. */
+    count: z.int(),
+    fileName: z.string(),
+    created: z.int(),
+    updated: z.int(),
+    /** A member's fields, by their names on the wire. */
+    fields: z.array(z.object({ name: z.string(), from: z.string().nullable(), to: z.string().nullable() })),
+    /** A justification or a reason, as written. */
+    note: z.string(),
+  })
+  .partial();
+export type AuditDetails = z.infer<typeof auditDetails>;
+
 export const auditEntry = z.object({
   id: z.string(),
   at: timestamp,
@@ -92,7 +120,8 @@ export const auditEntry = z.object({
   action: z.enum(AUDIT_ACTIONS),
   memberId: z.string().nullable(),
   memberName: z.string().nullable(),
-  /** What was acted on: a protocol, a batch number, a file. */
+  /** What was acted on: a protocol, a batch number, a file, the words searched for. */
   target: z.string().nullable(),
+  details: auditDetails.nullable(),
 });
 export type AuditEntry = z.infer<typeof auditEntry>;

@@ -1,6 +1,6 @@
 import { fold } from '@dental/domain/text/search';
-import type { AuditAction } from '@dental/domain/wire/staff';
-import { and, desc, eq, getTableColumns, inArray, isNotNull, lt, or } from 'drizzle-orm';
+import type { AuditAction, AuditDetails } from '@dental/domain/wire/staff';
+import { and, desc, eq, getTableColumns, gt, inArray, isNotNull, lt, or, sql } from 'drizzle-orm';
 import { COMMAND_LINE, type Author } from '../platform/callers';
 import type { Db } from './database';
 import { isOfMembersFound } from './memberSearch';
@@ -9,13 +9,39 @@ import { audit } from './schema/audit';
 import { users } from './schema/auth';
 import { members } from './schema/members';
 
-type AuditedAction = { action: AuditAction; memberId?: string; target?: string };
+type AuditedAction = { action: AuditAction; memberId?: string; target?: string; details?: AuditDetails };
 
 /** For a change, pass its transaction: the change and its record stand or fall together. */
 export async function recordAudit(db: Db, staff: Author, at: Date, audited: AuditedAction) {
   await db
     .insert(audit)
     .values({ ...audited, at: at.toISOString(), staffId: staff.id, staffName: staff.name });
+}
+
+const SAME_LOOK_MS = 15 * 60_000;
+const RECENT_ENTRIES = 100;
+
+/** For a list that the console reads again by itself at every change: the same look is one entry for a while. */
+export async function recordLook(
+  db: Db,
+  staff: Author,
+  at: Date,
+  look: Pick<AuditedAction, 'action' | 'target'>,
+) {
+  const recent = db
+    .select()
+    .from(audit)
+    .where(eq(audit.staffId, staff.id))
+    .orderBy(desc(audit.id))
+    .limit(RECENT_ENTRIES)
+    .as('recent');
+  const isSame = and(
+    eq(recent.action, look.action),
+    sql`${recent.target} is not distinct from ${look.target ?? null}`,
+    gt(recent.at, new Date(at.getTime() - SAME_LOOK_MS).toISOString()),
+  );
+  const [same] = await db.select({ id: recent.id }).from(recent).where(isSame);
+  if (!same) await recordAudit(db, staff, at, look);
 }
 
 /** Each word of the query is in the member's name, unless the author's name holds it. */

@@ -5,7 +5,7 @@ import { alias } from 'drizzle-orm/pg-core';
 import { only, prepared, type Db } from './database';
 import { members } from './schema/members';
 import { contracts, plans } from './schema/plans';
-import { preparedInScope, type Scope } from './visibility';
+import { preparedInScope, seenBy, type Scope } from './visibility';
 
 export const reaisOrNull = (centavos: number | null) => (centavos === null ? null : toReais(centavos));
 
@@ -44,7 +44,7 @@ export const findMemberFile = async (db: Db, scope: Scope, id: string) =>
 const familyStatement = prepared((db) => {
   const viewer = sql.placeholder('viewer');
   return selectFiles(db)
-    .where(or(eq(members.id, viewer), eq(members.holderId, viewer)))
+    .where(and(or(eq(members.id, viewer), eq(members.holderId, viewer)), seenBy(viewer, members.id)))
     .orderBy(desc(eq(members.id, viewer)), asc(members.birthDate), asc(members.id))
     .prepare('family');
 });

@@ -2,13 +2,15 @@ import { and, count, desc, eq, lt, not, sql, type Placeholder, type SQL, type SQ
 import { only, prepared, type Db } from './database';
 import { PAGE_LIMIT, readCursor, serialKey } from './paging';
 import { notifications, type Happening } from './schema/notifications';
+import { holderOf } from './visibility';
 
 export type News = { memberId: string; refId: string; happening: Happening };
 export type NotificationRow = typeof notifications.$inferSelect;
 
 /**
- * A step of a statement that notifies each beneficiary in `news` (member_id, ref_id, happening) and their holder.
- * The member who acted gets theirs already read.
+ * A step of a statement that notifies whoever sees each record in `news` (member_id, ref_id, happening): its
+ * beneficiary, a request's filer, and the holder, unless it was filed under another. The member who acted gets
+ * theirs already read.
  */
 export const notifyingFamilies = (
   db: Db,
@@ -20,8 +22,13 @@ export const notifyingFamilies = (
     insert into notifications (member_id, ref_id, happening, read, created_at)
     select reader, news.ref_id, news.happening, reader is not distinct from ${actor}::text, ${at}::timestamptz
     from (${news}) news
-    join members on members.id = news.member_id
-    cross join unnest(array[members.id, members.holder_id]) reader
+    left join requests earlier on earlier.id = case when news.happening ->> 'kind' = 'request' then news.ref_id::uuid end
+    cross join lateral (
+      select unnest(array[news.member_id, earlier.filed_by, ${actor}::text])
+      union
+      select holder from ${holderOf(sql`news.member_id`)} present (holder)
+      where earlier.id is null or earlier.holder_id = holder
+    ) readers (reader)
     where reader is not null
     returning member_id as reader`);
 

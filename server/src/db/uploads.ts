@@ -4,7 +4,7 @@ import { only, type Db } from './database';
 import { chatMessages } from './schema/chat';
 import { attachments, requests } from './schema/requests';
 import { uploads } from './schema/uploads';
-import { seenBy } from './visibility';
+import { requestSeenBy } from './visibility';
 
 export const memberUploader = (memberId: string | null) => `member:${memberId}`;
 export const uploaderOf = (caller: Caller) =>
@@ -42,7 +42,7 @@ const messagesHolding = (db: Db) => db.select({ memberId: chatMessages.memberId 
 export async function memberMayRead(db: Db, viewer: string, url: string) {
   const readable = or(
     eq(uploads.uploader, memberUploader(viewer)),
-    exists(requestsHolding(db).where(and(eq(attachments.url, url), seenBy(viewer, requests.memberId)))),
+    exists(requestsHolding(db).where(and(eq(attachments.url, url), requestSeenBy(viewer)))),
     exists(
       messagesHolding(db).where(and(eq(chatMessages.attachmentUrl, url), eq(chatMessages.memberId, viewer))),
     ),

@@ -7,7 +7,7 @@ import { members } from '../schema/members';
 import { contracts, plans } from '../schema/plans';
 import { requests } from '../schema/requests';
 import { memberUploader } from '../uploads';
-import { seenBy } from '../visibility';
+import { holderOf, seenBy } from '../visibility';
 import type { RequestRow } from './read';
 
 // Filing is the hottest write, so it is two statements: one reads all that the rules need, one writes all.
@@ -80,7 +80,7 @@ const insertStatement = prepared((db) => {
   const filed = db.$with('filed').as(
     db
       .insert(requests)
-      .values({ ...given, protocol })
+      .values({ ...given, protocol, holderId: holderOf(given.memberId) })
       .onConflictDoNothing({ target: requests.id })
       .returning({
         id: requests.id,

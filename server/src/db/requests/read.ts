@@ -6,16 +6,17 @@ import { prepared, type Db } from '../database';
 import { reaisOrNull } from '../members';
 import { END_OF_TIME, PAGE_LIMIT, readCursor, toPage } from '../paging';
 import { requests } from '../schema/requests';
-import { EVERYONE, inScope, preparedInScope, seenBy, type Scope } from '../visibility';
+import { EVERYONE, preparedInScope, requestInScope, requestListedUnder, type Scope } from '../visibility';
 
 const linkedRefundId = sql<string | null>`case when requests.type = 'prior' then (
   select refund.id from requests refund
   where refund.prior_request_id = requests.id and refund.status not in ('denied', 'cancelled')
 ) end`;
 
-export const REQUEST_COLUMNS = { ...getTableColumns(requests), linkedRefundId };
+const { holderId, ...readColumns } = getTableColumns(requests);
+export const REQUEST_COLUMNS = { ...readColumns, linkedRefundId };
 
-export type RequestRow = typeof requests.$inferSelect & { linkedRefundId: string | null };
+export type RequestRow = Omit<typeof requests.$inferSelect, 'holderId'> & { linkedRefundId: string | null };
 
 const NO_PAYOUT = { bank: null, pixKey: null, pixKeyType: null };
 
@@ -33,11 +34,11 @@ export function toRequest(row: RequestRow, scope: Scope): ReimbursementRequest {
 
 const { placeholder } = sql;
 
-const selectRequest = preparedInScope('request', (db, visible) =>
+const selectRequest = preparedInScope('request', (db, _visible, visibleRequest) =>
   db
     .select(REQUEST_COLUMNS)
     .from(requests)
-    .where(and(eq(requests.id, placeholder('id')), visible(requests.memberId))),
+    .where(and(eq(requests.id, placeholder('id')), visibleRequest)),
 );
 
 export const findRequest = async (db: Db, scope: Scope, id: string): Promise<RequestRow | undefined> =>
@@ -48,7 +49,7 @@ export async function lockRequest(tx: Db, scope: Scope, id: string) {
   await tx
     .select({ id: requests.id })
     .from(requests)
-    .where(and(eq(requests.id, id), inScope(scope, requests.memberId)))
+    .where(and(eq(requests.id, id), requestInScope(scope)))
     .for('no key update');
   return findRequest(tx, scope, id);
 }
@@ -59,8 +60,7 @@ const listStatement = prepared((db) =>
     .from(requests)
     .where(
       and(
-        eq(requests.memberId, placeholder('memberId')),
-        seenBy(placeholder('viewer'), placeholder('memberId')),
+        requestListedUnder(placeholder('viewer'), placeholder('memberId')),
         sql`(${requests.createdAt}, ${requests.id}) < (${placeholder('createdAt')}, ${placeholder('id')})`,
       ),
     )

@@ -1,5 +1,6 @@
-import { integer, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
+import { boolean, integer, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 import { instant } from '../columns';
+import { members } from './members';
 
 /** Tries at signing in, counted in the database so that every server sees them. */
 export const attempts = pgTable('attempts', {
@@ -20,3 +21,25 @@ export const accessCodes = pgTable(
   },
   (table) => [primaryKey({ columns: [table.cpf, table.source] })],
 );
+
+/** Every e-mail address that a member has ever had, and the family they were in at the time. */
+export const addressUses = pgTable(
+  'address_uses',
+  {
+    email: text().notNull(),
+    memberId: text().notNull(),
+    /** The holder's id. */
+    familyId: text().notNull(),
+    /** Nobody vouches for it: not the insurer's file, staff or the mailbox. */
+    isTyped: boolean().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.email, table.memberId, table.familyId, table.isTyped] })],
+);
+
+/** Where codes go, in place of the imported address: one that the member confirmed or staff set, or nowhere. */
+export const codeAddresses = pgTable('code_addresses', {
+  memberId: text()
+    .primaryKey()
+    .references(() => members.id),
+  email: text(),
+});

@@ -1,5 +1,5 @@
-import type { AuditAction } from '@dental/domain/wire/staff';
-import { bigserial, index, pgTable, text } from 'drizzle-orm/pg-core';
+import type { AuditAction, AuditDetails } from '@dental/domain/wire/staff';
+import { bigserial, index, jsonb, pgTable, text } from 'drizzle-orm/pg-core';
 import { instant } from '../columns';
 
 export const audit = pgTable(
@@ -12,6 +12,7 @@ export const audit = pgTable(
     action: text().$type<AuditAction>().notNull(),
     memberId: text(),
     target: text(),
+    details: jsonb().$type<AuditDetails>(),
   },
   (table) => [
     index('audit_member').on(table.memberId, table.id),

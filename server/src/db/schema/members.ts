@@ -29,6 +29,7 @@ export const members = pgTable(
     cns: text(),
     coverageStart: date(),
     validUntil: date().notNull(),
+    endedOn: date(),
     ...addressColumns(),
     email: text(),
     mobile: text(),

@@ -45,6 +45,8 @@ export const requests = pgTable(
     filedBy: text()
       .notNull()
       .references(() => members.id),
+    /** The beneficiary's holder when it was filed. */
+    holderId: text(),
     type: text().$type<RequestType>().notNull(),
     status: text().$type<RequestStatus>().notNull(),
     providerName: text().notNull(),
@@ -69,6 +71,9 @@ export const requests = pgTable(
   },
   (table) => [
     index('requests_member').on(table.memberId, table.createdAt, table.id),
+    index('requests_filer')
+      .on(table.filedBy)
+      .where(sql`filed_by <> member_id`),
     index('requests_queue').on(table.status, table.dueDate, table.protocol),
     index('requests_batch')
       .on(table.batchNumber)
