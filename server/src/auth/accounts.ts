@@ -7,8 +7,8 @@ import { createTotp } from './totp';
 import type { Author } from '../platform/callers';
 import type { Context } from '../services/context';
 import { recordAudit } from '../db/audit';
-import { only, type Db } from '../db/database';
-import { passwords, users } from '../db/schema/auth';
+import { ensureMemberAccount, insertStaff, storePassword } from '../db/auth/accounts';
+import type { Db } from '../db/database';
 import { refusal } from '../platform/refusal';
 
 const emailTaken = refusal(
@@ -20,21 +20,9 @@ const emailTaken = refusal(
 
 export const makePassword = () => generateRandomString(20, 'a-z', 'A-Z', '0-9');
 
-export async function storePassword(db: Db, userId: string, hash: string) {
-  await db
-    .insert(passwords)
-    .values({ id: randomUUID(), userId, accountId: userId, providerId: 'credential', password: hash })
-    .onConflictDoUpdate({ target: passwords.userId, set: { password: hash, updatedAt: new Date() } });
-}
-
 /** Makes the CPF's account, or gives it a new password. Returns its id. */
 export async function storeMemberAccount(db: Db, cpf: string, passwordHash: string) {
-  const { id } = await db
-    .insert(users)
-    .values({ id: randomUUID(), name: '', email: memberLoginAddress(cpf), cpf })
-    .onConflictDoUpdate({ target: users.email, set: { updatedAt: new Date() } })
-    .returning({ id: users.id })
-    .then(only);
+  const id = await ensureMemberAccount(db, { cpf, email: memberLoginAddress(cpf) });
   await storePassword(db, id, passwordHash);
   return id;
 }
@@ -55,12 +43,8 @@ export async function createStaffAccount(
   const { totpSecret, totpUri } = await createTotp(config, email);
   const hash = await hashPassword(password);
   await db.transaction(async (tx) => {
-    const created = await tx
-      .insert(users)
-      .values({ id, name, role, totpSecret, staffEmail: email, email: staffLoginAddress(email) })
-      .onConflictDoNothing()
-      .returning({ id: users.id });
-    if (!created.length) throw emailTaken();
+    const user = { id, name, role, totpSecret, staffEmail: email, email: staffLoginAddress(email) };
+    if (!(await insertStaff(tx, user))) throw emailTaken();
     await storePassword(tx, id, hash);
     if (by) await recordAudit(tx, by, now(), { action: 'account.create', target: email });
   });

@@ -1,8 +1,6 @@
-import { and, eq, gt, inArray, sql } from 'drizzle-orm';
 import { keyedHash } from './hashes';
 import type { Context } from '../services/context';
-import { only } from '../db/database';
-import { attempts } from '../db/schema/access';
+import { addAttempt, deleteAttempts, subtractAttempt } from '../db/auth/attempts';
 import { refusal } from '../platform/refusal';
 
 const ATTEMPT_WINDOW_MINUTES = 15;
@@ -22,22 +20,10 @@ const tooManyTries = refusal(
 );
 
 async function count({ db, now, log }: Context, key: string, limit: number, by: string) {
-  const isOver = sql`${attempts.expiresAt} <= ${now().toISOString()}`;
-  const expiresAt = new Date(now().getTime() + ATTEMPT_WINDOW_MINUTES * 60_000).toISOString();
-  const counted = await db
-    .insert(attempts)
-    .values({ key, count: 1, expiresAt })
-    .onConflictDoUpdate({
-      target: attempts.key,
-      set: {
-        count: sql`case when ${isOver} then 1 else ${attempts.count} + 1 end`,
-        expiresAt: sql`case when ${isOver} then excluded.expires_at else ${attempts.expiresAt} end`,
-      },
-    })
-    .returning()
-    .then(only);
-  if (counted.count === limit + 1) log.warn({ by }, 'sign-in limit reached');
-  if (counted.count > limit) throw tooManyTries();
+  const expiresAt = new Date(now().getTime() + ATTEMPT_WINDOW_MINUTES * 60_000);
+  const tries = await addAttempt(db, key, now(), expiresAt);
+  if (tries === limit + 1) log.warn({ by }, 'sign-in limit reached');
+  if (tries > limit) throw tooManyTries();
 }
 
 /** Counts a try before it is judged, so that guesses sent together cannot pass the limit. */
@@ -49,14 +35,11 @@ export async function countAttempt(context: Context, { kind, account, address }:
 
 export async function clearAttempts({ db, config }: Context, account: string, kinds: Kind[]) {
   const keys = kinds.map((kind) => keyedHash(config, kind, account));
-  await db.delete(attempts).where(inArray(attempts.key, keys));
+  await deleteAttempts(db, keys);
 }
 
 /** A try that succeeded does not count. */
 export async function forgiveAttempt(context: Context, { kind, account, address }: Attempt) {
   await clearAttempts(context, account, [kind]);
-  await context.db
-    .update(attempts)
-    .set({ count: sql`${attempts.count} - 1` })
-    .where(and(eq(attempts.key, keyedHash(context.config, 'address', address)), gt(attempts.count, 0)));
+  await subtractAttempt(context.db, keyedHash(context.config, 'address', address));
 }

@@ -2,13 +2,10 @@ import { randomInt } from 'node:crypto';
 import { localized, type Language } from '@dental/domain/text/language';
 import type { AccessCode } from '@dental/domain/wire/staff';
 import { hashPassword } from 'better-auth/crypto';
-import { and, eq, gt, ne, notExists, or, sql } from 'drizzle-orm';
-import { alias } from 'drizzle-orm/pg-core';
 import { keyedHash } from './hashes';
 import type { Context } from '../services/context';
-import type { Db } from '../db/database';
-import { accessCodes } from '../db/schema/access';
-import { members } from '../db/schema/members';
+import { deleteCodes, deleteLiveCode, storeCode } from '../db/auth/accessCodes';
+import { ownAddressOf } from '../db/auth/ownAddress';
 import { invalid } from '../platform/refusal';
 import { CODE_DIGITS, CODE_LIFE_MINUTES, LOGIN_WORDS } from './text';
 import { storeMemberAccount } from './accounts';
@@ -29,32 +26,8 @@ export async function issueCode(
 ): Promise<AccessCode> {
   const code = String(randomInt(10 ** (CODE_DIGITS - 1), 10 ** CODE_DIGITS));
   const expiresAt = new Date(now().getTime() + CODE_LIFE_MINUTES * 60_000).toISOString();
-  const fresh = { hash: keyedHash(config, cpf, code), expiresAt };
-  await db
-    .insert(accessCodes)
-    .values({ cpf, source, ...fresh })
-    .onConflictDoUpdate({ target: [accessCodes.cpf, accessCodes.source], set: fresh });
+  await storeCode(db, { cpf, source, hash: keyedHash(config, cpf, code), expiresAt });
   return { code, expiresAt };
-}
-
-/** An address that a family shares is the holder's alone: whoever reads it could take the others' accounts. */
-async function ownAddressOf(db: Db, cpf: string) {
-  const relative = alias(members, 'relative');
-  const sharers = db
-    .select({ id: relative.id })
-    .from(relative)
-    .where(
-      and(
-        or(eq(relative.id, members.holderId), eq(relative.holderId, members.holderId)),
-        ne(relative.id, members.id),
-        sql`lower(${relative.email}) = lower(${members.email})`,
-      ),
-    );
-  const [member] = await db
-    .select({ email: members.email })
-    .from(members)
-    .where(and(eq(members.cpf, cpf), or(eq(members.role, 'holder'), notExists(sharers))));
-  return member?.email;
 }
 
 async function mailCode(context: Context, cpf: string, language: Language) {
@@ -79,14 +52,9 @@ export async function setPassword(
   await countAttempt(context, attempt);
   const passwordHash = await hashPassword(password);
   await endSignInsWith(context, async (tx) => {
-    const isTheirs = eq(accessCodes.cpf, cpf);
-    const isLive = gt(accessCodes.expiresAt, context.now().toISOString());
-    const spent = await tx
-      .delete(accessCodes)
-      .where(and(isTheirs, isLive, eq(accessCodes.hash, keyedHash(context.config, cpf, code))))
-      .returning();
-    if (!spent.length) throw invalid({ code: CODE_WRONG });
-    await tx.delete(accessCodes).where(isTheirs);
+    const hash = keyedHash(context.config, cpf, code);
+    if (!(await deleteLiveCode(tx, cpf, hash, context.now()))) throw invalid({ code: CODE_WRONG });
+    await deleteCodes(tx, cpf);
     return storeMemberAccount(tx, cpf, passwordHash);
   });
   await forgiveAttempt(context, attempt);

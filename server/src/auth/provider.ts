@@ -4,6 +4,7 @@ import { betterAuth } from 'better-auth';
 import { drizzleAdapter } from 'better-auth/adapters/drizzle';
 import { isAPIError } from 'better-auth/api';
 import type { Context } from '../services/context';
+import { ensurePublicClient } from '../db/auth/tokens';
 import { authorizationCodes, clients, logins, passwords, tokens, users } from '../db/schema/auth';
 import { mayReturnTo } from './redirects';
 
@@ -59,10 +60,7 @@ const configure = ({ config, db }: Context) =>
  * its routes can be reached, and no browser holds a cookie that would sign the last person back in.
  */
 export async function openProvider(context: Context) {
-  await context.db
-    .insert(clients)
-    .values({ clientId: CLIENT_ID, skipConsent: true, tokenEndpointAuthMethod: 'none' })
-    .onConflictDoNothing();
+  await ensurePublicClient(context.db, CLIENT_ID);
   const { api } = configure(context);
 
   /** Takes as long for an unknown address as for a wrong password. */

@@ -2,12 +2,11 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import { digitsOf } from '@dental/domain/input/display';
 import { localized } from '@dental/domain/text/language';
 import type { StaffGrant, StaffSignIn } from '@dental/domain/wire/staff';
-import { and, eq, lt } from 'drizzle-orm';
 import { hashOfToken, staffLoginAddress } from './hashes';
 import { stepOfCode } from './totp';
 import type { Context } from '../services/context';
-import { only } from '../db/database';
-import { tokens, users } from '../db/schema/auth';
+import { readTotpSecret, spendTotpStep } from '../db/auth/accounts';
+import { insertToken } from '../db/auth/tokens';
 import { invalid, refusal } from '../platform/refusal';
 import { countAttempt, forgiveAttempt, type Attempt } from './attempts';
 import type { AuthContext } from './session';
@@ -26,20 +25,11 @@ const CODE_WRONG = localized(
   'This code is wrong or already used. Wait for the next one and try again.',
 );
 
-/** A code works once: its step must come after the last one used. */
 async function spendTotp({ db, config, now }: Context, userId: string, code: string | undefined) {
   if (!code) throw invalid({ totp: CODE_NEEDED }, 'totp_needed');
-  const isUser = eq(users.id, userId);
-  const { totpSecret } = await db.select().from(users).where(isUser).then(only);
+  const totpSecret = await readTotpSecret(db, userId);
   const step = totpSecret && (await stepOfCode(config, totpSecret, digitsOf(code), now()));
-  const spent = step
-    ? await db
-        .update(users)
-        .set({ lastTotpStep: step })
-        .where(and(isUser, lt(users.lastTotpStep, step)))
-        .returning({ id: users.id })
-    : [];
-  if (!spent.length) throw invalid({ totp: CODE_WRONG }, 'totp_wrong');
+  if (!step || !(await spendTotpStep(db, userId, step))) throw invalid({ totp: CODE_WRONG }, 'totp_wrong');
 }
 
 export async function signInStaff(
@@ -50,14 +40,14 @@ export async function signInStaff(
   const attempt: Attempt = { kind: 'password', account: email, address };
   await countAttempt(context, attempt);
   const login = await context.provider.checkPassword(staffLoginAddress(email), password);
-  const account = login && (await readStaffAccount(context.db, login.userId));
+  const account = login && (await readStaffAccount(context, login.userId));
   if (!account || account.disabled) throw wrongLogin();
   if (context.config.mode !== 'demo') await spendTotp(context, account.id, totp);
   await forgiveAttempt(context, attempt);
 
   const token = randomBytes(32).toString('base64url');
   const expiresAt = new Date(context.now().getTime() + SHIFT_MS);
-  await context.db.insert(tokens).values({
+  await insertToken(context.db, {
     id: randomUUID(),
     token: hashOfToken(token),
     userId: account.id,

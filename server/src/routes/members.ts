@@ -2,20 +2,13 @@ import { idParams, pageOf, searchQuery } from '@dental/domain/wire/common';
 import { member, profileChange } from '@dental/domain/wire/members';
 import { matchBody, membership } from '@dental/domain/wire/session';
 import { memberFile, memberSummary } from '@dental/domain/wire/staff';
-import { recordAudit } from '../db/audit';
-import { findMemberFile } from '../db/members';
-import { searchMembers } from '../db/memberSearch';
-import { wholePage } from '../db/paging';
-import { EVERYONE } from '../db/visibility';
 import type { Routes } from './http/api';
 import { languageFor } from './http/failures';
 import { accountOf, staffOf, viewerOf } from './http/guard';
-import { found } from '../platform/refusal';
+import { findMembers, openMemberFile } from '../services/memberFiles';
 import { changeProfile, matchMembership } from '../services/members';
 
 export const memberRoutes: Routes = (api, context) => {
-  const { db, now } = context;
-
   api.post(
     '/session/match',
     {
@@ -52,12 +45,7 @@ export const memberRoutes: Routes = (api, context) => {
         response: { 200: pageOf(memberSummary) },
       },
     },
-    async (request) => {
-      const { q, cursor } = request.query;
-      if (!q) return wholePage([]);
-      await recordAudit(db, staffOf(request), now(), { action: 'member.search' });
-      return searchMembers(db, q, cursor);
-    },
+    (request) => findMembers(context, staffOf(request), request.query),
   );
 
   api.get(
@@ -69,10 +57,6 @@ export const memberRoutes: Routes = (api, context) => {
         response: { 200: memberFile },
       },
     },
-    async (request) => {
-      const file = found(await findMemberFile(db, EVERYONE, request.params.id));
-      await recordAudit(db, staffOf(request), now(), { action: 'member.view', memberId: file.member.id });
-      return file;
-    },
+    (request) => openMemberFile(context, staffOf(request), request.params.id),
   );
 };

@@ -69,7 +69,7 @@ export const signInRoutes: Routes = async (api, base) => {
   api.get(
     '/staff/session',
     { schema: { summary: "The caller's staff account", response: { 200: staffAccount } } },
-    (request) => readStaffAccount(context.db, staffOf(request).id),
+    (request) => readStaffAccount(context, staffOf(request).id),
   );
 
   api.delete('/staff/session', { schema: { summary: 'Revoke this staff token' } }, signOut);

@@ -8,12 +8,12 @@ import {
   staffAccountChange,
   staffCredentials,
 } from '@dental/domain/wire/staff';
-import { listAudit } from '../db/audit';
 import type { Routes } from './http/api';
 import { staffOf } from './http/guard';
 import { createStaffAccount } from '../auth/accounts';
 import { issueAgentCode, signMemberOut } from '../auth/memberAccess';
 import { listStaffAccounts, setStaffDisabled } from '../auth/staffAccounts';
+import { auditPage } from '../services/audit';
 
 export const staffAccessRoutes: Routes = (api, context) => {
   const config = { access: 'admin' } as const;
@@ -42,7 +42,7 @@ export const staffAccessRoutes: Routes = (api, context) => {
   api.get(
     '/staff/accounts',
     { config, schema: { summary: 'Every staff account', response: { 200: pageOf(staffAccount) } } },
-    async () => ({ items: await listStaffAccounts(context), nextCursor: null }),
+    () => listStaffAccounts(context),
   );
 
   api.post(
@@ -79,6 +79,6 @@ export const staffAccessRoutes: Routes = (api, context) => {
         response: { 200: pageOf(auditEntry) },
       },
     },
-    ({ query }) => listAudit(context.db, query),
+    ({ query }) => auditPage(context, query),
   );
 };

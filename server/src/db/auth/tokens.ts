@@ -1,0 +1,50 @@
+import { and, eq, gt, lt, not, sql } from 'drizzle-orm';
+import { prepared, type Db } from '../database';
+import { accessCodes, attempts } from '../schema/access';
+import { authorizationCodes, clients, logins, tokens, users } from '../schema/auth';
+import { members } from '../schema/members';
+
+const ownerStatement = prepared((db) =>
+  db
+    .select({ id: users.id, name: users.name, role: users.role, cpf: users.cpf, memberId: members.id })
+    .from(tokens)
+    .innerJoin(users, eq(users.id, tokens.userId))
+    .leftJoin(members, eq(members.cpf, users.cpf))
+    .where(
+      and(
+        eq(tokens.token, sql.placeholder('hash')),
+        gt(tokens.expiresAt, sql.placeholder('now')),
+        not(users.disabled),
+      ),
+    )
+    .prepare('token_owner'),
+);
+
+export const findTokenOwner = async (db: Db, hash: string, now: Date) =>
+  (await ownerStatement(db).execute({ hash, now }))[0];
+
+export async function insertToken(db: Db, token: typeof tokens.$inferInsert) {
+  await db.insert(tokens).values(token);
+}
+
+export async function deleteToken(db: Db, hash: string) {
+  await db.delete(tokens).where(eq(tokens.token, hash));
+}
+
+export async function deleteSignIns(tx: Db, userId: string) {
+  // First, so that a code not yet exchanged gives no token afterwards.
+  await tx.delete(logins).where(eq(logins.userId, userId));
+  await tx.delete(tokens).where(eq(tokens.userId, userId));
+}
+
+export async function deleteExpired(db: Db, now: Date) {
+  for (const table of [tokens, logins, authorizationCodes, accessCodes, attempts])
+    await db.delete(table).where(lt(table.expiresAt, sql`${now.toISOString()}`));
+}
+
+export async function ensurePublicClient(db: Db, clientId: string) {
+  await db
+    .insert(clients)
+    .values({ clientId, skipConsent: true, tokenEndpointAuthMethod: 'none' })
+    .onConflictDoNothing();
+}
