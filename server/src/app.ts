@@ -3,6 +3,7 @@ import Fastify, { LogController, type FastifyBaseLogger } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { Context } from './services/context';
 import type { Api } from './routes/http/api';
+import { compressAnswers } from './routes/http/compression';
 import { allowDevelopmentOrigins } from './routes/http/cors';
 import { drainOnClose } from './routes/http/drain';
 import { answerFailure } from './routes/http/failures';
@@ -47,6 +48,7 @@ export async function buildApp(context: Context): Promise<Api> {
   drainOnClose(api);
 
   await api.register(multipart);
+  await compressAnswers(api);
   await describeRoutes(api);
   for (const routes of ROUTES) await api.register(async (scope: Api) => routes(scope, context));
   return api;

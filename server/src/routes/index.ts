@@ -1,4 +1,5 @@
 import type { Routes } from './http/api';
+import { changeRoutes } from './changes';
 import { chatRoutes } from './chat';
 import { coverageRoutes } from './coverage';
 import { glossaryRoutes } from './glossary';
@@ -18,6 +19,7 @@ import { uploadRoutes } from './uploads';
 export const ROUTES: Routes[] = [
   insurerRoutes,
   signInRoutes,
+  changeRoutes,
   chatRoutes,
   coverageRoutes,
   glossaryRoutes,

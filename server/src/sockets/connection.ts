@@ -5,6 +5,7 @@ import type { Caller } from '../platform/callers';
 import type { Context } from '../services/context';
 import type { Api } from '../routes/http/api';
 import { identify } from '../auth/identity';
+import { hearPlanAnnouncements } from '../services/changes/audience';
 import { APPS_ROOM, memberRoom, STAFF_ROOM, tokenRoom, userRoom } from '../platform/hub';
 
 const MINUTE_MS = 60_000;
@@ -33,15 +34,24 @@ function limitEvents({ config, now }: Context, socket: Socket) {
   });
 }
 
+/** An app reads as soon as it connects, so after a restart each waits its turn. Its token may end meanwhile. */
+async function admit(context: Context, token: string) {
+  const caller = await identify(context, token);
+  if (caller?.kind !== 'account') return caller;
+  await context.hub.nextTurn();
+  return identify(context, token);
+}
+
 /** Lets in members and staff by their token, each to their own rooms. */
 export function acceptSockets(api: Api, context: Context) {
   const { io } = context.hub;
   io.attach(api.server);
+  hearPlanAnnouncements(context);
 
   io.use(async (socket, next) => {
     const { token, language } = socket.handshake.auth;
     try {
-      const caller = typeof token === 'string' && (await identify(context, token));
+      const caller = typeof token === 'string' && (await admit(context, token));
       const homeRoom = caller && homeRoomOf(caller);
       if (!caller || !homeRoom) return next(new Error('unauthorized'));
       socket.data = { caller, language: languageOf(typeof language === 'string' ? language : null) };

@@ -11,7 +11,7 @@ export function createAnnouncer(send: (rooms: string[], subjects: ChangedSubject
     waiting.clear();
   }
 
-  /** Call after the commit. An app that misses it reads everything again on reconnecting. */
+  /** Call after the commit. An app that misses it asks what changed on reconnecting. */
   function announce(rooms: string[], subjects: ChangedSubject[]) {
     // No room at all would mean everyone.
     if (!rooms.length) return;

@@ -1,3 +1,4 @@
+import { OWN_ANSWER_HEADER } from '@dental/domain/rules/ownAnswers';
 import cors from '@fastify/cors';
 import { isDevelopmentOrigin } from '../../auth/redirects';
 import type { Config } from '../../platform/config';
@@ -9,5 +10,6 @@ export async function allowDevelopmentOrigins(api: Api, { mode }: Config) {
   await api.register(cors, {
     origin: (origin, answer) => answer(null, origin !== undefined && isDevelopmentOrigin(origin)),
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+    exposedHeaders: [OWN_ANSWER_HEADER],
   });
 }

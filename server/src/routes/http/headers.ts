@@ -1,3 +1,4 @@
+import { OWN_ANSWER_HEADER } from '@dental/domain/rules/ownAnswers';
 import type { Config } from '../../platform/config';
 import type { Api } from './api';
 
@@ -37,6 +38,7 @@ const BUILT_PAGE_POLICY = policyAllowing(
  */
 export function addSecurityHeaders(api: Api, { publicUrl }: Config) {
   const forData = {
+    [OWN_ANSWER_HEADER]: '1',
     'x-content-type-options': 'nosniff',
     [POLICY]: "default-src 'none'; frame-ancestors 'none'; sandbox",
     ...(publicUrl?.startsWith('https:') && { 'strict-transport-security': 'max-age=31536000' }),
