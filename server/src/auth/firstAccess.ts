@@ -11,7 +11,7 @@ import { CODE_DIGITS, CODE_LIFE_MINUTES, LOGIN_WORDS } from './text';
 import { storeMemberAccount } from './accounts';
 import { clearAttempts, countAttempt, forgiveAttempt, type Attempt } from './attempts';
 import { endSignInsWith } from './identity';
-import { sendMail } from '../platform/mail';
+import { sendMail } from '../services/mail';
 
 const CODE_WRONG = localized(
   'Código incorreto, vencido ou já usado. Confira-o ou peça outro.',

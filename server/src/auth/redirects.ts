@@ -1,9 +1,6 @@
 import os from 'node:os';
+import { isLoopbackName } from '../platform/addresses';
 import type { Config } from '../platform/config';
-
-const LOOPBACK_NAMES = ['localhost', '127.0.0.1', '[::1]'];
-
-export const isLoopbackName = (hostname: string) => LOOPBACK_NAMES.includes(hostname);
 
 const isThisMachine = (hostname: string) =>
   isLoopbackName(hostname) ||

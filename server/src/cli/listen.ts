@@ -7,7 +7,7 @@ import { seedDemo } from '../demo/seed';
 import type { Api } from '../routes/http/api';
 import { sweepScratchFolders } from '../platform/scratch';
 import { loadStarterGlossary } from '../services/glossary';
-import { checkMailServer } from '../platform/mail';
+import { checkMailServer } from '../services/mail';
 import { sweepUploads } from '../services/uploads';
 import { checkFolder, claimData, seedOnce } from './installation';
 

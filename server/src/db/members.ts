@@ -58,6 +58,11 @@ export async function lockMember(tx: Db, id: string) {
   return only(await tx.select().from(members).where(eq(members.id, id)).for('no key update'));
 }
 
+export async function wouldChange(db: Db, id: string, change: ProfileChange) {
+  const stored = only(await db.select().from(members).where(eq(members.id, id)));
+  return (Object.keys(change) as (keyof ProfileChange)[]).some((field) => change[field] !== stored[field]);
+}
+
 export async function updateProfile(tx: Db, id: string, change: ProfileChange, editedFields: string[]) {
   await tx
     .update(members)

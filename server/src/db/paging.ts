@@ -36,3 +36,8 @@ export const END_OF_TIME = '9999-01-01T00:00:00Z';
 
 export const textKey = z.string().refine((text) => !text.includes('\0'));
 export const serialKey = z.int().nonnegative();
+
+/** ISO 8601 has a year 0000, and PostgreSQL has none. */
+const isOfOurEra = (date: string) => !date.startsWith('0000');
+export const dateKey = z.iso.date().refine(isOfOurEra);
+export const instantKey = z.iso.datetime().max(30).refine(isOfOurEra);

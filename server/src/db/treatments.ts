@@ -2,7 +2,7 @@ import type { Treatment } from '@dental/domain/wire/treatments';
 import { and, desc, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Db } from './database';
-import { END_OF_TIME, PAGE_LIMIT, readCursor, textKey, toPage } from './paging';
+import { END_OF_TIME, instantKey, PAGE_LIMIT, readCursor, textKey, toPage } from './paging';
 import { members } from './schema/members';
 import { providers } from './schema/network';
 import { contracts } from './schema/plans';
@@ -53,7 +53,7 @@ const selectHistory = preparedInScope('treatments', (db, visible) =>
 );
 
 export async function listTreatments(db: Db, scope: Scope, memberId: string, cursor: string | undefined) {
-  const [startedAt, id] = readCursor(cursor, z.tuple([z.iso.datetime(), textKey])) ?? [END_OF_TIME, ''];
+  const [startedAt, id] = readCursor(cursor, z.tuple([instantKey, textKey])) ?? [END_OF_TIME, ''];
   const rows = await selectHistory(db, scope, { memberId, startedAt, id });
   return toPage(rows, (row) => [row.startedAt, row.id], toTreatment);
 }

@@ -1,7 +1,7 @@
-import { isIP } from 'node:net';
 import { parseEmail } from '@dental/domain/input/identifiers';
 import { digitsOf } from '@dental/domain/input/display';
 import { z } from 'zod';
+import { isNetwork } from './addresses';
 
 // Each message completes a sentence that starts with the setting's name.
 
@@ -26,7 +26,7 @@ const urlOf = (value: string) => (URL.canParse(value) ? new URL(value) : undefin
 const isOrigin = (value: string) =>
   /^https?:\/\//i.test(value) && urlOf(value)?.href === `${urlOf(value)?.origin}/`;
 
-const isProxy = (name: string) => name === 'loopback' || isIP(name.replace(/\/\d{1,3}$/, ''));
+const isProxy = (name: string) => name === 'loopback' || isNetwork(name);
 
 export const listOf = (value: string) => value.split(/[\s,]+/).filter(Boolean);
 
@@ -49,8 +49,9 @@ export const settings = z.object({
     .optional(),
   TLS_CERT_FILE: z.string().optional(),
   TLS_KEY_FILE: z.string().optional(),
-  TRUSTED_PROXIES: matching('IP addresses or ranges, parted by commas, or "loopback"', (names) =>
-    listOf(names).every(isProxy),
+  TRUSTED_PROXIES: matching(
+    'IP addresses or ranges such as 10.0.0.0/24 (never /0), parted by commas, or "loopback"',
+    (names) => listOf(names).every(isProxy),
   ).optional(),
   AUTH_SECRET: matching(
     '32 or more random characters, such as those from `openssl rand -hex 32`',

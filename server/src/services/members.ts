@@ -4,10 +4,10 @@ import type { ProfileChange } from '@dental/domain/wire/members';
 import type { Insurer, Membership } from '@dental/domain/wire/session';
 import type { Account } from '../platform/callers';
 import type { Context } from './context';
-import { findMemberFile, listFamily, lockMember, updateProfile } from '../db/members';
+import { findMemberFile, listFamily, lockMember, updateProfile, wouldChange } from '../db/members';
 import { found, notFound, refusal } from '../platform/refusal';
 import { memberRoom } from '../platform/hub';
-import { sendMail } from '../platform/mail';
+import { sendMail } from './mail';
 
 const planNotFound = refusal(404, 'plan_not_found', 'Plano não encontrado', 'Plan not found');
 
@@ -39,6 +39,12 @@ export async function changeProfile(
   language: Language,
 ) {
   if (id !== viewer) throw notFound();
+  // An app may send its push token at every opening, which must not wait for a row that an import holds.
+  if (await wouldChange(context.db, id, change)) await saveProfile(context, id, change, language);
+  return found(await findMemberFile(context.db, viewer, id)).member;
+}
+
+async function saveProfile(context: Context, id: string, change: ProfileChange, language: Language) {
   const before = await context.db.transaction(async (tx) => {
     const member = await lockMember(tx, id);
     const { notifyEnabled, pushToken, ...contact } = change;
@@ -51,5 +57,4 @@ export async function changeProfile(
     sendMail(context, { to: before.email, ...EMAIL_CHANGED[language](context.config.insurer) });
   }
   context.hub.announce([memberRoom(id)], ['membership']);
-  return found(await findMemberFile(context.db, viewer, id)).member;
 }

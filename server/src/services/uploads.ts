@@ -15,7 +15,7 @@ import {
   ownUploads,
   uploaderOf,
 } from '../db/uploads';
-import { isDiskFull } from '../platform/diskSpace';
+import { isDiskFull } from '../platform/errorCodes';
 import { invalid, notFound } from '../platform/refusal';
 import { inScratchFolder } from '../platform/scratch';
 import { quotaUsedUp } from '../platform/files/refusals';

@@ -1,6 +1,6 @@
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
 import { signIn } from '../../src/cli/signIn';
-import { checkMailServer } from '../../src/platform/mail';
+import { checkMailServer } from '../../src/services/mail';
 import { addFamily, CPFS, makeStorage, PASSWORD, startLive } from './install';
 import { startMailServer } from './surroundings';
 import { APP_REQUEST, connect, nextEvent, signInNewStaff, VERIFIER, visit } from './visitors';

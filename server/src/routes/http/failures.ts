@@ -2,7 +2,7 @@ import { languageOf } from '@dental/domain/text/language';
 import { isProblemKey, type ProblemKey } from '@dental/domain/text/problems';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { ZodError, type core } from 'zod';
-import { isDiskFull } from '../../platform/diskSpace';
+import { isDiskFull, waitedTooLong } from '../../platform/errorCodes';
 import { invalid, notFound, refusal, Refusal, tooOften } from '../../platform/refusal';
 
 const MAX_FIELDS_NAMED = 30;
@@ -25,6 +25,19 @@ const wrongContentType = refusal(
   'Esta rota não aceita este Content-Type.',
   'This route does not take this Content-Type.',
 );
+const otherVersion = refusal(
+  412,
+  'precondition',
+  'O arquivo mudou. Baixe-o de novo.',
+  'The file has changed. Download it again.',
+);
+const outOfRange = refusal(416, 'range', 'O arquivo não tem esse trecho.', 'The file has no such range.');
+const busy = refusal(
+  503,
+  'busy',
+  'O servidor está ocupado e nada foi salvo. Tente de novo.',
+  'The server is busy, and nothing was saved. Try again.',
+);
 const diskFull = refusal(
   507,
   'storage_full',
@@ -43,9 +56,11 @@ const BY_STATUS: Record<number, () => Refusal> = {
   403: notFound,
   404: notFound,
   406: wrongContentType,
+  412: otherVersion,
   413: tooLarge,
   414: notFound,
   415: wrongContentType,
+  416: outOfRange,
   429: tooOften,
 };
 
@@ -64,6 +79,7 @@ export function refusalFor(error: unknown): Refusal {
     return invalid(Object.fromEntries(error.issues.flatMap(problemsOf).slice(0, MAX_FIELDS_NAMED).reverse()));
   }
   if (isDiskFull(error)) return diskFull();
+  if (waitedTooLong(error)) return busy();
   const status = error instanceof Error && 'statusCode' in error ? Number(error.statusCode) : 500;
   return (BY_STATUS[status] ?? fault)();
 }

@@ -1,5 +1,6 @@
 import rateLimit, { normalizeIP } from '@fastify/rate-limit';
 import type { FastifyReply, FastifyRequest } from 'fastify';
+import { withoutPort } from '../../platform/addresses';
 import type { Config } from '../../platform/config';
 import { tooOften } from '../../platform/refusal';
 import type { Api } from './api';
@@ -11,7 +12,7 @@ const CALLERS_REMEMBERED = 50_000;
 export type Throttle = (request: FastifyRequest, reply: FastifyReply) => Promise<void>;
 
 /** The caller's address, as far as the trusted proxies vouch for it. An IPv6 network counts as one. */
-export const addressOf = (request: FastifyRequest) => normalizeIP(request.ip);
+export const addressOf = (request: FastifyRequest) => normalizeIP(withoutPort(request.ip));
 
 /** Counts a signed-in caller's requests by account and the rest by address, in this process's memory. */
 export async function createThrottle(api: Api, { requestsPerMinute }: Config): Promise<Throttle | undefined> {
