@@ -14,7 +14,7 @@ const coverageStatement = prepared((db) =>
   db
     .select()
     .from(coverage)
-    .where(eq(coverage.planId, placeholder('planId')))
+    .where(and(eq(coverage.planId, placeholder('planId')), coverage.active))
     .orderBy(sql`${coverage.category} collate "und-x-icu"`, sql`${coverage.name} collate "und-x-icu"`)
     .prepare('plan_coverage'),
 );

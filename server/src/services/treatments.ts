@@ -1,9 +1,9 @@
+import { movedWithTreatment } from '@dental/domain/rules/treatmentStatus';
 import type { TreatmentChange } from '@dental/domain/wire/treatments';
 import type { Staff } from '../platform/callers';
 import type { Context } from './context';
 import { recordAudit } from '../db/audit';
 import { notifyFamilies } from '../db/notifications';
-import type { StoredProcedure } from '../db/schema/treatments';
 import { findTreatment, lockTreatment, updateTreatment } from '../db/treatments';
 import { EVERYONE } from '../db/visibility';
 import { found } from '../platform/refusal';
@@ -21,15 +21,11 @@ export async function changeTreatment(
   const readers = await db.transaction(async (tx) => {
     const { memberId, ...before } = found(await lockTreatment(tx, id));
     if (before.status === status) return [];
-    // A procedure follows its treatment, unless it had an outcome of its own.
-    const follows = (procedure: StoredProcedure) =>
-      procedure.status === before.status || !['completed', 'cancelled'].includes(procedure.status);
     await updateTreatment(tx, id, {
       status,
       updatedAt,
-      procedures: before.procedures.map((procedure) =>
-        follows(procedure) ? { ...procedure, status } : procedure,
-      ),
+      overruledStatus: before.overruledStatus ?? before.status,
+      procedures: movedWithTreatment(before, status),
       history: [...before.history, { status, at: updatedAt, note: note ?? null }],
     });
     await recordAudit(tx, staff, at, { action: 'treatment.status', memberId, target: id });

@@ -26,7 +26,7 @@ const termsStatement = prepared((db) => {
       filerName: shownName(filer),
       reimbursableCodes: sql<string[]>`array(
         select procedure_code from coverage
-        where plan_id = ${plans.id} and reimbursable and procedure_code = any(${unseenList('codes')})
+        where plan_id = ${plans.id} and active and reimbursable and procedure_code = any(${unseenList('codes')})
       )`,
       ownUrls: sql<string[]>`array(
         select (select url from uploads where url = wanted and uploader = ${placeholder('uploader')})

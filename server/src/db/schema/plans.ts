@@ -23,6 +23,8 @@ export const coverage = pgTable(
     yearlyLimit: integer(),
     reimbursable: boolean().notNull(),
     referenceCentavos: integer(),
+    /** False once taken out of the plan. The row stays, to name the procedure in past treatments. */
+    active: boolean().notNull().default(true),
   },
   (table) => [unique('coverage_plan_procedure').on(table.planId, table.procedureCode)],
 );

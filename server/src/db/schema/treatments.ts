@@ -19,6 +19,8 @@ export const treatments = pgTable(
       .references(() => providers.id),
     procedures: jsonb().$type<StoredProcedure[]>().notNull(),
     status: text().$type<TreatmentStatus>().notNull(),
+    /** The imported status that an agent has since replaced. A file that merely repeats it undoes nothing. */
+    overruledStatus: text().$type<TreatmentStatus>(),
     history: jsonb().$type<Treatment['history']>().notNull(),
     startedAt: instant().notNull(),
     updatedAt: instant().notNull(),

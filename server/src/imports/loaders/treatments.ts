@@ -18,7 +18,7 @@ function toRecord(values: Values, stored: Stored | undefined): Stored {
   if (stored && isOutdated(values, stored)) return stored;
   const { status, updatedAt } = values;
   const step = stored?.status === status ? [] : [{ status, at: updatedAt, note: null }];
-  return { ...values, history: [...(stored?.history ?? []), ...step] };
+  return { ...values, overruledStatus: null, history: [...(stored?.history ?? []), ...step] };
 }
 
 export const treatmentLoader = (): Loader<Values, typeof treatments> => ({
