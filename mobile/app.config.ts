@@ -8,11 +8,24 @@ const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL?.replace(/\/+$/, '') || und
 const DARK_PAGE = '#0b0f10';
 const ICON_GROUND = '#08786e';
 
+const PERMISSION_TEXTS = {
+  pt: {
+    NSCameraUsageDescription: 'Para fotografar recibos e documentos.',
+    NSPhotoLibraryUsageDescription: 'Para anexar fotos de recibos e documentos.',
+    NSLocationWhenInUseUsageDescription: 'Para mostrar os dentistas mais próximos de você.',
+  },
+  en: {
+    NSCameraUsageDescription: 'To photograph receipts and documents.',
+    NSPhotoLibraryUsageDescription: 'To attach photos of receipts and documents.',
+    NSLocationWhenInUseUsageDescription: 'To show the dentists nearest to you.',
+  },
+};
+
 const config: ExpoConfig = {
   name,
   slug: 'dental-member',
-  version: '0.1.0',
-  scheme: 'dentalmember',
+  version: '0.2.0',
+  scheme: process.env.APP_SCHEME ?? 'dentalmember',
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: `${images}/icon.png`,
@@ -38,18 +51,12 @@ const config: ExpoConfig = {
   },
   web: { output: 'single', favicon: `${images}/favicon.png`, lang: 'pt-BR' },
   extra: { serverUrl, developmentPort: process.env.PORT },
-  locales: {
-    en: {
-      ios: {
-        NSCameraUsageDescription: 'To photograph receipts and documents.',
-        NSPhotoLibraryUsageDescription: 'To attach photos of receipts and documents.',
-        NSLocationWhenInUseUsageDescription: 'To show the dentists nearest to you.',
-      },
-    },
-  },
+  locales: { 'pt-BR': { ios: PERMISSION_TEXTS.pt }, en: { ios: PERMISSION_TEXTS.en } },
   plugins: [
     // First, so that its changes are made last.
     './plugins/withPrivateIos',
+    // Built with the iOS 27 SDK, an app without the scene life cycle stops at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     'expo-router',
     ['expo-localization', { supportedLocales: ['pt-BR', 'en'] }],
     ['expo-notifications', { icon: `${images}/icon-foreground.png`, color: ICON_GROUND }],
@@ -66,15 +73,15 @@ const config: ExpoConfig = {
     [
       'expo-image-picker',
       {
-        cameraPermission: 'Para fotografar recibos e documentos.',
-        photosPermission: 'Para anexar fotos de recibos e documentos.',
+        cameraPermission: PERMISSION_TEXTS.pt.NSCameraUsageDescription,
+        photosPermission: PERMISSION_TEXTS.pt.NSPhotoLibraryUsageDescription,
         microphonePermission: false,
       },
     ],
     [
       'expo-location',
       {
-        locationWhenInUsePermission: 'Para mostrar os dentistas mais próximos de você.',
+        locationWhenInUsePermission: PERMISSION_TEXTS.pt.NSLocationWhenInUseUsageDescription,
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
         motionUsagePermission: false,

@@ -11,6 +11,11 @@ import { serverData } from '@/services/serverData';
 import { setSession } from '@/stores/session';
 import { membership } from './support/family';
 
+// A build with its own APP_SCHEME.
+jest.mock('expo-constants', () => {
+  const actual = jest.requireActual('expo-constants');
+  return { ...actual, __esModule: true, default: { ...actual.default, expoConfig: { scheme: 'sorriso' } } };
+});
 jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
 jest.mock('@/services/liveUpdates', () => ({ followServer: () => () => {} }));
 jest.mock('@/services/accountWork', () => ({
@@ -49,7 +54,7 @@ async function pressSignIn(browserResult) {
   await waitFor(() => expect(openAuthSessionAsync).toHaveBeenCalled());
 }
 
-const returned = () => ({ type: 'success', url: `dentalmember://${answer()}` });
+const returned = () => ({ type: 'success', url: `sorriso://${answer()}` });
 
 test('an answer that comes both to the browser call and as a link is exchanged once, with PKCE', async () => {
   await pressSignIn(() => {
@@ -58,7 +63,7 @@ test('an answer that comes both to the browser call and as a link is exchanged o
   });
   expect(await screen.findByText('Hello, Ana')).toBeOnTheScreen();
   expect(exchanges).toHaveLength(1);
-  expect(exchanges[0].redirectUri).toBe('dentalmember://signed-in');
+  expect(exchanges[0].redirectUri).toBe('sorriso://signed-in');
   expect(createHash('sha256').update(exchanges[0].codeVerifier).digest('base64url')).toBe(
     loginQuery().get('codeChallenge'),
   );

@@ -1,11 +1,12 @@
 import { isRunningInExpoGo } from 'expo';
+import Constants from 'expo-constants';
 import { createURL } from 'expo-linking';
 import { maybeCompleteAuthSession, openAuthSessionAsync } from 'expo-web-browser';
 import { Platform } from 'react-native';
 
 export function redirectUri() {
   if (Platform.OS === 'web') return `${window.location.origin}${__DEV__ ? '' : '/app'}/signed-in`;
-  return isRunningInExpoGo() ? createURL('signed-in') : 'dentalmember://signed-in';
+  return isRunningInExpoGo() ? createURL('signed-in') : `${Constants.expoConfig?.scheme}://signed-in`;
 }
 
 /** Shows the login page, and gives the address that it returned to; null when it was closed instead. */
