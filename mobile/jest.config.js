@@ -9,7 +9,7 @@ const project = (platform) => ({
     '^lucide-react-native/icons/(.*)$': '<rootDir>/../node_modules/lucide-react-native/dist/cjs/icons/$1.js',
   },
   transformIgnorePatterns: [
-    '/node_modules/(?!(@?react-native|@?expo|@react-navigation|standard-navigation|nativewind|p-limit|yocto-queue))',
+    '/node_modules/(?!(@?react-native|@?expo|@react-navigation|standard-navigation|@gorhom|nativewind|p-limit|yocto-queue))',
     '/node_modules/react-native-reanimated/plugin/',
     '/node_modules/@react-native/babel-preset/',
   ],

@@ -21,8 +21,6 @@ config.transformer.getTransformOptions = async (_entries, { dev, platform }) => 
 const UNUSED = [
   { from: /[\\/]zod[\\/]/, name: /locales\/index\.c?js$/ },
   { from: /react-native-qrcode-svg/, name: /LogoSVG$/ },
-  // Only for NativeWind's animation and transition classes, which tailwind.config.ts turns off.
-  { from: /react-native-css-interop/, name: /^react-native-reanimated$/ },
 ];
 
 config.resolver.resolveRequest = (context, moduleName, platform) => {

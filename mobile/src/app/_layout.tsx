@@ -6,7 +6,7 @@ import { CrashNotice } from '@/components/app/CrashNotice';
 import { AppProviders } from '@/providers/AppProviders';
 import { restoreFromStorage, startAppServices } from '@/providers/startUp';
 import { useSession } from '@/stores/session';
-import { useStackOptions } from '@/theme/useStackOptions';
+import { STACK_OPTIONS } from '@/theme/navigation';
 import { afterPaint } from '@/utils/afterPaint';
 
 void restoreFromStorage();
@@ -15,7 +15,7 @@ function Screens() {
   const { status } = useSession();
   useEffect(() => afterPaint(startAppServices), []);
   return (
-    <Stack screenOptions={useStackOptions()}>
+    <Stack screenOptions={STACK_OPTIONS}>
       <Stack.Protected guard={status === 'signedIn'}>
         <Stack.Screen name="(member)" />
       </Stack.Protected>

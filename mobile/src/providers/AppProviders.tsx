@@ -1,10 +1,13 @@
 import { QueryClientProvider } from '@tanstack/react-query';
+import { ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
 import { Appearance, useColorScheme } from 'react-native';
+import { DoubleTapShield } from '@/components/ui/DoubleTapShield';
 import { serverData } from '@/services/serverData';
 import { useThemeChoice } from '@/stores/theme';
 import { ColorVariables } from '@/theme/ColorVariables';
+import { navigationThemeOf } from '@/theme/navigation';
 import { SchemeContext } from '@/theme/palette';
 
 export function AppProviders({ children }: { children: ReactNode }) {
@@ -19,7 +22,10 @@ export function AppProviders({ children }: { children: ReactNode }) {
     <SchemeContext value={scheme}>
       <ColorVariables scheme={scheme}>
         <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-        <QueryClientProvider client={serverData}>{children}</QueryClientProvider>
+        <ThemeProvider value={navigationThemeOf(scheme)}>
+          <QueryClientProvider client={serverData}>{children}</QueryClientProvider>
+        </ThemeProvider>
+        <DoubleTapShield />
       </ColorVariables>
     </SchemeContext>
   );

@@ -5,7 +5,7 @@ import { PageFrame } from '@/components/app/PageFrame';
 import { PushBanner } from '@/components/notifications/PushBanner';
 import { MemberProvider } from '@/providers/MemberProvider';
 import { useSession } from '@/stores/session';
-import { useStackOptions } from '@/theme/useStackOptions';
+import { STACK_OPTIONS } from '@/theme/navigation';
 
 /** One screen's crash leaves the tabs and the back arrow, and so the way to the card. */
 function CrashedScreen({ retry }: ErrorBoundaryProps) {
@@ -19,11 +19,10 @@ function CrashedScreen({ retry }: ErrorBoundaryProps) {
 // No `anchor` setting: the router would load the platform's collation data before the first screen.
 export default function MemberLayout() {
   const session = useSession();
-  const screenOptions = useStackOptions();
   if (session.status !== 'signedIn') return null;
   return (
     <MemberProvider key={session.accountId} accountId={session.accountId}>
-      <Stack screenOptions={screenOptions} unstable_screenErrorBoundary={CrashedScreen}>
+      <Stack screenOptions={STACK_OPTIONS} unstable_screenErrorBoundary={CrashedScreen}>
         <Stack.Screen name="(tabs)" />
       </Stack>
       <AfterFirstPaint>

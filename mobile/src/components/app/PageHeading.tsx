@@ -1,7 +1,7 @@
+import { clsx } from 'clsx';
 import { use, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
-import { classes } from '@/utils/classes';
 import { IsTabContext } from './PageFrame';
 
 export type HeadingProps = {
@@ -15,7 +15,7 @@ export type HeadingProps = {
 export function PageHeading({ eyebrow, title, hint, action }: HeadingProps) {
   const isTab = use(IsTabContext);
   return (
-    <View className={classes('gap-4', isTab ? 'pt-24' : 'pt-4')}>
+    <View className={clsx('gap-4', isTab ? 'pt-24' : 'pt-4')}>
       <View className="flex-row items-center gap-8">
         <View className="flex-1 gap-4">
           {eyebrow ? (

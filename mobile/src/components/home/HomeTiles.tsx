@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import { router } from 'expo-router';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import CircleUser from 'lucide-react-native/icons/circle-user';
@@ -7,13 +8,13 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Receipt from 'lucide-react-native/icons/receipt-text';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { Section } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/Icon';
+import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
 import { HOME_WORDS as words } from '@/locales/home';
 import { useIsTextLarge } from '@/theme/textScale';
-import { classes } from '@/utils/classes';
 
 const TILES = [
   { subject: 'card', href: '/card', icon: IdCard },
@@ -37,10 +38,7 @@ export function HomeTiles() {
             key={subject}
             role="button"
             onPress={() => router.navigate(href)}
-            className={classes(
-              'grow rounded-card border border-line bg-card p-12 active:bg-brand-tint',
-              layout,
-            )}
+            className={clsx('grow rounded-card border border-line bg-card p-12 active:bg-brand-tint', layout)}
           >
             <IconTile icon={icon} />
             <Text variant="label" className="shrink">

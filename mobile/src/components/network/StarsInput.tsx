@@ -1,7 +1,8 @@
 import Star from 'lucide-react-native/icons/star';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { FieldNote } from '@/components/ui/FieldNote';
 import { Icon } from '@/components/ui/Icon';
+import { Pressable } from '@/components/ui/Pressable';
 import { RATING_WORDS as WORDS } from '@/locales/network';
 import { choiceProps } from '@/utils/choiceProps';
 

@@ -1,14 +1,13 @@
 import { TEAL } from '@dental/domain/look/palette';
-import { DURATIONS_MS } from '@dental/domain/look/scales';
 import Constants from 'expo-constants';
-import { Animated, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Mark } from '@/components/app/Mark';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { Rising } from '@/components/ui/motion';
 import { Text } from '@/components/ui/Text';
 import { useInsurer } from '@/hooks/members';
-import { useEntrance } from '@/hooks/useEntrance';
 import { COMMON_WORDS } from '@/locales/common';
 import { SESSION_WORDS as words } from '@/locales/session';
 import { startSignIn, useSignIn } from '@/services/signIn';
@@ -31,10 +30,6 @@ export function SignInScreen() {
   const insets = useSafeAreaInsets();
   const insurer = useInsurer().data;
   const { isFinishing } = useSignIn();
-  const entrance = useEntrance(DURATIONS_MS.sheet);
-  const risingFrom = (points: number) => ({
-    transform: [{ translateY: entrance.interpolate({ inputRange: [0, 1], outputRange: [points, 0] }) }],
-  });
 
   return (
     <ScrollView
@@ -43,7 +38,7 @@ export function SignInScreen() {
       className="bg-brand-tint"
       contentContainerClassName="grow overflow-hidden"
     >
-      <Animated.View style={[{ flexGrow: 1, paddingTop: insets.top }, risingFrom(120)]}>
+      <Rising fromPt={120} style={{ flexGrow: 1, paddingTop: insets.top }}>
         <View className="grow items-center justify-center gap-12 px-24 py-32">
           <Mark size={96} color={TEAL} ground={palette.page} />
           <Text variant="headline" className="text-center">
@@ -53,8 +48,8 @@ export function SignInScreen() {
             {insurer?.name ?? ' '}
           </Text>
         </View>
-      </Animated.View>
-      <Animated.View style={risingFrom(320)}>
+      </Rising>
+      <Rising fromPt={320}>
         <View
           className={`${PAGE_COLUMN} gap-16 rounded-t-sheet bg-card px-24 pt-32`}
           style={{ paddingBottom: insets.bottom + 24 }}
@@ -71,7 +66,7 @@ export function SignInScreen() {
             {words.firstAccess}
           </Text>
         </View>
-      </Animated.View>
+      </Rising>
     </ScrollView>
   );
 }

@@ -5,9 +5,9 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { inkOf, TINT_CLASSES, type AnyTone } from '@/theme/palette';
-import { classes } from '@/utils/classes';
+import { inkOf, tint, type AnyTone } from '@/theme/palette';
 import { LineIcon, type Glyph } from './Icon';
+import { LiveRegion } from './LiveRegion';
 import { Text } from './Text';
 
 const ICONS: Partial<Record<AnyTone, Glyph>> = {
@@ -21,10 +21,9 @@ type BannerProps = { tone?: AnyTone; icon?: Glyph; title?: string; message?: str
 export function Banner({ tone = 'accent', icon, title, message, children }: BannerProps) {
   useAnnouncement((tone === 'alert' || tone === 'success') && [title, message].filter(Boolean).join('. '));
   return (
-    <View
+    <LiveRegion
       role={tone === 'alert' ? 'alert' : 'status'}
-      aria-live="polite"
-      className={classes('flex-row gap-12 rounded-card p-12', TINT_CLASSES[tone])}
+      className={tint({ tone, className: 'flex-row gap-12 rounded-card p-12' })}
     >
       <LineIcon beside={title ? 'body' : 'label'} icon={icon ?? ICONS[tone] ?? Info} tone={inkOf(tone)} />
       <View className="flex-1 gap-4">
@@ -36,6 +35,6 @@ export function Banner({ tone = 'accent', icon, title, message, children }: Bann
         {message ? <Text variant="note">{message}</Text> : null}
         {children}
       </View>
-    </View>
+    </LiveRegion>
   );
 }

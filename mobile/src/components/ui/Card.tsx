@@ -1,6 +1,7 @@
 import { Children, type ReactNode } from 'react';
-import { Pressable, View, type ViewProps } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 import { classes } from '@/utils/classes';
+import { Pressable } from './Pressable';
 import { Text } from './Text';
 
 const SURFACE = 'rounded-card border border-line bg-card';

@@ -1,12 +1,28 @@
+import { cva } from 'class-variance-authority';
+import { clsx } from 'clsx';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
-import { Pressable, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useIsTextLarge } from '@/theme/textScale';
 import { choiceProps } from '@/utils/choiceProps';
-import { classes } from '@/utils/classes';
 import { FieldNote } from './FieldNote';
 import { Icon } from './Icon';
+import { Pressable } from './Pressable';
 import { Text } from './Text';
+
+const choiceLook = cva('border py-4', {
+  variants: {
+    shape: {
+      chip: 'min-h-40 flex-row items-center gap-4 rounded-pill px-16',
+      segment: 'min-h-[44px] min-w-[30%] max-w-full grow justify-center rounded-[6px] px-8 active:opacity-70',
+    },
+    isChosen: { true: 'border-brand bg-brand-tint' },
+  },
+  compoundVariants: [
+    { shape: 'chip', isChosen: false, className: 'border-line bg-card' },
+    { shape: 'segment', isChosen: false, className: 'border-transparent' },
+  ],
+});
 
 type GroupProps = {
   /** The group's name. It is drawn only with `isLabelShown`. */
@@ -40,12 +56,7 @@ function Chip({ label, isChosen, onPress }: { label: string; isChosen: boolean; 
       {...choiceProps(onPress)}
       className="max-w-full py-4 active:opacity-70"
     >
-      <View
-        className={classes(
-          'min-h-40 flex-row items-center gap-4 rounded-pill border px-16 py-4',
-          isChosen ? 'border-brand bg-brand-tint' : 'border-line bg-card',
-        )}
-      >
+      <View className={choiceLook({ shape: 'chip', isChosen })}>
         {isChosen && <Icon icon={Check} size={16} tone="brand" />}
         <Text variant="label" tone={isChosen ? 'brand' : 'ink'} className="shrink">
           {label}
@@ -67,7 +78,7 @@ export function ChoiceChips<Value>({
     <View
       role="radiogroup"
       aria-label={group.label}
-      className={classes('flex-row gap-x-8', isOneRow ? 'px-16' : 'flex-wrap')}
+      className={clsx('flex-row gap-x-8', isOneRow ? 'px-16' : 'flex-wrap')}
     >
       {options.map((option) => (
         <Chip
@@ -118,10 +129,7 @@ export function Segments<Value>({
                 : { role: 'radio', 'aria-checked': isChosen })}
               {...choiceProps(() => onChange(option.value))}
               style={{ flexBasis }}
-              className={classes(
-                'min-h-[44px] min-w-[30%] max-w-full grow justify-center rounded-[6px] border px-8 py-4 active:opacity-70',
-                isChosen ? 'border-brand bg-brand-tint' : 'border-transparent',
-              )}
+              className={choiceLook({ shape: 'segment', isChosen })}
             >
               <Text variant="label" tone={isChosen ? 'brand' : 'muted'} className="text-center">
                 {option.label}

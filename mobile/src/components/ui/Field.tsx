@@ -1,5 +1,5 @@
 import { useId, useState, type ReactNode, type Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 import { formatWithMask, type Mask } from 'react-native-mask-input';
 import { usePalette } from '@/theme/palette';
 import { LARGEST_SCALE } from '@/theme/textScale';
@@ -68,7 +68,10 @@ export function Field({
           accessibilityHint={error ?? hint}
           maxFontSizeMultiplier={LARGEST_SCALE}
           placeholderTextColor={palette.muted}
-          selectionColor={palette.brand}
+          // Android paints the selection in this very colour, over the text; iOS thins it by itself.
+          selectionColor={Platform.OS === 'android' ? `${palette.brand}55` : palette.brand}
+          cursorColor={palette.brand}
+          selectionHandleColor={palette.brand}
           textAlignVertical={props.multiline ? 'top' : 'center'}
           // No line height: iOS would push a single line off centre.
           className={classes(

@@ -1,7 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { View } from 'react-native';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { LineIcon } from './Icon';
+import { LiveRegion } from './LiveRegion';
 import { Text } from './Text';
 
 type FieldNoteProps = { id?: string; hint?: string; error?: string };
@@ -11,12 +11,12 @@ export function FieldNote({ id, hint, error }: FieldNoteProps) {
   useAnnouncement(error);
   if (error) {
     return (
-      <View id={id} role="alert" aria-live="assertive" className="flex-row gap-4">
+      <LiveRegion id={id} role="alert" className="flex-row gap-4">
         <LineIcon beside="label" icon={CircleAlert} size={16} tone="alert" />
         <Text variant="note" tone="alert" className="flex-1">
           {error}
         </Text>
-      </View>
+      </LiveRegion>
     );
   }
   return hint ? (

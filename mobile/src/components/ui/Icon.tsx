@@ -1,9 +1,8 @@
 import { TYPE_SCALE } from '@dental/domain/look/scales';
 import type { LucideIcon } from 'lucide-react-native';
 import { View } from 'react-native';
-import { inkOf, TINT_CLASSES, usePalette, type AnyTone } from '@/theme/palette';
+import { inkOf, tint, usePalette, type AnyTone } from '@/theme/palette';
 import { useTextScale } from '@/theme/textScale';
-import { classes } from '@/utils/classes';
 import type { TextTone } from './Text';
 
 /** Import each by its own path, `lucide-react-native/icons/house`: the package's root bundles them all. */
@@ -38,7 +37,7 @@ export function LineIcon({ beside, ...props }: IconProps & { beside: 'label' | '
 /** An icon on a tinted square, which leads a row or a tile. */
 export function IconTile({ icon, tone = 'brand' }: { icon: Glyph; tone?: AnyTone }) {
   return (
-    <View className={classes('size-40 items-center justify-center rounded-card', TINT_CLASSES[tone])}>
+    <View className={tint({ tone, className: 'size-40 items-center justify-center rounded-card' })}>
       <Icon icon={icon} size={22} tone={inkOf(tone)} />
     </View>
   );

@@ -1,6 +1,7 @@
-import { Pressable, View, type PressableProps } from 'react-native';
-import { classes } from '@/utils/classes';
+import { clsx } from 'clsx';
+import { View, type PressableProps } from 'react-native';
 import { Icon, type Glyph } from './Icon';
+import { Pressable } from './Pressable';
 import { Text, type TextTone } from './Text';
 
 type IconButtonProps = Omit<PressableProps, 'children'> & {
@@ -16,7 +17,7 @@ export function IconButton({ icon, label, tone, badgeCount = 0, className, ...pr
     <Pressable
       role="button"
       aria-label={label}
-      className={classes(
+      className={clsx(
         'size-48 items-center justify-center rounded-pill active:opacity-60',
         props.disabled === true && 'opacity-40',
         className,

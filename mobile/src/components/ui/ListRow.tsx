@@ -1,10 +1,11 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { Pressable, View, type PressableProps } from 'react-native';
+import { View, type PressableProps } from 'react-native';
 import type { AnyTone } from '@/theme/palette';
 import { scaleThatFits } from '@/theme/textScale';
 import { classes } from '@/utils/classes';
 import { Icon, IconTile, type Glyph } from './Icon';
+import { Pressable } from './Pressable';
 import { Text } from './Text';
 
 const ROW = 'min-h-48 flex-row items-center gap-12 px-16 py-12';

@@ -2,11 +2,13 @@ import Check from 'lucide-react-native/icons/check';
 import Clock from 'lucide-react-native/icons/clock';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { View } from 'react-native';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { usePalette } from '@/theme/palette';
 import { Icon } from './Icon';
+import { LiveRegion } from './LiveRegion';
 import { CentredOverlay } from './Overlay';
+import { Spinner } from './Spinner';
 import { Text } from './Text';
 
 const LOOKS = {
@@ -38,11 +40,11 @@ export function Outcome({ state, title, message, onClose, children }: OutcomePro
         {icon ? (
           <Icon icon={icon} size={36} tone="on-fill" />
         ) : (
-          <ActivityIndicator aria-hidden size="large" color={palette['on-fill']} />
+          <Spinner size="large" color={palette['on-fill']} />
         )}
       </View>
       <View className="-mt-40 gap-16 rounded-overlay bg-card px-24 pb-24 pt-48">
-        <View role="status" aria-live="polite" className="gap-8">
+        <LiveRegion className="gap-8">
           <Text variant="heading" className="text-center">
             {title}
           </Text>
@@ -51,7 +53,7 @@ export function Outcome({ state, title, message, onClose, children }: OutcomePro
               {message}
             </Text>
           ) : null}
-        </View>
+        </LiveRegion>
         {children}
       </View>
     </CentredOverlay>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { DoubleTapShield, shieldPlaceOf } from './DoubleTapShield';
 
 type OverlayProps = { label: string; onClose?: () => void; children: ReactNode };
 
@@ -19,11 +20,15 @@ export function Overlay({ label, onClose, children }: OverlayProps) {
           aria-hidden
           style={StyleSheet.absoluteFill}
           onStartShouldSetResponder={() => true}
-          onResponderRelease={onClose}
+          onResponderRelease={(event) => {
+            shieldPlaceOf(event);
+            onClose?.();
+          }}
         />
         <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" style={{ flex: 1 }}>
           {children}
         </KeyboardAvoidingView>
+        <DoubleTapShield />
       </View>
     </Modal>
   );

@@ -1,11 +1,11 @@
-import { DURATIONS_MS } from '@dental/domain/look/scales';
+import { TOUCH_TARGET_PT } from '@dental/domain/look/scales';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
-import { Animated, ScrollView, View } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { ScrollView, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useEntrance } from '@/hooks/useEntrance';
 import { COMMON_WORDS } from '@/locales/common';
 import { IconButton } from './IconButton';
+import { DraggablePanel } from './motion';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
 
@@ -30,38 +30,50 @@ export function Sheet({ isOpen, ...props }: SheetProps) {
   );
 }
 
+const TOP_GAP_PT = 24;
+
 function SheetPanel({ title, onClose, header, footer, isTall, children }: Omit<SheetProps, 'isOpen'>) {
   const insets = useSafeAreaInsets();
-  const translateY = useEntrance(DURATIONS_MS.enter).interpolate({
-    inputRange: [0, 1],
-    outputRange: [80, 0],
-  });
+  const windowHeight = useWindowDimensions().height;
+  const [heights, setHeights] = useState({ handle: TOUCH_TARGET_PT, header: 0, content: 0, footer: 0 });
+  const note = (part: keyof typeof heights, height: number) =>
+    setHeights((known) => ({ ...known, [part]: height }));
+  const measure = (part: keyof typeof heights) => (event: LayoutChangeEvent) =>
+    note(part, event.nativeEvent.layout.height);
+  const fittingHeight = Object.values(heights).reduce((sum, height) => sum + height, insets.bottom);
+
   return (
-    <Animated.View
-      pointerEvents="box-none"
-      style={{
-        flex: 1,
-        justifyContent: 'flex-end',
-        paddingTop: insets.top + 24,
-        transform: [{ translateY }],
-      }}
-    >
-      <View
-        className="w-full max-w-[640px] shrink self-center rounded-t-sheet bg-card"
-        style={{ flexGrow: isTall ? 1 : 0, paddingBottom: insets.bottom }}
-      >
-        <View className="flex-row items-center gap-8 py-8 pl-16 pr-4">
-          <Text variant="heading" className="min-w-0 flex-1">
-            {title}
-          </Text>
-          <IconButton icon={X} label={COMMON_WORDS.close} onPress={onClose} />
+    <DraggablePanel
+      height={isTall ? windowHeight : fittingHeight}
+      topInset={insets.top + TOP_GAP_PT}
+      onClose={onClose}
+      handle={
+        <View className="py-8" onLayout={measure('handle')}>
+          <View className="h-4 w-40 self-center rounded-pill bg-field-line" />
+          <View className="flex-row items-center gap-8 pl-16 pr-4">
+            <Text variant="heading" className="min-w-0 flex-1">
+              {title}
+            </Text>
+            <IconButton icon={X} label={COMMON_WORDS.close} onPress={onClose} />
+          </View>
         </View>
-        {header && <View className="gap-12 px-16 pb-12">{header}</View>}
-        <ScrollView contentContainerClassName="gap-12 px-16 pb-16" keyboardShouldPersistTaps="handled">
+      }
+    >
+      <View className="flex-1" style={{ paddingBottom: insets.bottom }}>
+        <View onLayout={measure('header')}>
+          {header && <View className="gap-12 px-16 pb-12">{header}</View>}
+        </View>
+        <ScrollView
+          contentContainerClassName="gap-12 px-16 pb-16"
+          keyboardShouldPersistTaps="handled"
+          onContentSizeChange={(_width, height) => note('content', height)}
+        >
           {children}
         </ScrollView>
-        {footer && <View className="gap-8 border-t border-line px-16 py-12">{footer}</View>}
+        <View onLayout={measure('footer')}>
+          {footer && <View className="gap-8 border-t border-line px-16 py-12">{footer}</View>}
+        </View>
       </View>
-    </Animated.View>
+    </DraggablePanel>
   );
 }

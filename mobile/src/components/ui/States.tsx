@@ -1,25 +1,16 @@
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import type { ReactNode } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { View } from 'react-native';
 import { failureMessage } from '@/api/failure';
 import { COMMON_WORDS } from '@/locales/common';
-import { inkOf, TINT_CLASSES, usePalette, type AnyTone } from '@/theme/palette';
-import { classes } from '@/utils/classes';
+import { inkOf, tint, type AnyTone } from '@/theme/palette';
 import { Button } from './Button';
 import { Icon, type Glyph } from './Icon';
+import { LiveRegion } from './LiveRegion';
+import { Spinner } from './Spinner';
 import { Text } from './Text';
 
-export function LoadingState() {
-  const palette = usePalette();
-  return (
-    <ActivityIndicator
-      aria-label={COMMON_WORDS.loading}
-      size="large"
-      color={palette.brand}
-      className="py-48"
-    />
-  );
-}
+export const LoadingState = () => <Spinner label={COMMON_WORDS.loading} size="large" className="py-48" />;
 
 type EmptyStateProps = {
   icon: Glyph;
@@ -34,7 +25,7 @@ type EmptyStateProps = {
 export function EmptyState({ icon, tone = 'brand', title, level = 2, message, children }: EmptyStateProps) {
   return (
     <View className="items-center gap-8 px-16 py-32">
-      <View className={classes('mb-8 size-64 items-center justify-center rounded-pill', TINT_CLASSES[tone])}>
+      <View className={tint({ tone, className: 'mb-8 size-64 items-center justify-center rounded-pill' })}>
         <Icon icon={icon} size={28} tone={inkOf(tone)} />
       </View>
       <Text variant="heading" aria-level={level} className="max-w-full text-center">
@@ -52,7 +43,7 @@ export function EmptyState({ icon, tone = 'brand', title, level = 2, message, ch
 
 export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => void }) {
   return (
-    <View role="alert">
+    <LiveRegion role="alert">
       <EmptyState
         icon={CloudAlert}
         tone="alert"
@@ -61,7 +52,7 @@ export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => 
       >
         <Button label={COMMON_WORDS.retry} variant="soft" onPress={() => onRetry()} />
       </EmptyState>
-    </View>
+    </LiveRegion>
   );
 }
 

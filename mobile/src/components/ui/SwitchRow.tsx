@@ -25,7 +25,8 @@ export function SwitchRow({ label, hint, value, onChange, disabled }: SwitchRowP
         ) : null}
       </View>
       <Switch
-        aria-label={label}
+        // The native switch reads no `aria-` name.
+        accessibilityLabel={label}
         value={value}
         onValueChange={onChange}
         disabled={disabled}

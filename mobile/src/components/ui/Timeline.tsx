@@ -1,7 +1,7 @@
+import { clsx } from 'clsx';
 import { View } from 'react-native';
 import { COMMON_WORDS } from '@/locales/common';
-import { inkOf, TINT_CLASSES, type AnyTone } from '@/theme/palette';
-import { classes } from '@/utils/classes';
+import { inkOf, tint, type AnyTone } from '@/theme/palette';
 import { Icon, type Glyph } from './Icon';
 import { Text } from './Text';
 
@@ -32,16 +32,16 @@ export function Timeline({ steps }: { steps: TimelineStep[] }) {
           >
             <View className="items-center">
               <View
-                className={classes(
+                className={clsx(
                   'size-32 items-center justify-center rounded-pill',
-                  isAhead ? 'border border-dashed border-field-line' : TINT_CLASSES[tone],
+                  isAhead ? 'border border-dashed border-field-line' : tint({ tone }),
                 )}
               >
                 <Icon icon={icon} size={16} tone={isAhead ? 'muted' : inkOf(tone)} />
               </View>
               {!isLast && <View className="my-4 min-h-8 w-2 flex-1 rounded-pill bg-line" />}
             </View>
-            <View className={classes('flex-1 pt-4', !isLast && 'pb-16')}>
+            <View className={clsx('flex-1 pt-4', !isLast && 'pb-16')}>
               <Text variant={isAhead ? 'body' : 'strong'} tone={isAhead ? 'muted' : 'ink'}>
                 {title}
               </Text>

@@ -1,0 +1,3 @@
+export { DraggablePanel } from './DraggablePanel';
+export { Ripple } from './Ripple';
+export { Rising } from './Rising';
