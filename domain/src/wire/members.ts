@@ -55,7 +55,7 @@ export const member = address.extend({
 });
 export type Member = z.infer<typeof member>;
 
-const profile = z.strictObject({
+const contact = z.strictObject({
   cep: field.cep,
   street: field.requiredText(200),
   number: field.requiredText(20),
@@ -65,9 +65,31 @@ const profile = z.strictObject({
   uf: field.state,
   email: field.email,
   mobile: field.phone,
-  notifyEnabled: z.boolean(),
 });
 
 /** `PATCH /members/:id`, the caller's own. Any other field is refused. Gives the Member. */
-export const profileChange = profile.extend({ pushToken: field.requiredText(200).nullable() }).partial();
+export const profileChange = contact
+  .extend({ notifyEnabled: z.boolean(), pushToken: field.requiredText(200).nullable() })
+  .partial();
 export type ProfileChange = z.output<typeof profileChange>;
+
+export const CONTACT_FIELDS = contact.keyof().options;
+export type ContactField = (typeof CONTACT_FIELDS)[number];
+
+const { cep, street, number, complement, district, city, uf, email, mobile } = contact.shape;
+
+/** `PATCH /staff/members/:id`: staff's correction, in which null clears a field. Gives the Member. */
+export const contactCorrection = z
+  .strictObject({
+    cep: cep.nullable(),
+    street: street.nullable(),
+    number: number.nullable(),
+    complement,
+    district: district.nullable(),
+    city: city.nullable(),
+    uf: uf.nullable(),
+    email: email.nullable(),
+    mobile: mobile.nullable(),
+  })
+  .partial();
+export type ContactCorrection = z.output<typeof contactCorrection>;

@@ -44,3 +44,7 @@ export const matchBody = z.object({ cpf: field.cpf });
 
 export const membership = z.object({ member, contract, plan, beneficiaries: z.array(member) });
 export type Membership = z.infer<typeof membership>;
+
+/** `GET /session/code-address`: where the caller's sign-in codes go. `/session/confirm-email` is the page that moves it. */
+export const codeAddress = z.object({ codeEmail: z.string().nullable() });
+export type CodeAddress = z.infer<typeof codeAddress>;

@@ -4,6 +4,7 @@ import { TREATMENT_STATUSES } from '../rules/treatmentStatus';
 import { searchQuery, timestamp } from './common';
 import * as field from './fields';
 import { contract, member, plan } from './members';
+import { codeAddress } from './session';
 
 const role = z.enum(['agent', 'admin']);
 
@@ -32,7 +33,7 @@ export type StaffGrant = z.infer<typeof staffGrant>;
 export const newStaffAccount = z.object({ name: field.requiredText(200), email: field.email, role });
 export type NewStaffAccount = z.output<typeof newStaffAccount>;
 
-/** What a new account signs in with. It is shown once. */
+/** What an account signs in with, shown once. `POST /staff/accounts/:id/credentials` renews a colleague's. */
 export const staffCredentials = z.object({
   account: staffAccount,
   password: z.string(),
@@ -53,9 +54,12 @@ export const memberSummary = member.pick({
 });
 export type MemberSummary = z.infer<typeof memberSummary>;
 
-/** `GET /staff/members/:id`. `POST /staff/members/:id/sign-out` ends all of that member's sign-ins. */
-export const memberFile = z.object({ member, contract, plan });
+/** `GET /staff/members/:id`. `POST /staff/members/:id/sign-out` ends all of that member's sign-ins and codes. */
+export const memberFile = codeAddress.extend({ member, contract, plan });
 export type MemberFile = z.infer<typeof memberFile>;
+
+/** `PUT /staff/members/:id/code-address`. With null, no code is mailed. */
+export const codeAddressChange = z.object({ codeEmail: field.email.nullable() });
 
 /** `POST /staff/members/:id/access-code`: a first-access or reset code for the agent to read out. */
 export const accessCode = z.object({ code: z.string(), expiresAt: timestamp });

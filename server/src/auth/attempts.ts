@@ -5,7 +5,7 @@ import { refusal } from '../platform/refusal';
 
 const ATTEMPT_WINDOW_MINUTES = 15;
 
-const TRIES_PER_ACCOUNT = { password: 10, code: 10, mail: 3 };
+const TRIES_PER_ACCOUNT = { password: 10, code: 10, mail: 3, confirmation: 3 };
 
 type Kind = keyof typeof TRIES_PER_ACCOUNT;
 

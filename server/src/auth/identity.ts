@@ -1,3 +1,5 @@
+import { dayOf } from '@dental/domain/input/dates';
+import { keepsAccess } from '@dental/domain/rules/leaving';
 import { hashOfToken } from './hashes';
 import type { Caller } from '../platform/callers';
 import type { Context } from '../services/context';
@@ -9,7 +11,9 @@ import { tokenRoom, userRoom } from '../platform/hub';
 export async function identify({ db, now }: Context, token: string): Promise<Caller | null> {
   const user = await findTokenOwner(db, hashOfToken(token), now());
   if (user?.role) return { kind: 'staff', id: user.id, name: user.name, role: user.role };
-  return user?.cpf ? { kind: 'account', id: user.id, cpf: user.cpf, memberId: user.memberId } : null;
+  if (!user?.cpf) return null;
+  const memberId = keepsAccess(user, dayOf(now())) ? user.memberId : null;
+  return { kind: 'account', id: user.id, cpf: user.cpf, memberId };
 }
 
 export async function revokeToken({ db, hub }: Context, hash: string) {

@@ -7,6 +7,7 @@ import type { Context } from '../services/context';
 import { ensurePublicClient } from '../db/auth/tokens';
 import { authorizationCodes, clients, logins, passwords, tokens, users } from '../db/schema/auth';
 import { mayReturnTo } from './redirects';
+import { MAX_PASSWORD_LENGTH } from './text';
 
 const CLIENT_ID = 'member-app';
 const LOGIN_LIFE_S = 10 * 60;
@@ -33,7 +34,8 @@ const configure = ({ config, db }: Context) =>
         oauthAccessToken: tokens,
       },
     }),
-    emailAndPassword: { enabled: true, disableSignUp: true },
+    // It counts UTF-16 units, of which a character has two at most.
+    emailAndPassword: { enabled: true, disableSignUp: true, maxPasswordLength: 2 * MAX_PASSWORD_LENGTH },
     session: { expiresIn: LOGIN_LIFE_S, disableSessionRefresh: true },
     // The tables of refresh tokens, consents and resources are left out, as no flow here fills them.
     advanced: { database: { validateSchema: false } },

@@ -17,19 +17,24 @@ const staleCode = refusal(
   'This sign-in has expired or was already used. Sign in again.',
 );
 
-/** Gives the address that takes the member back to the app. */
-export async function signInMember(
-  context: AuthContext,
-  { cpf, password, address }: { cpf: string; password: string; address: string },
-  query: AuthorizeQuery,
-) {
+/** `address` is the caller's network address. */
+export type Credentials = { cpf: string; password: string; address: string };
+
+export async function checkMemberPassword(context: AuthContext, { cpf, password, address }: Credentials) {
   const attempt: Attempt = { kind: 'password', account: cpf, address };
   await countAttempt(context, attempt);
   const login = await context.provider.checkPassword(memberLoginAddress(cpf), password);
-  const returnUrl = login && (await context.provider.authorize(login.cookie, query));
-  context.log.info({ isAccepted: Boolean(returnUrl) }, 'member sign-in');
-  if (!returnUrl) throw wrongLogin();
+  context.log.info({ isAccepted: Boolean(login) }, 'member sign-in');
+  if (!login) throw wrongLogin();
   await forgiveAttempt(context, attempt);
+  return login;
+}
+
+/** Gives the address that takes the member back to the app. */
+export async function signInMember(context: AuthContext, credentials: Credentials, query: AuthorizeQuery) {
+  const { cookie } = await checkMemberPassword(context, credentials);
+  const returnUrl = await context.provider.authorize(cookie, query);
+  if (!returnUrl) throw wrongLogin();
   return returnUrl;
 }
 

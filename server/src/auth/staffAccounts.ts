@@ -1,4 +1,4 @@
-import type { StaffCredentials } from '@dental/domain/wire/staff';
+import type { StaffAccount, StaffCredentials } from '@dental/domain/wire/staff';
 import { hashPassword } from 'better-auth/crypto';
 import { createTotp } from './totp';
 import type { Author, Staff } from '../platform/callers';
@@ -21,8 +21,8 @@ import { endSignInsWith } from './identity';
 const ownAccount = refusal(
   409,
   'own_account',
-  'Você não pode desativar a própria conta. Peça a outro administrador.',
-  'You cannot disable your own account. Ask another administrator.',
+  'Você não pode fazer isso com a própria conta. Peça a outro administrador.',
+  'You cannot do this to your own account. Ask another administrator.',
 );
 
 export const listStaffAccounts = async ({ db }: Context) => wholePage(await listStaff(db));
@@ -45,14 +45,12 @@ export async function setStaffDisabled(context: Context, by: Staff, id: string, 
   return readStaffAccount(context, id);
 }
 
-/** For a lost password or phone: a new password and TOTP secret. Null when no account has that e-mail. */
-export async function renewStaffCredentials(
+/** For a lost password or phone: a new password and TOTP secret. */
+async function renewCredentials(
   context: Context,
   by: Author,
-  email: string,
-): Promise<StaffCredentials | null> {
-  const account = await findStaffByEmail(context.db, email.trim().toLowerCase());
-  if (!account) return null;
+  account: StaffAccount,
+): Promise<StaffCredentials> {
   const password = makePassword();
   const hash = await hashPassword(password);
   const { totpSecret, totpUri } = await createTotp(context.config, account.email);
@@ -64,4 +62,16 @@ export async function renewStaffCredentials(
   });
   await clearAttempts(context, account.email, ['password']);
   return { account, password, totpUri };
+}
+
+/** Not one's own: whoever found a console left open would keep the account. */
+export async function renewColleagueCredentials(context: Context, by: Staff, id: string) {
+  if (id === by.id) throw ownAccount();
+  return renewCredentials(context, by, await readStaffAccount(context, id));
+}
+
+/** Null when no account has that e-mail. */
+export async function renewStaffCredentials(context: Context, by: Author, email: string) {
+  const account = await findStaffByEmail(context.db, email.trim().toLowerCase());
+  return account ? renewCredentials(context, by, account) : null;
 }

@@ -16,7 +16,8 @@ export async function createTotp({ secret: key, insurer }: Config, email: string
   const secret = generateRandomString(32);
   return {
     totpSecret: await symmetricEncrypt({ key, data: secret }),
-    totpUri: createOTP(secret).url(insurer.name, email),
+    // The library writes a space in the query as `+`, which authenticator apps show as it stands.
+    totpUri: createOTP(secret).url(insurer.name, email).replaceAll('+', '%20'),
   };
 }
 

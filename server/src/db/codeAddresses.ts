@@ -58,3 +58,9 @@ export async function findCodeAddress(db: Db, cpf: string) {
     .where(eq(members.cpf, cpf));
   return member?.email ?? null;
 }
+
+export async function lockContactAddress(tx: Db, cpf: string) {
+  const { id, email } = members;
+  const query = tx.select({ id, email, cpf: members.cpf }).from(members).where(eq(members.cpf, cpf));
+  return (await query.for('no key update'))[0];
+}

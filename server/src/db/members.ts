@@ -1,5 +1,5 @@
 import { toReais } from '@dental/domain/input/money';
-import type { Plan, ProfileChange } from '@dental/domain/wire/members';
+import type { ContactCorrection, ContactField, Plan, ProfileChange } from '@dental/domain/wire/members';
 import { and, asc, desc, eq, getTableColumns, or, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { only, prepared, type Db } from './database';
@@ -63,7 +63,9 @@ export async function wouldChange(db: Db, id: string, change: ProfileChange) {
   return (Object.keys(change) as (keyof ProfileChange)[]).some((field) => change[field] !== stored[field]);
 }
 
-export async function updateProfile(tx: Db, id: string, change: ProfileChange, editedFields: string[]) {
+export type MemberChange = ContactCorrection & Omit<ProfileChange, ContactField>;
+
+export async function updateProfile(tx: Db, id: string, change: MemberChange, editedFields: string[]) {
   await tx
     .update(members)
     .set({ ...change, editedFields })

@@ -1,4 +1,4 @@
-/** Someone signed in with a CPF. `memberId` is null when no member has that CPF. */
+/** Someone signed in with a CPF. `memberId` is null when no member has that CPF, or they left too long ago. */
 export type Account = { kind: 'account'; id: string; cpf: string; memberId: string | null };
 
 export type Staff = { kind: 'staff'; id: string; name: string; role: 'agent' | 'admin' };

@@ -1,16 +1,11 @@
 import { chatMessage, chatSummary } from '@dental/domain/wire/chat';
 import { idParams, pageOf, pageQuery } from '@dental/domain/wire/common';
-import { recordAudit } from '../db/audit';
-import { listChats, listMessages } from '../db/chat';
-import { findMemberFile } from '../db/members';
-import { EVERYONE } from '../db/visibility';
 import type { Routes } from './http/api';
 import { staffOf, viewerOf } from './http/guard';
-import { found } from '../platform/refusal';
+import { inboxPage, memberChatPage, ownChatPage } from '../services/chat';
 import { serveChat } from '../sockets/chat';
 
 export const chatRoutes: Routes = (api, context) => {
-  const { db, now } = context;
   const messages = { querystring: pageQuery, response: { 200: pageOf(chatMessage) } };
 
   serveChat(context);
@@ -18,7 +13,7 @@ export const chatRoutes: Routes = (api, context) => {
   api.get(
     '/chat/messages',
     { schema: { summary: "The caller's chat, newest first", ...messages } },
-    (request) => listMessages(db, viewerOf(request), request.query.cursor),
+    (request) => ownChatPage(context, viewerOf(request), request.query.cursor),
   );
 
   api.get(
@@ -30,16 +25,12 @@ export const chatRoutes: Routes = (api, context) => {
         response: { 200: pageOf(chatSummary) },
       },
     },
-    (request) => listChats(db, request.query.cursor),
+    (request) => inboxPage(context, staffOf(request), request.query.cursor),
   );
 
   api.get(
     '/staff/chats/:id/messages',
     { schema: { summary: "A member's chat, newest first", params: idParams, ...messages } },
-    async (request) => {
-      const memberId = found(await findMemberFile(db, EVERYONE, request.params.id)).member.id;
-      await recordAudit(db, staffOf(request), now(), { action: 'chat.view', memberId });
-      return listMessages(db, memberId, request.query.cursor);
-    },
+    (request) => memberChatPage(context, staffOf(request), request.params.id, request.query.cursor),
   );
 };

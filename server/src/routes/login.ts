@@ -1,25 +1,19 @@
-import { authorizeQuery, type AuthorizeQuery } from '@dental/domain/wire/session';
 import formbody from '@fastify/formbody';
 import type { FastifyReply, FastifyRequest } from 'fastify';
-import { mayReturnTo } from '../auth/redirects';
+import type { z } from 'zod';
+import { CONFIRMATION_PAGES } from '../auth/pages/confirmation';
+import { typedForm } from '../auth/pages/forms';
+import type { Markup } from '../auth/pages/html';
+import { deadEndPage, LAYOUT_DIRECTIVES } from '../auth/pages/layout';
+import { LOGIN_PAGES, loginQuery } from '../auth/pages/login';
+import { PAGE_PATHS, pageQuery, type HostedPage, type PageQuery, type Visit } from '../auth/pages/visit';
+import type { AuthContext } from '../auth/session';
+import { openTicket } from '../auth/tickets';
+import { refusal } from '../platform/refusal';
 import type { Api } from './http/api';
 import { languageFor, reportFailure } from './http/failures';
 import { policyAllowing } from './http/headers';
 import { addressOf } from './http/throttle';
-import { askCodeForm, readNewPassword, signInForm, typedForm } from '../auth/pages/forms';
-import type { Markup } from '../auth/pages/html';
-import { LAYOUT_DIRECTIVES } from '../auth/pages/layout';
-import {
-  askCodePage,
-  deadEndPage,
-  LOGIN_PATHS,
-  setPasswordPage,
-  signInPage,
-  type Visit,
-} from '../auth/pages/login';
-import { refusal } from '../platform/refusal';
-import { askForCode, setPassword } from '../auth/firstAccess';
-import { signInMember, type AuthContext } from '../auth/session';
 
 const strangeLink = refusal(
   422,
@@ -28,17 +22,14 @@ const strangeLink = refusal(
   'This link did not come from the app, or its return address is not allowed.',
 );
 
-/** Gives the next page, or the address that leads back to the app. */
-type Submit = (visit: Visit, body: unknown, address: string) => Promise<Markup | string>;
-
 /** Browsers hold the redirect that follows a post to `form-action` too. */
-function returnSourceOf({ redirectUri }: AuthorizeQuery) {
+function returnSourceOf(redirectUri: string) {
   const { protocol, origin } = new URL(redirectUri);
   return protocol.startsWith('http') ? origin : protocol;
 }
 
-function sendPage(reply: FastifyReply, page: Markup, query?: AuthorizeQuery) {
-  const formAction = `form-action 'self' ${query ? returnSourceOf(query) : ''}`;
+function sendPage(reply: FastifyReply, page: Markup, redirectUri?: string) {
+  const formAction = `form-action 'self' ${redirectUri ? returnSourceOf(redirectUri) : ''}`;
   return reply
     .headers(policyAllowing(...LAYOUT_DIRECTIVES, formAction))
     .type('text/html; charset=utf-8')
@@ -47,60 +38,52 @@ function sendPage(reply: FastifyReply, page: Markup, query?: AuthorizeQuery) {
 
 /** The hosted pages: plain forms, with no cookie. */
 export async function loginPageRoutes(api: Api, context: AuthContext) {
-  const { config } = context;
+  const { insurer } = context.config;
   await api.register(formbody);
 
   api.setErrorHandler((error, request, reply) => {
     const language = languageFor(request);
     const failure = 'validationContext' in Object(error) ? strangeLink() : reportFailure(error, request);
-    const page = deadEndPage({ insurer: config.insurer, language }, failure.body(language).message);
+    const page = deadEndPage({ insurer, language }, failure.body(language).message);
     return sendPage(reply.status(failure.status), page);
   });
 
-  function visitOf(request: FastifyRequest, query: AuthorizeQuery): Visit {
-    if (!mayReturnTo(config, query.redirectUri)) throw strangeLink();
-    const language = query.lang ?? languageFor(request);
-    return { insurer: config.insurer, language, query, typed: typedForm.parse(request.body) };
-  }
+  function addPage<Query extends PageQuery & { redirectUri?: string }>(
+    querystring: z.ZodType<Query>,
+    { name, summary, show, submit }: HostedPage<Query>,
+  ) {
+    const options = { config: { access: 'public', isPage: true }, schema: { summary, querystring } } as const;
 
-  function addForm(path: string, summary: string, page: (visit: Visit) => Markup, submit: Submit) {
-    const options = {
-      config: { access: 'public', isPage: true },
-      schema: { summary, querystring: authorizeQuery },
-    } as const;
+    async function visitOf(request: FastifyRequest): Promise<Visit<Query>> {
+      const query = request.query as Query;
+      return {
+        insurer,
+        language: query.lang ?? languageFor(request),
+        query,
+        ticket: query.ticket ? await openTicket(context, query.ticket) : undefined,
+        address: addressOf(request),
+        typed: typedForm.parse(request.body),
+      };
+    }
 
-    api.get(path, options, (request, reply) => {
-      return sendPage(reply, page(visitOf(request, request.query)), request.query);
+    api.get(PAGE_PATHS[name], options, async (request, reply) => {
+      const visit = await visitOf(request);
+      return sendPage(reply, show(visit), visit.query.redirectUri);
     });
 
-    api.post(path, options, async (request, reply) => {
-      const visit = visitOf(request, request.query);
-      const next = await submit(visit, request.body ?? {}, addressOf(request)).catch((error: unknown) => {
+    if (!submit) return;
+    api.post(PAGE_PATHS[name], options, async (request, reply) => {
+      const visit = await visitOf(request);
+      try {
+        return reply.redirect(await submit(context, visit, request.body ?? {}), 303);
+      } catch (error) {
         const failure = reportFailure(error, request);
-        reply.status(failure.status);
-        return page({ ...visit, failure: failure.body(visit.language) });
-      });
-      return typeof next === 'string' ? reply.redirect(next, 303) : sendPage(reply, next, visit.query);
+        const page = show({ ...visit, failure: failure.body(visit.language) });
+        return sendPage(reply.status(failure.status), page, visit.query.redirectUri);
+      }
     });
   }
 
-  addForm(LOGIN_PATHS.signIn, 'The login page', signInPage, async ({ query }, body, address) =>
-    signInMember(context, { ...signInForm.parse(body), address }, query),
-  );
-
-  addForm(LOGIN_PATHS.askCode, 'The page that mails a code', askCodePage, async (visit, body, address) => {
-    await askForCode(context, askCodeForm.parse(body).cpf, address, visit.language);
-    return setPasswordPage({ ...visit, isCodeSent: true });
-  });
-
-  addForm(
-    LOGIN_PATHS.setPassword,
-    'The page that sets a password',
-    setPasswordPage,
-    async (visit, body, address) => {
-      const form = { ...readNewPassword(body), address };
-      await setPassword(context, form);
-      return signInMember(context, form, visit.query);
-    },
-  );
+  for (const page of LOGIN_PAGES) addPage(loginQuery(context.config), page);
+  for (const page of CONFIRMATION_PAGES) addPage(pageQuery, page);
 }

@@ -1,11 +1,11 @@
 import { idParams, pageOf, searchQuery } from '@dental/domain/wire/common';
-import { member, profileChange } from '@dental/domain/wire/members';
+import { contactCorrection, member, profileChange } from '@dental/domain/wire/members';
 import { matchBody, membership } from '@dental/domain/wire/session';
 import { memberFile, memberSummary } from '@dental/domain/wire/staff';
 import type { Routes } from './http/api';
 import { languageFor } from './http/failures';
 import { accountOf, staffOf, viewerOf } from './http/guard';
-import { findMembers, openMemberFile } from '../services/memberFiles';
+import { correctContact, findMembers, openMemberFile } from '../services/memberFiles';
 import { changeProfile, matchMembership } from '../services/members';
 
 export const memberRoutes: Routes = (api, context) => {
@@ -58,5 +58,19 @@ export const memberRoutes: Routes = (api, context) => {
       },
     },
     (request) => openMemberFile(context, staffOf(request), request.params.id),
+  );
+
+  api.patch(
+    '/staff/members/:id',
+    {
+      schema: {
+        summary: "Correct a member's contact data",
+        params: idParams,
+        body: contactCorrection,
+        response: { 200: member },
+      },
+    },
+    (request) =>
+      correctContact(context, staffOf(request), request.params.id, request.body, languageFor(request)),
   );
 };

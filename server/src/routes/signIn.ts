@@ -1,10 +1,11 @@
-import { codeExchange, grant, revocation } from '@dental/domain/wire/session';
+import { codeAddress, codeExchange, grant, revocation } from '@dental/domain/wire/session';
 import { staffAccount, staffGrant, staffSignIn } from '@dental/domain/wire/staff';
 import type { FastifyReply, FastifyRequest } from 'fastify';
+import { readCodeAddress } from '../auth/emailConfirmation';
 import { hashOfToken } from '../auth/hashes';
 import { openProvider } from '../auth/provider';
 import type { Api, Routes } from './http/api';
-import { bearerToken, staffOf } from './http/guard';
+import { accountOf, bearerToken, staffOf } from './http/guard';
 import { addressOf } from './http/throttle';
 import { forgetExpired, revokeToken } from '../auth/identity';
 import { exchangeCode } from '../auth/session';
@@ -55,6 +56,12 @@ export const signInRoutes: Routes = async (api, base) => {
       await revokeToken(context, body.tokenHash);
       return reply.status(204).send();
     },
+  );
+
+  api.get(
+    '/session/code-address',
+    { schema: { summary: "Where the caller's sign-in codes are mailed", response: { 200: codeAddress } } },
+    (request) => readCodeAddress(context, accountOf(request)),
   );
 
   api.post(

@@ -1,18 +1,21 @@
 import { idParams, pageOf } from '@dental/domain/wire/common';
+import { codeAddress } from '@dental/domain/wire/session';
 import {
   accessCode,
   auditEntry,
   auditQuery,
+  codeAddressChange,
   newStaffAccount,
   staffAccount,
   staffAccountChange,
   staffCredentials,
 } from '@dental/domain/wire/staff';
 import type { Routes } from './http/api';
+import { languageFor } from './http/failures';
 import { staffOf } from './http/guard';
 import { createStaffAccount } from '../auth/accounts';
-import { issueAgentCode, signMemberOut } from '../auth/memberAccess';
-import { listStaffAccounts, setStaffDisabled } from '../auth/staffAccounts';
+import { correctCodeAddress, issueAgentCode, signMemberOut } from '../auth/memberAccess';
+import { listStaffAccounts, renewColleagueCredentials, setStaffDisabled } from '../auth/staffAccounts';
 import { auditPage } from '../services/audit';
 
 export const staffAccessRoutes: Routes = (api, context) => {
@@ -30,9 +33,23 @@ export const staffAccessRoutes: Routes = (api, context) => {
     (request) => issueAgentCode(context, staffOf(request), request.params.id),
   );
 
+  api.put(
+    '/staff/members/:id/code-address',
+    {
+      schema: {
+        summary: "Set where a member's sign-in codes are mailed",
+        params: idParams,
+        body: codeAddressChange,
+        response: { 200: codeAddress },
+      },
+    },
+    (request) =>
+      correctCodeAddress(context, staffOf(request), request.params.id, request.body, languageFor(request)),
+  );
+
   api.post(
     '/staff/members/:id/sign-out',
-    { schema: { summary: "End all of a member's sign-ins", params: idParams } },
+    { schema: { summary: "End all of a member's sign-ins and live codes", params: idParams } },
     async (request, reply) => {
       await signMemberOut(context, staffOf(request), request.params.id);
       return reply.status(204).send();
@@ -67,6 +84,19 @@ export const staffAccessRoutes: Routes = (api, context) => {
       },
     },
     (request) => setStaffDisabled(context, staffOf(request), request.params.id, request.body.disabled),
+  );
+
+  api.post(
+    '/staff/accounts/:id/credentials',
+    {
+      config,
+      schema: {
+        summary: "Renew a colleague's password and authenticator key",
+        params: idParams,
+        response: { 200: staffCredentials },
+      },
+    },
+    (request) => renewColleagueCredentials(context, staffOf(request), request.params.id),
   );
 
   api.get(

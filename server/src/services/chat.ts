@@ -2,10 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { channelOf } from '@dental/domain/rules/chat';
 import type { ChatMessage, newMessage } from '@dental/domain/wire/chat';
 import type { z } from 'zod';
-import type { Caller } from '../platform/callers';
+import type { Caller, Staff } from '../platform/callers';
 import type { Context } from './context';
-import { recordAudit } from '../db/audit';
-import { findMessage, insertMessage, markChatRead } from '../db/chat';
+import { recordAudit, recordLook } from '../db/audit';
+import { findMessage, insertMessage, listChats, listMessages, markChatRead } from '../db/chat';
 import { findMemberFile } from '../db/members';
 import { markAllReadAbout, notifyMember } from '../db/notifications';
 import { ownUploads, uploaderOf } from '../db/uploads';
@@ -24,6 +24,21 @@ export const participantOf = (caller: Caller, namedMember: string | undefined): 
     : { caller, memberId: found(caller.memberId), sender: 'member' };
 
 export const roomsOf = ({ memberId }: Participant) => [memberRoom(memberId), STAFF_ROOM];
+
+export const ownChatPage = ({ db }: Context, viewer: string, cursor?: string) =>
+  listMessages(db, viewer, cursor);
+
+/** The inbox shows the start of each last message. */
+export async function inboxPage({ db, now }: Context, staff: Staff, cursor?: string) {
+  await recordLook(db, staff, now(), { action: 'chat.inbox' });
+  return listChats(db, cursor);
+}
+
+export async function memberChatPage({ db, now }: Context, staff: Staff, memberId: string, cursor?: string) {
+  found(await findMemberFile(db, EVERYONE, memberId));
+  await recordAudit(db, staff, now(), { action: 'chat.view', memberId });
+  return listMessages(db, memberId, cursor);
+}
 
 export async function sendMessage(
   { db, hub, now }: Context,

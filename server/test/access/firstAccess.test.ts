@@ -1,9 +1,12 @@
+import { formatCpf } from '@dental/domain/input/display';
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
 import { signIn } from '../../src/cli/signIn';
 import { checkMailServer } from '../../src/services/mail';
 import { addFamily, CPFS, makeStorage, PASSWORD, startLive } from './install';
 import { startMailServer } from './surroundings';
-import { APP_REQUEST, connect, nextEvent, signInNewStaff, VERIFIER, visit } from './visitors';
+import { APP_REQUEST, connect, follow, nextEvent, signInNewStaff, VERIFIER, visit } from './visitors';
+
+const NOT_ON_FILE = /your plan may not be on file[^]*tel:08001234567[^]*tel:1130001000/;
 
 const smtp = await startMailServer();
 const { inbox, refusals } = smtp;
@@ -31,8 +34,9 @@ test('a mailed code makes the account, once, and for that CPF alone', async () =
   const { mail } = await askForCode('000.000.101-54');
   expect(mail.to).toBe('casa@example.test');
   expect((await setPassword(CPFS.ownAddress, mail.code)).status).toBe(422);
-  for (const weak of ['curta', CPFS.holder, 'aaaaaaaa'])
-    expect((await setPassword(CPFS.holder, mail.code, weak)).status).toBe(422);
+  const common = ['senha123', 'Senha@123', 'Mudar@2027', '1q2w3e4r', 'Flamengo10', 'Deus é fiel'];
+  for (const weak of ['curta', '🦷🪥🦷🪥', CPFS.holder, 'aaaaaaaa', ...common])
+    expect((await setPassword(CPFS.holder, mail.code, weak)).status, weak).toBe(422);
   expect((await setPassword(CPFS.holder, ` ${mail.code} `)).status).toBe(303);
   expect((await setPassword(CPFS.holder, mail.code, 'outra senha')).status).toBe(422);
   expect(await signIn(server.url, CPFS.holder, PASSWORD)).toBeTruthy();
@@ -41,12 +45,38 @@ test('a mailed code makes the account, once, and for that CPF alone', async () =
 test("only a member's own address gets mail, and the page tells no one apart", async () => {
   const [pages, mailed] = [new Set(), {}];
   for (const [who, cpf] of Object.entries(CPFS)) {
-    const { status, html, mail } = await askForCode(cpf);
-    pages.add(status + html.replace(cpf, ''));
+    const { mail, ...asked } = await askForCode(cpf);
+    const { html } = await follow(server, asked);
+    expect(html).toContain(`value="${formatCpf(cpf)}"`);
+    pages.add(html.replace(formatCpf(cpf), '').replace(/ticket=\w+/, ''));
     if (mail) mailed[who] = mail.to;
   }
   expect(mailed).toEqual({ holder: 'casa@example.test', ownAddress: 'eu@example.test' });
-  expect(pages.size).toBe(1);
+  expect([...pages]).toEqual([expect.stringMatching(NOT_ON_FILE)]);
+});
+
+test('a failed sign-in says to all alike that the plan may not be on file', async () => {
+  expect((await visit(server, 'authorize')).html).not.toMatch(NOT_ON_FILE);
+  for (const cpf of [CPFS.holder, CPFS.stranger])
+    expect((await visit(server, 'authorize', { cpf, password: 'not this one' })).html).toMatch(NOT_ON_FILE);
+});
+
+test('reloading the code page mails nothing, and its address does not show the CPF', async () => {
+  const asked = await askForCode(CPFS.holder);
+  expect(asked.headers.get('location')).not.toContain(CPFS.holder);
+  await follow(server, asked);
+  await follow(server, asked);
+  await server.context.background.finish();
+  expect(inbox).toEqual([]);
+  expect((await setPassword(CPFS.holder, asked.mail.code)).status).toBe(303);
+});
+
+test('the longest password that can be set also signs in', async () => {
+  const longest = '🦷🪥'.repeat(64);
+  const { code } = (await askForCode(CPFS.holder)).mail;
+  expect((await setPassword(CPFS.holder, code, `${longest}!`)).status).toBe(422);
+  expect((await setPassword(CPFS.holder, code, longest)).status).toBe(303);
+  expect(await signIn(server.url, CPFS.holder, longest)).toBeTruthy();
 });
 
 test('a reset ends the old password, every token and socket, and a code not yet exchanged', async () => {
@@ -114,4 +144,12 @@ test('an agent lets in a member with no address, and can sign them out', async (
 
   expect((await server.call('POST /staff/members/noAddress/sign-out', agent.token)).status).toBe(204);
   expect((await server.call('DELETE /session', token)).status).toBe(401);
+});
+
+test("ending sign-ins ends the mailed code and the agent's", async () => {
+  const agent = await signInNewStaff(server, 'agent');
+  const { mail } = await askForCode(CPFS.holder);
+  const { body } = await server.call('POST /staff/members/holder/access-code', agent.token);
+  await server.call('POST /staff/members/holder/sign-out', agent.token);
+  for (const { code } of [mail, body]) expect((await setPassword(CPFS.holder, code)).status).toBe(422);
 });

@@ -6,6 +6,7 @@ import pg from 'pg';
 import { buildApp } from '../../src/app';
 import { readConfig } from '../../src/platform/config';
 import { openContext } from '../../src/services/context';
+import { noteContactAddresses } from '../../src/db/codeAddresses';
 import { members } from '../../src/db/schema/members';
 import { contracts, coverage, plans } from '../../src/db/schema/plans';
 import { createLog } from '../../src/platform/log';
@@ -114,4 +115,5 @@ export async function addFamily({ db }) {
       ...(id === 'holder' ? { role: 'holder' } : { role: 'dependent', holderId: 'holder' }),
     })),
   );
+  await noteContactAddresses(db, Object.keys(emails));
 }

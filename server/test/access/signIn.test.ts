@@ -1,3 +1,4 @@
+import { formatCpf } from '@dental/domain/input/display';
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
 import { hashOfToken } from '../../src/auth/hashes';
 import { signIn } from '../../src/cli/signIn';
@@ -103,7 +104,7 @@ test('a customer and a stranger are refused, then locked out, alike', async () =
     const answers = [];
     for (let tries = 0; tries < 11; tries++) {
       const { status, html } = await visit(server, 'authorize', { cpf, password: 'wrong' });
-      answers.push({ status, html: html.replace(cpf, '') });
+      answers.push({ status, html: html.replace(formatCpf(cpf), '') });
     }
     return answers;
   }

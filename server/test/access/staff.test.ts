@@ -70,6 +70,38 @@ test('renewed credentials replace the lost ones', async () => {
   });
 });
 
+test("an administrator renews a colleague's credentials while the server runs, and not their own", async () => {
+  const { body: lost } = await addAgent('eva@example.test');
+  const { token } = (await signInWith(lost)).body;
+  const renew = (id, as) => server.call(`POST /staff/accounts/${id}/credentials`, as);
+  expect((await renew(admin.id, token)).status).toBe(403);
+  expect((await renew(admin.id, admin.token)).status).toBe(409);
+
+  const { body: renewed } = await renew(lost.account.id, admin.token);
+  expect((await server.call('GET /staff/session', token)).status).toBe(401);
+  expect((await signInWith({ ...renewed, totpUri: lost.totpUri })).status).toBe(422);
+  expect((await signInWith(renewed)).status).toBe(200);
+});
+
+test('the authenticator address spells a space as %20, and keeps a plus', async () => {
+  const { totpUri } = (await addAgent('fabi+mesa@example.test')).body;
+  expect(totpUri).toContain(':fabi%2Bmesa%40example.test?');
+  expect(totpUri).toContain('&issuer=Sorriso%20%3Cb%3E%20%26%20Cia');
+});
+
+test('searches and the chat inbox are audited, and an inbox that refreshes itself only once', async () => {
+  const agent = await signInNewStaff(server, 'agent', 'Gil Prado');
+  for (const path of ['chats', 'chats', 'members?q=holder'])
+    await server.call(`GET /staff/${path}`, agent.token);
+  server.pass(16);
+  await server.call('GET /staff/chats', agent.token);
+  expect((await server.call('GET /staff/audit?q=gil+prado', admin.token)).body.items).toMatchObject([
+    { action: 'chat.inbox' },
+    { action: 'member.search', target: 'holder' },
+    { action: 'chat.inbox' },
+  ]);
+});
+
 test('the audit log is paged, newest first, and searched by either name or both', async () => {
   const agent = await signInNewStaff(server, 'agent', 'Zé Lima');
   for (let codes = 0; codes < 50; codes++)

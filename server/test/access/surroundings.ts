@@ -26,7 +26,7 @@ export function selfSignedCertificate(folder) {
   return { TLS_CERT_FILE, TLS_KEY_FILE };
 }
 
-/** `inbox` gets each access code. `refusals` takes SMTP statuses, one for each of the next messages. */
+/** `inbox` gets each message, with its code if it has one. `refusals` takes SMTP statuses, one for each of the next messages. */
 export async function startMailServer() {
   const [inbox, refusals] = [[], []];
   const smtp = new SMTPServer({
@@ -38,7 +38,10 @@ export async function startMailServer() {
       done(responseCode && Object.assign(new Error(`Not for ${address}`), { responseCode }));
     },
     async onData(message, { envelope }, done) {
-      inbox.push({ to: envelope.rcptTo[0].address, code: /Your code is (\d+)/.exec(await text(message))[1] });
+      inbox.push({
+        to: envelope.rcptTo[0].address,
+        code: /Your code is (\d+)/.exec(await text(message))?.[1],
+      });
       done();
     },
   });

@@ -26,6 +26,12 @@ export async function visit(server, page, form?, { address = '203.0.113.1', ...q
   return { status: response.status, headers: response.headers, html: await response.text() };
 }
 
+/** The page that a post led to: it is opened, or with a `form` posted. */
+export function follow(server, { headers }, form?) {
+  const { pathname, searchParams } = new URL(headers.get('location'), server.url);
+  return visit(server, pathname.replace('/session/', ''), form, Object.fromEntries(searchParams));
+}
+
 export async function signInNewStaff({ url, context }, role, name = 'Álvaro') {
   const { account, password, totpUri } = await createStaffAccount(context, {
     name,

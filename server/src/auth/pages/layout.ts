@@ -22,9 +22,32 @@ const SCRIPT_ELEMENT = new Markup(`<script>${SCRIPT}</script>`);
 
 export type Reader = { insurer: Insurer; language: Language };
 
-type Page = { title: string; hint: string; callHint?: string; body?: Markup };
+type Page = {
+  title: string;
+  hint: string;
+  body?: Markup;
+  callHint?: string;
+  /** Why the member may be unable to go on. Everyone reads it alike, so it tells no customer from a stranger. */
+  stuck?: { title: string; causes: string };
+};
 
-export function layout({ insurer, language }: Reader, { title, hint, callHint, body }: Page) {
+const phoneLink = (phone: string, label = '') =>
+  html`<a href="tel:${phone}">${label} ${formatPhone(phone)}</a>`;
+
+function contactOptions({ insurer, language }: Reader, { callHint, stuck }: Page) {
+  const { servicePhone, ombudsmanPhone } = insurer;
+  const words = LOGIN_WORDS[language];
+  if (!stuck)
+    return html`<p>${callHint ?? words.help}</p>
+      ${phoneLink(servicePhone)}`;
+  return html`<h2>${stuck.title}</h2>
+    <p>${stuck.causes}</p>
+    ${phoneLink(servicePhone, words.service)} ${phoneLink(ombudsmanPhone, words.ombudsman)}`;
+}
+
+export function layout(reader: Reader, page: Page) {
+  const { insurer, language } = reader;
+  const { title, hint, body } = page;
   const words = LOGIN_WORDS[language];
   return html`<!doctype html>
     <html lang="${LANGUAGE_TAGS[language]}">
@@ -47,13 +70,16 @@ export function layout({ insurer, language }: Reader, { title, hint, callHint, b
             <p class="muted">${hint}</p>
           </header>
           ${body}
-          <footer>
-            <p>${callHint ?? words.help}</p>
-            <a href="tel:${insurer.servicePhone}">${formatPhone(insurer.servicePhone)}</a>
-            ${insurer.isDemo && html`<p>${words.demo}</p>`}
-          </footer>
+          <footer>${contactOptions(reader, page)} ${insurer.isDemo && html`<p>${words.demo}</p>`}</footer>
         </main>
         ${SCRIPT_ELEMENT}
       </body>
     </html>`;
 }
+
+/** For a link that the app did not make, and for a fault. */
+export const deadEndPage = (reader: Reader, reason: string) =>
+  layout(reader, {
+    ...LOGIN_WORDS[reader.language].deadEnd,
+    body: html`<p class="banner" role="alert">${reason}</p>`,
+  });

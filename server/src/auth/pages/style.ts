@@ -50,5 +50,6 @@ button[aria-busy] { opacity: 0.6; cursor: progress; }
 .banner { ${font('label')} padding: 12px; border-radius: ${RADII.card}px; background: var(--brand-tint); }
 .banner[role='alert'] { background: var(--alert-tint); color: var(--alert); }
 footer { justify-items: center; gap: 0; padding-top: 16px; border-top: 1px solid var(--line); text-align: center; }
+footer h2 { ${font('body')} font-weight: 600; color: var(--ink); margin-bottom: 4px; }
 footer a { padding: 12px; ${font('body')} font-weight: 600; }
 `;

@@ -1,8 +1,9 @@
-import { and, eq, gt } from 'drizzle-orm';
+import { and, eq, gt, inArray } from 'drizzle-orm';
 import type { Db } from '../database';
 import { accessCodes } from '../schema/access';
 
 type StoredCode = typeof accessCodes.$inferInsert;
+export type CodeSource = StoredCode['source'];
 
 /** Replaces the last code from the same source. */
 export async function storeCode(db: Db, code: StoredCode) {
@@ -13,11 +14,11 @@ export async function storeCode(db: Db, code: StoredCode) {
 }
 
 /** Whether there was such a code, still live. */
-export async function deleteLiveCode(tx: Db, cpf: string, hash: string, now: Date) {
+export async function deleteLiveCode(tx: Db, cpf: string, hashes: string[], now: Date) {
   const isLive = gt(accessCodes.expiresAt, now.toISOString());
   const deleted = await tx
     .delete(accessCodes)
-    .where(and(eq(accessCodes.cpf, cpf), isLive, eq(accessCodes.hash, hash)))
+    .where(and(eq(accessCodes.cpf, cpf), isLive, inArray(accessCodes.hash, hashes)))
     .returning();
   return deleted.length > 0;
 }

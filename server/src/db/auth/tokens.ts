@@ -6,7 +6,14 @@ import { members } from '../schema/members';
 
 const ownerStatement = prepared((db) =>
   db
-    .select({ id: users.id, name: users.name, role: users.role, cpf: users.cpf, memberId: members.id })
+    .select({
+      id: users.id,
+      name: users.name,
+      role: users.role,
+      cpf: users.cpf,
+      memberId: members.id,
+      endedOn: members.endedOn,
+    })
     .from(tokens)
     .innerJoin(users, eq(users.id, tokens.userId))
     .leftJoin(members, eq(members.cpf, users.cpf))

@@ -10,12 +10,12 @@ export const attempts = pgTable('attempts', {
   expiresAt: instant().notNull(),
 });
 
-/** Codes for first access and reset. Asking for one by mail leaves an agent's code alone. */
+/** Codes that set a password or confirm an address. Asking for one by mail leaves an agent's code alone. */
 export const accessCodes = pgTable(
   'access_codes',
   {
     cpf: text().notNull(),
-    source: text({ enum: ['mail', 'agent'] }).notNull(),
+    source: text({ enum: ['mail', 'agent', 'confirmation'] }).notNull(),
     hash: text().notNull(),
     expiresAt: instant().notNull(),
   },
