@@ -5,7 +5,11 @@ import { get, post, staffApi } from './client';
 export const readAccounts = (cursor?: string) => get<Page<StaffAccount>>('/accounts', { cursor });
 export const createAccount = (account: NewStaffAccount) => post<StaffCredentials>('/accounts', account);
 
+const accountPath = (id: string) => `/accounts/${encodeURIComponent(id)}`;
+
+export const renewCredentials = (id: string) => post<StaffCredentials>(`${accountPath(id)}/credentials`);
+
 export const setAccountDisabled = (id: string, disabled: boolean) =>
-  staffApi.patch(`/accounts/${encodeURIComponent(id)}`, { disabled });
+  staffApi.patch(accountPath(id), { disabled });
 
 export const readAudit = (q: string, cursor?: string) => get<Page<AuditEntry>>('/audit', { q, cursor });

@@ -1,7 +1,9 @@
 import { formatInstant } from '@dental/domain/input/dates';
 import type { AuditEntry } from '@dental/domain/wire/staff';
 import { ScrollText } from 'lucide-react';
+import { Link } from 'react-router';
 import { Page } from '@/components/app/Page';
+import { AuditChanges } from '@/components/audit/AuditChanges';
 import { Paged } from '@/components/ui/Paged';
 import { SearchField } from '@/components/ui/SearchField';
 import { EmptyState } from '@/components/ui/States';
@@ -12,15 +14,29 @@ import { COMMON_WORDS } from '@/locales/common';
 import { MEMBER_FILE_WORDS } from '@/locales/members';
 import { SECTION_NAMES } from '@/locales/sections';
 import { useSearches } from '@/stores/work';
+import { memberPath } from '@/utils/paths';
 
 const COLUMNS: Column<AuditEntry>[] = [
   { title: WORDS.when, cell: ({ at }) => <span className="lg:whitespace-nowrap">{formatInstant(at)}</span> },
   { title: WORDS.who, cell: ({ staffName }) => <p className="lg:min-w-[8rem]">{staffName}</p> },
   {
     title: WORDS.what,
-    cell: ({ action }) => <span className="font-medium lg:whitespace-nowrap">{WORDS.actions[action]}</span>,
+    cell: ({ action, details }) => (
+      <div>
+        <p className="font-medium lg:whitespace-nowrap">{WORDS.actions[action]}</p>
+        {details && <AuditChanges details={details} />}
+      </div>
+    ),
   },
-  { title: MEMBER_FILE_WORDS.member, cell: ({ memberName }) => memberName },
+  {
+    title: MEMBER_FILE_WORDS.member,
+    cell: ({ memberId, memberName }) =>
+      memberId && (
+        <Link to={memberPath(memberId)} className="link">
+          {memberName}
+        </Link>
+      ),
+  },
   {
     title: WORDS.target,
     cell: ({ target }) => target && <p className="break-all text-muted lg:min-w-[13rem]">{target}</p>,

@@ -48,7 +48,7 @@ function OpenFile({ file }: { file: MemberFile }) {
       <div className="grid gap-16 lg:grid-cols-3">
         <PersonalCard member={member} />
         <PlanCard file={file} />
-        <AccessCard member={member} />
+        <AccessCard file={file} />
       </div>
       <Treatments memberId={member.id} />
     </Page>

@@ -2,7 +2,7 @@ import { newStaffAccount } from '@dental/domain/wire/staff';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import { useForm } from 'react-hook-form';
-import { createAccount, readAccounts, readAudit, setAccountDisabled } from '@/api/accounts';
+import { createAccount, readAccounts, readAudit, renewCredentials, setAccountDisabled } from '@/api/accounts';
 import { KEYS } from '@/api/keys';
 import { serverData } from '@/services/serverData';
 import { usePages } from './usePages';
@@ -18,6 +18,8 @@ export const disableAccount = (id: string) => setAccountDisabled(id, true).then(
 
 export const useAccountEnabling = () =>
   useMutation({ mutationFn: (id: string) => setAccountDisabled(id, false), onSuccess: reload });
+
+export const useCredentialsRenewal = () => useMutation({ mutationFn: renewCredentials, gcTime: 0 });
 
 export function useAccountForm() {
   const form = useForm({

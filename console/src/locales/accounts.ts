@@ -15,6 +15,11 @@ export const ACCOUNT_WORDS = inBrowserLanguage(
       disable: 'Desativar',
       disableQuestion: (name: string) => `Desativar a conta de ${name}?`,
       disableConsequence: 'As sessões abertas terminam na hora. O que a pessoa fez continua no histórico.',
+      renew: 'Renovar acesso',
+      renewQuestion: (name: string) => `Renovar o acesso de ${name}?`,
+      renewConsequence:
+        'A senha e o autenticador atuais param de valer, e as sessões abertas terminam. Você verá os novos dados uma única vez.',
+      renewed: (name: string) => `Novo acesso de ${name}`,
       created: (name: string) => `Conta de ${name} criada`,
       shownOnce: 'Estes dados aparecem só agora. Entregue-os à pessoa antes de fechar.',
       scan: 'Leia com um aplicativo autenticador',
@@ -33,6 +38,11 @@ export const ACCOUNT_WORDS = inBrowserLanguage(
       disable: 'Disable',
       disableQuestion: (name) => `Disable the account of ${name}?`,
       disableConsequence: 'Open sessions end at once. What this person did stays in the history.',
+      renew: 'Renew access',
+      renewQuestion: (name) => `Renew the access of ${name}?`,
+      renewConsequence:
+        'The present password and authenticator stop working, and open sessions end. You will see the new ones once.',
+      renewed: (name) => `New access for ${name}`,
       created: (name) => `Account created for ${name}`,
       shownOnce: 'These are shown only now. Hand them over before you close this.',
       scan: 'Scan with an authenticator app',

@@ -5,12 +5,13 @@ import { Button } from '@/components/ui/Button';
 import { ConfirmButton } from '@/components/ui/ConfirmButton';
 import { StatusChip } from '@/components/ui/StatusChip';
 import { Table } from '@/components/ui/Table';
-import { disableAccount, useAccountEnabling } from '@/hooks/accounts';
+import { disableAccount, useAccountEnabling, useCredentialsRenewal } from '@/hooks/accounts';
 import { useAccount } from '@/hooks/session';
 import { ACCOUNT_WORDS as WORDS } from '@/locales/accounts';
 import { COMMON_WORDS } from '@/locales/common';
 import { SECTION_NAMES } from '@/locales/sections';
 import { SESSION_WORDS } from '@/locales/session';
+import { CredentialsDialog } from './CredentialsDialog';
 
 const statusOf = ({ disabled }: StaffAccount) =>
   disabled ? (
@@ -22,25 +23,42 @@ const statusOf = ({ disabled }: StaffAccount) =>
 export function AccountTable({ accounts }: { accounts: StaffAccount[] }) {
   const ownId = useAccount()?.id;
   const enabling = useAccountEnabling();
+  const renewal = useCredentialsRenewal();
 
   function actionOf({ id, name, disabled }: StaffAccount) {
     if (id === ownId) return null;
     if (disabled) return <Button label={WORDS.enable} variant="ghost" onClick={() => enabling.mutate(id)} />;
     return (
-      <ConfirmButton
-        label={WORDS.disable}
-        variant="ghost"
-        tone="alert"
-        question={WORDS.disableQuestion(name)}
-        consequence={WORDS.disableConsequence}
-        onConfirm={() => disableAccount(id)}
-      />
+      <div className="flex flex-wrap justify-end gap-x-4">
+        <ConfirmButton
+          label={WORDS.renew}
+          variant="ghost"
+          question={WORDS.renewQuestion(name)}
+          consequence={WORDS.renewConsequence}
+          onConfirm={() => renewal.mutateAsync(id)}
+        />
+        <ConfirmButton
+          label={WORDS.disable}
+          variant="ghost"
+          tone="alert"
+          question={WORDS.disableQuestion(name)}
+          consequence={WORDS.disableConsequence}
+          onConfirm={() => disableAccount(id)}
+        />
+      </div>
     );
   }
 
   return (
     <>
       <FailureBanner error={enabling.error} />
+      {renewal.data && (
+        <CredentialsDialog
+          title={WORDS.renewed(renewal.data.account.name)}
+          {...renewal.data}
+          onClose={renewal.reset}
+        />
+      )}
       <Table
         label={SECTION_NAMES.accounts}
         rows={accounts}
