@@ -1,1 +1,1 @@
-select 1;
+ALTER TABLE "uploads" ADD COLUMN "stored_sha256" text;

@@ -1,12 +1,8 @@
 import fs from 'node:fs';
 import path from 'node:path';
-import { getTableName, sql } from 'drizzle-orm';
 import type { Config, Mode } from '../platform/config';
 import type { Context, OpenContext } from '../services/context';
-import { only } from '../db/database';
-import { installation } from '../db/schema/installation';
-import { members } from '../db/schema/members';
-import { listOfNames, tableNames } from '../db/tables';
+import { claimDatabase, finishSeeding, readInstallation, startSeeding } from '../db/installation';
 import { withAdvisoryLock } from '../db/advisoryLock';
 
 const WRONG_DATA: Record<Mode, string> = {
@@ -33,12 +29,7 @@ export function markFolder({ dataDir, mode }: Pick<Config, 'dataDir' | 'mode'>) 
 
 /** Marks a new database and folder as this mode's, and refuses the other mode's. */
 export async function claimData({ db, config: { mode, dataDir, databaseUrl } }: Context) {
-  const hasMembers = (await db.select({ id: members.id }).from(members).limit(1)).length > 0;
-  await db
-    .insert(installation)
-    .values({ mode: hasMembers ? 'serve' : mode })
-    .onConflictDoNothing();
-  if (only(await db.select().from(installation)).mode !== mode) {
+  if ((await claimDatabase(db, mode)) !== mode) {
     throw new Error(`This database ${WRONG_DATA[mode]}: set ${databaseUrl ? 'DATABASE_URL' : 'DATA_DIR'}.`);
   }
   markFolder({ dataDir, mode });
@@ -46,11 +37,9 @@ export async function claimData({ db, config: { mode, dataDir, databaseUrl } }: 
 
 /** For a database that the demo has claimed. What a killed run left half made is cleared first. */
 export const seedOnce = (context: OpenContext, seed: (context: OpenContext) => Promise<unknown>) =>
-  withAdvisoryLock(context.database, 'demo seed', async () => {
-    const { db } = context;
-    if (only(await db.select().from(installation)).isSeeded) return;
-    const tables = (await tableNames(db)).filter((name) => name !== getTableName(installation));
-    await db.execute(sql`truncate ${listOfNames(tables)} restart identity`);
+  withAdvisoryLock(context.database, 'demo seed', async (db) => {
+    if ((await readInstallation(db)).isSeeded) return;
+    await startSeeding(db);
     await seed(context);
-    await db.update(installation).set({ isSeeded: true });
+    await finishSeeding(db);
   });

@@ -11,13 +11,21 @@ import { checkMailServer } from '../services/mail';
 import { sweepUploads } from '../services/uploads';
 import { checkFolder, claimData, seedOnce } from './installation';
 
-const SWEEP_EVERY_MS = 24 * 3_600_000;
+/** Several times a day, as a sweep that meets a backup deletes nothing. */
+const SWEEP_EVERY_MS = 6 * 3_600_000;
+const STOP_WITHIN_MS = 15_000;
 
 /** Never removed: Ctrl-C under npm arrives twice, and the second must not cut the shutdown short. */
 const stopSignal = () =>
   new Promise((resolve) => {
     for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, resolve);
   });
+
+/** Ending by force loses nothing that was acknowledged, as with a kill. */
+function giveUpStopping() {
+  console.error(`Still waiting after ${STOP_WITHIN_MS / 1000} seconds, so stopping by force.`);
+  process.exit(1);
+}
 
 async function listen(api: Api, { host, port, publicUrl, tls }: Config) {
   try {
@@ -45,7 +53,7 @@ function greet(address: string, mode: Mode) {
 export async function runServer(mode: Mode) {
   const config = readConfig(process.env, mode);
   checkFolder(config.dataDir, mode);
-  const stopped = stopSignal();
+  const stopped = stopSignal().then(() => setTimeout(giveUpStopping, STOP_WITHIN_MS).unref());
   const context = await openContext(config);
   try {
     await claimData(context);

@@ -1,17 +1,23 @@
-import type { Database } from './database';
+import { sql } from 'drizzle-orm';
+import type { Database, Db } from './database';
 
-/** Processes on one PostgreSQL do `work` one at a time. An embedded database has only one process. */
-export async function withAdvisoryLock<Result>(
-  { pool }: Pick<Database, 'pool'>,
+const keyOf = (name: string) => sql`hashtext(${`dental-member ${name}`})`;
+
+/** Long work that the processes on one PostgreSQL do one at a time. An embedded database has only one process. */
+export const withAdvisoryLock = <Result>(
+  { pool, runLong }: Pick<Database, 'pool' | 'runLong'>,
   name: string,
-  work: () => Promise<Result>,
-) {
-  const client = await pool?.connect();
-  try {
-    await client?.query('select pg_advisory_lock(hashtext($1))', [`dental-member ${name}`]);
-    return await work();
-  } finally {
-    // The lock ends with its connection.
-    client?.release(true);
-  }
-}
+  work: (db: Db) => Promise<Result>,
+) =>
+  runLong(async (db) => {
+    if (pool) {
+      await db.transaction(async (tx) => {
+        await tx.execute(sql`set local lock_timeout = 0`);
+        await tx.execute(sql`select pg_advisory_lock(${keyOf(name)})`);
+      });
+    }
+    return work(db);
+  });
+
+/** A condition: nobody has this lock, and nobody gets it before the transaction's end. */
+export const lockIsFree = (name: string) => sql`(select pg_try_advisory_xact_lock(${keyOf(name)}))`;

@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import type { PgDatabase, PgQueryResultHKT } from 'drizzle-orm/pg-core';
 import type { Pool } from 'pg';
 
@@ -8,6 +9,9 @@ export type Database = {
   db: Db;
   /** Only PostgreSQL has one. */
   pool?: Pool;
+  /** For work that may pass a statement's few seconds. It gets a link of its own, with wide limits. */
+  runLong: <Result>(work: (db: Db) => Promise<Result>) => Promise<Result>;
+  migrate: (migrationsFolder: string) => Promise<void>;
   close: () => Promise<void>;
 };
 
@@ -28,3 +32,5 @@ export function only<Row>([row]: Row[]): Row {
   if (row === undefined) throw new Error('The statement gave no row');
   return row;
 }
+
+export const ping = (db: Db) => db.execute(sql`select 1`);

@@ -1,5 +1,6 @@
 import { and, eq, gt, inArray, lt, notExists, or, exists, sum } from 'drizzle-orm';
 import type { Caller } from '../platform/callers';
+import { lockIsFree } from './advisoryLock';
 import { only, type Db } from './database';
 import { chatMessages } from './schema/chat';
 import { attachments, requests } from './schema/requests';
@@ -59,12 +60,16 @@ export async function holderOfFile(db: Db, url: string) {
   return holder?.memberId;
 }
 
+/** No upload is deleted while someone holds it. */
+export const FILES_LOCK = 'files';
+
 /** Gives the URLs of the rows deleted. */
 export async function deleteUnattached(db: Db, before: string) {
   const rows = await db
     .delete(uploads)
     .where(
       and(
+        lockIsFree(FILES_LOCK),
         lt(uploads.createdAt, before),
         notExists(db.select().from(attachments).where(eq(attachments.url, uploads.url))),
         notExists(messagesHolding(db).where(eq(chatMessages.attachmentUrl, uploads.url))),

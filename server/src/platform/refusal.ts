@@ -55,6 +55,12 @@ export const forbidden = refusal(
   'Your account has no access to this.',
 );
 export const notFound = refusal(404, 'not_found', 'Não encontrado.', 'Not found.');
+export const connectionLost = refusal(
+  408,
+  'connection_lost',
+  'A conexão caiu. Tente de novo.',
+  'The connection was lost. Try again.',
+);
 export const tooOften = refusal(
   429,
   'too_often',

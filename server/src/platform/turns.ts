@@ -1,12 +1,14 @@
 import pLimit, { type LimitFunction } from 'p-limit';
 import { tooOften } from './refusal';
 
-/** One line for each caller, so that nobody waits behind another's pile. Past `mostInLine`, a caller is refused. */
-export function createTurns({ atOnce, mostInLine }: { atOnce: number; mostInLine: number }) {
+const MOST_IN_LINE = 500;
+
+/** One line for each caller, so that nobody waits behind another's pile. */
+export function createTurns({ atOnce }: { atOnce: number }) {
   const lines = new Map<string, { limit: LimitFunction; length: number }>();
   return async <Result>(caller: string, work: () => Promise<Result>) => {
     const line = lines.get(caller) ?? { limit: pLimit(atOnce), length: 0 };
-    if (line.length >= mostInLine) throw tooOften();
+    if (line.length >= MOST_IN_LINE) throw tooOften();
     lines.set(caller, line);
     line.length++;
     try {

@@ -1,15 +1,15 @@
 import { insurer } from '@dental/domain/wire/session';
-import { sql } from 'drizzle-orm';
 import { z } from 'zod';
+import { checkHealth } from '../services/health';
 import type { Routes } from './http/api';
 
-export const insurerRoutes: Routes = (api, { config, db }) => {
+export const insurerRoutes: Routes = (api, context) => {
   const open = { access: 'public' } as const;
 
   api.get(
     '/insurer',
     { config: open, schema: { summary: "The insurer's name and contacts", response: { 200: insurer } } },
-    () => config.insurer,
+    () => context.config.insurer,
   );
 
   api.get(
@@ -21,9 +21,6 @@ export const insurerRoutes: Routes = (api, { config, db }) => {
         response: { 200: z.object({ status: z.literal('ok') }) },
       },
     },
-    async () => {
-      await db.execute(sql`select 1`);
-      return { status: 'ok' as const };
-    },
+    () => checkHealth(context),
   );
 };

@@ -5,18 +5,16 @@ import { MAX_UPLOAD_BYTES } from '@dental/domain/rules/limits';
 import { uploadResult } from '@dental/domain/wire/common';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
-import { memberUploader, uploaderOf } from '../db/uploads';
 import type { Routes } from './http/api';
 import { asDownload } from './http/files';
-import { staffOf, viewerOf } from './http/guard';
+import { accountOf, staffOf, viewerOf } from './http/guard';
 import { sentFile } from './http/multipart';
 import { fileForMember, fileForStaff, receiveUpload } from '../services/uploads';
 import { fileTooLarge } from '../platform/files/refusals';
 
 const fileOf = (request: FastifyRequest) => sentFile(request, MAX_UPLOAD_BYTES, fileTooLarge);
 
-async function sendFile(reply: FastifyReply, file: string) {
-  const { size } = await fs.promises.stat(file);
+function sendFile(reply: FastifyReply, { file, size }: { file: string; size: number }) {
   const mediaType = MEDIA_TYPES[path.extname(file).slice(1) as FileExtension];
   return asDownload(reply, path.basename(file), mediaType)
     .header('content-length', size)
@@ -25,6 +23,8 @@ async function sendFile(reply: FastifyReply, file: string) {
 
 export const uploadRoutes: Routes = (api, context) => {
   const upload = {
+    // Room for a retry beside those that a lost signal left hanging.
+    config: { atOnce: 5 },
     schema: {
       summary: 'Store a JPEG, PNG or PDF of up to 10 MiB, sent as the multipart field `file`',
       response: { 201: uploadResult },
@@ -35,10 +35,10 @@ export const uploadRoutes: Routes = (api, context) => {
   };
 
   api.post('/uploads', upload, async (request, reply) =>
-    reply.status(201).send(await receiveUpload(context, memberUploader(viewerOf(request)), fileOf(request))),
+    reply.status(201).send(await receiveUpload(context, accountOf(request), fileOf(request))),
   );
   api.post('/staff/uploads', upload, async (request, reply) =>
-    reply.status(201).send(await receiveUpload(context, uploaderOf(staffOf(request)), fileOf(request))),
+    reply.status(201).send(await receiveUpload(context, staffOf(request), fileOf(request))),
   );
   api.get('/uploads/:name', download, async (request, reply) =>
     sendFile(reply, await fileForMember(context, viewerOf(request), UPLOADS_PATH + request.params.name)),

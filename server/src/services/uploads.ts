@@ -1,9 +1,8 @@
-import { createHash, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import fs from 'node:fs/promises';
 import path from 'node:path';
 import { UPLOADS_PATH } from '@dental/domain/rules/attachments';
-import pLimit from 'p-limit';
-import type { Staff } from '../platform/callers';
+import type { Caller, Staff } from '../platform/callers';
 import type { Context } from './context';
 import { recordAudit } from '../db/audit';
 import {
@@ -15,10 +14,11 @@ import {
   ownUploads,
   uploaderOf,
 } from '../db/uploads';
-import { isDiskFull } from '../platform/errorCodes';
+import { hasCode, isDiskFull } from '../platform/errorCodes';
 import { invalid, notFound } from '../platform/refusal';
 import { inScratchFolder } from '../platform/scratch';
-import { quotaUsedUp } from '../platform/files/refusals';
+import { createTurns } from '../platform/turns';
+import { fileLost, quotaUsedUp } from '../platform/files/refusals';
 import { acceptFile } from '../platform/files/intake';
 import { pathOf, removeFile, storeFile } from '../platform/files/store';
 
@@ -27,19 +27,20 @@ const UPLOAD_WINDOW_MS = 30 * 86_400_000;
 
 const windowStart = ({ now }: Context) => new Date(now().getTime() - UPLOAD_WINDOW_MS).toISOString();
 
+/** So that one person's uploads cannot pass their quota together. */
+const inUploadersTurn = createTurns({ atOnce: 1 });
+
 /** The file is on disk before its row exists, so no row ever names a missing file. */
-export async function saveUpload(context: Context, uploader: string, received: Uint8Array) {
+async function keepUpload(context: Context, uploader: string, received: string) {
   const { db, config, filesDir } = context;
   const used = await bytesUploadedSince(db, uploader, windowStart(context));
-  if (used + received.length > config.uploadQuotaBytes) throw quotaUsedUp();
+  if (used + (await fs.stat(received)).size > config.uploadQuotaBytes) throw quotaUsedUp();
 
-  const { extension, bytes } = await acceptFile(Buffer.from(received));
+  const { extension, ...content } = await acceptFile(uploader, received);
   const url = `${UPLOADS_PATH}${randomUUID()}.${extension}`;
-  const sha256 = createHash('sha256').update(received).digest('hex');
-  const row = { url, uploader, sha256, size: bytes.length, createdAt: context.now().toISOString() };
   try {
-    await storeFile(filesDir, url, bytes);
-    await insertUpload(db, row);
+    await storeFile(filesDir, url, received);
+    await insertUpload(db, { url, uploader, ...content, createdAt: context.now().toISOString() });
   } catch (error) {
     // After other faults, such as a cut connection, the row may exist all the same.
     if (isDiskFull(error)) await removeFile(filesDir, url);
@@ -48,16 +49,16 @@ export async function saveUpload(context: Context, uploader: string, received: U
   return { url };
 }
 
-/** Judging a file takes many times its size in memory. Taking turns also keeps uploads from passing the quota together. */
-const oneAtATime = pLimit(1);
-
 /** The file waits on disk, so slow senders and a long line cost no memory. */
-export const receiveUpload = (context: Context, uploader: string, chunks: AsyncIterable<Buffer>) =>
+export const saveUpload = (context: Context, uploader: string, content: Uint8Array | AsyncIterable<Buffer>) =>
   inScratchFolder(context.config.dataDir, async (folder) => {
-    const file = path.join(folder, 'upload');
-    await fs.writeFile(file, chunks);
-    return oneAtATime(async () => saveUpload(context, uploader, await fs.readFile(file)));
+    const received = path.join(folder, 'upload');
+    await fs.writeFile(received, content);
+    return inUploadersTurn(uploader, () => keepUpload(context, uploader, received));
   });
+
+export const receiveUpload = (context: Context, sender: Caller, chunks: AsyncIterable<Buffer>) =>
+  saveUpload(context, uploaderOf(sender), chunks);
 
 /** Someone else's upload is refused in the same words as one that was cleared away. */
 export function requireOwnUploads(urls: string[], ownUrls: string[]) {
@@ -66,20 +67,32 @@ export function requireOwnUploads(urls: string[], ownUrls: string[]) {
     throw invalid(Object.fromEntries(missing.map((path) => [path, 'attachment.unknown'])), 'upload_missing');
 }
 
-export async function fileForMember({ db, filesDir }: Context, viewer: string, url: string) {
-  if (!(await memberMayRead(db, viewer, url))) throw notFound();
-  return pathOf(filesDir, url);
+async function storedFile({ filesDir, log }: Context, url: string) {
+  const file = pathOf(filesDir, url);
+  try {
+    return { file, size: (await fs.stat(file)).size };
+  } catch (error) {
+    if (!hasCode(error, 'ENOENT')) throw error;
+    log.error({ file }, 'a stored file is missing');
+    throw fileLost();
+  }
+}
+
+export async function fileForMember(context: Context, viewer: string, url: string) {
+  if (!(await memberMayRead(context.db, viewer, url))) throw notFound();
+  return storedFile(context, url);
 }
 
 /** Staff see what members have sent them, and their own uploads; not what a member has yet to send. */
-export async function fileForStaff({ db, filesDir, now }: Context, staff: Staff, url: string) {
+export async function fileForStaff(context: Context, staff: Staff, url: string) {
+  const { db, now } = context;
   const memberId = await holderOfFile(db, url);
   if (memberId) await recordAudit(db, staff, now(), { action: 'file.view', memberId, target: url });
   else if (!(await ownUploads(db, uploaderOf(staff), [url])).length) throw notFound();
-  return pathOf(filesDir, url);
+  return storedFile(context, url);
 }
 
 export async function sweepUploads(context: Context) {
-  for (const url of await deleteUnattached(context.db, windowStart(context)))
-    await removeFile(context.filesDir, url);
+  const urls = await context.database.runLong((db) => deleteUnattached(db, windowStart(context)));
+  for (const url of urls) await removeFile(context.filesDir, url);
 }

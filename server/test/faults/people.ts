@@ -3,6 +3,7 @@ import { setTimeout as pause } from 'node:timers/promises';
 import sharp from 'sharp';
 import { expect } from 'vitest';
 import { daysAgo } from '../members/demoServer';
+import { pdfOf } from '../platform/files';
 
 // What members and agents do in the fault run. Every answer that the server gives them goes in the ledger.
 
@@ -45,8 +46,8 @@ export const persistent = (client, ledger) => ({
   call: (route, body?, ...allowed) => insist(ledger, () => client.call(route, body), allowed),
   async upload(dice) {
     const create = { width: dice.between(50, 400), height: 90, channels: 3, background: 'teal' };
-    const pdf = dice.chance(0.7) && `%PDF-1.4\n${randomUUID().repeat(dice.between(1, 4000))}\n%%EOF`;
-    const bytes = pdf ? Buffer.from(pdf) : await sharp({ create }).jpeg().toBuffer();
+    const pdf = dice.chance(0.7) && pdfOf(randomUUID().repeat(dice.between(1, 4000)));
+    const bytes = pdf || (await sharp({ create }).jpeg().toBuffer());
     const { url } = await insist(ledger, () => client.upload(bytes), []);
     ledger.files.set(url, { client, ...(pdf ? { bytes } : { width: create.width }) });
     return url;

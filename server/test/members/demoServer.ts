@@ -5,6 +5,7 @@ import { signIn } from '../../src/cli/signIn';
 import { DEMO_LOGINS, DEMO_PASSWORD } from '../../src/demo/logins';
 import { seedDemo } from '../../src/demo/seed';
 import { makeStorage } from '../access/install';
+import { pdfOf } from '../platform/files';
 import { buildApp } from '../../src/app';
 import { readConfig } from '../../src/platform/config';
 import { openContext } from '../../src/services/context';
@@ -30,7 +31,7 @@ export function clientOf(url, token?) {
     const answersJson = response.headers.get('content-type')?.includes('json');
     return { status: response.status, bytes, body: answersJson ? JSON.parse(bytes.toString()) : null };
   }
-  function upload(bytes = Buffer.from(`%PDF-1.4\n% ${randomUUID()}\n%%EOF`)) {
+  function upload(bytes = pdfOf()) {
     const form = new FormData();
     form.append('file', new Blob([bytes]), 'recibo.pdf');
     return call('POST /uploads', form);

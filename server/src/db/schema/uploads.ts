@@ -11,6 +11,8 @@ export const uploads = pgTable(
     sha256: text().notNull(),
     size: integer().notNull(),
     createdAt: instant().notNull(),
+    /** Of the file on disk. Files stored by version 0.1 have none. */
+    storedSha256: text(),
   },
   (table) => [
     index('uploads_uploader').on(table.uploader, table.createdAt),

@@ -24,6 +24,20 @@ export const imageTooLong = (pixels: number) =>
     `A side of the image is over ${pixels} pixels. Crop it, or send it in parts.`,
   )();
 
+export const tooComplex = refusal(
+  413,
+  'file_too_complex',
+  'O arquivo é pesado demais para abrir. Envie uma foto do documento.',
+  'The file takes too much to open. Send a photo of the document.',
+);
+
+export const fileLost = refusal(
+  404,
+  'file_lost',
+  'Este arquivo não está mais no servidor. Fale com o atendimento.',
+  'This file is no longer on the server. Contact support.',
+);
+
 export const quotaUsedUp = refusal(
   413,
   'upload_quota',

@@ -2,12 +2,16 @@ import { createAdapter } from '@socket.io/postgres-adapter';
 import type { Pool, PoolClient } from 'pg';
 import type { Server } from 'socket.io';
 import { createBackground } from '../background';
+import { keepTalking } from '../heartbeat';
 
 type RelayEvents = {
   onError: (error: unknown) => void;
   /** The relay listens again after a cut, and has missed what was sent meanwhile. */
   onGap: () => void;
 };
+
+/** PostgreSQL takes less than 8000 bytes, and the adapter's own threshold lets 8000 through. */
+const MAX_NOTIFY_BYTES = 7999;
 
 const never = () => new Promise<never>(() => undefined);
 
@@ -24,6 +28,7 @@ export async function openRelay(io: Pick<Server, 'adapter' | 'sockets'>, pool: P
 
   async function borrow() {
     const client = await pool.connect();
+    keepTalking(client);
     const { release } = client;
     // Always destroyed: a connection that listens is of no use to the next borrower.
     client.release = () => {
@@ -47,7 +52,12 @@ export async function openRelay(io: Pick<Server, 'adapter' | 'sockets'>, pool: P
     return result;
   }
 
-  io.adapter(createAdapter({ connect, query } as Pool, { errorHandler: events.onError }));
+  io.adapter(
+    createAdapter({ connect, query } as Pool, {
+      errorHandler: events.onError,
+      payloadThreshold: MAX_NOTIFY_BYTES,
+    }),
+  );
   await isListening;
   onListening = events.onGap;
 

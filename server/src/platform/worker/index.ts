@@ -19,8 +19,6 @@ type Limits = {
 type Task = (input: never, report: (news: unknown) => void) => unknown;
 type NewsOf<Run extends Task> = Parameters<Run>[1] extends (news: infer News) => void ? News : never;
 
-const MOST_JOBS_PER_CALLER = 200;
-
 /** A job passed a limit, and its process was ended. A decoder that crashes counts as out of memory. */
 export class OverLimit extends Error {
   constructor(readonly code: 'time' | 'memory') {
@@ -61,7 +59,7 @@ export function defineWorker<Tasks extends Record<keyof Tasks, Task>>(
   source: `${string}.worker`,
   limits: Limits,
 ) {
-  const inCallersTurn = createTurns({ atOnce: 1, mostInLine: MOST_JOBS_PER_CALLER });
+  const inCallersTurn = createTurns({ atOnce: 1 });
   const inFreeProcess = pLimit(limits.processes ?? 1);
   let pool: Tinypool | undefined;
 
