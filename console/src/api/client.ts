@@ -7,6 +7,7 @@ import { currentToken, expireSession } from '@/stores/session';
 
 export const TIMEOUT_MS = 15_000;
 export const FILE_TIMEOUT_MS = 120_000;
+const ACTION_TRIES = 2;
 const BEARER = 'Bearer ';
 
 /** Any failed call. `message` is fit to show, and `status` is null when no answer came. */
@@ -57,6 +58,26 @@ export const get = async <Body>(path: string, params?: object) =>
   (await staffApi.get<Body>(path, { params })).data;
 
 export const post = async <Body>(path: string, body?: object) => (await staffApi.post<Body>(path, body)).data;
+
+/** A gateway's error does not say whether the server acted. */
+const isUnanswered = (error: unknown) => error instanceof CallFailure && (error.status ?? 502) >= 502;
+
+let lastAction = { call: '', id: '' };
+
+/** The same action goes under the same id, so asking again after a lost reply learns that it was saved. */
+export async function postOnce<Body>(path: string, body: object) {
+  const call = JSON.stringify([path, body]);
+  if (call !== lastAction.call) lastAction = { call, id: crypto.randomUUID() };
+  const action = { ...body, id: lastAction.id };
+  for (let tries = 0; tries < ACTION_TRIES; tries++) {
+    try {
+      return await post<Body>(path, action);
+    } catch (error) {
+      if (!isUnanswered(error)) throw error;
+    }
+  }
+  throw new CallFailure(null, { code: 'in_doubt', message: COMMON_WORDS.inDoubt });
+}
 
 export const getFile = async (path: string) =>
   (await staffApi.get<Blob>(path, { responseType: 'blob', timeout: FILE_TIMEOUT_MS })).data;

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { Navigate, Outlet, ScrollRestoration } from 'react-router';
 import { ConnectionBanner } from '@/components/app/ConnectionBanner';
 import { Sidebar } from '@/components/app/Sidebar';
-import { useAccount } from '@/hooks/session';
+import { useAccount, useIsAdmin } from '@/hooks/session';
 import { COMMON_WORDS } from '@/locales/common';
 import { startLiveUpdates } from '@/services/liveUpdates';
 import { useSession } from '@/stores/session';
@@ -36,4 +36,4 @@ export function Frame() {
   );
 }
 
-export const AdminOnly = () => (useAccount()?.role === 'admin' ? <Outlet /> : <Navigate to="/" replace />);
+export const AdminOnly = () => (useIsAdmin() ? <Outlet /> : <Navigate to="/" replace />);

@@ -8,6 +8,7 @@ import { createSession, revokeSession } from '@/api/session';
 import { useSession } from '@/stores/session';
 
 export const useAccount = () => useSession(({ grant }) => grant?.account);
+export const useIsAdmin = () => useAccount()?.role === 'admin';
 
 export function signOut() {
   // The browser forgets the token even when the server cannot be told.
