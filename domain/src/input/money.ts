@@ -32,3 +32,16 @@ export function formatAmount(centavos: number) {
 
 export const formatMoney = (centavos: number) => `R$\u00a0${formatAmount(centavos)}`;
 export const formatReais = (reais: number) => formatMoney(toCentavos(reais));
+
+export const sumOf = (amounts: number[]) => amounts.reduce((sum, amount) => sum + amount, 0);
+
+/** Whole centavos in proportion to the weights, which add up to exactly `centavos`. */
+export function apportion(centavos: number, weights: number[]) {
+  let [left, weightLeft] = [centavos, sumOf(weights)];
+  return weights.map((weight) => {
+    const share = weight && Math.round((left * weight) / weightLeft);
+    left -= share;
+    weightLeft -= weight;
+    return share;
+  });
+}

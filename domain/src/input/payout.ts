@@ -6,6 +6,9 @@ import { parser } from './pasted';
 export const PIX_KEY_TYPES = ['cpf', 'cnpj', 'phone', 'email', 'random'] as const;
 export type PixKeyType = (typeof PIX_KEY_TYPES)[number];
 
+export const ACCOUNT_TYPES = ['checking', 'savings'] as const;
+export type AccountType = (typeof ACCOUNT_TYPES)[number];
+
 function keyOfKind(kind: string, typed: string) {
   const key = getPixKeyInfo(typed);
   return key?.type === kind ? key.value : null;

@@ -26,8 +26,10 @@ export function everydayName(item: { procedureCode: string; name: string }, lang
   return name && name.toLowerCase() !== item.name.toLowerCase() ? name : null;
 }
 
-/** Whether the procedure is done, and billed, tooth by tooth. */
-export const takesTooth = (code: string) => procedureOf(code)?.family.takesTooth ?? false;
+const PERIAPICAL_X_RAY = '81000421';
+
+/** Whether the procedure is done, and billed, tooth by tooth. Among X-rays, only one is. */
+export const takesTooth = (code: string) => procedureOf(code)?.family.takesTooth ?? code === PERIAPICAL_X_RAY;
 
 // prettier-ignore
 const COMMON_CODES = ['81000030', '84000198', '85100196', '81000421', '81000405', '85300047', '82000875', '86000357'];

@@ -5,9 +5,24 @@ import type { Coverage, Usage } from '../wire/coverage';
 /** All that decides what one beneficiary may still use. */
 export type Benefits = {
   coverageStart: PlainDate | null;
+  coverageEnd?: PlainDate;
   capBRL: number | null;
   usage: Usage[];
 };
+
+/** The last day on which care is covered. */
+export const coverageEndOf = ({
+  validUntil,
+  endedOn,
+}: {
+  validUntil: PlainDate;
+  endedOn?: PlainDate | null;
+}) => (endedOn && endedOn < validUntil ? endedOn : validUntil);
+
+export type ProcedureTerms = Pick<
+  Coverage,
+  'procedureCode' | 'name' | 'waitingDays' | 'yearlyLimit' | 'referenceValueBRL'
+>;
 
 /** The first and last day of the plan year that holds `date`; the calendar year where no start is known. */
 export function planYear(coverageStart: PlainDate | null, date: PlainDate) {
@@ -39,7 +54,11 @@ export type ProcedureStanding = {
   timesLeft: number | null;
 };
 
-export function procedureStanding(item: Coverage, benefits: Benefits, date: PlainDate): ProcedureStanding {
+export function procedureStanding(
+  item: ProcedureTerms,
+  benefits: Benefits,
+  date: PlainDate,
+): ProcedureStanding {
   const waitEnds = benefits.coverageStart && addDays(benefits.coverageStart, item.waitingDays);
   const timesUsed = usageInYear(benefits, date)
     .flatMap((use) => use.procedureCodes)

@@ -1,57 +1,156 @@
 import type { PlainDate } from '../input/dates';
-import { toCentavos } from '../input/money';
-import type { Coverage } from '../wire/coverage';
-import { capLeft, procedureStanding, type Benefits } from './benefits';
-
-export type EstimateLimit = 'amount' | 'reference' | 'cap';
+import { apportion, sumOf, toCentavos } from '../input/money';
+import { capLeft, procedureStanding, type Benefits, type ProcedureTerms } from './benefits';
+import type { Cause } from './causes';
+import type { Line } from './lines';
+import type { RequestType } from './requestStatus';
+import {
+  careOf,
+  foreseenBy,
+  isSameCare,
+  matchingPriorId,
+  refundedCare,
+  toothOf,
+  type Visit,
+} from './sameCare';
 
 export type EstimateWarning =
   | { kind: 'waiting'; procedure: string; availableFrom: PlainDate }
   | { kind: 'yearly_limit'; procedure: string; timesUsed: number; yearlyLimit: number };
 
+export type EstimatedLine = Line & {
+  name: string;
+  referenceCentavos: number | null;
+  /** The most that the plan gives this line, whatever was asked. Null, as `centavos`, is "to be assessed". */
+  ceilingCentavos: number | null;
+  centavos: number | null;
+  cause: Cause;
+};
+
 export type Estimate = {
-  /** Null is "to be assessed": a procedure has no reference value. */
-  figure: { centavos: number; limitedBy: EstimateLimit } | null;
+  /** The lines' sum. Null is "to be assessed": a line has no reference value. */
+  figure: { centavos: number; limitedBy: Cause } | null;
+  lines: EstimatedLine[];
   referenceCentavos: number | null;
   capLeftCentavos: number | null;
-  /** They warn the member and flag the agent, and block nothing. */
+  /** The prior request that a refund is, or will be, linked to. */
+  priorRequestId: string | null;
+  /** The days and counts behind the causes `waiting` and `yearly_limit`. */
   warnings: EstimateWarning[];
 };
 
-/** `date` is a refund's service date, and today for a prior request. */
-type Claim = { procedureCodes: string[]; amountBRL: number; date: PlainDate };
+export type Claim = Visit & {
+  type: RequestType;
+  amountBRL: number;
+  /** What requests for other people have left of a receipt that they share. */
+  receiptLeftCentavos?: number | null;
+};
 
-function referenceTotal(items: (Coverage | undefined)[]) {
-  let total = 0;
-  for (const item of items) {
-    if (item?.referenceValueBRL == null) return null;
-    total += toCentavos(item.referenceValueBRL);
-  }
-  return total;
+function coverFault({ coverageStart, coverageEnd }: Benefits, date: PlainDate) {
+  if (coverageStart && date < coverageStart) return 'before_cover';
+  return coverageEnd && date > coverageEnd ? 'after_cover' : null;
 }
 
-function warningsFor(item: Coverage, claim: Claim, benefits: Benefits) {
-  const { availableFrom, timesUsed } = procedureStanding(item, benefits, claim.date);
-  const { name: procedure, yearlyLimit } = item;
-  const timesAsked = claim.procedureCodes.filter((code) => code === item.procedureCode).length;
-  const warnings: EstimateWarning[] = [];
-  if (availableFrom) warnings.push({ kind: 'waiting', procedure, availableFrom });
-  if (yearlyLimit !== null && timesUsed + timesAsked > yearlyLimit) {
-    warnings.push({ kind: 'yearly_limit', procedure, timesUsed, yearlyLimit });
-  }
-  return warnings;
+/** What was approved before for each line's care: by refunds, and by paid and unpaid prior requests. */
+function approvedBefore(claim: Claim, { usage }: Benefits) {
+  const refunded = refundedCare(claim, usage);
+  // To another prior request, one that has its refund counts through that refund.
+  const priors = usage
+    .filter(({ prior }) => prior && !(claim.type === 'prior' && prior.usedOn))
+    .map((use) => ({ isPaid: use.prior?.isPaid, foreseen: foreseenBy(use, claim) }));
+  return (at: number) => ({
+    refunded: toCentavos(refunded[at]?.approvedBRL ?? 0),
+    promised: priors.flatMap(({ foreseen }) => foreseen[at]?.approvedBRL ?? []).map(toCentavos),
+    isPriorPaid: priors.some(({ isPaid, foreseen }) => isPaid && foreseen[at]),
+  });
 }
 
-/** What should come back: the least of the amount paid, the reference values and what is left of the cap. */
-export function estimate(claim: Claim, coverage: Coverage[], benefits: Benefits): Estimate {
-  const items = claim.procedureCodes.map((code) => coverage.find((item) => item.procedureCode === code));
-  const referenceCentavos = referenceTotal(items);
+type Ceiling = [centavos: number | null, cause: Cause];
+
+function valueLeft(
+  type: RequestType,
+  reference: number | null,
+  refunded: number,
+  promised: number[],
+): Ceiling {
+  const isPromised = type === 'refund' && promised.length > 0;
+  const value = isPromised
+    ? Math.min(sumOf(promised), Math.max(reference ?? Infinity, ...promised))
+    : reference;
+  if (value === null) return [null, 'unassessed'];
+  const taken = refunded + (isPromised ? 0 : sumOf(promised));
+  return taken ? [Math.max(0, value - taken), 'same_care'] : [value, isPromised ? 'prior' : 'reference'];
+}
+
+function ceilingsOf(claim: Claim, terms: ProcedureTerms[], benefits: Benefits) {
+  const before = approvedBefore(claim, benefits);
+  const asked = careOf(claim);
+  const newCodes: string[] = [];
+  const warnings = new Map<string, EstimateWarning>();
+
+  const lines = asked.map((care, at) => {
+    const { procedureCode, tooth } = care;
+    const item = terms.find((listed) => listed.procedureCode === procedureCode);
+    const { name = procedureCode, yearlyLimit = null, referenceValueBRL = null } = item ?? {};
+    const { availableFrom, timesUsed = 0 } = item ? procedureStanding(item, benefits, claim.date) : {};
+    const referenceCentavos = referenceValueBRL === null ? null : toCentavos(referenceValueBRL);
+    const { refunded, promised, isPriorPaid } = before(at);
+    const warn = (warning: EstimateWarning) => warnings.set(procedureCode, warning) && warning.kind;
+
+    function exclusion() {
+      const fault = coverFault(benefits, claim.date);
+      if (fault) return fault;
+      if (availableFrom) return warn({ kind: 'waiting', procedure: name, availableFrom });
+      // What the plan counts by the year, such as bite-wing X-rays, may be done several times in one visit.
+      const isCounted = yearlyLimit !== null && !toothOf(care);
+      if (!isCounted && asked.slice(0, at).some((other) => isSameCare(care, other))) return 'same_care';
+      if (refunded) return null;
+      newCodes.push(procedureCode);
+      const times = timesUsed + newCodes.filter((code) => code === procedureCode).length;
+      if (yearlyLimit === null || times <= yearlyLimit) return null;
+      return warn({ kind: 'yearly_limit', procedure: name, timesUsed, yearlyLimit });
+    }
+
+    const excluded = isPriorPaid && claim.type === 'refund' ? 'prior_paid' : exclusion();
+    const [ceilingCentavos, cause]: Ceiling = excluded
+      ? [0, excluded]
+      : valueLeft(claim.type, referenceCentavos, refunded, promised);
+    return { procedureCode, tooth, name, referenceCentavos, ceilingCentavos, cause };
+  });
+  return { lines, warnings: [...warnings.values()] };
+}
+
+const totalOf = (amounts: (number | null)[]) =>
+  amounts.every((each) => each !== null) ? sumOf(amounts) : null;
+
+/** What should come back: each line's ceiling, all cut in proportion to the amount asked, the cap and the receipt. */
+export function estimate(claim: Claim, terms: ProcedureTerms[], benefits: Benefits): Estimate {
+  const { lines: ceilings, warnings } = ceilingsOf(claim, terms, benefits);
+  const weights = ceilings.map((line) => line.ceilingCentavos ?? 0);
   const capLeftCentavos = capLeft(benefits, claim.date);
-  const warnings = [...new Set(items)].flatMap((item) => (item ? warningsFor(item, claim, benefits) : []));
-  if (referenceCentavos === null) return { figure: null, referenceCentavos, capLeftCentavos, warnings };
+  const limits: { centavos: number; cause: Cause | null }[] = [
+    { centavos: toCentavos(claim.amountBRL), cause: 'amount' },
+    { centavos: sumOf(weights), cause: null },
+    { centavos: capLeftCentavos ?? Infinity, cause: 'cap' },
+    { centavos: claim.receiptLeftCentavos ?? Infinity, cause: 'receipt' },
+  ];
+  const least = limits.reduce((lowest, limit) => (limit.centavos < lowest.centavos ? limit : lowest));
+  const shares = apportion(least.centavos, weights);
+  const lines = ceilings.map((line, at) => ({
+    ...line,
+    centavos: line.ceilingCentavos && (shares[at] ?? 0),
+    cause: (line.ceilingCentavos && least.cause) || line.cause,
+  }));
 
-  const amount = toCentavos(claim.amountBRL);
-  const centavos = Math.min(amount, referenceCentavos, capLeftCentavos ?? Infinity);
-  const limitedBy = centavos === amount ? 'amount' : centavos === referenceCentavos ? 'reference' : 'cap';
-  return { figure: { centavos, limitedBy }, referenceCentavos, capLeftCentavos, warnings };
+  const centavos = totalOf(lines.map((line) => line.centavos));
+  const limitedBy = least.cause ?? lines.find(({ cause }) => cause !== 'reference')?.cause ?? 'reference';
+  return {
+    figure: centavos === null ? null : { centavos, limitedBy },
+    lines,
+    referenceCentavos: totalOf(lines.map((line) => line.referenceCentavos)),
+    capLeftCentavos,
+    priorRequestId:
+      claim.type === 'refund' ? (claim.priorRequestId ?? matchingPriorId(claim, benefits.usage)) : null,
+    warnings,
+  };
 }

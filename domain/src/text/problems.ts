@@ -58,6 +58,10 @@ const PROBLEMS = {
     'The plan does not reimburse one of these procedures. Remove it.',
   ],
   'attachments.required': ['Anexe ao menos um documento.', 'Attach at least one document.'],
+  'answer.required': [
+    'Anexe um documento ou escreva uma declaração.',
+    'Attach a document or write a statement.',
+  ],
   'attachments.tooMany': [
     `Anexe até ${limits.MAX_ATTACHMENTS} arquivos.`,
     `Attach up to ${limits.MAX_ATTACHMENTS} files.`,
@@ -71,6 +75,10 @@ const PROBLEMS = {
   'payout.both': [
     'Informe a chave Pix ou a conta bancária, não as duas.',
     'Enter the Pix key or the bank account, not both.',
+  ],
+  'payout.returned': [
+    'O banco já devolveu um pagamento feito com estes dados. Informe outra chave ou conta.',
+    'The bank has already returned a payment made with these details. Give another key or account.',
   ],
   'pixKey.invalid': [
     'Confira a chave Pix e o tipo de chave escolhido.',
@@ -94,6 +102,18 @@ const PROBLEMS = {
     'Only a refund can use a prior request, which must be approved, unpaid and for the same beneficiary.',
   ],
   'approved.aboveAsked': ['Aprove no máximo o valor solicitado.', 'Approve no more than the amount asked.'],
+  'approved.lines': [
+    'Informe um valor para cada linha. A soma deve ser o valor aprovado.',
+    'Give an amount for each line. They must add up to the amount approved.',
+  ],
+  'approved.priorPaid': [
+    'Este tratamento já foi pago pela prévia e não pode ser pago de novo.',
+    'This care was already paid through its prior request, and cannot be paid again.',
+  ],
+  'justification.required': [
+    'O valor passa da estimativa. Escreva a justificativa, que só a equipe vê.',
+    'The amount is above the estimate. Write a justification, which only staff see.',
+  ],
   'reason.partial': [
     'Explique ao beneficiário por que o valor é menor.',
     'Tell the member why the amount is lower.',

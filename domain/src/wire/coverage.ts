@@ -20,5 +20,12 @@ export const usage = z.object({
   date: plainDate,
   procedureCodes: z.array(z.string()),
   reimbursedBRL: z.number(),
+  providerCro: z.string().optional(),
+  /** The care that this request was the first for, with all that later ones added to it. */
+  lines: z
+    .array(z.object({ procedureCode: z.string(), tooth: z.number().nullable(), approvedBRL: z.number() }))
+    .optional(),
+  /** An approved prior request spends nothing until it is paid. `usedOn` is its refund's service date. */
+  prior: z.object({ id: z.string(), isPaid: z.boolean(), usedOn: plainDate.nullable() }).optional(),
 });
 export type Usage = z.infer<typeof usage>;

@@ -56,11 +56,13 @@ export const email = parsed(parseEmail, 'email.invalid');
 export const phone = parsed(parsePhone, 'phone.invalid');
 export const date = parsed(parseDate, 'date.invalid');
 
-export const amountBRL = z
+const reais = z
   .number(problem('amount.invalid'))
-  .positive(problem('amount.positive'))
   .max(MAX_AMOUNT_BRL, problem('amount.tooHigh'))
   .refine(isWholeCentavos, problem('amount.invalid'));
+
+export const amountBRL = reais.positive(problem('amount.positive'));
+export const amountOrNothingBRL = reais.nonnegative(problem('amount.invalid'));
 
 /** An amount as a form holds it, such as `R$ 1.850,00`. */
 export const typedAmountBRL = parsed(parseMoney, 'amount.invalid').transform(toReais).pipe(amountBRL);

@@ -87,6 +87,8 @@ export function readConfig(variables: Env, mode: Mode) {
     mailFrom: given.MAIL_FROM,
     insurer,
     requestDeadlineDays: given.REQUEST_DEADLINE_DAYS,
+    reanalysisDeadlineDays: given.REANALYSIS_DEADLINE_DAYS,
+    agentLimitCentavos: given.AGENT_LIMIT_BRL,
     uploadQuotaBytes: given.UPLOAD_QUOTA_MB * 1024 * 1024,
     requestsPerMinute: given.RATE_LIMIT_PER_MINUTE,
     loginFailuresPerAddress: given.LOGIN_FAILURES_PER_ADDRESS,

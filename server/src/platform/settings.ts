@@ -1,5 +1,6 @@
 import { parseEmail } from '@dental/domain/input/identifiers';
 import { digitsOf } from '@dental/domain/input/display';
+import { parseMoney } from '@dental/domain/input/money';
 import { z } from 'zod';
 import { isNetwork } from './addresses';
 
@@ -76,6 +77,12 @@ export const settings = z.object({
   OMBUDSMAN_EMAIL: matching('an e-mail address', parseEmail).optional(),
 
   REQUEST_DEADLINE_DAYS: whole(1, 365).default(30),
+  REANALYSIS_DEADLINE_DAYS: whole(1, 60).default(7),
+  AGENT_LIMIT_BRL: z
+    .string()
+    .default('2000')
+    .transform(parseMoney)
+    .pipe(z.int32('an amount in reais, such as 2000')),
   UPLOAD_QUOTA_MB: z.coerce.number({ error: 'a number above 0' }).positive().default(500),
   RATE_LIMIT_PER_MINUTE: whole(0, 1e9).default(1200),
   LOGIN_FAILURES_PER_ADDRESS: whole(1, 1e9).default(300),

@@ -1,13 +1,10 @@
 import { idParams, pageOf } from '@dental/domain/wire/common';
 import { coverage, usage } from '@dental/domain/wire/coverage';
-import { listCoverage, listUsage } from '../db/coverage';
-import { findMemberFile } from '../db/members';
-import { wholePage } from '../db/paging';
 import type { Routes } from './http/api';
 import { viewerOf } from './http/guard';
-import { found } from '../platform/refusal';
+import { coveragePage, usagePage } from '../services/coverage';
 
-export const coverageRoutes: Routes = (api, { db }) => {
+export const coverageRoutes: Routes = (api, context) => {
   api.get(
     '/members/:id/coverage',
     {
@@ -17,10 +14,7 @@ export const coverageRoutes: Routes = (api, { db }) => {
         response: { 200: pageOf(coverage) },
       },
     },
-    async (request) => {
-      const { plan } = found(await findMemberFile(db, viewerOf(request), request.params.id));
-      return wholePage(await listCoverage(db, plan.id));
-    },
+    (request) => coveragePage(context, viewerOf(request), request.params.id),
   );
 
   api.get(
@@ -32,9 +26,6 @@ export const coverageRoutes: Routes = (api, { db }) => {
         response: { 200: pageOf(usage) },
       },
     },
-    async (request) => {
-      const { member } = found(await findMemberFile(db, viewerOf(request), request.params.id));
-      return wholePage(await listUsage(db, member.id));
-    },
+    (request) => usagePage(context, viewerOf(request), request.params.id),
   );
 };

@@ -1,5 +1,6 @@
 import type { Routes } from './http/api';
 import { changeRoutes } from './changes';
+import { batchRoutes } from './batches';
 import { chatRoutes } from './chat';
 import { coverageRoutes } from './coverage';
 import { glossaryRoutes } from './glossary';
@@ -28,6 +29,7 @@ export const ROUTES: Routes[] = [
   notificationRoutes,
   requestRoutes,
   staffRequestRoutes,
+  batchRoutes,
   treatmentRoutes,
   uploadRoutes,
   staffAccessRoutes,

@@ -1,19 +1,19 @@
 import { MEDIA_TYPES } from '@dental/domain/rules/attachments';
 import { idParams, pageOf, pageQuery, uuidParams } from '@dental/domain/wire/common';
-import { documentRound, newRequest, reimbursementRequest } from '@dental/domain/wire/requests';
-import { findMemberFile } from '../db/members';
-import { findRequest, listRequests, toRequest } from '../db/requests/read';
+import { knownPayouts, payoutChange } from '@dental/domain/wire/payout';
+import { documentRound, newReanalysis, newRequest, reimbursementRequest } from '@dental/domain/wire/requests';
 import type { Routes } from './http/api';
 import { languageFor } from './http/failures';
 import { asDownload } from './http/files';
 import { viewerOf } from './http/guard';
-import { found } from '../platform/refusal';
-import { addDocuments, cancelRequest, refuseIfAnswered } from '../services/requests/answering';
+import { addDocuments, cancelRequest, changePayout, refuseIfAnswered } from '../services/requests/answering';
 import { fileRequest, refuseIfFiled } from '../services/requests/filing';
 import { printRequest } from '../services/requests/printout';
+import { readKnownPayouts, readRequest, requestPage } from '../services/requests/reading';
+import { askReanalysis } from '../services/requests/reanalysis';
 
 export const requestRoutes: Routes = (api, context) => {
-  const { db } = context;
+  const newOrResent = { 200: reimbursementRequest, 201: reimbursementRequest };
   const oneRequest = { params: uuidParams, response: { 200: reimbursementRequest } };
 
   api.post(
@@ -23,7 +23,7 @@ export const requestRoutes: Routes = (api, context) => {
       schema: {
         summary: 'File a request. A resend of the same `id` gives 200 and the first request',
         body: newRequest,
-        response: { 200: reimbursementRequest, 201: reimbursementRequest },
+        response: newOrResent,
       },
     },
     async (request, reply) => {
@@ -47,24 +47,16 @@ export const requestRoutes: Routes = (api, context) => {
         response: { 200: pageOf(reimbursementRequest) },
       },
     },
-    async (request) => {
-      const viewer = viewerOf(request);
-      const page = await listRequests(db, viewer, request.params.id, request.query.cursor);
-      // Only an empty page leaves open whether the viewer may see this member.
-      if (!page.items.length && request.params.id !== viewer)
-        found(await findMemberFile(db, viewer, request.params.id));
-      return page;
-    },
+    (request) => requestPage(context, viewerOf(request), request.params.id, request.query.cursor),
   );
 
-  api.get('/requests/:id', { schema: { summary: 'A request', ...oneRequest } }, async (request) => {
-    const viewer = viewerOf(request);
-    return toRequest(found(await findRequest(db, viewer, request.params.id)), viewer);
-  });
+  api.get('/requests/:id', { schema: { summary: 'A request', ...oneRequest } }, (request) =>
+    readRequest(context, viewerOf(request), request.params.id),
+  );
 
   api.post(
     '/requests/:id/cancel',
-    { schema: { summary: 'Cancel a request that is still `submitted`', ...oneRequest } },
+    { schema: { summary: 'Cancel a request that is still `submitted`. Its filer only', ...oneRequest } },
     (request) => cancelRequest(context, viewerOf(request), request.params.id),
   );
 
@@ -73,7 +65,7 @@ export const requestRoutes: Routes = (api, context) => {
     {
       attachValidation: true,
       schema: {
-        summary: 'Send the missing documents, which returns a request to review',
+        summary: 'Send the missing documents or a statement, which returns a request to review',
         body: documentRound,
         ...oneRequest,
       },
@@ -84,6 +76,45 @@ export const requestRoutes: Routes = (api, context) => {
       if ([params, body].every((named) => uuidParams.safeParse(named).success))
         await refuseIfAnswered(context, viewerOf(request), params.id, body.id);
       throw validationError;
+    },
+  );
+
+  api.post(
+    '/requests/:id/payout',
+    {
+      schema: {
+        summary: 'Change where a request is paid, until it is in a batch. Its filer only',
+        body: payoutChange,
+        ...oneRequest,
+      },
+    },
+    (request) => changePayout(context, viewerOf(request), request.params.id, request.body),
+  );
+
+  api.get(
+    '/payouts',
+    {
+      schema: {
+        summary: "The caller's payout data that last worked, and those that the bank returned",
+        response: { 200: knownPayouts },
+      },
+    },
+    (request) => readKnownPayouts(context, viewerOf(request)),
+  );
+
+  api.post(
+    '/requests/:id/reanalysis',
+    {
+      schema: {
+        summary: 'Contest a denial or a cut with a new request for the difference. Its filer only',
+        params: uuidParams,
+        body: newReanalysis,
+        response: newOrResent,
+      },
+    },
+    async (request, reply) => {
+      const filed = await askReanalysis(context, viewerOf(request), request.params.id, request.body);
+      return reply.status(filed.isNew ? 201 : 200).send(filed.request);
     },
   );
 

@@ -1,32 +1,38 @@
-import { pageOf, pageQuery, uuidParams } from '@dental/domain/wire/common';
+import { pageOf, uuidParams } from '@dental/domain/wire/common';
 import { reimbursementRequest } from '@dental/domain/wire/requests';
-import { batch, batchPage, decision, queueItem, queueQuery, review } from '@dental/domain/wire/staffRequests';
-import { z } from 'zod';
-import { listBatches } from '../db/requests/batches';
-import { listQueue } from '../db/requests/queue';
-import type { Routes } from './http/api';
-import { languageFor } from './http/failures';
-import { asDownload } from './http/files';
-import { staffOf } from './http/guard';
-import { createBatch, payBatch } from '../services/requests/batches';
-import { decideRequest } from '../services/requests/deciding';
+import * as wire from '@dental/domain/wire/staffRequests';
+import { correctRequest, decideRequest, referRequest, setProviderTaxId } from '../services/requests/deciding';
+import { returnPayment } from '../services/requests/payments';
+import { readQueue, startViewing, stopViewing, takeNextRequest } from '../services/requests/queue';
 import { reviewRequest } from '../services/requests/review';
-import { batchSpreadsheet } from '../services/requests/spreadsheet';
-
-const XLSX_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
-const batchParams = z.object({ number: z.coerce.number().pipe(z.int32()) });
+import type { Routes } from './http/api';
+import { staffOf } from './http/guard';
 
 export const staffRequestRoutes: Routes = (api, context) => {
+  const oneRequest = { params: uuidParams, response: { 200: reimbursementRequest } };
+
   api.get(
     '/staff/requests',
     {
       schema: {
         summary: 'The queue, earliest due date first',
-        querystring: queueQuery,
-        response: { 200: pageOf(queueItem) },
+        querystring: wire.queueQuery,
+        response: { 200: pageOf(wire.queueItem) },
       },
     },
-    (request) => listQueue(context.db, request.query),
+    (request) => readQueue(context, staffOf(request), request.query),
+  );
+
+  api.post(
+    '/staff/requests/next',
+    {
+      schema: {
+        summary: 'Take the next request of a search that no colleague has open',
+        body: wire.nextQuery,
+        response: { 200: wire.nextRequest },
+      },
+    },
+    (request) => takeNextRequest(context, staffOf(request), request.body),
   );
 
   api.get(
@@ -35,58 +41,71 @@ export const staffRequestRoutes: Routes = (api, context) => {
       schema: {
         summary: 'A request with its member, estimate and flags',
         params: uuidParams,
-        response: { 200: review },
+        response: { 200: wire.review },
       },
     },
     (request) => reviewRequest(context, staffOf(request), request.params.id),
   );
 
-  api.post(
-    '/staff/requests/:id/status',
+  api.put(
+    '/staff/requests/:id/viewing',
     {
       schema: {
-        summary: "Move a request's status",
+        summary: 'Show colleagues for a while that the caller has a request open',
         params: uuidParams,
-        body: decision,
-        response: { 200: reimbursementRequest },
       },
     },
+    async (request, reply) =>
+      reply.status(204).send(await startViewing(context, staffOf(request), request.params.id)),
+  );
+
+  api.delete(
+    '/staff/requests/:id/viewing',
+    { schema: { summary: 'Show colleagues that the caller has left a request', params: uuidParams } },
+    async (request, reply) =>
+      reply.status(204).send(await stopViewing(context, staffOf(request), request.params.id)),
+  );
+
+  api.post(
+    '/staff/requests/:id/status',
+    { schema: { summary: "Move a request's status", body: wire.decision, ...oneRequest } },
     (request) => decideRequest(context, staffOf(request), request.params.id, request.body),
   );
 
-  api.get(
-    '/staff/batches',
+  api.post(
+    '/staff/requests/:id/correction',
     {
+      config: { access: 'admin' },
       schema: {
-        summary: 'Payment batches, newest first',
-        querystring: pageQuery,
-        response: { 200: batchPage },
+        summary: 'Correct an approved amount that is in no batch',
+        body: wire.correction,
+        ...oneRequest,
       },
     },
-    (request) => listBatches(context.db, request.query.cursor),
+    (request) => correctRequest(context, staffOf(request), request.params.id, request.body),
   );
 
   api.post(
-    '/staff/batches',
-    { schema: { summary: 'Gather approved refunds into the next batch', response: { 201: batch } } },
-    async (request, reply) => reply.status(201).send(await createBatch(context, staffOf(request))),
-  );
-
-  api.get(
-    '/staff/batches/:number/spreadsheet',
-    { schema: { summary: "A batch's payments as an xlsx file", params: batchParams } },
-    async (request, reply) => {
-      const { number } = request.params;
-      const bytes = await batchSpreadsheet(context, staffOf(request), number, languageFor(request));
-      return asDownload(reply, `lote-${number}.xlsx`, XLSX_TYPE).send(bytes);
-    },
-  );
-
-  api.post(
-    '/staff/batches/:number/paid',
+    '/staff/requests/:id/returned',
     {
-      schema: { summary: 'Mark a batch and its refunds paid', params: batchParams, response: { 200: batch } },
+      schema: {
+        summary: 'Record that the bank did not pay a request',
+        body: wire.paymentReturn,
+        ...oneRequest,
+      },
     },
-    (request) => payBatch(context, staffOf(request), request.params.number),
+    (request) => returnPayment(context, staffOf(request), request.params.id, request.body),
+  );
+
+  api.post(
+    '/staff/requests/:id/referral',
+    { schema: { summary: 'Hand a request to the administrators', body: wire.referral, ...oneRequest } },
+    (request) => referRequest(context, staffOf(request), request.params.id, request.body.note),
+  );
+
+  api.post(
+    '/staff/requests/:id/provider',
+    { schema: { summary: "Fill in the dentist's CPF or CNPJ", body: wire.providerChange, ...oneRequest } },
+    (request) => setProviderTaxId(context, staffOf(request), request.params.id, request.body.providerTaxId),
   );
 };

@@ -1,5 +1,5 @@
 import { localized, type Language } from '@dental/domain/text/language';
-import { REQUEST_STATUS_NAMES } from '@dental/domain/text/requests';
+import { eventName } from '@dental/domain/text/requests';
 import { TREATMENT_STATUS_NAMES } from '@dental/domain/text/treatments';
 import type { Notification, NotificationPage } from '@dental/domain/wire/notifications';
 import type { Context } from './context';
@@ -33,7 +33,7 @@ function wordsFor(happening: Happening, language: Language) {
   switch (happening.kind) {
     case 'request':
       return {
-        title: `${words.request}: ${REQUEST_STATUS_NAMES[language][happening.status].toLowerCase()}`,
+        title: `${words.request}: ${eventName({ ...happening, kind: happening.event }, language).toLowerCase()}`,
         body: `${words.protocol} ${happening.protocol}`,
       };
     case 'treatment':

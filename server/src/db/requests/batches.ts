@@ -1,34 +1,39 @@
 import { toReais } from '@dental/domain/input/money';
-import type { Batch } from '@dental/domain/wire/staffRequests';
+import type { Batch, Payment } from '@dental/domain/wire/staffRequests';
 import { and, count, desc, eq, getTableColumns, inArray, isNull, lt, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { only, type Db } from '../database';
 import { PAGE_LIMIT, readCursor, serialKey, toPage } from '../paging';
 import { members } from '../schema/members';
-import { batches, requests } from '../schema/requests';
+import { batches, payments } from '../schema/payments';
+import { requests } from '../schema/requests';
+import { isLive, openPayments } from './payments';
 
 const MAX_BATCH_SIZE = 5000;
 
-const isWaiting = and(
-  eq(requests.status, 'approved'),
-  eq(requests.type, 'refund'),
-  isNull(requests.batchNumber),
-);
-export const inBatch = (number: number) => eq(requests.batchNumber, number);
+const isWaiting = eq(requests.paymentState, 'waiting').inlineParams();
 
-const totalBRL = sql`coalesce(sum(${requests.approvedCentavos}), 0)`.mapWith((centavos) =>
-  toReais(Number(centavos)),
-);
+const inReais = (centavos: SQL) => sql`coalesce(${centavos}, 0)`.mapWith((sum) => toReais(Number(sum)));
 
 function selectBatches(db: Db, filter: SQL | undefined): Promise<Batch[]> {
-  return db
-    .select({ ...getTableColumns(batches), count: count(), totalBRL })
+  const page = db
+    .select({ number: batches.number })
     .from(batches)
-    .innerJoin(requests, eq(requests.batchNumber, batches.number))
     .where(filter)
-    .groupBy(batches.number)
     .orderBy(desc(batches.number))
     .limit(PAGE_LIMIT);
+  return db
+    .select({
+      ...getTableColumns(batches),
+      count: sql`count(*) filter (where ${isLive})`.mapWith(Number),
+      totalBRL: inReais(sql`sum(${payments.centavos}) filter (where ${isLive})`),
+      returnedCount: sql`count(*) filter (where ${eq(payments.state, 'returned')})`.mapWith(Number),
+    })
+    .from(batches)
+    .innerJoin(payments, eq(payments.batchNumber, batches.number))
+    .where(inArray(batches.number, page))
+    .groupBy(batches.number)
+    .orderBy(desc(batches.number));
 }
 
 export const findBatch = async (db: Db, number: number) =>
@@ -37,6 +42,7 @@ export const findBatch = async (db: Db, number: number) =>
 export async function listBatches(db: Db, cursor: string | undefined) {
   const before = readCursor(cursor, serialKey.max(2 ** 31 - 1));
   const rows = await selectBatches(db, before === undefined ? undefined : lt(batches.number, before));
+  const totalBRL = inReais(sql`sum(${requests.approvedCentavos})`);
   const waiting = only(await db.select({ count: count(), totalBRL }).from(requests).where(isWaiting));
   return {
     ...toPage(
@@ -48,7 +54,19 @@ export async function listBatches(db: Db, cursor: string | undefined) {
   };
 }
 
-/** Opens the next batch and puts the longest-waiting refunds in it. Numbers have no gaps, as accounts expect. */
+/** Entering and leaving a batch is no event in a request's history. Gives whose screens show the difference. */
+async function setPaymentState(tx: Db, which: SQL | undefined, paymentState: 'batched' | 'waiting') {
+  const { id, memberId, filedBy, holderId } = requests;
+  const rows = await tx
+    .update(requests)
+    .set({ paymentState })
+    .where(which)
+    .returning({ id, memberId, filedBy, holderId });
+  const readers = rows.flatMap((row) => [row.memberId, row.filedBy, row.holderId ?? row.memberId]);
+  return { ids: rows.map((row) => row.id), readers: [...new Set(readers)] };
+}
+
+/** Opens the next batch with the longest-waiting payments. Numbers have no gaps, as accounts expect. */
 export async function gatherBatch(tx: Db, createdAt: string) {
   await tx.execute(sql`lock table ${batches} in share row exclusive mode`);
   const next = sql`(select coalesce(max(number), 0) + 1 from batches)`;
@@ -60,39 +78,51 @@ export async function gatherBatch(tx: Db, createdAt: string) {
     .orderBy(requests.dueDate)
     .limit(MAX_BATCH_SIZE);
   // `isWaiting` again: a refund may be paid by hand while this waits for its row.
-  await tx
-    .update(requests)
-    .set({ batchNumber: number })
-    .where(and(inArray(requests.id, oldest), isWaiting));
-  return findBatch(tx, number);
+  const { ids, readers } = await setPaymentState(tx, and(inArray(requests.id, oldest), isWaiting), 'batched');
+  await openPayments(tx, ids, number, createdAt);
+  return { batch: await findBatch(tx, number), readers };
 }
 
-/** False when it is unknown or already paid. */
+export const awaitNextBatch = (tx: Db, requestId: string) =>
+  setPaymentState(tx, eq(requests.id, requestId), 'waiting');
+
+/** Gives the requests that this pays, and undefined when the batch is unknown or already paid. */
 export async function markBatchPaid(tx: Db, number: number, paidAt: string) {
   const unpaid = and(eq(batches.number, number), isNull(batches.paidAt));
-  return (await tx.update(batches).set({ paidAt }).where(unpaid).returning()).length > 0;
+  if (!(await tx.update(batches).set({ paidAt }).where(unpaid).returning()).length) return undefined;
+
+  const isDue = and(eq(payments.batchNumber, number), eq(payments.state, 'batched'));
+  // A request is locked before its payment, as by whoever leaves one out or marks it returned.
+  await tx
+    .select({ id: requests.id })
+    .from(requests)
+    .where(inArray(requests.id, tx.select({ id: payments.requestId }).from(payments).where(isDue)))
+    .for('no key update');
+  const paid = await tx
+    .update(payments)
+    .set({ state: 'paid', settledAt: paidAt })
+    .where(isDue)
+    .returning({ requestId: payments.requestId });
+  return paid.map(({ requestId }) => requestId);
 }
 
-/** The payee is whoever filed, as the payout data is theirs. Banks match legal names. */
-export function listPayments(db: Db, number: number) {
+/** Banks match legal names. */
+export function listPayments(db: Db, number: number): Promise<Payment[]> {
   const payee = alias(members, 'payee');
-  const { protocol, approvedCentavos, bank, pixKey, pixKeyType } = requests;
   return db
     .select({
-      protocol,
-      approvedCentavos,
-      bank,
-      pixKey,
-      pixKeyType,
+      ...getTableColumns(payments),
+      amountBRL: inReais(sql`${payments.centavos}`),
+      protocol: requests.protocol,
+      version: requests.version,
       beneficiary: members.name,
       payee: payee.name,
       payeeCpf: payee.cpf,
     })
-    .from(requests)
+    .from(payments)
+    .innerJoin(requests, eq(requests.id, payments.requestId))
     .innerJoin(members, eq(members.id, requests.memberId))
-    .innerJoin(payee, eq(payee.id, requests.filedBy))
-    .where(inBatch(number))
-    .orderBy(protocol);
+    .innerJoin(payee, eq(payee.id, payments.payeeId))
+    .where(eq(payments.batchNumber, number))
+    .orderBy(requests.protocol);
 }
-
-export type Payment = Awaited<ReturnType<typeof listPayments>>[number];

@@ -1,3 +1,4 @@
+import type { ProcedureTerms } from '@dental/domain/rules/benefits';
 import { and, eq, sql, type Placeholder } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { prepared, type Db } from '../database';
@@ -7,6 +8,7 @@ import { members } from '../schema/members';
 import { contracts, plans } from '../schema/plans';
 import { requests } from '../schema/requests';
 import { memberUploader } from '../uploads';
+import { USE_COLUMNS } from '../usage';
 import { holderOf, seenBy } from '../visibility';
 import type { RequestRow } from './read';
 
@@ -17,21 +19,35 @@ const { placeholder } = sql;
 /** A planner that can see a list's length plans the statement anew on every call. */
 const unseenList = (name: string) => sql`(select ${placeholder(name)}::text[])::text[]`;
 
-const termsStatement = prepared((db) => {
+const factsStatement = prepared((db) => {
   const filer = alias(members, 'filer');
   return db
     .select({
-      plan: { reimbursementCovered: plans.reimbursementCovered },
+      plan: {
+        name: plans.name,
+        reimbursementCovered: plans.reimbursementCovered,
+        capCentavos: plans.capCentavos,
+      },
       contract: { status: contracts.status },
+      member: {
+        validUntil: members.validUntil,
+        coverageStart: members.coverageStart,
+        endedOn: members.endedOn,
+      },
       filerName: shownName(filer),
-      reimbursableCodes: sql<string[]>`array(
-        select procedure_code from coverage
+      procedures: sql<ProcedureTerms[]>`(
+        select coalesce(json_agg(json_build_object(
+          'procedureCode', procedure_code, 'name', name, 'waitingDays', waiting_days, 'yearlyLimit', yearly_limit,
+          'referenceValueBRL', reference_centavos / 100.0
+        )), '[]')
+        from coverage
         where plan_id = ${plans.id} and active and reimbursable and procedure_code = any(${unseenList('codes')})
       )`,
       ownUrls: sql<string[]>`array(
         select (select url from uploads where url = wanted and uploader = ${placeholder('uploader')})
         from unnest(${unseenList('urls')}) wanted
       )`,
+      ...USE_COLUMNS,
     })
     .from(members)
     .innerJoin(contracts, eq(contracts.id, members.contractId))
@@ -40,18 +56,18 @@ const termsStatement = prepared((db) => {
     .where(
       and(eq(members.id, placeholder('memberId')), seenBy(placeholder('viewer'), placeholder('memberId'))),
     )
-    .prepare('filing_terms');
+    .prepare('filing_facts');
 });
 
 type Filing = { memberId: string; procedureCodes: string[]; attachmentUrls: string[] };
 
-export async function findFilingTerms(
+export async function findFilingFacts(
   db: Db,
   viewer: string,
   { memberId, procedureCodes, attachmentUrls }: Filing,
 ) {
   const uploader = memberUploader(viewer);
-  const rows = await termsStatement(db).execute({
+  const rows = await factsStatement(db).execute({
     viewer,
     uploader,
     memberId,
@@ -64,19 +80,22 @@ export async function findFilingTerms(
 // prettier-ignore
 const FILED_COLUMNS = [
   'id', 'fingerprint', 'memberId', 'filedBy', 'type', 'status', 'providerName', 'providerCro', 'providerTaxId',
-  'procedureCodes', 'teeth', 'serviceDate', 'amountCentavos', 'bank', 'pixKey', 'pixKeyType', 'attachmentUrls',
-  'priorRequestId', 'history', 'dueDate', 'createdAt',
+  'procedureCodes', 'teeth', 'lines', 'terms', 'serviceDate', 'amountCentavos', 'estimatedCentavos', 'bank', 'pixKey',
+  'pixKeyType', 'attachmentUrls', 'priorRequestId', 'history', 'dueDate', 'createdAt',
 ] as const;
 
 type FiledColumn = (typeof FILED_COLUMNS)[number];
 export type FiledRequest = Pick<RequestRow, FiledColumn>;
+
+const nextProtocol = (prefix: string | Placeholder) =>
+  sql`${prefix} || lpad(nextval('protocol_sequence')::text, 6, '0')`;
 
 const insertStatement = prepared((db) => {
   const given = Object.fromEntries(FILED_COLUMNS.map((name) => [name, placeholder(name)])) as Record<
     FiledColumn,
     Placeholder
   >;
-  const protocol = sql`${placeholder('protocolPrefix')} || lpad(nextval('protocol_sequence')::text, 6, '0')`;
+  const protocol = nextProtocol(placeholder('protocolPrefix'));
   const filed = db.$with('filed').as(
     db
       .insert(requests)
@@ -108,12 +127,37 @@ const UNDECIDED = {
   approvedCentavos: null,
   approvedOn: null,
   reason: null,
-  batchNumber: null,
+  paymentState: null,
   linkedRefundId: null,
+  reanalysisOf: null,
+  reanalyses: null,
+  staffNotes: [],
 };
 
 /** Writes the request, its attachments and its notifications at once. Undefined when its id is taken. */
 export async function insertRequest(db: Db, request: FiledRequest, protocolPrefix: string) {
   const [filed] = await insertStatement(db).execute({ ...request, protocolPrefix });
   return filed && { row: { ...request, ...UNDECIDED, protocol: filed.protocol }, readers: filed.readers };
+}
+
+/** A copy of the contested request, undecided and still without its first event. False when its id is taken. */
+export async function insertReanalysis(
+  tx: Db,
+  contested: RequestRow,
+  own: Partial<FiledRequest>,
+  protocolPrefix: string,
+) {
+  const copy = { ...contested, ...UNDECIDED, version: 0, history: [], priorRequestId: null };
+  const inserted = await tx
+    .insert(requests)
+    .values({
+      ...copy,
+      ...own,
+      status: 'draft',
+      reanalysisOf: contested.id,
+      protocol: nextProtocol(protocolPrefix),
+    })
+    .onConflictDoNothing({ target: requests.id })
+    .returning({ id: requests.id });
+  return inserted.length > 0;
 }

@@ -1,36 +1,57 @@
 import { toReais } from '@dental/domain/input/money';
-import type { ReimbursementRequest } from '@dental/domain/wire/requests';
+import { lastMove } from '@dental/domain/rules/requestActions';
+import { DECIDED_STATUSES, DROPPED_STATUSES } from '@dental/domain/rules/requestStatus';
+import type { ReimbursementRequest, RequestLine } from '@dental/domain/wire/requests';
 import { and, desc, eq, getTableColumns, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { prepared, type Db } from '../database';
 import { reaisOrNull } from '../members';
-import { END_OF_TIME, PAGE_LIMIT, readCursor, toPage } from '../paging';
-import { requests } from '../schema/requests';
+import { END_OF_TIME, instantKey, PAGE_LIMIT, readCursor, toPage } from '../paging';
+import { requests, setOf, type StoredLine } from '../schema/requests';
 import { EVERYONE, preparedInScope, requestInScope, requestListedUnder, type Scope } from '../visibility';
 
 const linkedRefundId = sql<string | null>`case when requests.type = 'prior' then (
   select refund.id from requests refund
-  where refund.prior_request_id = requests.id and refund.status not in ('denied', 'cancelled')
+  where refund.prior_request_id = requests.id and refund.status not in ${setOf(DROPPED_STATUSES)}
 ) end`;
 
-const { holderId, ...readColumns } = getTableColumns(requests);
-export const REQUEST_COLUMNS = { ...readColumns, linkedRefundId };
+const reanalyses = sql<ReimbursementRequest['reanalyses'] | null>`case
+  when requests.status in ${setOf(DECIDED_STATUSES)} then (
+    select json_agg(json_build_object(
+      'id', later.id, 'protocol', later.protocol, 'status', later.status, 'approvedBRL', later.approved_centavos / 100.0
+    ) order by later.created_at, later.protocol)
+    from requests later where later.reanalysis_of = requests.id
+  ) end`;
 
-export type RequestRow = Omit<typeof requests.$inferSelect, 'holderId'> & { linkedRefundId: string | null };
+export const REQUEST_COLUMNS = { ...getTableColumns(requests), linkedRefundId, reanalyses };
+const { fingerprint, holderId, terms, staffNotes, approvedOn, ...SHOWN_COLUMNS } = REQUEST_COLUMNS;
+
+export type RequestRow = typeof requests.$inferSelect & {
+  linkedRefundId: string | null;
+  reanalyses: ReimbursementRequest['reanalyses'] | null;
+};
+
+const toLine = (line: StoredLine): RequestLine => ({
+  ...line,
+  estimatedBRL: reaisOrNull(line.estimatedCentavos),
+  approvedBRL: reaisOrNull(line.approvedCentavos),
+});
 
 const NO_PAYOUT = { bank: null, pixKey: null, pixKeyType: null };
 
-export function toRequest(row: RequestRow, scope: Scope): ReimbursementRequest {
-  // Payout data is the filer's. A holder may see a dependent's own; nobody else sees a holder's.
-  const showsPayout = scope === EVERYONE || row.filedBy === scope || row.filedBy === row.memberId;
-  return {
-    ...row,
-    ...(showsPayout ? undefined : NO_PAYOUT),
-    amountBRL: toReais(row.amountCentavos),
-    approvedBRL: reaisOrNull(row.approvedCentavos),
-    pendingDocuments: row.history.at(-1)?.pendingDocuments ?? [],
-  };
-}
+export const toRequest = (
+  row: Pick<RequestRow, keyof typeof SHOWN_COLUMNS>,
+  scope: Scope,
+): ReimbursementRequest => ({
+  ...row,
+  ...(scope === EVERYONE || scope === row.filedBy ? undefined : NO_PAYOUT),
+  lines: row.lines.map(toLine),
+  amountBRL: toReais(row.amountCentavos),
+  estimatedBRL: reaisOrNull(row.estimatedCentavos),
+  approvedBRL: reaisOrNull(row.approvedCentavos),
+  pendingDocuments: lastMove(row)?.pendingDocuments ?? [],
+  reanalyses: row.reanalyses ?? [],
+});
 
 const { placeholder } = sql;
 
@@ -44,19 +65,23 @@ const selectRequest = preparedInScope('request', (db, _visible, visibleRequest) 
 export const findRequest = async (db: Db, scope: Scope, id: string): Promise<RequestRow | undefined> =>
   (await selectRequest(db, scope, { id }))[0];
 
-/** Read in a statement of its own, after the lock: only that sees a refund linked while it waited. */
+/**
+ * Whoever acts on any request of one beneficiary or filer takes a turn, so each sees what the last did to the cap,
+ * the prior request, the receipt and the reanalyses. The row's own lock keeps a batch away. The request is read
+ * after both, by a statement that sees what was committed while they waited.
+ */
 export async function lockRequest(tx: Db, scope: Scope, id: string) {
-  await tx
-    .select({ id: requests.id })
-    .from(requests)
-    .where(and(eq(requests.id, id), requestInScope(scope)))
-    .for('no key update');
+  const wanted = and(eq(requests.id, id), requestInScope(scope));
+  await tx.execute(sql`select pg_advisory_xact_lock(hashtext('requests of a person'), turn) from (
+    select distinct hashtext(unnest(array[member_id, filed_by])) as turn from requests where ${wanted} order by 1
+  ) turns`);
+  await tx.select({ id: requests.id }).from(requests).where(wanted).for('no key update');
   return findRequest(tx, scope, id);
 }
 
 const listStatement = prepared((db) =>
   db
-    .select(REQUEST_COLUMNS)
+    .select(SHOWN_COLUMNS)
     .from(requests)
     .where(
       and(
@@ -69,7 +94,7 @@ const listStatement = prepared((db) =>
     .prepare('member_requests'),
 );
 
-const LIST_KEY = z.tuple([z.iso.datetime(), z.guid()]);
+const LIST_KEY = z.tuple([instantKey, z.guid()]);
 const LIST_START = [END_OF_TIME, 'ffffffff-ffff-ffff-ffff-ffffffffffff'];
 
 export async function listRequests(db: Db, viewer: string, memberId: string, cursor: string | undefined) {

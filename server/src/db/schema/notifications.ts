@@ -1,4 +1,4 @@
-import type { RequestStatus } from '@dental/domain/rules/requestStatus';
+import type { EventKind, RequestStatus } from '@dental/domain/rules/requestStatus';
 import type { TreatmentStatus } from '@dental/domain/rules/treatmentStatus';
 import { bigserial, boolean, index, jsonb, pgTable, text } from 'drizzle-orm/pg-core';
 import { instant } from '../columns';
@@ -6,7 +6,7 @@ import { members } from './members';
 
 /** What happened. The words are made when it is read, in the reader's language. */
 export type Happening =
-  | { kind: 'request'; status: RequestStatus; protocol: string }
+  | { kind: 'request'; status: RequestStatus; event?: EventKind; protocol: string }
   | { kind: 'treatment'; status: TreatmentStatus }
   | { kind: 'chat' };
 

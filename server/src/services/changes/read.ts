@@ -11,11 +11,12 @@ import {
 import type { Treatment } from '@dental/domain/wire/treatments';
 import release from '../../../../package.json' with { type: 'json' };
 import { coverageChecksum, glossaryChecksum } from '../../db/changes';
-import { listCoverage, listUsage } from '../../db/coverage';
+import { listCoverage } from '../../db/coverage';
 import type { Db } from '../../db/database';
 import { listGlossary } from '../../db/glossary';
 import { listRequests } from '../../db/requests/read';
 import { listTreatments } from '../../db/treatments';
+import { listUsage } from '../../db/usage';
 import type { Account } from '../../platform/callers';
 import type { Context } from '../context';
 import { matchMembership } from '../members';
@@ -92,7 +93,7 @@ export async function readChanges(
       stampAnswer('notifications', id, await notificationPage(context, id, undefined, language)),
     requests: async (id) => stampAnswer('requests', id, await firstPages()),
     treatments: async (id) => stampAnswer('treatments', id, await wholeHistory(db, viewer, id)),
-    usage: async (id) => stampAnswer('usage', id, await listUsage(db, id)),
+    usage: async (id) => stampAnswer('usage', id, await listUsage(db, viewer, id)),
   };
 
   const parts = [];

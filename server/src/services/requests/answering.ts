@@ -1,72 +1,69 @@
 import { isDeepStrictEqual } from 'node:util';
 import { displayName } from '@dental/domain/rules/card';
-import { canMove, type RequestStatus } from '@dental/domain/rules/requestStatus';
+import { isSamePayout } from '@dental/domain/rules/payout';
+import { canCancel, canChangePayout } from '@dental/domain/rules/requestActions';
+import { canMove } from '@dental/domain/rules/requestStatus';
+import type { PayoutChange } from '@dental/domain/wire/payout';
 import type { DocumentRound } from '@dental/domain/wire/requests';
-import { eq } from 'drizzle-orm';
-import type { Context } from '../context';
-import { only, type Db } from '../../db/database';
+import type { Db } from '../../db/database';
 import { findMemberFile } from '../../db/members';
-import { attachFiles, moveRequests, type Move } from '../../db/requests/move';
-import { findRequest, lockRequest, toRequest, type RequestRow } from '../../db/requests/read';
-import { requests, type StoredEvent } from '../../db/schema/requests';
+import { attachFiles, recordEvent, type Changes } from '../../db/requests/events';
+import { listReturnedPayments } from '../../db/requests/payments';
+import { findRequest, type RequestRow } from '../../db/requests/read';
 import { memberUploader, ownUploads } from '../../db/uploads';
-import { found } from '../../platform/refusal';
-import { idReused, illegalMove } from './refusals';
+import { found, invalid } from '../../platform/refusal';
+import type { Context } from '../context';
 import { requireOwnUploads } from '../uploads';
-import { announceRequests } from './announce';
+import { changeRequest, unchanged, type EventDetails } from './changing';
+import { filerOnly, idReused, illegalMove, payoutClosed } from './refusals';
 
 // What a member does to a request after filing it. A suspended contract bars none of it.
 
-type Answer = {
-  status: RequestStatus;
-  /** Whether this very answer was given before, its reply perhaps lost. */
-  wasGiven: (request: RequestRow) => boolean;
-  prepare?: (
-    tx: Db,
-    request: RequestRow,
-  ) => Promise<{ details: Partial<StoredEvent>; changes: Move['changes'] }>;
-};
+export async function recordAnswer(
+  { now }: Context,
+  tx: Db,
+  viewer: string,
+  id: string,
+  details: EventDetails,
+  changes?: Changes,
+) {
+  const actorName = displayName(found(await findMemberFile(tx, viewer, viewer)).member);
+  const event = { ...details, at: now().toISOString(), note: null, actor: 'member' as const, actorName };
+  return recordEvent(tx, [id], { event, changes, actingMember: viewer });
+}
 
-async function answer(context: Context, viewer: string, id: string, { status, wasGiven, prepare }: Answer) {
-  const { rows, readers } = await context.db.transaction(async (tx) => {
-    const request = found(await lockRequest(tx, viewer, id));
-    if (wasGiven(request)) return { rows: [request], readers: [] };
-    if (!canMove(request.status, status, 'member')) throw illegalMove(request.status, status);
+export function requireFiler(request: RequestRow, viewer: string) {
+  if (request.filedBy !== viewer) throw filerOnly();
+}
 
-    const { details, changes } = (await prepare?.(tx, request)) ?? {};
-    const actorName = displayName(found(await findMemberFile(tx, viewer, viewer)).member);
-    const event: StoredEvent = {
-      status,
-      at: context.now().toISOString(),
-      note: null,
-      actor: 'member',
-      actorName,
-      ...details,
-    };
-    return moveRequests(tx, eq(requests.id, id), { event, changes, actingMember: viewer });
-  });
-  announceRequests(context, readers);
-  return toRequest(only(rows), viewer);
+/** The request's files, and those that the member adds. */
+export async function withOwnFiles(tx: Db, viewer: string, request: RequestRow, urls: string[]) {
+  requireOwnUploads(urls, await ownUploads(tx, memberUploader(viewer), urls));
+  return [...new Set([...request.attachmentUrls, ...urls])];
 }
 
 export const cancelRequest = (context: Context, viewer: string, id: string) =>
-  answer(context, viewer, id, { status: 'cancelled', wasGiven: ({ status }) => status === 'cancelled' });
+  changeRequest(context, viewer, id, async (tx, request) => {
+    requireFiler(request, viewer);
+    if (request.status === 'cancelled') return unchanged(request);
+    if (!canCancel(request, viewer)) throw illegalMove(request.status, 'cancelled');
+    return recordAnswer(context, tx, viewer, id, { status: 'cancelled' });
+  });
 
 export const addDocuments = (context: Context, viewer: string, id: string, round: DocumentRound) =>
-  answer(context, viewer, id, {
-    status: 'in_review',
-    wasGiven({ history }) {
-      const first = history.find(({ roundId }) => roundId === round.id);
-      if (first && !isDeepStrictEqual(first.roundUrls, round.attachmentUrls)) throw idReused();
-      return first !== undefined;
-    },
-    async prepare(tx, request) {
-      const urls = round.attachmentUrls;
-      requireOwnUploads(urls, await ownUploads(tx, memberUploader(viewer), urls));
-      await attachFiles(tx, id, urls);
-      const attachmentUrls = [...new Set([...request.attachmentUrls, ...urls])];
-      return { details: { roundId: round.id, roundUrls: urls }, changes: { attachmentUrls } };
-    },
+  changeRequest(context, viewer, id, async (tx, request) => {
+    const { id: roundId, attachmentUrls: roundUrls = [], statement } = round;
+    const first = request.history.find((event) => event.roundId === roundId);
+    if (first) {
+      if (first.statement !== statement || !isDeepStrictEqual(first.roundUrls, roundUrls)) throw idReused();
+      return unchanged(request);
+    }
+    if (!canMove(request.status, 'in_review', 'member')) throw illegalMove(request.status, 'in_review');
+
+    const attachmentUrls = await withOwnFiles(tx, viewer, request, roundUrls);
+    await attachFiles(tx, id, attachmentUrls);
+    const event = { status: 'in_review' as const, roundId, roundUrls, statement };
+    return recordAnswer(context, tx, viewer, id, event, { attachmentUrls });
   });
 
 /** A round that cannot even be read is not what was sent under this id. */
@@ -74,3 +71,18 @@ export async function refuseIfAnswered({ db }: Context, viewer: string, id: stri
   const request = await findRequest(db, viewer, id);
   if (request?.history.some((event) => event.roundId === roundId.toLowerCase())) throw idReused();
 }
+
+/** After a returned payment, this is what sends the request on to the next batch. */
+export const changePayout = (context: Context, viewer: string, id: string, payout: PayoutChange) =>
+  changeRequest(context, viewer, id, async (tx, request) => {
+    requireFiler(request, viewer);
+    const { bank = null, pixKey = null, pixKeyType = null } = payout;
+    if ((await listReturnedPayments(tx, request)).some((returned) => isSamePayout(returned, payout)))
+      throw invalid({ [bank ? 'bank.account' : 'pixKey']: 'payout.returned' });
+    if (isSamePayout(request, payout)) return unchanged(request);
+    if (!canChangePayout(request, viewer)) throw payoutClosed();
+
+    const paymentState = request.paymentState && 'waiting';
+    const event = { status: request.status, kind: 'payout_changed' as const };
+    return recordAnswer(context, tx, viewer, id, event, { bank, pixKey, pixKeyType, paymentState });
+  });

@@ -1,83 +1,117 @@
 import { dayOf } from '@dental/domain/input/dates';
-import { toCentavos, toReais } from '@dental/domain/input/money';
-import { capLeft } from '@dental/domain/rules/benefits';
-import { decisionProblems } from '@dental/domain/rules/decision';
-import { canMove, type RequestStatus } from '@dental/domain/rules/requestStatus';
-import type { Decision } from '@dental/domain/wire/staffRequests';
-import { eq } from 'drizzle-orm';
-import type { Staff } from '../../platform/callers';
-import type { Context } from '../context';
-import { recordAudit } from '../../db/audit';
-import { only, type Db } from '../../db/database';
-import { lockMember } from '../../db/members';
-import { moveRequests, type Move } from '../../db/requests/move';
-import { lockRequest, toRequest, type RequestRow } from '../../db/requests/read';
-import { requests, type StoredEvent } from '../../db/schema/requests';
+import { toReais } from '@dental/domain/input/money';
+import { administratorMatter, moveProblems } from '@dental/domain/rules/decision';
+import { canCorrect } from '@dental/domain/rules/requestActions';
+import { canMove, OPEN_STATUSES, type PaymentState } from '@dental/domain/rules/requestStatus';
+import type { Correction, Decision } from '@dental/domain/wire/staffRequests';
+import type { Db } from '../../db/database';
+import { amendRequest, type Changes } from '../../db/requests/events';
+import type { RequestRow } from '../../db/requests/read';
 import { EVERYONE } from '../../db/visibility';
-import { found, invalid } from '../../platform/refusal';
-import { illegalMove, overCap, paidWithBatch, priorAlreadyLinked, staleVersion } from './refusals';
-import { announceRequests } from './announce';
-import { countingDay, groundsOf } from './review';
+import type { Staff } from '../../platform/callers';
+import { invalid } from '../../platform/refusal';
+import type { Context } from '../context';
+import { assess } from './assessing';
+import { checkedAward, requireNoRefund } from './awarding';
+import { auditRequest, changeAsStaff, changeRequest, unchanged, withNote } from './changing';
+import { payByHand } from './payments';
+import { alreadyDecided, forAdministrators, illegalMove, notCorrectable } from './refusals';
 
-export const agentEvent = (staff: Staff, status: RequestStatus, at: Date, note?: string): StoredEvent => ({
-  status,
-  at: at.toISOString(),
-  note: note ?? null,
-  actor: 'agent',
-  actorName: staff.name,
-});
-
-/** Agents who would spend one beneficiary's cap take turns, so the second sees what the first spent. */
-async function requireCap(tx: Db, request: RequestRow, centavos: number, today: string) {
-  await lockMember(tx, request.memberId);
-  const left = capLeft((await groundsOf(tx, request)).benefits, countingDay(request, today));
-  if (left !== null && centavos > left) throw overCap(left);
-}
-
-async function checkPayable(tx: Db, request: RequestRow, today: string) {
-  if (request.batchNumber !== null) throw paidWithBatch(request.batchNumber);
-  if (request.linkedRefundId) throw priorAlreadyLinked();
-  // A refund took its share of the cap when it was approved; a prior request takes it only now.
-  if (request.type === 'prior') await requireCap(tx, request, request.approvedCentavos ?? 0, today);
-}
-
-async function checkedChanges(
+async function approve(
   tx: Db,
-  request: RequestRow,
+  row: RequestRow,
   decision: Decision,
-  today: string,
-): Promise<Move['changes']> {
-  const { status, approvedBRL = 0, reason = null } = decision;
-  if (decision.version !== request.version) throw staleVersion();
-  if (!canMove(request.status, status, 'agent')) throw illegalMove(request.status, status);
-  const problems = decisionProblems(decision, toReais(request.amountCentavos));
-  if (Object.keys(problems).length) throw invalid(problems);
-
-  if (status === 'paid') await checkPayable(tx, request, today);
-  if (status === 'denied') return { reason };
-  if (status !== 'approved') return {};
-  const approvedCentavos = toCentavos(approvedBRL);
-  await requireCap(tx, request, approvedCentavos, today);
-  return { approvedCentavos, approvedOn: today, reason };
-}
-
-export async function decideRequest(context: Context, staff: Staff, id: string, decision: Decision) {
-  const at = context.now();
-  const { status, note, pendingDocuments } = decision;
-  const event = {
-    ...agentEvent(staff, status, at, note),
-    ...(status === 'pending_docs' && { pendingDocuments }),
+  staff: Staff,
+  at: Date,
+): Promise<Changes> {
+  const assessment = await assess(tx, row, dayOf(at));
+  return {
+    ...checkedAward(row, assessment, decision, staff, at),
+    approvedOn: dayOf(at),
+    paymentState: row.type === 'refund' ? 'waiting' : null,
+    // Its prior request may have been approved only after it was filed.
+    priorRequestId: row.reanalysisOf ? null : assessment.estimate.priorRequestId,
   };
-  const { rows, readers } = await context.db.transaction(async (tx) => {
-    const request = found(await lockRequest(tx, EVERYONE, id));
-    const changes = await checkedChanges(tx, request, decision, dayOf(at));
-    await recordAudit(tx, staff, at, {
-      action: 'request.status',
-      memberId: request.memberId,
-      target: request.protocol,
-    });
-    return moveRequests(tx, eq(requests.id, id), { event, changes });
-  });
-  announceRequests(context, readers);
-  return toRequest(only(rows), EVERYONE);
 }
+
+async function changesFor(
+  tx: Db,
+  row: RequestRow,
+  decision: Decision,
+  staff: Staff,
+  at: Date,
+): Promise<Changes> {
+  if (decision.status === 'approved') return approve(tx, row, decision, staff, at);
+  if (decision.status === 'paid') return payByHand(tx, row, at);
+  return decision.status === 'denied' ? { reason: decision.reason } : {};
+}
+
+export const decideRequest = (context: Context, staff: Staff, id: string, decision: Decision) =>
+  changeAsStaff(context, staff, id, decision, async (tx, request, at) => {
+    const { status, note, justification } = decision;
+    if (!canMove(request.status, status, 'agent')) throw illegalMove(request.status, status);
+    const agentLimitBRL = toReais(context.config.agentLimitCentavos);
+    const matter = staff.role !== 'admin' && administratorMatter(decision, { request, agentLimitBRL });
+    if (matter) throw forAdministrators(matter, agentLimitBRL);
+    const problems = moveProblems(decision);
+    if (problems) throw invalid(problems);
+
+    const changes = await changesFor(tx, request, decision, staff, at);
+    const centavos = changes.approvedCentavos ?? request.approvedCentavos;
+    const amountBRL = centavos === null ? undefined : toReais(centavos);
+    return {
+      event: {
+        status,
+        note,
+        pendingDocuments: status === 'pending_docs' ? decision.pendingDocuments : undefined,
+      },
+      changes,
+      audited: {
+        action: 'request.status',
+        details: { statusBefore: request.status, status, amountBRL, note: justification },
+      },
+    };
+  });
+
+/** A refund raised from nothing is due again, and still needs new payout data if it did before. */
+function paymentStateAfter({ approvedBRL }: Correction, row: RequestRow): PaymentState | null {
+  if (!approvedBRL) return null;
+  if (row.paymentState || row.type === 'prior') return row.paymentState;
+  const last = row.history.findLast(({ kind }) => kind === 'payment_returned' || kind === 'payout_changed');
+  return last?.kind === 'payment_returned' ? 'returned' : 'waiting';
+}
+
+export const correctRequest = (context: Context, staff: Staff, id: string, correction: Correction) =>
+  changeAsStaff(context, staff, id, correction, async (tx, row, at) => {
+    if (!canCorrect(row)) throw notCorrectable();
+    const assessment = await assess(tx, row, dayOf(at));
+    const paymentState = paymentStateAfter(correction, row);
+    if (row.type === 'prior' && paymentState) await requireNoRefund(tx, assessment);
+
+    const { approvedBRL: toBRL, reason, justification } = correction;
+    const fromBRL = toReais(row.approvedCentavos ?? 0);
+    const note = [reason, justification].filter(Boolean).join('\n');
+    return {
+      event: { status: row.status, kind: 'corrected', note: reason, fromBRL, toBRL },
+      changes: { ...checkedAward(row, assessment, correction, staff, at), paymentState },
+      audited: { action: 'request.correct', details: { amountBeforeBRL: fromBRL, amountBRL: toBRL, note } },
+    };
+  });
+
+export const referRequest = (context: Context, staff: Staff, id: string, note: string) =>
+  changeRequest(context, EVERYONE, id, async (tx, row) => {
+    if (row.staffNotes.some(({ kind, text }) => kind === 'referral' && text === note)) return unchanged(row);
+    if (!OPEN_STATUSES.includes(row.status)) throw alreadyDecided();
+    const at = context.now();
+    await auditRequest(tx, staff, at, row, { action: 'request.refer', details: { note } });
+    const staffNotes = withNote(row, staff, at, 'referral', note);
+    return { rows: [await amendRequest(tx, id, { staffNotes })], readers: [] };
+  });
+
+export const setProviderTaxId = (context: Context, staff: Staff, id: string, providerTaxId: string) =>
+  changeRequest(context, EVERYONE, id, async (tx, row) => {
+    if (row.providerTaxId === providerTaxId) return unchanged(row);
+    const fields = [{ name: 'providerTaxId', from: row.providerTaxId, to: providerTaxId }];
+    await auditRequest(tx, staff, context.now(), row, { action: 'request.provider', details: { fields } });
+    return { rows: [await amendRequest(tx, id, { providerTaxId })], readers: [row.memberId, row.filedBy] };
+  });

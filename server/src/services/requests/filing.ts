@@ -1,20 +1,31 @@
-import { createHash } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
 import { addDays, dayOf } from '@dental/domain/input/dates';
 import { toCentavos } from '@dental/domain/input/money';
+import { coverageEndOf } from '@dental/domain/rules/benefits';
+import { estimate } from '@dental/domain/rules/estimate';
 import { filingBar, proceduresProblem, serviceDateProblem } from '@dental/domain/rules/filing';
+import { linesOf } from '@dental/domain/rules/lines';
 import { canBecomeRefund } from '@dental/domain/rules/requestStatus';
 import type { NewRequest } from '@dental/domain/wire/requests';
-import type { Context } from '../context';
 import type { Db } from '../../db/database';
-import { findFilingTerms, insertRequest, type FiledRequest } from '../../db/requests/filing';
+import { reaisOrNull } from '../../db/members';
+import { findFilingFacts, insertRequest, type FiledRequest } from '../../db/requests/filing';
 import { findRequest, lockRequest, toRequest } from '../../db/requests/read';
+import { toUsage } from '../../db/usage';
 import { EVERYONE } from '../../db/visibility';
+import type { Config } from '../../platform/config';
 import { found, invalid, Refusal } from '../../platform/refusal';
-import { FILING_BARS, idReused, priorAlreadyLinked } from './refusals';
+import type { Context } from '../context';
 import { requireOwnUploads } from '../uploads';
 import { announceRequests } from './announce';
+import { keptEstimate } from './assessing';
+import { hashOf } from './changing';
+import { FILING_BARS, idReused, priorAlreadyLinked } from './refusals';
 
-/** Stored, so it must never change: the order is fixed here, and an absent field hashes as null. */
+export const protocolPrefix = ({ insurer }: Config, today: string) =>
+  insurer.ansRegistration + today.replaceAll('-', '');
+
+/** Its hash is stored, so it must never change: the order is fixed here, and an absent field hashes as null. */
 function contentOf(viewer: string, request: NewRequest) {
   const content = {
     memberId: request.memberId,
@@ -33,33 +44,42 @@ function contentOf(viewer: string, request: NewRequest) {
     attachmentUrls: request.attachmentUrls,
     priorRequestId: request.priorRequestId ?? null,
   };
-  return {
-    ...content,
-    fingerprint: createHash('sha256').update(JSON.stringify(content)).digest('base64url'),
-  };
+  const paired = linesOf(content.procedureCodes, content.teeth);
+  const lines = request.lines?.map(({ procedureCode, tooth = null }) => ({ procedureCode, tooth })) ?? paired;
+  // Lines count only where they say more than the two lists, so either spelling of a request is its resend.
+  const fingerprint = hashOf(isDeepStrictEqual(lines, paired) ? content : { ...content, lines });
+  return { ...content, lines, fingerprint };
 }
 
-/** Gives the filer's name, for the history. */
-async function checkRules(db: Db, viewer: string, request: NewRequest, today: string) {
-  const terms = found(await findFilingTerms(db, viewer, request));
-  const bar = filingBar(terms.plan, terms.contract);
+async function checkedFacts(db: Db, viewer: string, request: NewRequest, today: string) {
+  const facts = found(await findFilingFacts(db, viewer, request));
+  const bar = filingBar(facts.plan, facts.contract);
   if (bar) throw FILING_BARS[bar]();
 
   const serviceDate = request.serviceDate && serviceDateProblem(request.serviceDate, today);
-  const procedureCodes = proceduresProblem(request.procedureCodes, terms.reimbursableCodes);
-  if (serviceDate || procedureCodes) {
-    throw invalid({ ...(serviceDate ? { serviceDate } : {}), ...(procedureCodes && { procedureCodes }) });
+  const reimbursable = facts.procedures.map(({ procedureCode }) => procedureCode);
+  const procedures = proceduresProblem(request.procedureCodes, reimbursable);
+  if (serviceDate || procedures) {
+    const field = request.lines ? 'lines' : 'procedureCodes';
+    throw invalid({ ...(serviceDate ? { serviceDate } : {}), ...(procedures && { [field]: procedures }) });
   }
-  requireOwnUploads(request.attachmentUrls, terms.ownUrls);
-  return terms.filerName;
+  requireOwnUploads(request.attachmentUrls, facts.ownUrls);
+  return facts;
 }
 
 /** The lock keeps an agent from paying the prior request while its refund is being linked. */
-async function holdPrior(tx: Db, refund: FiledRequest, priorId: string) {
+async function holdChosenPrior(tx: Db, refund: FiledRequest, priorId: string) {
   const prior = await lockRequest(tx, refund.filedBy, priorId);
   if (prior?.linkedRefundId) throw priorAlreadyLinked();
   if (prior?.memberId !== refund.memberId || !canBecomeRefund(prior))
     throw invalid({ priorRequestId: 'prior.unusable' });
+  return priorId;
+}
+
+/** One that the member did not choose is no reason to refuse: if it was taken just now, the refund goes without. */
+async function holdMatchingPrior(tx: Db, priorId: string) {
+  const prior = await lockRequest(tx, EVERYONE, priorId);
+  return prior?.linkedRefundId ? null : priorId;
 }
 
 async function fileNew(
@@ -69,23 +89,32 @@ async function fileNew(
 ) {
   const at = now().toISOString();
   const today = dayOf(at);
-  const actorName = await checkRules(db, content.filedBy, request, today);
+  const facts = await checkedFacts(db, content.filedBy, request, today);
+  const { plan, member, procedures } = facts;
+  const limits = { capBRL: reaisOrNull(plan.capCentavos), coverageStart: member.coverageStart };
+  const claim = { ...content, amountBRL: request.amountBRL, date: content.serviceDate ?? today };
+  const benefits = { ...limits, coverageEnd: coverageEndOf(member), usage: toUsage(facts) };
+  const estimated = estimate(claim, procedures, benefits);
   const filed: FiledRequest = {
     ...content,
+    ...keptEstimate(estimated),
     id: request.id,
+    terms: { ...limits, planName: plan.name, procedures },
     status: 'submitted',
-    history: [{ status: 'submitted', at, note: null, actor: 'member', actorName }],
+    history: [{ status: 'submitted', at, note: null, actor: 'member', actorName: facts.filerName }],
     dueDate: addDays(today, config.requestDeadlineDays),
     createdAt: at,
   };
-  const protocolPrefix = config.insurer.ansRegistration + today.replaceAll('-', '');
-  const { priorRequestId } = filed;
-  const inserted = priorRequestId
+  const prefix = protocolPrefix(config, today);
+  const priorId = estimated.priorRequestId;
+  const inserted = priorId
     ? await db.transaction(async (tx) => {
-        await holdPrior(tx, filed, priorRequestId);
-        return insertRequest(tx, filed, protocolPrefix);
+        const held = filed.priorRequestId
+          ? holdChosenPrior(tx, filed, priorId)
+          : holdMatchingPrior(tx, priorId);
+        return insertRequest(tx, { ...filed, priorRequestId: await held }, prefix);
       })
-    : await insertRequest(db, filed, protocolPrefix);
+    : await insertRequest(db, filed, prefix);
   if (!inserted) throw idReused();
   return inserted;
 }
@@ -101,11 +130,7 @@ export async function fileRequest(context: Context, viewer: string, request: New
     const first = error instanceof Refusal && (await findRequest(context.db, EVERYONE, request.id));
     if (!first) throw error;
     if (first.fingerprint !== content.fingerprint) throw idReused();
-    // The filer may have lost sight of a dependent since.
-    return {
-      isNew: false,
-      request: toRequest(found(await findRequest(context.db, viewer, first.id)), viewer),
-    };
+    return { isNew: false, request: toRequest(first, viewer) };
   }
 }
 

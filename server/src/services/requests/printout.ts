@@ -2,25 +2,55 @@ import { formatDate, formatInstant } from '@dental/domain/input/dates';
 import { formatCardNumber, formatPhone, formatTaxId } from '@dental/domain/input/display';
 import { formatReais } from '@dental/domain/input/money';
 import { displayName, DISQUE_ANS_PHONE } from '@dental/domain/rules/card';
-import { whoActsNext } from '@dental/domain/rules/requestStatus';
-import { countEach } from '@dental/domain/text/countEach';
+import { withheldCentavos } from '@dental/domain/rules/requestActions';
+import { DECIDED_STATUSES, standingOf, whoActsNext } from '@dental/domain/rules/requestStatus';
 import type { Language } from '@dental/domain/text/language';
 import {
+  ESTIMATE_WORDS,
+  eventName,
   REANALYSIS_NOTICE,
   REQUEST_STATUS_NAMES,
   REQUEST_STATUS_TONES,
   REQUEST_TYPE_NAMES,
 } from '@dental/domain/text/requests';
+import type { RequestEvent, RequestLine } from '@dental/domain/wire/requests';
 import type { Context } from '../context';
-import { listCoverage } from '../../db/coverage';
 import { findMemberFile } from '../../db/members';
 import { findRequest, toRequest } from '../../db/requests/read';
+import { EVERYONE } from '../../db/visibility';
 import { found } from '../../platform/refusal';
 import { PRINTOUT_WORDS } from './printoutText';
 import { renderPdf, type Section } from '../../platform/files/documents';
-import { proceduresOf } from './review';
 
-const joined = (parts: (string | null | false)[], separator = ' · ') => parts.filter(Boolean).join(separator);
+const joined = (parts: (string | null | false | undefined)[], separator = ' · ') =>
+  parts.filter(Boolean).join(separator);
+
+function lineRow(line: RequestLine, language: Language): Section['rows'][number] {
+  const { procedureCode, name, tooth, estimatedBRL, approvedBRL, cause, reason } = line;
+  const words = PRINTOUT_WORDS[language];
+  const amounts = joined([
+    estimatedBRL !== null && `${words.estimated}: ${formatReais(estimatedBRL)}`,
+    approvedBRL !== null && `${words.approved}: ${formatReais(approvedBRL)}`,
+  ]);
+  const why = reason ?? (cause && cause !== 'amount' && ESTIMATE_WORDS[language].limitedBy[cause]);
+  return [
+    joined([procedureCode, tooth !== null && `${words.tooth} ${tooth}`]),
+    joined([name, amounts, why], '\n'),
+  ];
+}
+
+function eventRow(
+  event: RequestEvent,
+  next: RequestEvent | undefined,
+  language: Language,
+): Section['rows'][number] {
+  const { at, status, fromBRL, toBRL = 0, statement, note } = event;
+  const words = PRINTOUT_WORDS[language];
+  const wasUndone = status === 'paid' && next?.kind === 'payment_returned';
+  const title = wasUndone ? words.sentToBank : eventName(event, language);
+  const amounts = fromBRL !== undefined && words.corrected(formatReais(fromBRL), formatReais(toBRL));
+  return [formatInstant(at), joined([title, amounts, statement && `“${statement}”`, note], '\n')];
+}
 
 /** A request and its decision in writing. It is made to be handed on, so it holds no payout data. */
 export async function printRequest(
@@ -30,50 +60,52 @@ export async function printRequest(
   language: Language,
 ) {
   const row = found(await findRequest(db, viewer, id));
-  const { member, plan } = found(await findMemberFile(db, viewer, row.memberId));
-  const procedures = countEach(proceduresOf(row, await listCoverage(db, plan.id)), ({ code }) => code).map(
-    ({ item: { code, name }, count }) => joined([code, count > 1 ? `${count} × ${name}` : name]),
-  );
+  const { member } = found(await findMemberFile(db, EVERYONE, row.memberId));
+  const contested = row.reanalysisOf && (await findRequest(db, viewer, row.reanalysisOf));
   const request = toRequest(row, viewer);
   const words = PRINTOUT_WORDS[language];
   const statusNames = REQUEST_STATUS_NAMES[language];
-  const mayAppeal = request.status === 'denied' || (request.approvedBRL ?? Infinity) < request.amountBRL;
+  const standing = standingOf(request);
+  const mayAppeal = DECIDED_STATUSES.includes(request.status) && withheldCentavos(request) > 0;
+  const reanalyses = request.reanalyses.map(({ protocol, status, approvedBRL }) =>
+    joined([protocol, statusNames[status], approvedBRL !== null && formatReais(approvedBRL)]),
+  );
 
   const decision: Section['rows'] = [
     [words.dueDate, whoActsNext(request) !== null && formatDate(request.dueDate)],
     [words.asked, formatReais(request.amountBRL)],
+    [words.estimated, request.estimatedBRL !== null && formatReais(request.estimatedBRL)],
     [words.approved, request.approvedBRL !== null && formatReais(request.approvedBRL)],
     [words.reason, request.reason],
     [words.missing, request.pendingDocuments.map((name) => `• ${name}`).join('\n')],
+    [words.reanalyses, reanalyses.join('\n')],
     [words.reanalysis, mayAppeal && REANALYSIS_NOTICE[language]],
     [words.ombudsman, mayAppeal && joined([formatPhone(insurer.ombudsmanPhone), insurer.ombudsmanEmail])],
   ];
   const details: Section['rows'] = [
+    [words.contested, contested ? contested.protocol : null],
     [words.beneficiary, displayName(member)],
     [words.card, formatCardNumber(member.cardNumber)],
-    [words.plan, plan.name],
+    [words.plan, row.terms.planName],
     [words.dentist, request.providerName],
     ['CRO', request.providerCro],
     [words.taxId, request.providerTaxId && formatTaxId(request.providerTaxId)],
     [words.serviceDate, request.serviceDate && formatDate(request.serviceDate)],
-    [words.procedures, procedures.join('\n')],
     [words.teeth, request.teeth.join(', ')],
     [words.attachments, String(request.attachmentUrls.length)],
   ];
-  const history: Section['rows'] = request.history.map(({ at, status, note }) => [
-    formatInstant(at),
-    joined([statusNames[status], note], '\n'),
-  ]);
+  const history = request.history.map((event, at, all) => eventRow(event, all[at + 1], language));
 
   const protocol = `${words.protocol} ${request.protocol}`;
   const bytes = await renderPdf(viewer, {
     language,
     eyebrow: joined([insurer.name, `ANS ${insurer.ansRegistration}`, insurer.isDemo && words.demo]),
-    title: REQUEST_TYPE_NAMES[language][request.type],
+    title: contested ? words.reanalysis : REQUEST_TYPE_NAMES[language][request.type],
     subtitle: protocol,
-    status: { name: statusNames[request.status], tone: REQUEST_STATUS_TONES[request.status] },
+    status: { name: statusNames[standing], tone: REQUEST_STATUS_TONES[standing] },
     sections: [
       { heading: words.decision, rows: decision },
+      { heading: words.procedures, rows: request.lines.map((line) => lineRow(line, language)) },
       { heading: words.request, rows: details },
       { heading: words.history, rows: history },
     ],

@@ -1,56 +1,68 @@
 import { dayOf } from '@dental/domain/input/dates';
-import type { Benefits } from '@dental/domain/rules/benefits';
-import { estimate } from '@dental/domain/rules/estimate';
-import type { Coverage } from '@dental/domain/wire/coverage';
-import type { Review } from '@dental/domain/wire/staffRequests';
-import type { Staff } from '../../platform/callers';
-import type { Context } from '../context';
-import { recordAudit } from '../../db/audit';
-import { listCoverage, listUsage } from '../../db/coverage';
+import { toReais } from '@dental/domain/input/money';
+import { foreseenBy } from '@dental/domain/rules/sameCare';
+import type { Flag, RequestBrief, Review } from '@dental/domain/wire/staffRequests';
 import type { Db } from '../../db/database';
-import { findMemberFile } from '../../db/members';
-import { listFlags } from '../../db/requests/flags';
-import { findRequest, toRequest, type RequestRow } from '../../db/requests/read';
+import { findMemberFile, reaisOrNull } from '../../db/members';
+import { findPaymentFacts } from '../../db/requests/payments';
+import { findHandling } from '../../db/requests/queue';
+import { findRequest, type RequestRow } from '../../db/requests/read';
+import * as related from '../../db/requests/related';
 import { EVERYONE } from '../../db/visibility';
+import type { Staff } from '../../platform/callers';
 import { found } from '../../platform/refusal';
+import type { Context } from '../context';
+import { assess, type Assessment } from './assessing';
+import { auditRequest } from './changing';
+import { onlookerOf } from './queue';
 
-/** The day whose plan year a request counts in: its service date or, for a prior request, its approval. */
-export const countingDay = (request: RequestRow, today: string) =>
-  request.serviceDate ?? request.approvedOn ?? today;
+const flagged = (kind: Flag['kind'], others: RequestBrief[]) =>
+  others.map((other): Flag => ({ kind, requestId: other.id, protocol: other.protocol, other }));
 
-/** The beneficiary's plan, and what they have used of it apart from this request. */
-export async function groundsOf(db: Db, request: RequestRow) {
-  const file = found(await findMemberFile(db, EVERYONE, request.memberId));
-  const benefits: Benefits = {
-    coverageStart: file.member.coverageStart,
-    capBRL: file.plan.reimbursementCapBRL,
-    usage: await listUsage(db, request.memberId, request.id),
-  };
-  return { ...file, benefits };
+async function cautionsFor(db: Db, row: RequestRow) {
+  const { marks, batchNumber } = await findPaymentFacts(db, row.id);
+  const flags = [
+    ...flagged('same_file', await related.withSameFile(db, row)),
+    ...flagged('same_service', await related.withSameService(db, row)),
+    ...flagged('payout_changed', await related.withOtherPayout(db, row)),
+    ...marks.map((kind) => ({ kind, requestId: row.id, protocol: row.protocol })),
+  ];
+  return { flags, batchNumber };
 }
 
-/** A code that the plan has since dropped is its own name. */
-export const proceduresOf = ({ procedureCodes }: RequestRow, coverage: Coverage[]) =>
-  procedureCodes.map((code) => {
-    const item = coverage.find(({ procedureCode }) => procedureCode === code);
-    return { code, name: item?.name ?? code, referenceValueBRL: item?.referenceValueBRL ?? null };
-  });
+/** A later instalment is bound by the prior request that only the first is linked to. */
+const bindingPriorId = ({ estimate, usage, claim }: Assessment) =>
+  estimate.priorRequestId ?? usage.find((use) => foreseenBy(use, claim).some(Boolean))?.prior?.id ?? null;
 
-export async function reviewRequest({ db, now }: Context, staff: Staff, id: string): Promise<Review> {
+export async function reviewRequest(context: Context, staff: Staff, id: string): Promise<Review> {
+  const { db, config, now } = context;
   const row = found(await findRequest(db, EVERYONE, id));
-  const [{ benefits, ...file }, flags] = await Promise.all([
-    groundsOf(db, row),
-    listFlags(db, row),
-    recordAudit(db, staff, now(), { action: 'request.view', memberId: row.memberId, target: row.protocol }),
+  const [assessment, cautions, handling, filer, sameTeeth, sameReceipt] = await Promise.all([
+    assess(db, row, dayOf(now())),
+    cautionsFor(db, row),
+    findHandling(db, onlookerOf(context, staff), id),
+    findMemberFile(db, EVERYONE, row.filedBy),
+    related.withSameTeeth(db, row),
+    related.withSameReceipt(db, row),
+    auditRequest(db, staff, now(), row, { action: 'request.view' }),
   ]);
-  const coverage = await listCoverage(db, file.plan.id);
-  const request = toRequest(row, EVERYONE);
   return {
-    ...file,
-    request,
-    procedures: proceduresOf(row, coverage),
-    estimate: estimate({ ...request, date: countingDay(row, dayOf(now())) }, coverage, benefits),
-    flags,
-    batchNumber: row.batchNumber,
+    ...assessment,
+    ...cautions,
+    ...handling,
+    plan: { ...assessment.plan, name: row.terms.planName, reimbursementCapBRL: row.terms.capBRL },
+    filer: found(filer).member,
+    procedures: assessment.estimate.lines.map(({ procedureCode, name, referenceCentavos }) => ({
+      code: procedureCode,
+      name,
+      referenceValueBRL: reaisOrNull(referenceCentavos),
+    })),
+    prior: await related.findBrief(db, bindingPriorId(assessment)),
+    contested: await related.findBrief(db, row.reanalysisOf),
+    sameTeeth,
+    sameReceipt,
+    newAttachmentUrls: row.history.findLast(({ roundUrls }) => roundUrls)?.roundUrls ?? [],
+    staffNotes: row.staffNotes,
+    agentLimitBRL: toReais(config.agentLimitCentavos),
   };
 }

@@ -1,18 +1,20 @@
+import { dayOf, formatDate } from '@dental/domain/input/dates';
 import { formatCpf } from '@dental/domain/input/display';
-import { toReais } from '@dental/domain/input/money';
+import { isLivePayment } from '@dental/domain/rules/requestStatus';
 import type { Language } from '@dental/domain/text/language';
-import { PIX_KEY_TYPE_NAMES } from '@dental/domain/text/requests';
+import { ACCOUNT_TYPE_NAMES, PIX_KEY_TYPE_NAMES } from '@dental/domain/text/requests';
+import type { Batch, Payment } from '@dental/domain/wire/staffRequests';
 import type { Staff } from '../../platform/callers';
 import type { Context } from '../context';
 import { recordAudit } from '../../db/audit';
-import { findBatch, listPayments, type Payment } from '../../db/requests/batches';
+import { findBatch, listPayments } from '../../db/requests/batches';
 import { renderWorkbook, type Table } from '../../platform/files/documents';
 import { found } from '../../platform/refusal';
 import { SPREADSHEET_WORDS } from './spreadsheetText';
 
 type Column = Table['columns'][number] & { cellOf: (payment: Payment) => Table['rows'][number][number] };
 
-function columnsIn(language: Language): Column[] {
+function columnsOf({ paidAt }: Batch, language: Language): Column[] {
   const words = SPREADSHEET_WORDS[language];
   return [
     { title: words.protocol, width: 24, cellOf: ({ protocol }) => protocol },
@@ -32,24 +34,42 @@ function columnsIn(language: Language): Column[] {
       title: words.amount,
       width: 14,
       numberFormat: '#,##0.00',
-      cellOf: ({ approvedCentavos }) => toReais(approvedCentavos ?? 0),
+      cellOf: ({ amountBRL }) => amountBRL,
+    },
+    {
+      title: words.accountType,
+      width: 18,
+      cellOf: ({ bank }) => bank?.accountType && ACCOUNT_TYPE_NAMES[language][bank.accountType],
+    },
+    {
+      title: words.standing,
+      width: 22,
+      cellOf: () => (paidAt ? words.paidOn(formatDate(dayOf(paidAt))) : words.due),
+    },
+    {
+      title: words.caution,
+      width: 50,
+      cellOf: ({ marks }) => marks.map((mark) => words.marks[mark]).join('; ') || null,
     },
   ];
 }
 
-/** One row a payment and nothing else, so that a bank's importer can take the sheet whole. */
+/** One row for each payment that stands and nothing else, so that a bank's importer can take the sheet whole. */
 export async function batchSpreadsheet(
   { db, now }: Context,
   staff: Staff,
   number: number,
   language: Language,
 ) {
-  found(await findBatch(db, number));
+  const batch = found(await findBatch(db, number));
   await recordAudit(db, staff, now(), { action: 'batch.download', target: String(number) });
-  const columns = columnsIn(language);
-  return renderWorkbook(staff.id, {
-    name: `${SPREADSHEET_WORDS[language].batch} ${number}`,
+  const words = SPREADSHEET_WORDS[language];
+  const columns = columnsOf(batch, language);
+  const payments = (await listPayments(db, number)).filter(({ state }) => isLivePayment(state));
+  const bytes = await renderWorkbook(staff.id, {
+    name: batch.paidAt ? words.paidBatch(number) : words.batch(number),
     columns: columns.map(({ cellOf, ...column }) => column),
-    rows: (await listPayments(db, number)).map((payment) => columns.map(({ cellOf }) => cellOf(payment))),
+    rows: payments.map((payment) => columns.map(({ cellOf }) => cellOf(payment))),
   });
+  return { name: `lote-${number}${batch.paidAt ? '-pago' : ''}.xlsx`, bytes };
 }

@@ -2,7 +2,8 @@ import { localized } from '@dental/domain/text/language';
 
 export const SPREADSHEET_WORDS = localized(
   {
-    batch: 'Lote',
+    batch: (number: number) => `Lote ${number}`,
+    paidBatch: (number: number) => `Lote ${number} (PAGO)`,
     protocol: 'Protocolo',
     beneficiary: 'Beneficiário',
     payee: 'Favorecido',
@@ -12,9 +13,20 @@ export const SPREADSHEET_WORDS = localized(
     branch: 'Agência',
     account: 'Conta',
     amount: 'Valor (R$)',
+    accountType: 'Tipo de conta',
+    standing: 'Situação',
+    due: 'A pagar',
+    paidOn: (date: string) => `PAGO em ${date}`,
+    caution: 'Atenção',
+    marks: {
+      payout_edited: 'Dados alterados depois do pedido',
+      foreign_cpf_key: 'Chave CPF de outra pessoa',
+      payout_returned: 'Dados com pagamento já devolvido',
+    },
   },
   {
-    batch: 'Batch',
+    batch: (number) => `Batch ${number}`,
+    paidBatch: (number) => `Batch ${number} (PAID)`,
     protocol: 'Protocol',
     beneficiary: 'Beneficiary',
     payee: 'Payee',
@@ -24,5 +36,15 @@ export const SPREADSHEET_WORDS = localized(
     branch: 'Branch',
     account: 'Account',
     amount: 'Amount (R$)',
+    accountType: 'Account type',
+    standing: 'Standing',
+    due: 'To pay',
+    paidOn: (date) => `PAID on ${date}`,
+    caution: 'Caution',
+    marks: {
+      payout_edited: 'Details changed after filing',
+      foreign_cpf_key: "Someone else's CPF key",
+      payout_returned: 'A payment to these details was returned',
+    },
   },
 );

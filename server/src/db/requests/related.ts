@@ -1,0 +1,123 @@
+import { isSamePayout } from '@dental/domain/rules/payout';
+import { DROPPED_STATUSES } from '@dental/domain/rules/requestStatus';
+import { and, desc, eq, inArray, lt, ne, not, notInArray, or, sql, type SQL } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
+import type { Db } from '../database';
+import { shownName } from '../members';
+import { members } from '../schema/members';
+import { attachments, requests } from '../schema/requests';
+import { uploads } from '../schema/uploads';
+import { EVERYONE } from '../visibility';
+import { REQUEST_COLUMNS, toRequest, type RequestRow } from './read';
+
+// The other requests that bear on one.
+
+const MAX_OF_A_KIND = 10;
+
+export const isNotWithdrawn = ne(requests.status, 'cancelled');
+
+/** In two halves, as each has its own index. */
+export const isFiledBy = (filer: string) =>
+  and(eq(requests.filedBy, filer), or(eq(requests.memberId, filer), ne(requests.filedBy, requests.memberId)));
+
+/** A request, its reanalyses and its prior request or refund rightly share their papers. */
+function outsideCaseOf(request: RequestRow) {
+  const caseId = request.reanalysisOf ?? request.id;
+  return and(
+    isNotWithdrawn,
+    sql`coalesce(${requests.reanalysisOf}, ${requests.id}) not in (
+      select coalesce(kin.reanalysis_of, kin.id) from requests own
+      join requests kin on kin.id in (own.id, own.prior_request_id) or kin.prior_request_id = own.id
+      where own.id in (${request.id}, ${caseId})
+    )`,
+  );
+}
+
+/** One receipt may cover several of a family, and its filer then asks once for each. */
+const isForRelativeOf = ({ filedBy, memberId }: RequestRow) =>
+  sql`(${eq(requests.filedBy, filedBy)} and ${ne(requests.memberId, memberId)})`;
+
+/** Any other request with which sharing a document is suspect. */
+export const unrelatedTo = (request: RequestRow) =>
+  and(outsideCaseOf(request), not(isForRelativeOf(request)));
+
+function sharesFileWith(db: Db, request: RequestRow) {
+  const twins = alias(uploads, 'twins');
+  const holders = db
+    .select({ id: attachments.requestId })
+    .from(uploads)
+    .innerJoin(twins, eq(twins.sha256, uploads.sha256))
+    .innerJoin(attachments, eq(attachments.url, twins.url))
+    .where(inArray(uploads.url, request.attachmentUrls));
+  return sql`${requests.id} = any(array(${holders}))`;
+}
+
+async function listBriefs(
+  db: Db,
+  filter: SQL | undefined,
+  order = [desc(requests.createdAt)],
+  most = MAX_OF_A_KIND,
+) {
+  const rows = await db
+    .select({ ...REQUEST_COLUMNS, memberName: shownName(members) })
+    .from(requests)
+    .innerJoin(members, eq(members.id, requests.memberId))
+    .where(filter)
+    .orderBy(...order)
+    .limit(most);
+  return rows.map((row) => ({ ...toRequest(row, EVERYONE), memberName: row.memberName }));
+}
+
+export const findBrief = async (db: Db, id: string | null) =>
+  id ? ((await listBriefs(db, eq(requests.id, id)))[0] ?? null) : null;
+
+export const withSameFile = (db: Db, request: RequestRow) =>
+  listBriefs(db, and(sharesFileWith(db, request), unrelatedTo(request)));
+
+export const withSameReceipt = (db: Db, request: RequestRow) =>
+  listBriefs(db, and(sharesFileWith(db, request), isNotWithdrawn, isForRelativeOf(request)));
+
+export async function withSameService(db: Db, request: RequestRow) {
+  if (!request.serviceDate) return [];
+  const sameProcedure = sql`${requests.procedureCodes} ?| ${sql.param(request.procedureCodes)}::text[]`;
+  const sameVisit = and(
+    eq(requests.memberId, request.memberId),
+    eq(requests.serviceDate, request.serviceDate),
+  );
+  return listBriefs(db, and(sameVisit, sameProcedure, outsideCaseOf(request)));
+}
+
+export async function withSameTeeth(db: Db, request: RequestRow) {
+  if (!request.teeth.length) return [];
+  const sameTooth = sql`${requests.teeth} @> any(${sql.param(request.teeth.map(String))}::text[]::jsonb[])`;
+  return listBriefs(db, and(eq(requests.memberId, request.memberId), sameTooth, outsideCaseOf(request)));
+}
+
+/** The filer's last approved request, or else their first, if it was to be paid elsewhere. Filing twice hides no change. */
+export async function withOtherPayout(db: Db, request: RequestRow) {
+  const earlier = and(isFiledBy(request.filedBy), lt(requests.createdAt, request.createdAt), isNotWithdrawn);
+  const lastApproved = sql`case when ${requests.approvedOn} is not null then ${requests.createdAt} end desc nulls last`;
+  const previous = await listBriefs(db, earlier, [lastApproved, sql`${requests.createdAt}`], 1);
+  return previous.filter((other) => !isSamePayout(other, request));
+}
+
+/** A person's refunds that are or may yet be approved. A reanalysis stands on the prior request of its original. */
+export function listLiveRefunds(db: Db, memberId: string) {
+  const original = alias(requests, 'original');
+  return db
+    .select({
+      lines: requests.lines,
+      date: sql<string>`${requests.serviceDate}`,
+      providerCro: requests.providerCro,
+      priorRequestId: sql<string | null>`coalesce(${requests.priorRequestId}, ${original.priorRequestId})`,
+    })
+    .from(requests)
+    .leftJoin(original, eq(original.id, requests.reanalysisOf))
+    .where(
+      and(
+        eq(requests.memberId, memberId),
+        eq(requests.type, 'refund'),
+        notInArray(requests.status, DROPPED_STATUSES),
+      ),
+    );
+}

@@ -1,0 +1,96 @@
+import { dayOf } from '@dental/domain/input/dates';
+import { toReais } from '@dental/domain/input/money';
+import { DROPPED_STATUSES } from '@dental/domain/rules/requestStatus';
+import { usageOf } from '@dental/domain/rules/sameCare';
+import type { Usage } from '@dental/domain/wire/coverage';
+import { sql } from 'drizzle-orm';
+import { only, prepared, type Db } from './database';
+import { setOf, type StoredLine } from './schema/requests';
+import type { StoredProcedure } from './schema/treatments';
+import { requestSeenBy } from './visibility';
+
+type Approval = {
+  id: string;
+  date: string;
+  providerCro: string;
+  lines: StoredLine[];
+  prior: Usage['prior'] | null;
+};
+type Treated = { startedAt: string; procedures: StoredProcedure[] };
+type Uses = { approvals: Approval[] | null; treated: Treated[] | null };
+
+const memberId = sql.placeholder('memberId');
+const isApproval = sql`requests.member_id = ${memberId} and requests.approved_centavos > 0`;
+
+/** A denial frees a prior request, unless it was paid: then its refund was bound to be denied. */
+const usedOn = sql`(
+  select refund.service_date from requests refund
+  where refund.prior_request_id = requests.id and case
+    when requests.payment_state is null then refund.status not in ${setOf(DROPPED_STATUSES)}
+    else refund.status <> 'cancelled' and refund.lines @> '[{"cause": "prior_paid"}]'
+  end
+  order by refund.protocol limit 1
+)`;
+
+/** All that the member `memberId` has used, as columns, so that filing reads it with no statement more. */
+export const USE_COLUMNS = {
+  approvals: sql<Uses['approvals']>`(
+    select json_agg(json_build_object(
+      'id', id, 'date', coalesce(service_date, approved_on), 'providerCro', provider_cro, 'lines', lines,
+      'prior', case when type = 'prior' then json_build_object(
+        'id', id, 'isPaid', payment_state is not null, 'usedOn', ${usedOn}
+      ) end
+    ) order by coalesce(service_date, approved_on), protocol)
+    from requests where ${isApproval}
+  )`,
+  treated: sql<Uses['treated']>`(
+    select json_agg(json_build_object('startedAt', started_at, 'procedures', procedures) order by started_at, id)
+    from treatments where member_id = ${memberId} and status <> 'cancelled'
+  )`,
+};
+
+/** Approved requests first, in their order. A refund counts on its service date, a prior request on its approval. */
+export const toUsage = ({ approvals, treated }: Uses): Usage[] => [
+  ...usageOf(
+    (approvals ?? []).map(({ date, providerCro, lines, prior }) => ({
+      date,
+      providerCro,
+      lines: lines.map((line) => ({ ...line, approvedBRL: toReais(line.approvedCentavos ?? 0) })),
+      prior: prior ?? undefined,
+    })),
+  ),
+  ...(treated ?? []).map(({ startedAt, procedures }) => ({
+    date: dayOf(startedAt),
+    procedureCodes: procedures.filter(({ status }) => status !== 'cancelled').map(({ code }) => code),
+    reimbursedBRL: 0,
+  })),
+];
+
+const usesStatement = prepared((db) =>
+  db
+    .select({
+      ...USE_COLUMNS,
+      seenIds: sql<string[]>`array(
+        select id::text from requests where ${isApproval} and ${requestSeenBy(sql.placeholder('viewer'))}
+      )`,
+    })
+    .from(sql`(select) nothing`)
+    .prepare('member_uses'),
+);
+
+/** A request that the viewer may not see still counts, but shows neither its dentist nor its teeth. */
+export async function listUsage(db: Db, viewer: string, memberId: string): Promise<Usage[]> {
+  const uses = only(await usesStatement(db).execute({ viewer, memberId }));
+  return toUsage(uses).map((use, at) => {
+    const { date, procedureCodes, reimbursedBRL } = use;
+    return uses.seenIds.includes(uses.approvals?.[at]?.id ?? '')
+      ? use
+      : { date, procedureCodes, reimbursedBRL };
+  });
+}
+
+/** What a request is judged against. */
+export async function listUsageBeside(db: Db, { id, memberId }: { id: string; memberId: string }) {
+  const { approvals, treated } = only(await usesStatement(db).execute({ viewer: memberId, memberId }));
+  return toUsage({ approvals: approvals?.filter((other) => other.id !== id) ?? null, treated });
+}
