@@ -3,9 +3,9 @@ import { COMMON_WORDS } from '@/locales/common';
 
 /** Any failed call. `message` is fit to show, in the device's language. */
 export class ServerFailure extends Error {
-  /** Null when no answer came. */
+  /** Null when no answer came from our own server. */
   readonly status: number | null;
-  /** The server's own code, or `unreachable`, `timeout`, `cancelled` or `unexpected`. */
+  /** The server's own code, or `unreachable`, `timeout`, `unavailable`, `cancelled` or `unexpected`. */
   readonly code: string;
   readonly fields: Record<string, string>;
 

@@ -2,11 +2,12 @@
 export const KEYS = {
   insurer: ['insurer'],
   membership: ['membership'],
-  coverage: (memberId: string) => ['coverage', memberId],
+  coverage: ['coverage'],
   usage: (memberId: string) => ['usage', memberId],
   requests: {
     all: ['requests'],
     list: (...scope: unknown[]) => ['requests', 'list', ...scope],
+    details: ['requests', 'detail'],
     detail: (id: string) => ['requests', 'detail', id],
   },
   treatments: (memberId: string) => ['treatments', 'list', memberId],

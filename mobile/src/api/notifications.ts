@@ -1,7 +1,7 @@
 import type { Notification, NotificationPage } from '@dental/domain/wire/notifications';
 import { memberPath, read, server } from './client';
 
-export const getNotifications = (cursor?: string) => read<NotificationPage>('/notifications', { cursor });
+export const getNotifications = (cursor: string) => read<NotificationPage>('/notifications', { cursor });
 
 export const savePushToken = (memberId: string, pushToken: string) =>
   server.patch(memberPath(memberId), { pushToken });

@@ -1,3 +1,4 @@
+import type { KeptData } from '@dental/domain/wire/changes';
 import type { Page } from '@dental/domain/wire/common';
 import type { DocumentRound, newRequest, ReimbursementRequest } from '@dental/domain/wire/requests';
 import type { z } from 'zod';
@@ -5,8 +6,23 @@ import { memberPath, read, server } from './client';
 
 export const requestPath = (id: string) => `/requests/${encodeURIComponent(id)}`;
 
-export const getRequests = (memberId: string, cursor?: string) =>
-  read<Page<ReimbursementRequest>>(`${memberPath(memberId)}/requests`, { cursor });
+export type FamilyCursor = { memberId: string; cursor: string }[];
+
+/** A page of each beneficiary's requests, and where those who have more go on. */
+export type FamilyPage = { items: ReimbursementRequest[]; next: FamilyCursor };
+
+export const toFamilyPage = (pages: KeptData['requests']): FamilyPage => ({
+  items: pages.flatMap((page) => page.items),
+  next: pages.flatMap(({ memberId, nextCursor }) => (nextCursor ? [{ memberId, cursor: nextCursor }] : [])),
+});
+
+const getRequests = async ({ memberId, cursor }: FamilyCursor[number]) => ({
+  memberId,
+  ...(await read<Page<ReimbursementRequest>>(`${memberPath(memberId)}/requests`, { cursor })),
+});
+
+export const getFamilyPage = async (cursors: FamilyCursor) =>
+  toFamilyPage(await Promise.all(cursors.map(getRequests)));
 
 export const getRequest = async (id: string, signal?: AbortSignal) =>
   (await server.get<ReimbursementRequest>(requestPath(id), { signal })).data;

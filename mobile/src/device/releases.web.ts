@@ -5,11 +5,8 @@ const AT_REST = /^\/app\/?(card)?$/;
 
 async function lookForRelease(workers: ServiceWorkerContainer) {
   // With no slash, so that the bare `/app` opens offline too.
-  const current = await workers.register('/app/sw.js', { scope: '/app' });
-  // A worker for `/app/` would go on taking the pages, after this one has cleared its files.
-  const narrower = await workers.getRegistration('/app/');
-  if (narrower !== current) await narrower?.unregister();
-  await current.update();
+  const registration = await workers.register('/app/sw.js', { scope: '/app' });
+  await registration.update();
 }
 
 /** Keeps the web build's files for offline use, and moves to a new release by itself. */

@@ -24,22 +24,13 @@ async function seal(name: string, value: string) {
   const bytes = new TextEncoder().encode(value);
   const data = await crypto.subtle.encrypt({ name: CIPHER, iv }, await cipherKey(), bytes);
   await set(name, { version: 1, iv, data } satisfies Sealed, store);
-  localStorage.removeItem(name);
 }
 
 async function unseal(name: string) {
-  // The first release kept these entries in `localStorage`, in the clear.
-  const plain = localStorage.getItem(name);
-  if (plain) await seal(name, plain);
   const sealed = await get<Sealed>(name, store);
   if (!sealed) return null;
   const bytes = await crypto.subtle.decrypt({ name: CIPHER, iv: sealed.iv }, await cipherKey(), sealed.data);
   return new TextDecoder().decode(bytes);
 }
 
-async function remove(name: string) {
-  localStorage.removeItem(name);
-  await del(name, store);
-}
-
-export const vault = { get: unseal, set: seal, remove };
+export const vault = { get: unseal, set: seal, remove: (name: string) => del(name, store) };

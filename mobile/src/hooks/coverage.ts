@@ -1,32 +1,29 @@
 import { procedureStanding, type Benefits } from '@dental/domain/rules/benefits';
 import { searchBy } from '@dental/domain/text/search';
-import { queryOptions, useQuery } from '@tanstack/react-query';
-import { getCoverage, getUsage } from '@/api/coverage';
+import type { Coverage, Usage } from '@dental/domain/wire/coverage';
+import { useQuery } from '@tanstack/react-query';
 import { KEYS } from '@/api/keys';
+import { readKept } from '@/services/kept/changes';
 import { useMembership } from './members';
 import { useToday } from './useToday';
 
-export const coverageQuery = (memberId: string) =>
-  queryOptions({ queryKey: KEYS.coverage(memberId), queryFn: () => getCoverage(memberId) });
-
-export const usageQuery = (memberId: string) =>
-  queryOptions({ queryKey: KEYS.usage(memberId), queryFn: () => getUsage(memberId) });
-
-export const useCoverage = (memberId: string) => useQuery(coverageQuery(memberId));
+/** The family shares one plan, and so one list of procedures. */
+export const usePlanCoverage = () => useQuery({ queryKey: KEYS.coverage, queryFn: readKept<Coverage[]> });
 
 /** What the rules on caps, limits and waiting periods need to know of one beneficiary. */
 export function useBenefits(memberId: string) {
   const { plan, beneficiaries } = useMembership();
   const coverageStart = beneficiaries.find(({ id }) => id === memberId)?.coverageStart ?? null;
   return useQuery({
-    ...usageQuery(memberId),
+    queryKey: KEYS.usage(memberId),
+    queryFn: readKept<Usage[]>,
     select: (usage): Benefits => ({ coverageStart, capBRL: plan.reimbursementCapBRL, usage }),
   });
 }
 
 /** The procedures that match a search, each with its standing today. The first of a category carries its heading. */
 export function useCoverageSearch(memberId: string, search: string) {
-  const coverage = useCoverage(memberId);
+  const coverage = usePlanCoverage();
   const usage = useBenefits(memberId);
   const today = useToday();
   const benefits = usage.data;

@@ -1,12 +1,10 @@
 import { fold, searchBy } from '@dental/domain/text/search';
 import type { GlossaryTerm } from '@dental/domain/wire/glossary';
-import { queryOptions, useQuery } from '@tanstack/react-query';
-import { getGlossary } from '@/api/glossary';
+import { useQuery } from '@tanstack/react-query';
 import { KEYS } from '@/api/keys';
+import { readKept } from '@/services/kept/changes';
 
-export const glossaryQuery = queryOptions({ queryKey: KEYS.glossary, queryFn: () => getGlossary() });
-
-export const useGlossary = () => useQuery(glossaryQuery);
+export const useGlossary = () => useQuery({ queryKey: KEYS.glossary, queryFn: readKept<GlossaryTerm[]> });
 
 /** Matching names come first, then the terms that only explain the word: "obturação" finds "Restauração". */
 export const searchTerms = (terms: GlossaryTerm[], query: string) => [

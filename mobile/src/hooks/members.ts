@@ -1,16 +1,16 @@
 import { cardFault } from '@dental/domain/rules/card';
 import type { Member } from '@dental/domain/wire/members';
-import type { Membership } from '@dental/domain/wire/session';
+import type { Insurer, Membership } from '@dental/domain/wire/session';
 import { queryOptions, useQuery } from '@tanstack/react-query';
 import { createContext, use } from 'react';
 import { KEYS } from '@/api/keys';
 import { getInsurer } from '@/api/session';
-import { readMembership } from '@/services/session';
+import { readKept } from '@/services/kept/changes';
 import { useChosenBeneficiaryId } from '@/stores/beneficiary';
+import { currentAccount } from '@/stores/session';
 import { useToday } from './useToday';
 
-export const membershipQuery = queryOptions({ queryKey: KEYS.membership, queryFn: () => readMembership() });
-export const insurerQuery = queryOptions({ queryKey: KEYS.insurer, queryFn: () => getInsurer() });
+export const membershipQuery = queryOptions({ queryKey: KEYS.membership, queryFn: readKept<Membership> });
 
 export const MembershipContext = createContext<Membership | null>(null);
 
@@ -34,4 +34,8 @@ export function useBeneficiary() {
 /** Why a card is not valid today, or null. It is judged on the phone, so offline too. */
 export const useCardFault = (person: Member) => cardFault(person, useMembership().contract, useToday());
 
-export const useInsurer = () => useQuery(insurerQuery);
+export const useInsurer = () =>
+  useQuery({
+    queryKey: KEYS.insurer,
+    queryFn: (query) => (currentAccount() ? readKept<Insurer>(query) : getInsurer()),
+  });

@@ -1,10 +1,11 @@
+import type { Treatment } from '@dental/domain/wire/treatments';
 import { queryOptions, useQueries, useQuery } from '@tanstack/react-query';
 import { KEYS } from '@/api/keys';
-import { getTreatments } from '@/api/treatments';
+import { readKept } from '@/services/kept/changes';
 import { useMembership } from './members';
 
-export const treatmentsQuery = (memberId: string) =>
-  queryOptions({ queryKey: KEYS.treatments(memberId), queryFn: () => getTreatments(memberId) });
+const treatmentsQuery = (memberId: string) =>
+  queryOptions({ queryKey: KEYS.treatments(memberId), queryFn: readKept<Treatment[]> });
 
 export const useTreatments = (memberId: string) => useQuery(treatmentsQuery(memberId));
 

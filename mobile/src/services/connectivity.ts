@@ -1,23 +1,40 @@
+import { KEPT_SUBJECTS, type KeptSubject } from '@dental/domain/rules/refresh';
 import { checkHealth } from '@/api/session';
 import { onForeground } from '@/device/foreground';
 import { onNetworkChange } from '@/device/network';
-import { useIsOffline } from '@/stores/connectivity';
+import { goOffline, useIsBehind, useIsOffline } from '@/stores/connectivity';
+import { currentAccount } from '@/stores/session';
+import { checkForChanges } from './kept/changes';
+import { createRetries } from './retries';
 
 /** A network that takes the call and stays silent this long counts as offline, until it does answer. */
 const PATIENCE_MS = 2_500;
-const OFFLINE_RECHECK_MS = 5_000;
 
-/** Asks the server whether it is there. The answer, like that of any call, lands in `useIsOffline`. */
-export async function checkConnection() {
-  const silence = setTimeout(() => useIsOffline.setState(true), PATIENCE_MS);
-  await checkHealth().catch(() => undefined);
+/** Asks the server whether it is there and, for a member, what changed. The outcome lands in `stores/connectivity`. */
+export async function checkConnection(subjects: readonly KeptSubject[] = []) {
+  const silence = setTimeout(() => goOffline('connection'), PATIENCE_MS);
+  await (currentAccount() ? checkForChanges(subjects) : checkHealth()).catch(() => undefined);
   clearTimeout(silence);
 }
 
 export function watchConnection() {
-  const check = () => void checkConnection();
-  const timer = setInterval(() => useIsOffline.getState() && check(), OFFLINE_RECHECK_MS);
-  const stops = [onNetworkChange(check), onForeground(check), () => clearInterval(timer)];
-  check();
-  return () => stops.forEach((stop) => stop());
+  let isWatching = true;
+  const retries = createRetries(() => void checkConnection().then(follow));
+  function follow() {
+    if (isWatching && (useIsOffline.getState() || useIsBehind.getState())) retries.schedule();
+    else retries.cancel();
+  }
+  const checkAll = () => void checkConnection(KEPT_SUBJECTS);
+  const stops = [
+    useIsOffline.subscribe(follow),
+    useIsBehind.subscribe(follow),
+    onNetworkChange(checkAll),
+    onForeground(checkAll),
+    retries.cancel,
+  ];
+  checkAll();
+  return () => {
+    isWatching = false;
+    stops.forEach((stop) => stop());
+  };
 }

@@ -1,51 +1,57 @@
+import { ASKED_AFTER, KEPT_SUBJECTS } from '@dental/domain/rules/refresh';
 import type { ChangedSubject } from '@dental/domain/wire/socket';
+import { KEYS } from '@/api/keys';
 import { onForeground } from '@/device/foreground';
-import { onReconnect } from '@/stores/connectivity';
+import { onReconnect, useIsOffline } from '@/stores/connectivity';
 import { checkConnection } from './connectivity';
+import { followChanges } from './kept/changes';
+import { keptQueries } from './kept/parts';
+import { createRetries } from './retries';
 import { serverData } from './serverData';
 import { socket } from './socket';
 
-const REJOIN_MS = 10_000;
+/** Such as the open chat or search, which have no stamps. */
+function rereadWhatIsNotKept() {
+  const kept = keptQueries();
+  void serverData.invalidateQueries({ predicate: (query) => !kept.includes(query) });
+}
 
-/** The subjects of the query cache that each change makes stale. */
-const STALE_AFTER: Record<ChangedSubject, string[]> = {
-  membership: ['membership', 'coverage', 'usage'],
-  requests: ['requests', 'usage'],
-  treatments: ['treatments', 'usage', 'network'],
-  notifications: ['notifications'],
-};
+function onConnected() {
+  followChanges();
+  rereadWhatIsNotKept();
+}
 
-/** Keeps the cache in step with the server. `keepOffline` reads what no open screen has asked for. */
-export function followServer(keepOffline: () => Promise<unknown>) {
-  function refresh(subjects?: string[]) {
-    void serverData.invalidateQueries({
-      predicate: ({ queryKey }) => !subjects || subjects.includes(String(queryKey[0])),
-    });
-    void keepOffline();
-  }
-  const refreshAll = () => refresh();
-  const onChanged = (changed: ChangedSubject[]) =>
-    refresh(changed.flatMap((subject) => STALE_AFTER[subject] ?? []));
+function onChanged(changed: ChangedSubject[]) {
+  followChanges(changed.flatMap((subject) => ASKED_AFTER[subject] ?? []));
+  // A completed treatment opens its dentist to a rating.
+  if (changed.includes('treatments')) void serverData.invalidateQueries({ queryKey: KEYS.network.all });
+}
 
+const reconnect = () => socket.connected || socket.disconnect().connect();
+
+function resume() {
+  reconnect();
+  rereadWhatIsNotKept();
+}
+
+/** Keeps the cache in step with the server. */
+export function followServer() {
+  const retries = createRetries(() => useIsOffline.getState() || reconnect());
   // The server closes or refuses the socket of a revoked token. A call then gets the 401 that ends the sign-in.
-  const onDropped = () => (socket.active ? void checkConnection() : refresh(['membership']));
-  const onRefused = () => !socket.active && onDropped();
-  const rejoin = () => !socket.active && socket.connect();
-  function resume() {
-    if (!socket.connected) socket.disconnect().connect();
-    refreshAll();
+  function onRefused() {
+    followChanges([]);
+    retries.schedule();
   }
+  const onDropped = () => (socket.active ? retries.schedule() : onRefused());
 
-  socket.on('connect', refreshAll).on('changed', onChanged);
+  socket.on('connect', onConnected).on('changed', onChanged);
   socket.on('disconnect', onDropped).on('connect_error', onRefused).connect();
-  const timer = setInterval(rejoin, REJOIN_MS);
-  const stops = [onReconnect(resume), onForeground(resume)];
-  refreshAll();
+  const stops = [onReconnect(resume), onForeground(resume), retries.cancel];
+  void checkConnection(KEPT_SUBJECTS);
 
   return () => {
-    clearInterval(timer);
     stops.forEach((stop) => stop());
-    socket.off('connect', refreshAll).off('changed', onChanged);
+    socket.off('connect', onConnected).off('changed', onChanged);
     socket.off('disconnect', onDropped).off('connect_error', onRefused).disconnect();
   };
 }

@@ -1,33 +1,20 @@
-import type { Page } from '@dental/domain/wire/common';
 import type { ReimbursementRequest } from '@dental/domain/wire/requests';
 import { infiniteQueryOptions, type InfiniteData } from '@tanstack/react-query';
 import { KEYS } from '@/api/keys';
-import { getRequests } from '@/api/requests';
+import { getFamilyPage, type FamilyCursor, type FamilyPage } from '@/api/requests';
+import { readKept } from './kept/changes';
 import { serverData } from './serverData';
-
-type Cursor = { memberId: string; cursor?: string };
-type FamilyPage = Pick<Page<ReimbursementRequest>, 'items'> & { next: Cursor[] };
-
-async function getFamilyPage(cursors: Cursor[]): Promise<FamilyPage> {
-  const pages = await Promise.all(
-    cursors.map(async ({ memberId, cursor }) => ({ memberId, ...(await getRequests(memberId, cursor)) })),
-  );
-  return {
-    items: pages.flatMap((page) => page.items),
-    next: pages.flatMap(({ memberId, nextCursor }) => (nextCursor ? [{ memberId, cursor: nextCursor }] : [])),
-  };
-}
 
 const newestFirst = (data: InfiniteData<FamilyPage>) =>
   data.pages.flatMap((page) => page.items).sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt));
 
 /** The whole family's requests in one list, so that one filed for a child is never out of sight. */
 export function familyRequestsQuery(beneficiaries: { id: string }[]) {
-  const memberIds = beneficiaries.map(({ id }) => id);
   return infiniteQueryOptions({
-    queryKey: KEYS.requests.list(...memberIds),
-    initialPageParam: memberIds.map((memberId): Cursor => ({ memberId })),
-    queryFn: ({ pageParam }) => getFamilyPage(pageParam),
+    queryKey: KEYS.requests.list(...beneficiaries.map(({ id }) => id)),
+    initialPageParam: null as FamilyCursor | null,
+    queryFn: ({ queryKey, pageParam }) =>
+      pageParam ? getFamilyPage(pageParam) : readKept<FamilyPage>({ queryKey }),
     getNextPageParam: (page) => (page.next.length ? page.next : null),
     select: newestFirst,
   });

@@ -10,7 +10,7 @@ export function startRefetchingOnMount() {
   isRefetchingOnMount = true;
 }
 
-// A call is always tried, and fails at once: screens show what is stored, and a reconnection reads all again.
+// A call is always tried, and fails at once: screens show what is stored, and a reconnection catches up.
 export const serverData = new QueryClient({
   defaultOptions: {
     queries: {

@@ -4,6 +4,7 @@ import { KEYS } from '@/api/keys';
 import { matchMember } from '@/api/session';
 import { removeAccountKeys } from '@/device/keyValue';
 import { chooseBeneficiary } from '@/stores/beneficiary';
+import { useIsBehind } from '@/stores/connectivity';
 import { currentAccount, setSession, useSession } from '@/stores/session';
 import {
   readCredentials,
@@ -12,9 +13,9 @@ import {
   removeCredentials,
   saveCredentials,
 } from './credentials';
+import { openStoredData, removeStoredData } from './kept/storage';
 import { revokeWhenPossible } from './revocations';
 import { serverData } from './serverData';
-import { openStoredData, removeStoredData } from './storedData';
 
 type Eraser = (accountId: string) => Promise<unknown>;
 
@@ -34,6 +35,7 @@ function dropServerData() {
   storedData?.close();
   serverData.clear();
   chooseBeneficiary(null);
+  useIsBehind.setState(false);
 }
 
 // However a sign-in ends, its token and its cache go with it.
@@ -43,8 +45,8 @@ useSession.subscribe((session, before) => {
   closing = Promise.allSettled([removeCredentials(), removeStoredData()]);
 });
 
-const isUnmatched = (error: unknown) =>
-  error instanceof ServerFailure && error.status === 404 && error.code !== 'unexpected';
+export const isUnmatched = (error: unknown) =>
+  error instanceof ServerFailure && error.code === 'plan_not_found';
 
 /** Opens the stored sign-in, with no call to the server. Whatever cannot be read leads to the sign-in screen. */
 export async function restoreSession() {
@@ -78,18 +80,6 @@ export async function openSession({ token, cpf }: Grant) {
     void revokeWhenPossible(token);
     if (!isUnmatched(error)) throw error;
     setSession({ status: 'unmatched' });
-  }
-}
-
-/** Reads the membership again. A member whom the insurer has removed keeps no card. */
-export async function readMembership() {
-  const account = currentAccount();
-  if (!account) throw new Error('Nobody is signed in');
-  try {
-    return await matchMember(account);
-  } catch (error) {
-    if (isUnmatched(error) && currentAccount() === account) endSession('unmatched');
-    throw error;
   }
 }
 

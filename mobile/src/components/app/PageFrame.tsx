@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { createContext, use, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useIsOffline } from '@/stores/connectivity';
+import { useIsBehind, useIsOffline } from '@/stores/connectivity';
 import { PAGE_COLUMN } from '@/theme/layout';
 import { BackBar } from './BackBar';
 import { OfflineBanner } from './OfflineBanner';
@@ -38,13 +38,14 @@ export function PageFrame({
   const insets = useSafeAreaInsets();
   const isTab = use(IsTabContext);
   const isOffline = useIsOffline();
+  const isBehind = useIsBehind();
   // iOS draws a tab under its bar, and counts the bar in the inset. Elsewhere the bar takes its own room.
   const bottom = isTab && Platform.OS !== 'ios' ? 0 : insets.bottom;
 
   return (
     <View role="main" className="flex-1 bg-page" style={{ paddingTop: insets.top, paddingBottom: bottom }}>
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-        {isOffline && <OfflineBanner updatedAt={updatedAt} />}
+        {(isOffline || isBehind) && <OfflineBanner updatedAt={updatedAt} />}
         {!isTab && (
           <BackBar title={barTitle} onBack={onBack}>
             {barContent}

@@ -4,7 +4,6 @@ import { cancelRequest, getRequest } from '@/api/requests';
 import { familyRequestsQuery, rememberRequest } from '@/services/requestCache';
 import { serverData } from '@/services/serverData';
 import { readPayout } from '@/stores/drafts/payouts';
-import { useCoverage } from '../coverage';
 import { useMembership } from '../members';
 
 export const useRequests = () => useInfiniteQuery(familyRequestsQuery(useMembership().beneficiaries));
@@ -17,9 +16,8 @@ export function useRequest(id: string | undefined) {
     queryFn: id ? () => getRequest(id) : skipToken,
   });
   const listed = list.data?.find((request) => request.id === id);
-  const isListNewer =
-    listed &&
-    (!detail.data || (listed.version - detail.data.version || list.dataUpdatedAt - detail.dataUpdatedAt) > 0);
+  // Of two alike, only the one read by itself is sure to hold the payout data.
+  const isListNewer = listed && listed.version > (detail.data?.version ?? 0);
   const { data, dataUpdatedAt } = isListNewer ? { data: listed, dataUpdatedAt: list.dataUpdatedAt } : detail;
   return { data, dataUpdatedAt, error: detail.error, isFetching: detail.isFetching, refetch: detail.refetch };
 }
@@ -32,8 +30,7 @@ export const useCancelRequest = (id: string) =>
     onError: () => void serverData.invalidateQueries({ queryKey: KEYS.requests.all }),
   });
 
-/** The family shares one plan, and so one list of procedures. */
-export const usePlanCoverage = () => useCoverage(useMembership().member.id);
+export { usePlanCoverage } from '../coverage';
 
 /** Undefined until secure storage has answered. */
 export function useStoredPayout(id: string) {

@@ -15,11 +15,16 @@ export const SENDING_WORDS = inDeviceLanguage(
       sendingTitle: 'Enviando…',
       roundState: (state: string) => `Documentos: ${state.toLowerCase()}`,
       sendingHint: 'O envio continua se você sair desta tela.',
+      trouble: {
+        connection: { cause: '', until: 'quando houver conexão' },
+        server: { cause: 'Nosso serviço está com uma falha.', until: 'quando ele voltar' },
+        limit: { cause: 'Houve muitos envios em pouco tempo.', until: 'mais tarde' },
+      },
       waitingHint: {
-        request:
-          'Está guardado neste aparelho e segue sozinho quando houver conexão, com o app aberto. O protocolo sai na chegada.',
-        documents:
-          'Os documentos estão guardados neste aparelho e seguem sozinhos quando houver conexão, com o app aberto.',
+        request: (until: string) =>
+          `O pedido está guardado neste aparelho e segue sozinho ${until}, com o app aberto. O protocolo sai na chegada.`,
+        documents: (until: string) =>
+          `Os documentos estão guardados neste aparelho e seguem sozinhos ${until}, com o app aberto.`,
       },
       sent: { request: 'Pedido enviado', documents: 'Documentos enviados' },
       follow: 'Acompanhar pedido',
@@ -41,11 +46,16 @@ export const SENDING_WORDS = inDeviceLanguage(
       sendingTitle: 'Sending…',
       roundState: (state) => `Documents: ${state.toLowerCase()}`,
       sendingHint: 'Sending goes on if you leave this screen.',
+      trouble: {
+        connection: { cause: '', until: 'once there is a connection' },
+        server: { cause: 'Our service has a fault.', until: 'once that is mended' },
+        limit: { cause: 'Too much was sent in a short time.', until: 'once some time has passed' },
+      },
       waitingHint: {
-        request:
-          'It is kept on this device, and goes by itself once there is a connection and the app is open. The protocol number comes when it arrives.',
-        documents:
-          'The documents are kept on this device, and go by themselves once there is a connection and the app is open.',
+        request: (until) =>
+          `The request is kept on this device, and goes by itself ${until} and the app is open. The protocol number comes when it arrives.`,
+        documents: (until) =>
+          `The documents are kept on this device, and go by themselves ${until} and the app is open.`,
       },
       sent: { request: 'Request submitted', documents: 'Documents sent' },
       follow: 'Follow the request',

@@ -5,14 +5,15 @@ import { KEYS } from '@/api/keys';
 import { getNotifications } from '@/api/notifications';
 import type { NoticeTarget } from '@/device/notifications/types';
 import { routeOfRequest } from '@/utils/routes';
+import { readKept } from '../kept/changes';
 import { serverData } from '../serverData';
-import { noteRead, sendReads } from './reads';
+import { noteRead } from './reads';
 
 export const notificationsQuery = infiniteQueryOptions({
   queryKey: KEYS.notifications,
-  initialPageParam: '',
-  // The server first hears what was read here, so that its list never undoes that.
-  queryFn: ({ pageParam }) => sendReads().then(() => getNotifications(pageParam || undefined)),
+  initialPageParam: null as string | null,
+  queryFn: ({ queryKey, pageParam }) =>
+    pageParam ? getNotifications(pageParam) : readKept<NotificationPage>({ queryKey }),
   getNextPageParam: (page) => page.nextCursor,
 });
 

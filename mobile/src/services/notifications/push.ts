@@ -2,24 +2,29 @@ import type { Notification } from '@dental/domain/wire/notifications';
 import type { Membership } from '@dental/domain/wire/session';
 import { KEYS } from '@/api/keys';
 import { savePushToken } from '@/api/notifications';
+import { keyValue } from '@/device/keyValue';
 import { systemNotices } from '@/device/notifications/systemNotices';
 import { useIsChatOpen, usePushBanner } from '@/stores/notifications';
 import { serverData } from '../serverData';
 import { localPushGateway, type PushGateway } from './gateway';
 import { openNotification } from './inbox';
 
+/** The token that the server has, so that an opening does not send it again. */
+const SAVED_KEY = 'push.saved.v1';
+
 const wantsPush = () => serverData.getQueryData<Membership>(KEYS.membership)?.member.notifyEnabled === true;
 
 /** Announces an account's notifications until the signal fires. Without permission or consent, the list alone has them. */
 export function startPush(account: string, signal: AbortSignal, gateway: PushGateway = localPushGateway) {
-  let savedToken: string | null = null;
+  async function save(token: string) {
+    if ((await keyValue.getItem(SAVED_KEY)) === token || signal.aborted) return;
+    await savePushToken(account, token);
+    if (!signal.aborted) await keyValue.setItem(SAVED_KEY, token);
+  }
 
   async function register() {
     const token = wantsPush() ? await gateway.register() : null;
-    if (token && token !== savedToken && !signal.aborted) {
-      savedToken = token;
-      savePushToken(account, token).catch(() => (savedToken = null));
-    }
+    if (token) save(token).catch(() => undefined);
     return token;
   }
 

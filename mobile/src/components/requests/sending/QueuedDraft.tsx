@@ -4,6 +4,7 @@ import { Page } from '@/components/app/Page';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card, RowGroup } from '@/components/ui/Card';
+import { useWaitingHint } from '@/hooks/requests/useWaitingHint';
 import { SENDING_WORDS } from '@/locales/requests/sending';
 import { checkConnection } from '@/services/connectivity';
 import { serviceFacts } from '@/stores/drafts/facts';
@@ -16,6 +17,7 @@ import { DraftNotices } from './DraftNotices';
 /** An item in the queue. It can be hurried, or taken back to be edited. */
 export function QueuedDraft({ draft }: { draft: Draft }) {
   const state = useDraftState(draft);
+  const waitingHint = useWaitingHint(draft);
   const edit = useMutation({ mutationFn: () => takeBack(draft.id) });
   const hurry = useMutation({ mutationFn: () => checkConnection().then(sendNow) });
   const facts = draft.kind === 'request' && serviceFacts(draft.answers);
@@ -23,7 +25,7 @@ export function QueuedDraft({ draft }: { draft: Draft }) {
   return (
     <Page
       title={SENDING_WORDS.state[state]}
-      hint={state === 'sending' ? SENDING_WORDS.sendingHint : SENDING_WORDS.waitingHint[draft.kind]}
+      hint={state === 'sending' ? SENDING_WORDS.sendingHint : waitingHint}
       footer={
         <>
           <Button

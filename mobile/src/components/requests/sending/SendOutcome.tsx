@@ -3,6 +3,7 @@ import { goBack } from '@/components/app/PageFrame';
 import { Button } from '@/components/ui/Button';
 import { Outcome } from '@/components/ui/Outcome';
 import { ProgressBar } from '@/components/ui/ProgressBar';
+import { useWaitingHint } from '@/hooks/requests/useWaitingHint';
 import { FILING_WORDS } from '@/locales/requests/filing';
 import { SENDING_WORDS } from '@/locales/requests/sending';
 import { useIsOffline } from '@/stores/connectivity';
@@ -24,6 +25,7 @@ export function SendOutcome({ kind, draft, arrival, onFollow }: SendOutcomeProps
   const isSending = useDraftState(draft) === 'sending';
   const percent = useUploadedPercent(draft);
   const isUnsaved = useHasUnsavedWork();
+  const waitingHint = useWaitingHint({ kind });
   const isOffline = useIsOffline();
 
   if (arrival) {
@@ -47,7 +49,7 @@ export function SendOutcome({ kind, draft, arrival, onFollow }: SendOutcomeProps
       </Outcome>
     );
   }
-  const message = isUnsaved ? FILING_WORDS.notSaved : SENDING_WORDS.waitingHint[kind];
+  const message = isUnsaved ? FILING_WORDS.notSaved : waitingHint;
   return (
     <Outcome state="waiting" title={SENDING_WORDS.state.waiting} message={message} onClose={goBack}>
       <Button label={SENDING_WORDS.gotIt} onPress={goBack} />

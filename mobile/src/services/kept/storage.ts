@@ -6,10 +6,12 @@ import {
   type PersistedClient,
 } from '@tanstack/react-query-persist-client';
 import { keyValue } from '@/device/keyValue';
-import { serverData } from './serverData';
+import { serverData } from '../serverData';
+import { setStamp, stampOf } from './stamps';
+import { upgradeQueries } from './upgrade';
 
 /** Raise it only with a way to read the earlier format: what is stored must outlive an app update. */
-const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 2;
 
 /** The subjects kept offline, by storage row. Android reads no row above 2 MB, so a long list never shares the card's. */
 const ROWS = {
@@ -29,9 +31,21 @@ const withoutPayout = (key: string, value: unknown) => (key === 'bank' || key ==
 function serialize(client: PersistedClient) {
   const queries = client.clientState.queries.map(({ promise, ...query }) => ({
     ...query,
+    stamp: stampOf(query.state.data),
     state: { ...query.state, status: 'success', fetchStatus: 'idle', error: null, fetchFailureReason: null },
   }));
   return JSON.stringify({ ...client, clientState: { mutations: [], queries } }, withoutPayout);
+}
+
+async function deserialize(text: string): Promise<PersistedClient> {
+  const client = JSON.parse(text);
+  const { buster, clientState } = client;
+  if (buster.startsWith('1:')) {
+    client.buster = buster.replace('1', FORMAT_VERSION);
+    clientState.queries = await upgradeQueries(clientState.queries);
+  }
+  for (const { state, stamp } of clientState.queries) setStamp(state.data, stamp);
+  return client;
 }
 
 /** One account's copy of the query cache on the phone. */
@@ -49,7 +63,13 @@ export function openStoredData(accountId: string) {
     return {
       holds,
       queryClient: serverData,
-      persister: createAsyncStoragePersister({ storage, key: rowKey(row), serialize, throttleTime: 100 }),
+      persister: createAsyncStoragePersister({
+        storage,
+        key: rowKey(row),
+        serialize,
+        deserialize,
+        throttleTime: 100,
+      }),
       buster: `${FORMAT_VERSION}:${accountId}`,
       maxAge: Infinity,
       dehydrateOptions: {
@@ -62,7 +82,8 @@ export function openStoredData(accountId: string) {
     const hasChanged =
       event.type === 'removed' || (event.type === 'updated' && event.action.type === 'success');
     const row = hasChanged && rows.find(({ holds }) => holds(event.query));
-    if (row) void persistQueryClientSave(row);
+    // Once the whole answer is in the cache, with its stamps.
+    if (row) void Promise.resolve(row).then(persistQueryClientSave);
   });
 
   return {
