@@ -1,9 +1,17 @@
 import AxeBuilder from '@axe-core/playwright';
+import { OWN_ANSWER_HEADER } from '@dental/domain/rules/ownAnswers';
 import { expect, type Locator, type Page } from '@playwright/test';
 import jsQR from 'jsqr';
 import sharp from 'sharp';
 
 export const OFFLINE_BANNER = /^Offline – last updated \d\d\/\d\d\/\d{4} \d\d:\d\d$/;
+
+/** For `route.fulfill`: an answer that the app takes for our own server's, and not for a gateway's. */
+export const ownAnswer = (status: number, json: object) => ({
+  status,
+  json,
+  headers: { [OWN_ANSWER_HEADER]: '1' },
+});
 
 /** Tabs that were opened earlier stay in the page, hidden. */
 export const shown = (page: Page, text: string | RegExp) =>
@@ -22,7 +30,7 @@ export async function waitUntilStored(page: Page, familySize: number) {
     const [card, glossary, plan, treatments] = ['card', 'glossary', 'plan', 'treatments'].map(
       (row) => JSON.parse(localStorage[`cache.${row}`] ?? 'null')?.clientState.queries.length ?? 0,
     );
-    const hasRecords = card === 2 && glossary > 0 && plan === 2 * size && treatments >= size;
+    const hasRecords = card === 2 && glossary > 0 && plan === size + 1 && treatments >= size;
     return hasRecords && navigator.serviceWorker.controller !== null;
   }, familySize);
 }

@@ -121,7 +121,7 @@ test('a screen that crashes leaves the way to the card, and signing in again men
   await damageStorage(page, () => {
     localStorage['cache.glossary'] = localStorage['cache.glossary'].replaceAll('"term":', '"lost":');
   });
-  await context.route('/glossary', (route) => route.fulfill({ status: 500 }));
+  await context.route('/changes', (route) => route.fulfill({ status: 500 }));
   await page.goto('/app/glossary');
   await expect(page.getByRole('heading', { name: 'This screen did not open' })).toBeVisible();
   await expectAccessible(page);
@@ -130,7 +130,7 @@ test('a screen that crashes leaves the way to the card, and signing in again men
 
   await page.getByRole('button', { name: 'Dictionary' }).click();
   await page.getByRole('button', { name: 'Sign in again' }).click();
-  await context.unroute('/glossary');
+  await context.unroute('/changes');
   await signInToApp(page);
   await page.getByRole('button', { name: 'Dictionary' }).click();
   await expect(shown(page, 'Abscesso')).toBeVisible();

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { openTab, shown, storedText } from '../support/app';
+import { openTab, ownAnswer, shown, storedText } from '../support/app';
 import { smallPdf } from '../support/files';
 import { expect, LOGINS, signInToApp, test } from '../support/fixtures';
 import { expectSentOnce, signOut } from '../support/outbox';
@@ -23,7 +23,7 @@ test('a reply lost after the commit closes the item to edits, and doubles nothin
 }) => {
   await signInToApp(page);
   await form.fillRefund(page, 'Clínica Sem Resposta');
-  const aboutRequests = (url) => url.pathname.includes('/requests');
+  const aboutRequests = (url) => /^\/(requests|changes)/.test(url.pathname);
   await page.route(aboutRequests, loseReply);
   await form.submitToQueue(page);
   const holder = await apiAs(LOGINS.holder);
@@ -41,7 +41,7 @@ test('a reply lost after the commit closes the item to edits, and doubles nothin
 test('an upload that the server has cleared away is sent again', async ({ page, apiAs }) => {
   await signInToApp(page);
   const cleared = `/uploads/${randomUUID()}.jpg`;
-  await page.route('**/uploads', (route) => route.fulfill({ status: 201, json: { url: cleared } }), {
+  await page.route('**/uploads', (route) => route.fulfill(ownAnswer(201, { url: cleared })), {
     times: 1,
   });
   await form.fillRefund(page, 'Clínica Esquecida');
@@ -58,7 +58,7 @@ test('a 401 in mid-queue pauses it for that member, whoever signs in between', a
   await signInToApp(page);
   let isBusy = true;
   await page.route(filing, async (route) => {
-    if (isBusy) return route.fulfill({ status: 429, json: { code: 'too_often', message: 'Too often' } });
+    if (isBusy) return route.fulfill(ownAnswer(429, { code: 'too_often', message: 'Too often' }));
     isBusy = true;
     const response = await route.fetch();
     const headers = { authorization: route.request().headers().authorization };

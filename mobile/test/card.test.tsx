@@ -33,18 +33,18 @@ function open(initialUrl, contract = membership.contract) {
     reimbursable: true,
     referenceValueBRL: 80,
   };
+  serverData.setQueryData(KEYS.coverage, [
+    { ...procedure, id: '1', procedureCode: '84000090', name: 'Aplicação tópica de flúor' },
+    {
+      ...procedure,
+      id: '2',
+      procedureCode: '85400114',
+      name: 'Coroa total',
+      waitingDays: 70,
+      yearlyLimit: null,
+    },
+  ]);
   for (const { id } of [holder, dependent]) {
-    serverData.setQueryData(KEYS.coverage(id), [
-      { ...procedure, id: '1', procedureCode: '84000090', name: 'Aplicação tópica de flúor' },
-      {
-        ...procedure,
-        id: '2',
-        procedureCode: '85400114',
-        name: 'Coroa total',
-        waitingDays: 70,
-        yearlyLimit: null,
-      },
-    ]);
     const uses =
       id === holder.id ? [{ date: '2027-01-05', procedureCodes: ['84000090'], reimbursedBRL: 80 }] : [];
     serverData.setQueryData(KEYS.usage(id), uses);

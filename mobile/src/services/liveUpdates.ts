@@ -38,11 +38,14 @@ function resume() {
 export function followServer() {
   const retries = createRetries(() => useIsOffline.getState() || reconnect());
   // The server closes or refuses the socket of a revoked token. A call then gets the 401 that ends the sign-in.
-  function onRefused() {
-    followChanges([]);
+  function onDropped() {
+    if (!socket.active) followChanges([]);
     retries.schedule();
   }
-  const onDropped = () => (socket.active ? retries.schedule() : onRefused());
+  function onRefused() {
+    void checkConnection();
+    retries.schedule();
+  }
 
   socket.on('connect', onConnected).on('changed', onChanged);
   socket.on('disconnect', onDropped).on('connect_error', onRefused).connect();

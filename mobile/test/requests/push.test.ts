@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { Platform } from 'react-native';
 import { KEYS } from '@/api/keys';
 import { serverData } from '@/services/serverData';
+import { changesFrom } from '../support/answers';
 import { resetPhone, scriptServer, settle, startApp } from './support';
 
 jest.mock('expo-router', () => ({ router: { navigate: jest.fn() } }));
@@ -32,7 +33,10 @@ async function receiveNews({ granted, notifyEnabled }) {
   Notifications.getPermissionsAsync.mockResolvedValue({ granted });
   const items = [notification('old')];
   const callsTo = scriptServer({
-    'GET /notifications': () => [200, { items: [...items], nextCursor: null, unreadCount: 1 }],
+    'POST /changes': (asked) => [
+      200,
+      changesFrom({ notifications: { items: [...items], nextCursor: null, unreadCount: 1 } }, asked),
+    ],
   });
   await startApp({ notifyEnabled });
   items.unshift(notification('new'), notification('own', true));

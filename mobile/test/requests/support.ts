@@ -9,6 +9,7 @@ import { serverData } from '@/services/serverData';
 import { useIsOffline } from '@/stores/connectivity';
 import { useDraftsStore } from '@/stores/drafts/store';
 import { setSession } from '@/stores/session';
+import { changesFrom, ownAnswer } from '../support/answers';
 import { holder, membership } from '../support/family';
 
 // These tests are about the phone's own paths, so the server's answers are scripted. e2e/ meets the real one.
@@ -45,7 +46,7 @@ export const REQUEST = {
   createdAt: '2027-02-01T12:00:00Z',
 };
 
-const page = (items) => [200, { items, nextCursor: null, unreadCount: 0 }];
+const page = (items) => [200, { items, nextCursor: null }];
 
 /** `answers` maps `METHOD /path` to a function that gives `[status, body]`. Gives the calls as they are made. */
 export function scriptServer(answers = {}) {
@@ -53,7 +54,7 @@ export function scriptServer(answers = {}) {
   const script = {
     'POST /uploads': () => [201, { url: `/uploads/${randomUUID()}.jpg` }],
     'POST /requests': (body) => [201, { ...REQUEST, ...body }],
-    [`GET /members/${holder.id}/coverage`]: () => page([PROCEDURE]),
+    'POST /changes': (asked) => [200, changesFrom({ coverage: [PROCEDURE] }, asked)],
     ...answers,
   };
   server.defaults.adapter = async (config) => {
@@ -65,7 +66,7 @@ export function scriptServer(answers = {}) {
       if (config.signal) config.signal.onabort = () => reject(new CanceledError());
       Promise.resolve((script[route] ?? otherwise)(body, config)).then(resolve);
     });
-    const response = { status, data, config, headers: {} };
+    const response = ownAnswer(config, data, status);
     if (status >= 400) throw new AxiosError('refused', 'ERR_BAD_RESPONSE', config, null, response);
     return response;
   };

@@ -4,7 +4,9 @@ import { server } from '@/api/client';
 import { KEYS } from '@/api/keys';
 import { MembershipContext, membershipQuery } from '@/hooks/members';
 import { serverData } from '@/services/serverData';
-import { membership } from './family';
+import { setSession } from '@/stores/session';
+import { ownAnswer } from './answers';
+import { holder, membership } from './family';
 
 function SignedIn({ children }) {
   const { data } = useQuery({ ...membershipQuery, enabled: false });
@@ -16,9 +18,10 @@ export function openScreens(routes, answer, { member = {}, initialUrl = `/${Obje
   const calls = jest.fn(answer);
   server.defaults.adapter = async (config) => {
     const sent = config.data ? JSON.parse(config.data) : config.params;
-    return { status: 200, statusText: '', headers: {}, config, data: await calls(config.url, sent) };
+    return ownAnswer(config, await calls(config.url, sent));
   };
   serverData.clear();
+  setSession({ status: 'signedIn', accountId: holder.id, cpf: holder.cpf, token: 'token' });
   serverData.setQueryData(KEYS.membership, { ...membership, member: { ...membership.member, ...member } });
   const wrapper = ({ children }) => (
     <QueryClientProvider client={serverData}>
