@@ -9,6 +9,7 @@ import { keyValue } from '@/device/keyValue';
 import { restoreSession, signOut } from '@/services/session';
 import { serverData } from '@/services/serverData';
 import { setSession } from '@/stores/session';
+import { ownAnswer } from './support/answers';
 import { membership } from './support/family';
 
 // A build with its own APP_SCHEME.
@@ -37,7 +38,7 @@ beforeEach(() => {
   server.defaults.adapter = async (config) => {
     if (config.url === '/session/token') exchanges.push(JSON.parse(config.data));
     if (!ANSWERS[config.url]) throw new AxiosError('Network Error', 'ERR_NETWORK', config);
-    return { status: 200, data: ANSWERS[config.url], headers: {}, config };
+    return ownAnswer(config, ANSWERS[config.url]);
   };
 });
 

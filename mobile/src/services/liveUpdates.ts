@@ -1,9 +1,9 @@
-import { ASKED_AFTER, KEPT_SUBJECTS } from '@dental/domain/rules/refresh';
+import { ASKED_AFTER } from '@dental/domain/rules/refresh';
 import type { ChangedSubject } from '@dental/domain/wire/socket';
 import { KEYS } from '@/api/keys';
 import { onForeground } from '@/device/foreground';
 import { onReconnect, useIsOffline } from '@/stores/connectivity';
-import { checkConnection } from './connectivity';
+import { checkAtStart, checkConnection } from './connectivity';
 import { followChanges } from './kept/changes';
 import { keptQueries } from './kept/parts';
 import { createRetries } from './retries';
@@ -50,7 +50,7 @@ export function followServer() {
   socket.on('connect', onConnected).on('changed', onChanged);
   socket.on('disconnect', onDropped).on('connect_error', onRefused).connect();
   const stops = [onReconnect(resume), onForeground(resume), retries.cancel];
-  void checkConnection(KEPT_SUBJECTS);
+  checkAtStart();
 
   return () => {
     stops.forEach((stop) => stop());

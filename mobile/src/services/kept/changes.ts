@@ -48,7 +48,7 @@ function askWhatIsOwed() {
 }
 
 /** Resolves once a call that left after now has been answered. */
-function readChanges(subjects: Subjects) {
+export function readChanges(subjects: Subjects) {
   subjects.forEach((subject) => owed.add(subject));
   async function askNext() {
     try {

@@ -37,12 +37,18 @@ function serialize(client: PersistedClient) {
   return JSON.stringify({ ...client, clientState: { mutations: [], queries } }, withoutPayout);
 }
 
+const readQueries = (row: string) =>
+  keyValue
+    .getItem(rowKey(row))
+    .then((text) => JSON.parse(text ?? '').clientState.queries)
+    .catch(() => []);
+
 async function deserialize(text: string): Promise<PersistedClient> {
   const client = JSON.parse(text);
   const { buster, clientState } = client;
   if (buster.startsWith('1:')) {
     client.buster = buster.replace('1', FORMAT_VERSION);
-    clientState.queries = await upgradeQueries(clientState.queries);
+    clientState.queries = upgradeQueries(clientState.queries, await readQueries('plan'));
   }
   for (const { state, stamp } of clientState.queries) setStamp(state.data, stamp);
   return client;
