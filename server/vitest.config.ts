@@ -1,5 +1,11 @@
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
-  test: { testTimeout: 120_000, hookTimeout: 120_000, globalSetup: 'test/build.ts' },
+  test: {
+    testTimeout: 120_000,
+    hookTimeout: 120_000,
+    globalSetup: 'test/setup.ts',
+    // Each file has its own database and server. Loading the libraries again for each would take most of the run.
+    isolate: false,
+  },
 });

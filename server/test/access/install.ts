@@ -1,8 +1,3 @@
-import { randomUUID } from 'node:crypto';
-import fs from 'node:fs';
-import os from 'node:os';
-import path from 'node:path';
-import pg from 'pg';
 import { buildApp } from '../../src/app';
 import { readConfig } from '../../src/platform/config';
 import { openContext } from '../../src/services/context';
@@ -10,6 +5,7 @@ import { noteContactAddresses } from '../../src/db/codeAddresses';
 import { members } from '../../src/db/schema/members';
 import { contracts, coverage, plans } from '../../src/db/schema/plans';
 import { createLog } from '../../src/platform/log';
+import { copiesOf } from '../storage';
 
 // These tests run `serve`, not the demo, so they bring their own few records.
 
@@ -35,27 +31,13 @@ export const CPFS = {
   stranger: '00000010669',
 };
 
-export async function askPostgres(text, values?) {
-  const client = new pg.Client(process.env.TEST_DATABASE_URL);
-  await client.connect();
-  return client.query(text, values).finally(() => client.end());
-}
+export { askPostgres } from '../storage';
 
-/** An empty database and files folder: PostgreSQL's when TEST_DATABASE_URL is set. */
-export async function makeStorage() {
-  const name = `access_${randomUUID().replaceAll('-', '')}`;
-  const url = process.env.TEST_DATABASE_URL && new URL(process.env.TEST_DATABASE_URL);
-  if (url) {
-    await askPostgres(`create database ${name}`);
-    url.pathname = name;
-  }
-  const DATA_DIR = fs.mkdtempSync(path.join(os.tmpdir(), 'dental-access-'));
-  async function remove() {
-    fs.rmSync(DATA_DIR, { recursive: true });
-    if (url) await askPostgres(`drop database ${name} with (force)`);
-  }
-  return { name, settings: { DATA_DIR, DATABASE_URL: url ? url.href : 'memory:' }, remove };
-}
+/** A database with its tables and no records, and a files folder. */
+export const makeStorage = copiesOf(async (settings) => {
+  const context = await openContext(readConfig({ ...LIVE_SETTINGS, ...settings }, 'serve'));
+  await context.close();
+});
 
 /** Its clock moves with `pass`, and `logged` holds its log. */
 export async function startLive(settings) {

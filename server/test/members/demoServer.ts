@@ -4,7 +4,7 @@ import { afterAll } from 'vitest';
 import { signIn } from '../../src/cli/signIn';
 import { DEMO_LOGINS, DEMO_PASSWORD } from '../../src/demo/logins';
 import { seedDemo } from '../../src/demo/seed';
-import { makeStorage } from '../access/install';
+import { copiesOf } from '../storage';
 import { pdfOf } from '../platform/files';
 import { buildApp } from '../../src/app';
 import { readConfig } from '../../src/platform/config';
@@ -53,19 +53,29 @@ export function clientOf(url, token?) {
   return { call, upload, refund, file };
 }
 
-/** The real server on the demo's records, with a client for each demo login. */
-export async function startDemo(settings = {}) {
-  const storage = await makeStorage();
-  const context = await openContext(
-    readConfig({ ...storage.settings, LOG_LEVEL: 'error', ...settings }, 'demo'),
-  );
-  await seedDemo(context);
+async function serveDemo(settings, prepare?) {
+  const context = await openContext(readConfig({ LOG_LEVEL: 'error', ...settings }, 'demo'));
+  await prepare?.(context);
   const api = await buildApp(context);
   const url = await api.listen({ host: '127.0.0.1', port: 0 });
-  afterAll(() => api.close().then(context.close).then(storage.remove));
+  return { context, url, close: () => api.close().then(context.close) };
+}
+
+const copyOfDemo = copiesOf(async (settings) => {
+  const { url, close } = await serveDemo(settings, seedDemo);
+  const tokens = {};
+  for (const [name, { login }] of Object.entries(DEMO_LOGINS))
+    tokens[name] = await signIn(url, login, DEMO_PASSWORD);
+  await close();
+  return { tokens };
+});
+
+/** The real server on the demo's records, with a client for each demo login. */
+export async function startDemo(settings = {}) {
+  const storage = await copyOfDemo();
+  const { context, url, close } = await serveDemo({ ...storage.settings, ...settings });
+  afterAll(() => close().then(storage.remove));
   const clients = { nobody: clientOf(url) };
-  for (const [name, { login }] of Object.entries(DEMO_LOGINS)) {
-    clients[name] = clientOf(url, await signIn(url, login, DEMO_PASSWORD));
-  }
+  for (const [name, token] of Object.entries(storage.tokens)) clients[name] = clientOf(url, token);
   return { context, url, ...clients };
 }

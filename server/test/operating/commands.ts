@@ -2,18 +2,18 @@ import { execFile } from 'node:child_process';
 import path from 'node:path';
 import { promisify } from 'node:util';
 import { onTestFinished } from 'vitest';
-import { LIVE_SETTINGS, makeStorage } from '../access/install';
+import { LIVE_SETTINGS } from '../access/install';
+import { newStorage } from '../storage';
 
-const MAIN = path.join(import.meta.dirname, '../../src/cli/main.ts');
+const MAIN = path.join(import.meta.dirname, '../../../dist/server/main.js');
 
 export const command = (settings, ...args) =>
-  promisify(execFile)(process.execPath, ['--import', 'tsx', MAIN, ...args], {
+  promisify(execFile)(process.execPath, [MAIN, ...args], {
     env: { ...LIVE_SETTINGS, ...settings },
   });
 
-/** On disk, as a command is another process. */
 export async function newInstall({ isEmbedded = !process.env.TEST_DATABASE_URL } = {}) {
-  const { settings, remove } = await makeStorage();
+  const { settings, remove } = await newStorage();
   onTestFinished(remove);
   return isEmbedded ? { DATA_DIR: settings.DATA_DIR } : settings;
 }
