@@ -8,26 +8,6 @@ import * as spelling from './spellings';
 
 // The schemas of cells. Each takes a cell's tidy text; a blank cell arrives as null.
 
-/** Drops what nobody sees in a cell: odd spaces, padding, and a database's word for a blank. */
-export function tidyCell(raw: string) {
-  const cell = raw
-    .normalize('NFC')
-    .replace(/[\0\u200b\ufeff]/g, '')
-    .replace(/\s+/g, ' ')
-    .trim();
-  return cell === '' || cell === 'NULL' ? null : cell;
-}
-
-const DAMAGE: [RegExp, ImportProblem][] = [
-  [/^\d(?:[.,]\d+)?E\+\d+$|^\d[.,]\d+E\d+$/i, 'cell.scientific'],
-  [/^#(?:N\/[AD]|[A-ZÚ/0]+[!?]|#+)$/, 'cell.formulaError'],
-  // The last is UTF-8 that was once read as Windows-1252 and saved so: `SÃ£o`.
-  [/[\ufffd\p{Cc}]|Ã[¡£§©ª\u00ad³´µº‡‰]/u, 'cell.garbled'],
-];
-
-/** What a spreadsheet did to a cell, which no column can undo. */
-export const damageTo = (cell: string) => DAMAGE.find(([sign]) => sign.test(cell))?.[1];
-
 const readBy = <Value>(parse: (typed: string) => Value | null, key: ImportProblem | ProblemKey) =>
   parsed(parse, key as ProblemKey);
 
@@ -35,6 +15,7 @@ export const oneOf = <Value extends string>(table: Record<Value, string[]>, key:
   readBy(spelling.synonyms(table), key);
 
 export const yesNo = readBy(spelling.parseYesNo, 'yesNo.invalid');
+export const isActive = readBy(spelling.parseIsActive, 'active.invalid');
 export const count = readBy(spelling.parseCount, 'count.invalid');
 export const centavos = readBy(spelling.parseCentavos, 'amount.invalid');
 export const cpf = readBy(spelling.parseSheetCpf, 'cpf.invalid');
@@ -51,8 +32,22 @@ export const numbering = (max: number) => z.string().transform(spelling.withoutN
 const notSerial = z
   .string()
   .refine((typed) => !/^\d{4,5}(?:[.,]\d+)?$/.test(typed), importProblem('date.serial'));
-export const day = notSerial.pipe(readBy(spelling.parseDay, 'date.invalid'));
-export const moment = notSerial.pipe(readBy(spelling.parseMoment, 'moment.invalid'));
+const withoutYear = (unclear: RegExp) =>
+  notSerial.refine(
+    (typed) => !unclear.test(/^\d\d?[-/. ]\w+[-/. ](\d\d)\b/.exec(typed)?.[1] ?? ''),
+    importProblem('date.shortYear'),
+  );
+const inThisCentury = withoutYear(/^[5-9]/);
+
+export const day = inThisCentury.pipe(readBy(spelling.parseDay, 'date.invalid'));
+export const moment = inThisCentury.pipe(readBy(spelling.parseMoment, 'moment.invalid'));
+/** Someone born in `25` may be a baby or a hundred years old. */
+export const birthDay = withoutYear(/\d/).pipe(day);
+/** Many systems write "never" as 31/12/9999. */
+export const lastDay = day.transform((date) => (date < '2900' ? date : null));
+
+/** A lookup formula gives 0 for a blank. */
+export const personName = text(200).regex(/[^\d .,]/, importProblem('name.invalid'));
 
 const degreesWithin = (min: number, max: number) =>
   readBy(spelling.parseDegrees, 'degrees.invalid').refine(
@@ -64,12 +59,11 @@ const degreesWithin = (min: number, max: number) =>
 export const latitude = degreesWithin(-33.8, 5.3);
 export const longitude = degreesWithin(-74, -28.8);
 
-const partsOf = (cell: string | null) => (cell ?? '').split('|').flatMap((part) => part.trim() || []);
+const partsOf = (cell: string) => cell.split('|').flatMap((part) => part.trim() || []);
 
 /** Several names in one cell. */
 export const names = z
   .string()
-  .nullable()
   .transform((cell) => [...new Set(partsOf(cell))])
   .pipe(z.array(text(200)).max(50, problem('tooLong')));
 

@@ -1,8 +1,7 @@
-import type { z } from 'zod';
 import { localized, type Language, type Localized } from '../text/language';
 import type { ImportKind } from '../wire/imports';
 import { HEADERS } from './headers';
-import { ROW_SCHEMAS } from './rows';
+import { cellSchemasOf } from './rows';
 import { plainWord } from './spellings';
 
 export type ImportColumn = {
@@ -15,8 +14,7 @@ export type ImportColumn = {
 };
 
 export function columnsOf(kind: ImportKind): ImportColumn[] {
-  const schema = ROW_SCHEMAS[kind];
-  const cells: Record<string, z.ZodType> = ('shape' in schema ? schema : schema.in).shape;
+  const cells = cellSchemasOf(kind);
   return Object.entries(HEADERS[kind]).map(([field, [example, portuguese, ...others]]) => ({
     field,
     header: localized(portuguese, field),
@@ -25,6 +23,10 @@ export function columnsOf(kind: ImportKind): ImportColumn[] {
     spellings: [field, portuguese, ...others].map(plainWord),
   }));
 }
+
+/** A column's name, as the template and the console show it. */
+export const headerOf = (kind: ImportKind, field: string | undefined, language: Language) =>
+  columnsOf(kind).find((column) => column.field === field)?.header[language] ?? '';
 
 /** Where each column stands in a row, if that row is the header. Of two that could be it, the surer wins. */
 export function matchHeader(columns: ImportColumn[], cells: string[]) {
@@ -40,6 +42,16 @@ export function matchHeader(columns: ImportColumn[], cells: string[]) {
   );
   return { found, missing };
 }
+
+/** The titles of a header that takes two rows: `Endereço` over `CEP` is `CEP`, and `Titular` over `ID` is both. */
+export const stackedTitles = (columns: ImportColumn[], upper: string[], lower: string[]) =>
+  Array.from({ length: Math.max(upper.length, lower.length) }, (_, at) => {
+    const [over = '', under = ''] = [upper[at], lower[at]];
+    const joined = [`${over} ${under}`, `${under} ${over}`].find((title) =>
+      columns.some(({ spellings }) => spellings.includes(plainWord(title))),
+    );
+    return joined?.trim() ?? (under || over);
+  });
 
 /** A header alone, as a Brazilian Excel opens it by a double click. */
 export function templateOf(kind: ImportKind, language: Language) {

@@ -11,6 +11,14 @@ const PROBLEMS = {
     'A célula contém um erro de fórmula. Corrija-o na planilha.',
     'The cell holds a formula error. Mend it in the spreadsheet.',
   ),
+  'cell.noResult': localized(
+    'A célula tem uma fórmula sem resultado salvo. Abra a planilha, recalcule e salve de novo.',
+    'The cell holds a formula with no saved result. Open the spreadsheet, recalculate and save it again.',
+  ),
+  'cell.merged': localized(
+    'A célula está mesclada com a de outra coluna. Desfaça a mesclagem.',
+    'The cell is merged with one of another column. Unmerge them.',
+  ),
   'cell.garbled': localized(
     'O texto tem caracteres corrompidos. Exporte de novo, em UTF-8.',
     'The text has garbled characters. Export again, as UTF-8.',
@@ -19,11 +27,21 @@ const PROBLEMS = {
     'Parece o número de dia de uma planilha. Formate a coluna como data.',
     "This looks like a spreadsheet's day number. Format the column as a date.",
   ),
+  'date.shortYear': localized('Escreva o ano com quatro dígitos.', 'Write the year with four digits.'),
   'moment.invalid': localized(
     'Use uma data, dia primeiro, com ou sem hora, como 10/03/2026 14:30.',
     'Use a date, day first, with or without a time, like 10/03/2026 14:30.',
   ),
   'date.future': localized('Esta data está no futuro.', 'This date is in the future.'),
+  'date.beforeBirth': localized(
+    'Esta data é anterior ao nascimento. Para quem continua no plano, deixe em branco.',
+    'This date is before the birth date. For someone who stays in the plan, leave it blank.',
+  ),
+  'name.invalid': localized('Isto é um número, e não um nome.', 'This is a number, not a name.'),
+  'active.invalid': localized(
+    'Use ativo ou cancelado, ou sim ou não.',
+    'Use active or cancelled, or yes or no.',
+  ),
   'yesNo.invalid': localized('Use sim ou não.', 'Use yes or no.'),
   'count.invalid': localized('Use um número inteiro, como 180.', 'Use a whole number, like 180.'),
   'cns.invalid': localized('O CNS tem 15 dígitos.', 'A CNS has 15 digits.'),
@@ -103,6 +121,14 @@ const PROBLEMS = {
     'A linha tem mais células que o cabeçalho. Ponha entre aspas os valores que contêm o separador.',
     'The row has more cells than the header. Put quotes around values that hold the separator.',
   ),
+  'row.cutShort': localized(
+    'A última linha tem menos células que o cabeçalho: o arquivo parece cortado. Exporte-o de novo, ou complete a linha com separadores.',
+    'The last row has fewer cells than the header: the file looks cut short. Export it again, or complete the row with separators.',
+  ),
+  'row.strayQuote': localized(
+    'Aspas se abrem nesta linha e só se fecham em outra, engolindo linhas inteiras. Remova-as.',
+    'A quote opens in this row and closes only in another, swallowing whole rows. Remove it.',
+  ),
   'row.openQuote': localized(
     'Aspas se abrem nesta linha e não se fecham, ou a linha é longa demais.',
     'A quote opens in this row and never closes, or the row is too long.',
@@ -111,6 +137,7 @@ const PROBLEMS = {
     'Parece uma linha de totais. Remova-a.',
     'This looks like a row of totals. Remove it.',
   ),
+  'file.empty': localized('O arquivo não tem linhas de dados.', 'The file has no rows of data.'),
   'column.missing': localized('Falta esta coluna no cabeçalho.', 'This column is missing from the header.'),
   'column.repeated': localized('Esta coluna aparece duas vezes.', 'This column appears twice.'),
 };
@@ -126,7 +153,7 @@ const isImportProblem = (key: string): key is ImportProblem => key in PROBLEMS;
 export const problemWords = (key: string): Localized<string> =>
   isImportProblem(key) ? PROBLEMS[key] : localized(problemText(key, 'pt'), problemText(key, 'en'));
 
-export const repeatsRow = (row: number) =>
+export const repeatsRow = (row: string) =>
   localized(`Já aparece na linha ${row}.`, `This is already on row ${row}.`);
 
 export const belongsTo = (id: string) =>

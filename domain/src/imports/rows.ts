@@ -6,11 +6,14 @@ import type { ImportKind } from '../wire/imports';
 import * as cell from './cells';
 import type { ImportProblem } from './problems';
 
-// One row of each kind of file. In an optional column a blank cell is null, which clears the stored value,
-// and an absent column is undefined, which leaves it.
+// One row of each kind of file. In an optional column a blank cell is null, and an absent column is undefined.
 
-const refuse = (context: z.RefinementCtx, field: string, message: ImportProblem | ProblemKey) =>
-  context.addIssue({ code: 'custom', path: [field], message });
+/** For a rule across cells. It is checked even when another cell is wrong, so that one answer names both. */
+const blaming = (field: string, message: ImportProblem | ProblemKey) => ({
+  path: [field],
+  message,
+  when: () => true,
+});
 
 const name = text(200);
 
@@ -43,6 +46,7 @@ const coverage = z.object({
   yearlyLimit: cell.count.nullish(),
   reimbursable: cell.yesNo,
   referenceValueBRL: cell.centavos.nullish(),
+  active: cell.isActive.nullish(),
 });
 
 const contracts = z.object({
@@ -63,31 +67,37 @@ const contracts = z.object({
   number: cell.numbering(40).nullish(),
 });
 
+/** Many systems give a holder their own id here. */
+const holderOf = (row: { id: string; holderId?: string | null }) =>
+  row.holderId === row.id ? null : (row.holderId ?? null);
+
 const members = z
   .object({
     id,
     cpf: cell.cpf,
-    name,
-    birthDate: cell.day,
+    name: cell.personName,
+    birthDate: cell.birthDay,
     role: cell.oneOf({ holder: ['titular', 't'], dependent: ['dependente', 'd'] }, 'role.invalid'),
     holderId: id.nullish(),
     contractId: id,
     cardNumber: cell.cardNumber,
     validUntil: cell.day,
     coverageStart: cell.day.nullish(),
-    socialName: name.nullish(),
+    socialName: cell.personName.nullish(),
     cns: cell.cns.nullish(),
     ...address,
     email: email.nullish(),
     mobile: cell.mobile.nullish(),
+    endedOn: cell.lastDay.nullish(),
+    status: cell.isActive.nullish(),
   })
-  .transform((row, context) => {
-    // Many systems give a holder their own id here.
-    const holderId = row.holderId === row.id ? null : (row.holderId ?? null);
-    if (row.role === 'dependent' && !holderId) refuse(context, 'holderId', 'holder.required');
-    if (row.role === 'holder' && holderId) refuse(context, 'holderId', 'holder.needless');
-    return { ...row, holderId };
-  });
+  .refine((row) => row.role !== 'dependent' || holderOf(row), blaming('holderId', 'holder.required'))
+  .refine((row) => row.role !== 'holder' || !holderOf(row), blaming('holderId', 'holder.needless'))
+  .transform(({ status, ...row }) => ({ ...row, holderId: holderOf(row), isActive: status }));
+
+/** A list of one state's dentists often gives the number alone. */
+const croOf = ({ cro, uf }: { cro?: string | null; uf?: string | null }) =>
+  cro && (parseCro(cro) ?? parseCro(`${uf ?? ''} ${cro}`));
 
 const providers = z
   .object({
@@ -97,21 +107,18 @@ const providers = z
       'providerType.invalid',
     ),
     name,
-    cro: text(40).nullish(),
-    specialties: cell.names.optional(),
+    cro: cell.numbering(40).nullish(),
+    specialties: cell.names.nullish(),
     ...address,
     lat: cell.latitude.nullish(),
     lng: cell.longitude.nullish(),
     phone: cell.businessPhone.nullish(),
-    active: cell.yesNo.nullish(),
+    active: cell.isActive.nullish(),
   })
-  .transform((row, context) => {
-    if (typeof row.lat !== typeof row.lng) refuse(context, row.lat ? 'lng' : 'lat', 'position.incomplete');
-    // A list of one state's dentists often gives the number alone.
-    const cro = row.cro && (parseCro(row.cro) ?? parseCro(`${row.uf ?? ''} ${row.cro}`));
-    if (row.cro && !cro) refuse(context, 'cro', 'cro.invalid');
-    return { ...row, cro };
-  });
+  .refine((row) => row.lat != null || row.lng == null, blaming('lat', 'position.incomplete'))
+  .refine((row) => row.lng != null || row.lat == null, blaming('lng', 'position.incomplete'))
+  .refine((row) => !row.cro || croOf(row), blaming('cro', 'cro.invalid'))
+  .transform((row) => ({ ...row, cro: croOf(row) }));
 
 const treatments = z
   .object({
@@ -126,12 +133,17 @@ const treatments = z
   .transform((row) => ({
     ...row,
     procedures: row.procedures.map((done) => ({ ...done, status: done.status ?? row.status })),
-    updatedAt: row.updatedAt ?? row.startedAt,
   }));
 
-const glossary = z.object({ id, term: text(100), definition: text(2000), related: cell.names.optional() });
+const glossary = z.object({ id, term: text(100), definition: text(2000), related: cell.names.nullish() });
 
 export const ROW_SCHEMAS = { plans, coverage, contracts, members, providers, treatments, glossary };
+
+/** Each column's own schema, without the rules across cells. */
+export function cellSchemasOf(kind: ImportKind): Record<string, z.ZodType> {
+  const schema = ROW_SCHEMAS[kind];
+  return ('shape' in schema ? schema : schema.in).shape;
+}
 
 type Schemas = typeof ROW_SCHEMAS;
 

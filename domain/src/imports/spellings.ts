@@ -1,6 +1,7 @@
 import { dayOf, parseDate } from '../input/dates';
 import { parseCep, parseCpf, parsePhone } from '../input/identifiers';
 import { parseMoney } from '../input/money';
+import { asTyped, parser } from '../input/pasted';
 import { fold } from '../text/search';
 
 // Values as spreadsheets and other systems export them. Each parser gives the stored form, or null.
@@ -19,7 +20,7 @@ export function synonyms<Value extends string>(table: Record<Value, string[]>) {
 }
 
 /** Some exporters write every whole number as `12.0`. */
-export const withoutZeroFraction = (typed: string) => typed.replace(/^(\d+)[.,]00?$/, '$1');
+export const withoutZeroFraction = (typed: string) => typed.replace(/^(\d+)[.,](?:00?|0{4,})$/, '$1');
 
 const yesOrNo = synonyms({
   yes: ['y', 'true', 't', 'sim', 's', 'verdadeiro', 'v', '1', 'ativo'],
@@ -31,6 +32,16 @@ export function parseYesNo(typed: string) {
   return answer && answer === 'yes';
 }
 
+const ENDED =
+  /^(?:cancel+ed|ended|removed|inactive|(?:cancelad|excluid|desligad|encerrad|inativ|falecid|descredenciad|naocobert)[ao])$/;
+
+/** Whether a member, a provider or a plan's procedure still stands. */
+export function parseIsActive(typed: string) {
+  const word = plainWord(typed);
+  if (ENDED.test(word)) return false;
+  return /^(?:active|ativa|vigente|cobert[ao])$/.test(word) || parseYesNo(typed);
+}
+
 export function parseCount(typed: string) {
   const digits = withoutZeroFraction(typed.replace(/ ?(?:dias?|days?)$/i, ''));
   return /^(?:\d{1,6}|[1-9]\d{0,2}[. ]\d{3})$/.test(digits) ? Number(digits.replace(/\D/, '')) : null;
@@ -38,14 +49,23 @@ export function parseCount(typed: string) {
 
 const MAX_STORED_CENTAVOS = 2 ** 31 - 1;
 
+/** A database pads its decimals, as in `1850.0000`, and a float misses by a hair, as in `90.09999999999999`. */
+function withTwoDecimals(typed: string) {
+  return typed
+    .replace(/(?<![\d.,])(?:\d*[.,]\d{4,}|\d{4,}[.,]\d{3})$/, (long) => {
+      const amount = Number(long.replace(',', '.'));
+      return Math.abs(amount - Number(amount.toFixed(2))) < 1e-7 ? amount.toFixed(2) : long;
+    })
+    .replace(/([.,]\d{3}[.,]\d\d)00+$/, '$1');
+}
+
 export function parseCentavos(typed: string) {
-  const centavos = parseMoney(typed);
+  const centavos = parseMoney(withTwoDecimals(typed));
   return centavos !== null && centavos <= MAX_STORED_CENTAVOS ? centavos : null;
 }
 
 export function parseDegrees(typed: string) {
-  const text = typed
-    .replace(/^[−–]/, '-')
+  const text = asTyped(typed)
     .replace(',', '.')
     .replace(/ ?[°º]$/, '');
   return /^[-+]?\d{1,3}(?:\.\d+)?$/.test(text) ? Number(text) : null;
@@ -59,11 +79,13 @@ export const parseSheetCpf = (typed: string) =>
 export const parseSheetCep = (typed: string) =>
   parseCep(withoutZeroFraction(typed).replace(/^[1-9]\d{3}-?\d{3}$/, '0$&'));
 
-export const parseCns = (typed: string) =>
-  /^\d{15}$/.exec(withoutNumberFormat(typed).replace(/[ .-]/g, ''))?.[0] ?? null;
+export const parseCns = parser(
+  (typed) => /^\d{15}$/.exec(withoutNumberFormat(typed).replace(/[ .-]/g, ''))?.[0],
+);
 
-export const parseCardNumber = (typed: string) =>
-  /^[a-z0-9][a-z0-9./-]{0,39}$/i.exec(typed.replace(/ /g, ''))?.[0] ?? null;
+export const parseCardNumber = parser(
+  (typed) => /^[a-z0-9][a-z0-9./-]{0,39}$/i.exec(typed.replace(/ /g, ''))?.[0],
+);
 
 /** `81.000.030` and `120.0` are codes that a spreadsheet showed as numbers. Other text stays as it is. */
 export const withoutNumberFormat = (typed: string) =>
@@ -71,12 +93,11 @@ export const withoutNumberFormat = (typed: string) =>
     grouped.replace(/\D/g, ''),
   );
 
-export const parseProcedureCode = (typed: string) =>
-  /^[\w.-]{1,20}$/.exec(withoutNumberFormat(typed))?.[0] ?? null;
+export const parseProcedureCode = parser((typed) => /^[\w.-]{1,20}$/.exec(withoutNumberFormat(typed))?.[0]);
 
 /** A clinic may also have an 0800 or a 4004 number. */
 export function parseBusinessPhone(typed: string) {
-  const text = withoutZeroFraction(typed);
+  const text = withoutZeroFraction(asTyped(typed));
   const digits = text.replace(/[ ().-]/g, '').replace(/^[3589]00\d{7}$/, '0$&');
   return /^(?:0[3589]00\d{7}|[34]0[02]\d{5})$/.test(digits) ? digits : parsePhone(text);
 }
@@ -94,8 +115,15 @@ export function parseMoment(typed: string) {
   return day && !Number.isNaN(at) ? new Date(at).toISOString() : null;
 }
 
-/** Databases export a day as its midnight, in whatever zone they keep. */
+/**
+ * A day is as written, unless it was turned into UTC. Then it is São Paulo's day at that moment, save for two
+ * midnights: UTC's own, and that of the summer time which Brazil kept until 2019.
+ */
 export function parseDay(typed: string) {
-  const moment = parseMoment(typed.replace(/(?:T| )00:00(?::00(?:\.0+)?)? ?(?:Z|UTC|[+-][\d:]+)?$/, ''));
-  return moment && dayOf(moment);
+  const [, date = '', hour, , , , zone = ''] = DAY_AND_TIME.exec(typed) ?? [];
+  if (!hour) return parseDate(date);
+  const moment = parseMoment(typed);
+  if (!moment) return null;
+  const isShifted = /^(?:Z|UTC|\+[0:]+)$/.test(zone) && !/T0[02]:00:00/.test(moment);
+  return isShifted ? dayOf(moment) : parseDate(date);
 }

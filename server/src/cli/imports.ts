@@ -1,6 +1,15 @@
 import fs from 'node:fs/promises';
-import { countsIn, IMPORT_WORDS } from '@dental/domain/text/imports';
-import type { Language } from '@dental/domain/text/language';
+import path from 'node:path';
+import { formatDate } from '@dental/domain/input/dates';
+import {
+  columnsWith,
+  countsIn,
+  FIELD_FATES,
+  IMPORT_WORDS,
+  ignoredIn,
+  rowText,
+} from '@dental/domain/text/imports';
+import { localized, type Language } from '@dental/domain/text/language';
 import {
   MAX_IMPORT_BYTES,
   type ImportKind,
@@ -14,16 +23,29 @@ import { Refusal } from '../platform/refusal';
 import { importFile } from '../services/imports';
 import { runTask } from './task';
 
-type Options = { dryRun: boolean; language: Language };
+type Options = { dryRun: boolean; clearBlanks: boolean; language: Language };
+
+const HOW_TO_CLEAR = localized(
+  'Células em branco só apagam valores com --clear-blanks.',
+  'Blank cells clear values only with --clear-blanks.',
+);
 
 /** Rewrites one line of a terminal, and adds nothing to a log. */
 const showStatus = (status: string) => process.stderr.isTTY && process.stderr.write(`\r\x1b[K${status}`);
 
-function reportLines(report: ImportReport, { dryRun, language }: Options) {
+function reportLines(kind: ImportKind, report: ImportReport, { dryRun, language }: Options) {
   const words = IMPORT_WORDS[language];
   return [
     ...countsIn(report).map(({ name, count }) => `${words.count[name]}: ${count}`),
-    ...(report.ignoredColumns.length ? [`${words.ignoredColumns}: ${report.ignoredColumns.join(', ')}`] : []),
+    ...report.ending.map(
+      ({ id, name, endedOn }) => `${words.lastDay} ${formatDate(endedOn)}: ${name} (${id})`,
+    ),
+    ...FIELD_FATES.flatMap((fate) => {
+      const columns = columnsWith(fate, kind, report, language);
+      return columns ? `${words.fate[fate]}: ${columns}` : [];
+    }),
+    ...(report.fields.some(({ blank }) => blank) ? [HOW_TO_CLEAR[language]] : []),
+    ...ignoredIn(report).map(({ name, list }) => `${words[name]}: ${list}`),
     ...(dryRun ? [words.dryRunPassed] : []),
   ];
 }
@@ -31,22 +53,21 @@ function reportLines(report: ImportReport, { dryRun, language }: Options) {
 const refusalLines = ({ message, rows = [] }: ImportRefusal, language: Language) => [
   message,
   ...rows.map(
-    ({ row, column, message }) =>
-      `${IMPORT_WORDS[language].row} ${row}${column && `, ${column}`}: ${message}`,
+    ({ column, message, ...where }) =>
+      `${IMPORT_WORDS[language].row} ${rowText(where)}${column && `, ${column}`}: ${message}`,
   ),
 ];
 
 export async function importFrom(kind: ImportKind, file: string, options: Options) {
-  const { dryRun, language } = options;
+  const { language, ...choices } = options;
   const onProgress = ({ stage, done, total }: ImportProgress) =>
     showStatus(`${IMPORT_WORDS[language].stage[stage]}: ${done}${total ? `/${total}` : ''}`);
   try {
     if ((await fs.stat(file)).size > MAX_IMPORT_BYTES) throw tooBig();
+    const order = { ...choices, kind, file, fileName: path.basename(file), by: COMMAND_LINE, onProgress };
     await runTask(async (context) => {
-      const report = await importFile(context, { kind, file, dryRun, by: COMMAND_LINE, onProgress }).finally(
-        () => showStatus(''),
-      );
-      console.log(reportLines(report, options).join('\n'));
+      const report = await importFile(context, order).finally(() => showStatus(''));
+      console.log(reportLines(kind, report, options).join('\n'));
     });
   } catch (error) {
     throw error instanceof Refusal

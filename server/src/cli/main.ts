@@ -53,7 +53,8 @@ program
   .description('load a CSV or xlsx file: all of it, or nothing')
   .addArgument(kindArgument())
   .argument('<file>')
-  .option('--dry-run', 'check and count, and save nothing', false)
+  .option('--dry-run', 'check, say what would change, and save nothing', false)
+  .option('--clear-blanks', 'let blank cells clear stored values', false)
   .addOption(languageOption('en'))
   .action(async (kind: ImportKind, file: string, options) =>
     (await import('./imports')).importFrom(kind, file, options),

@@ -1,82 +1,91 @@
-import { isDeepStrictEqual } from 'node:util';
+import { columnsOf } from '@dental/domain/imports/columns';
+import { FIELD_FATES } from '@dental/domain/text/imports';
 import type { ImportProgress, ImportReport } from '@dental/domain/wire/imports';
-import { sql } from 'drizzle-orm';
-import type { Db } from '../db/database';
+import * as records from '../db/imports/records';
 import { BATCH_ROWS, Batches } from './batches';
-import type { AnyLoader } from './loaders';
-import { idsOf, type Pair, type Checking, type Saving } from './loaders/loader';
-import type { Numbered } from './reading/rows';
-import { isAmong, saveRecords } from './records';
+import { changeOf, fatesOf, isChange, pairUp } from './changes';
+import { LOADERS } from './loaders';
+import { valuesOf, type Change, type Loader, type Run } from './loaders/loader';
+import { readFile } from './reading';
+import type { Row } from './reading/rows.worker';
 
-type Keyed = { id: string };
-type Stored = Record<string, unknown>;
 export type OnProgress = (progress: ImportProgress) => void;
 
-const storedQuery = <Values extends Keyed>(db: Db, { table }: AnyLoader<Values>, rows: Numbered<Values>[]) =>
-  db
-    .select()
-    .from(table)
-    .where(isAmong(table.id, idsOf(rows)));
-
-function pairUp<Values extends Keyed>(rows: Numbered<Values>[], records: Stored[]) {
-  const byId = new Map(records.map((record) => [record.id, record]));
-  return rows.map(({ row, values }) => ({ row, values, stored: byId.get(values.id) }));
-}
-
-const changesRecord = <Values>(loader: AnyLoader<Values>, { values, stored }: Pair<Values, Stored>) =>
-  !stored ||
-  Object.entries(loader.toRecord(values, stored)).some(
-    ([field, value]) => value !== undefined && !isDeepStrictEqual(value, stored[field]),
-  );
-
-/** Checks every row against the records, and finds those that change one. It locks and writes nothing. */
-export async function compare<Values extends Keyed>(
-  loader: AnyLoader<Values>,
-  run: Checking,
-  file: Batches<Numbered<Values>>,
-  onProgress: OnProgress,
-) {
-  const counts: Omit<ImportReport, 'ignoredColumns'> = { created: 0, updated: 0, unchanged: 0 };
-  const [first, later] = [new Batches<Numbered<Values>>(), new Batches<Numbered<Values>>()];
-  let done = 0;
-  for await (const rows of file) {
-    const pairs = pairUp(rows, await storedQuery(run.db, loader, rows));
-    await loader.check?.(pairs, run);
-    for (const pair of pairs) {
-      const { row, values, stored } = pair;
-      const isChange = changesRecord(loader, pair);
-      counts[!stored ? 'created' : isChange ? 'updated' : 'unchanged'] += 1;
-      const further = loader.countedAs?.(pair);
-      if (further) counts[further] = (counts[further] ?? 0) + 1;
-      if (isChange) (loader.goesFirst?.(values) ? first : later).add({ row, values });
-    }
-    onProgress({ stage: 'checking', done: (done += rows.length), total: file.size });
+function tally(report: ImportReport, loader: Loader, change: Change, run: Run) {
+  let isUpdate = false;
+  for (const [name, fate] of fatesOf(loader, change, run)) {
+    // What is no column, such as a treatment's history, is bookkeeping.
+    const counts = report.fields.find(({ field }) => field === (loader.columnOf?.[name] ?? name));
+    if (!counts) continue;
+    counts[fate] += 1;
+    isUpdate ||= name in change.changes;
   }
-  return { counts, changes: [first, later] };
+  report[!change.stored ? 'created' : isUpdate ? 'updated' : 'unchanged'] += 1;
+  if (change.stored) report.omitted -= 1;
+  loader.tally?.(change, report);
 }
 
-/** Gives the members whose open apps should hear of it. */
-export async function save<Values extends Keyed>(
-  loader: AnyLoader<Values>,
-  run: Saving,
-  changes: Batches<Numbered<Values>>[],
-  onProgress: OnProgress,
-) {
-  const total = changes.reduce((sum, { size }) => sum + size, 0);
+/**
+ * Reads a file, checks every row against the records, and finds those that change one. Only imports write what is
+ * checked, so this takes no lock, and no transaction, which would hold the embedded database.
+ */
+export async function check(file: string, run: Run, onProgress: OnProgress) {
+  const { db, kind } = run;
+  const loader = LOADERS[kind]();
+  const { rows, faults, ignored } = await readFile(kind, file, (done) =>
+    onProgress({ stage: 'reading', done }),
+  );
+  if (loader.note) for await (const batch of rows) for (const { values } of batch) loader.note(values);
+
+  const report: ImportReport = {
+    created: 0,
+    updated: 0,
+    unchanged: 0,
+    omitted: await records.countRecords(db, kind),
+    ending: [],
+    fields: columnsOf(kind).map(({ field }) => ({ field, changed: 0, cleared: 0, blank: 0, own: 0 })),
+    ...ignored,
+  };
+  const [first, later] = [new Batches<Row>(), new Batches<Row>()];
+  let done = 0;
+  for await (const batch of rows) {
+    if (faults.isFull) break;
+    const pairs = pairUp(batch, await records.listRecords(db, kind, valuesOf(batch, 'id')));
+    await loader.check?.(pairs, { ...run, faults });
+    for (const pair of faults.found.length ? [] : pairs) {
+      const { place, values } = pair;
+      const change = changeOf(loader, pair, run);
+      tally(report, loader, change, run);
+      if (isChange(change)) (loader.goesFirst?.(values) ? first : later).add({ place, values });
+    }
+    onProgress({ stage: 'checking', done: (done += batch.length), total: rows.size });
+  }
+  faults.refuseIfAny();
+  report.fields = report.fields.filter((counts) => FIELD_FATES.some((fate) => counts[fate]));
+  return { report, changing: [first, later] };
+}
+
+/** Locks and writes only the rows that `check` found. Gives the ids for the loader's `announce`. */
+export async function save(changing: Batches<Row>[], run: Run, onProgress: OnProgress) {
+  const { db, kind } = run;
+  const loader = LOADERS[kind]();
+  const total = changing.reduce((sum, { size }) => sum + size, 0);
   const affected = new Batches<string>();
   let done = 0;
-  for (const group of changes) {
-    for await (const rows of group) {
+  for (const group of changing) {
+    for await (const batch of group) {
       // Read again under a lock: a member or an agent may have changed the record since it was compared.
-      const locked = pairUp(rows, await storedQuery(run.db, loader, rows).for('no key update'));
-      const pairs = locked.filter((pair) => changesRecord(loader, pair));
-      const records = pairs.map(({ values, stored }) => loader.toRecord(values, stored));
-      await saveRecords(run.db, loader.table, records, loader.fixedColumns);
-      for (const memberId of new Set(await loader.afterSave?.(pairs, run))) affected.add(memberId);
-      onProgress({ stage: 'saving', done: (done += rows.length), total });
+      const locked = pairUp(batch, await records.lockRecords(db, kind, valuesOf(batch, 'id')));
+      const changes = locked.map((pair) => changeOf(loader, pair, run)).filter(isChange);
+      const created = changes.filter(({ stored }) => !stored).map((change) => change.changes);
+      const updated = changes.filter(({ stored }) => stored);
+      await records.insertRecords(db, kind, created);
+      await records.updateRecords(db, kind, updated);
+      for (const id of new Set(await loader.afterSave?.(changes, run))) affected.add(id);
+      onProgress({ stage: 'saving', done: (done += batch.length), total });
     }
   }
   // Searches would otherwise be planned for the table as it was.
-  if (total > BATCH_ROWS) await run.db.execute(sql`analyze ${loader.table}`);
+  if (total > BATCH_ROWS) await records.refreshStatistics(db, kind);
   return affected;
 }

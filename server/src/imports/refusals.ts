@@ -15,11 +15,23 @@ export const workbookTooBig = refusal(
   'Descompactada, esta planilha é grande demais. Divida-a ou salve-a como CSV.',
   'Unpacked, this workbook is too large. Split it, or save it as CSV.',
 );
+export const tooHeavy = refusal(
+  413,
+  'import_too_large',
+  'Ler este arquivo exige tempo ou memória demais. Divida-o.',
+  'Reading this file takes too much time or memory. Split it.',
+);
 export const notATable = refusal(
   415,
   'not_a_table',
   'Envie um CSV ou um xlsx íntegro e sem senha. Salve arquivos xls e ods como xlsx.',
   'Send a CSV, or an undamaged xlsx with no password. Save xls and ods files as xlsx.',
+);
+export const webPage = refusal(
+  415,
+  'not_a_table',
+  'Este arquivo é uma página HTML ou XML, mesmo que se chame xls. Abra-o no Excel e salve-o como xlsx.',
+  'This file is an HTML or XML page, even if it is named xls. Open it in Excel and save it as xlsx.',
 );
 export const importRunning = refusal(
   409,

@@ -3,9 +3,10 @@ import path from 'node:path';
 import { PassThrough } from 'node:stream';
 import {
   IMPORT_EVENTS_TYPE,
-  importCounts,
   importParams,
   importQuery,
+  importReport,
+  lastImport,
   MAX_IMPORT_BYTES,
   type ImportEvent,
 } from '@dental/domain/wire/imports';
@@ -17,7 +18,7 @@ import { staffOf } from './http/guard';
 import { sentFile } from './http/multipart';
 import { tooBig } from '../imports/refusals';
 import { inScratchFolder } from '../platform/scratch';
-import { importFile, type ImportOrder } from '../services/imports';
+import { importFile, readLastImport, type ImportOrder } from '../services/imports';
 
 /** An import goes on to its end, even if the caller leaves. */
 async function answerWithEvents(context: Context, order: ImportOrder, reply: FastifyReply) {
@@ -37,6 +38,18 @@ async function answerWithEvents(context: Context, order: ImportOrder, reply: Fas
 }
 
 export const importRoutes: Routes = (api, context) => {
+  api.get(
+    '/staff/imports/last',
+    {
+      config: { access: 'admin' },
+      schema: {
+        summary: 'The running import or the last one, with its outcome; null before the first',
+        response: { 200: lastImport },
+      },
+    },
+    (request) => readLastImport(context, languageFor(request)),
+  );
+
   api.post(
     '/staff/imports/:kind',
     {
@@ -47,14 +60,18 @@ export const importRoutes: Routes = (api, context) => {
         consumes: ['multipart/form-data'],
         params: importParams,
         querystring: importQuery,
-        response: { 200: importCounts },
+        response: { 200: importReport },
       },
     },
     (request, reply) =>
       inScratchFolder(context.config.dataDir, async (folder) => {
         const file = path.join(folder, 'import');
-        await fs.writeFile(file, sentFile(request, MAX_IMPORT_BYTES, tooBig));
-        const order = { ...request.params, ...request.query, by: staffOf(request), file };
+        let fileName = '';
+        await fs.writeFile(
+          file,
+          sentFile(request, MAX_IMPORT_BYTES, tooBig, (name) => (fileName = name)),
+        );
+        const order = { ...request.params, ...request.query, by: staffOf(request), file, fileName };
         return request.headers.accept === IMPORT_EVENTS_TYPE
           ? answerWithEvents(context, order, reply)
           : importFile(context, order);

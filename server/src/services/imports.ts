@@ -1,76 +1,96 @@
-import type { ImportRow } from '@dental/domain/imports/rows';
-import type { ImportKind, ImportReport } from '@dental/domain/wire/imports';
-import type { Author } from '../platform/callers';
-import type { Context } from './context';
+import { dayOf } from '@dental/domain/input/dates';
+import { visibleText } from '@dental/domain/input/pasted';
+import { localized, type Language } from '@dental/domain/text/language';
+import type { ImportKind, ImportProgress, LastImport } from '@dental/domain/wire/imports';
 import { recordAudit } from '../db/audit';
-import { withAdvisoryLock } from '../db/advisoryLock';
-import { BATCH_ROWS, Batches } from '../imports/batches';
-import { Faults } from '../imports/faults';
-import { importRunning } from '../imports/refusals';
-import { compare, save, type OnProgress } from '../imports/load';
+import type { Db } from '../db/database';
+import {
+  asOnlyImport,
+  endLastImport,
+  findLastImport,
+  isImportLocked,
+  replaceLastImport,
+} from '../db/imports/last';
+import { check, save, type OnProgress } from '../imports/load';
 import { LOADERS } from '../imports/loaders';
-import { readRows, type Numbered } from '../imports/reading/rows';
-import { APPS_ROOM, memberRoom } from '../platform/hub';
+import type { Run } from '../imports/loaders/loader';
+import { importRunning } from '../imports/refusals';
+import type { Author } from '../platform/callers';
+import { Refusal } from '../platform/refusal';
+import type { Context } from './context';
 
-export type ImportOrder<Kind = ImportKind> = {
-  kind: Kind;
+const MAX_FILE_NAME_LENGTH = 200;
+
+export type ImportOrder = {
+  kind: ImportKind;
   /** Its path. */
   file: string;
+  /** What its sender calls it. */
+  fileName: string;
   dryRun: boolean;
+  clearBlanks: boolean;
   by: Author;
   onProgress?: OnProgress;
 };
 
-type Order<Kind> = Required<ImportOrder<Kind>>;
-
-/** Only imports write what is checked, so this needs no transaction, which would hold the embedded database. */
-async function check<Kind extends ImportKind>({ db, now }: Context, { kind, file, onProgress }: Order<Kind>) {
-  const loader = LOADERS[kind]();
-  const faults = new Faults();
-  const rows = new Batches<Numbered<ImportRow<Kind>>>();
-  const { idsInFile, ignoredColumns } = await readRows(kind, file, faults, (row) => {
-    rows.add(row);
-    loader.note?.(row.values);
-    if (rows.size % BATCH_ROWS === 0) onProgress({ stage: 'reading', done: rows.size });
-  });
-  const run = { db, now: now().toISOString(), faults, idsInFile };
-  const { counts, changes } = await compare(loader, run, rows, onProgress);
-  faults.refuseIfAny();
-  return { report: { ...counts, ignoredColumns }, changes };
+function runOf({ db, now }: Context, { kind, clearBlanks }: ImportOrder): Run {
+  const at = now();
+  return { db, kind, clearBlanks, now: at.toISOString(), today: dayOf(at) };
 }
 
-async function checkAndSave<Kind extends ImportKind>(
-  context: Context,
-  order: Order<Kind>,
-): Promise<ImportReport> {
-  const { kind, by, onProgress } = order;
-  const { report, changes } = await check(context, order);
-  if (order.dryRun) return report;
-
-  const loader = LOADERS[kind]();
-  const now = context.now();
-  const affected = await context.db.transaction(async (db) => {
-    const target = `${kind}: +${report.created} ~${report.updated} =${report.unchanged}`;
-    await recordAudit(db, by, now, { action: 'import.run', target });
-    return save(loader, { db, now: now.toISOString() }, changes, onProgress);
+/** `longLink` is free of the bounds that an ordinary statement and transaction have. */
+async function checkAndSave(context: Context, longLink: Db, order: ImportOrder, onProgress: OnProgress) {
+  const { kind, file, by } = order;
+  const fileName = [...visibleText(order.fileName)].slice(0, MAX_FILE_NAME_LENGTH).join('');
+  const run = runOf(context, order);
+  await replaceLastImport(context.db, { kind, fileName, staffName: by.name, startedAt: run.now });
+  const { report, changing } = await check(file, run, onProgress).catch(async (error) => {
+    if (error instanceof Refusal)
+      await endLastImport(context.db, { refusal: localized(error.body('pt'), error.body('en')) });
+    throw error;
   });
-  const tell = (rooms: string[]) => context.hub.announce(rooms, loader.subjects ?? []);
-  if (loader.concernsEveryone && report.created + report.updated) tell([APPS_ROOM]);
-  for await (const memberIds of affected) tell(memberIds.map(memberRoom));
+
+  const affected = await longLink.transaction(async (db) => {
+    const details = { fileName, created: report.created, updated: report.updated };
+    await recordAudit(db, by, context.now(), { action: 'import.run', target: kind, details });
+    await endLastImport(db, { report });
+    return save(changing, { ...run, db }, onProgress);
+  });
+  const loader = LOADERS[kind]();
+  for await (const ids of affected) loader.announce?.(context, ids);
   return report;
 }
 
-const importing = new WeakSet<Context>();
+type Running = { dryRun: boolean; progress?: ImportProgress };
+const runningHere = new WeakMap<Context, Running>();
 
 /** All of a file's rows, or none. One at a time, which also bounds the memory that imports take. */
 export async function importFile(context: Context, order: ImportOrder) {
-  if (importing.has(context)) throw importRunning();
-  importing.add(context);
-  try {
-    return await withAdvisoryLock(context.database, 'import', () =>
-      checkAndSave(context, { onProgress: () => undefined, ...order }),
-    );
-  } finally {
-    importing.delete(context);
+  const { file, dryRun } = order;
+  if (runningHere.has(context)) throw importRunning();
+  const running: Running = { dryRun };
+  runningHere.set(context, running);
+  function onProgress(progress: ImportProgress) {
+    running.progress = progress;
+    order.onProgress?.(progress);
   }
+  try {
+    return dryRun
+      ? (await check(file, runOf(context, order), onProgress)).report
+      : await asOnlyImport(context.database, (db) => checkAndSave(context, db, order, onProgress));
+  } finally {
+    runningHere.delete(context);
+  }
+}
+
+/** The running import or else the last one, from any server or command on this database. */
+export async function readLastImport(context: Context, language: Language): Promise<LastImport> {
+  const isImporting = async () => runningHere.get(context)?.dryRun === false || isImportLocked(context.db);
+  // Asked on both sides of the read, or one that starts or ends just then would look dead.
+  const wasImporting = await isImporting();
+  const last = await findLastImport(context.db);
+  if (!last) return null;
+  const isRunning = !last.report && !last.refusal && (wasImporting || (await isImporting()));
+  const progress = isRunning ? runningHere.get(context)?.progress : undefined;
+  return { ...last, isRunning, progress, refusal: last.refusal?.[language] ?? null };
 }

@@ -1,33 +1,37 @@
-import type { ImportRow } from '@dental/domain/imports/rows';
 import type { ImportKind } from '@dental/domain/wire/imports';
-import { glossary } from '../../db/schema/glossary';
-import { providers } from '../../db/schema/network';
-import type { KeyedTable } from '../records';
-import type { Loader } from './loader';
+import { settleAddress } from './address';
+import type { Loader, LoaderOf } from './loader';
 import { memberLoader } from './members';
 import { contractLoader, coverageLoader, planLoader } from './plans';
 import { treatmentLoader } from './treatments';
 
-const providerLoader = (): Loader<ImportRow<'providers'>, typeof providers> => ({
-  table: providers,
-  toRecord: (values, stored) => ({
-    ...values,
-    specialties: values.specialties ?? stored?.specialties ?? [],
-    active: values.active ?? stored?.active ?? true,
-  }),
-  countedAs: ({ values, stored }) =>
-    (values.lat === undefined ? stored?.lat : values.lat) == null ? 'withoutCoordinates' : undefined,
+const listOf = (given: string[] | null | undefined, stored: string[] = []) =>
+  given === null ? [] : (given ?? stored);
+
+const providerLoader = (): LoaderOf<'providers'> => ({
+  toRecord(values, stored, { clearBlanks }) {
+    const { address, hasMoved } = settleAddress(values, stored, clearBlanks);
+    return {
+      ...values,
+      ...address,
+      // The old position would send members to the old door.
+      ...(hasMoved && { lat: values.lat ?? null, lng: values.lng ?? null }),
+      specialties: listOf(values.specialties, stored?.specialties),
+      active: values.active ?? stored?.active ?? true,
+    };
+  },
+  tally({ stored, changes }, report) {
+    if ({ ...stored, ...changes }.lat == null)
+      report.withoutCoordinates = (report.withoutCoordinates ?? 0) + 1;
+  },
 });
 
-const glossaryLoader = (): Loader<ImportRow<'glossary'>, typeof glossary> => ({
-  table: glossary,
-  toRecord: (values, stored) => ({ ...values, related: values.related ?? stored?.related ?? [] }),
+const glossaryLoader = (): LoaderOf<'glossary'> => ({
+  toRecord: (values, stored) => ({ ...values, related: listOf(values.related, stored?.related) }),
 });
-
-export type AnyLoader<Values> = Loader<Values, KeyedTable, Record<string, unknown>>;
 
 /** A loader remembers the rows that it has seen, so checking and saving each make their own. */
-export const LOADERS: { [Kind in ImportKind]: () => AnyLoader<ImportRow<Kind>> } = {
+export const LOADERS: Record<ImportKind, () => Loader> = {
   plans: planLoader,
   coverage: coverageLoader,
   contracts: contractLoader,

@@ -1,64 +1,59 @@
 import type { ImportProblem } from '@dental/domain/imports/problems';
-import type { ImportReport } from '@dental/domain/wire/imports';
-import type { ChangedSubject } from '@dental/domain/wire/socket';
-import { or, type SQL } from 'drizzle-orm';
+import type { ImportRow } from '@dental/domain/imports/rows';
+import type { PlainDate } from '@dental/domain/input/dates';
+import type { ImportKind, ImportReport } from '@dental/domain/wire/imports';
 import type { Db } from '../../db/database';
-import { members } from '../../db/schema/members';
-import { isAmong, type KeyedTable } from '../records';
+import { knownIds, type Fields, type Stored } from '../../db/imports/records';
+import type { Context } from '../../services/context';
 import type { Faults } from '../faults';
-import type { Numbered } from '../reading/rows';
+import type { Row } from '../reading/rows.worker';
 
 /** A row beside the record that has its id, if any. */
-export type Pair<Values, Stored> = Numbered<Values> & { stored: Stored | undefined };
+export type Pair<Values = Fields, Record = Fields> = Row<Values> & { stored?: Record };
+
+/** `changes` holds the fields that differ from the stored ones, or the whole of a new record. */
+export type Change<Values = Fields, Record = Fields> = Pair<Values, Record> & { changes: Partial<Record> };
 
 /** One import, as a loader sees it. While it saves, `db` is its transaction. */
-export type Saving = { db: Db; now: string };
-export type Checking = Saving & { faults: Faults; idsInFile: Pick<Set<string>, 'has'> };
+export type Run = { kind: ImportKind; db: Db; now: string; today: PlainDate; clearBlanks: boolean };
+export type Checking = Run & { faults: Faults };
 
-/** How one kind of row becomes a record. Each step gets a batch of rows. */
-export type Loader<Values, Table extends KeyedTable, Stored = Table['$inferSelect']> = {
-  table: Table;
-  /** Unique columns that never change. Merely setting one would hold up every new row that refers to the record. */
-  fixedColumns?: string[];
+/** How one kind of row becomes a record. */
+export type Loader<Values = Fields, Record = Fields> = {
   /** Sees every row of the file before any is checked. */
-  note?(values: Values): void;
-  /** Names what the rows get wrong about each other and about the records. Writes nothing. */
-  check?(pairs: Pair<Values, Stored>[], run: Checking): Promise<void>;
-  /** The fields to store. Every row of a file names the same ones; an undefined one stays as it is. */
-  toRecord(values: Values, stored: Stored | undefined): Partial<Stored>;
+  note?(values: Row<Partial<Values>>['values']): void;
+  /** Names what a batch of rows, faulty ones too, gets wrong about other rows and about the records. */
+  check?(pairs: Pair<Partial<Values>, Record>[], run: Checking): Promise<void>;
+  /** The fields that no import may change. */
+  ownFields?(stored: Record): string[];
+  /** The fields to store; an undefined one stays as it is. A blank arrives as null only where it may clear a value. */
+  toRecord(values: Values, stored: Record | undefined, run: Run): Partial<Record>;
+  /** The column behind each stored field that has another name. */
+  columnOf?: { [field: string]: string };
   /** Rows that others refer to, and that must be saved before them. */
   goesFirst?(values: Values): boolean;
-  /** A further count of the report, which this row adds to. */
-  countedAs?(
-    pair: Pair<Values, Stored>,
-  ): Extract<keyof ImportReport, 'withoutCoordinates' | 'outdated'> | undefined;
-  /** Runs on what was just saved, and gives the members whose open apps should read `subjects` again. */
-  afterSave?(pairs: Pair<Values, Stored>[], run: Saving): Promise<string[]>;
-  subjects?: ChangedSubject[];
-  /** After any change, every open app reads `subjects` again. */
-  concernsEveryone?: boolean;
+  /** Adds to the report what only this kind has to say. */
+  tally?(change: Change<Values, Record>, report: ImportReport): void;
+  /** Runs on a batch that was just saved, and gives the ids that `announce` gets after the commit. */
+  afterSave?(changes: Change<Values, Record>[], run: Run): Promise<string[]>;
+  announce?(context: Context, ids: string[]): void;
 };
 
-export const idsOf = (pairs: Numbered<{ id: string }>[]) => pairs.map(({ values }) => values.id);
+export type LoaderOf<Kind extends ImportKind> = Loader<ImportRow<Kind>, Stored<Kind>>;
 
-/** Names each row whose `field` is the id of nothing in `table`. */
+/** What the rows hold in one column. */
+export const valuesOf = <Field extends string>(
+  rows: { values: { [Key in NoInfer<Field>]?: string | null } }[],
+  field: Field,
+) => rows.flatMap(({ values }): string | string[] => values[field] ?? []);
+
+/** Names each row whose `field` is the id of no record of that kind. */
 export async function checkReferences<Field extends string>(
-  pairs: Numbered<Record<NoInfer<Field>, string>>[],
+  rows: Row<{ [Key in NoInfer<Field>]?: string }>[],
   { db, faults }: Checking,
-  [field, table, problem]: [Field, KeyedTable, ImportProblem],
+  [field, kind, problem]: [Field, ImportKind, ImportProblem],
 ) {
-  const wanted = [...new Set(pairs.map(({ values }) => values[field]))];
-  const found = await db.select({ id: table.id }).from(table).where(isAmong(table.id, wanted));
-  const known = new Set(found.map(({ id }) => id));
-  for (const { row, values } of pairs)
-    if (!known.has(values[field])) faults.add(row, field, problem, values[field]);
-}
-
-/** The members who match any condition, with their holders. */
-export async function membersAndHolders(db: Db, ...conditions: SQL[]) {
-  const found = await db
-    .select({ id: members.id, holderId: members.holderId })
-    .from(members)
-    .where(or(...conditions));
-  return found.flatMap(({ id, holderId }) => (holderId ? [id, holderId] : id));
+  const known = await knownIds(db, kind, [...new Set(valuesOf(rows, field))]);
+  for (const { place, values } of rows)
+    if (values[field] && !known.has(values[field])) faults.add(place, field, problem, values[field]);
 }

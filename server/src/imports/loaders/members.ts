@@ -1,96 +1,99 @@
 import type { ImportRow } from '@dental/domain/imports/rows';
-import { dayOf } from '@dental/domain/input/dates';
+import { withoutNumberFormat } from '@dental/domain/imports/spellings';
+import { addDays, type PlainDate } from '@dental/domain/input/dates';
 import { formatCpf } from '@dental/domain/input/display';
-import { members } from '../../db/schema/members';
-import { contracts } from '../../db/schema/plans';
-import { isAmong } from '../records';
-import { checkReferences, idsOf, membersAndHolders, type Loader, type Pair, type Checking } from './loader';
+import { hasEnded } from '@dental/domain/rules/leaving';
+import { MAX_ROWS_NAMED } from '@dental/domain/wire/imports';
+import { noteContactAddresses } from '../../db/codeAddresses';
+import { membersBy, withRelatives, type Stored } from '../../db/imports/records';
+import { memberRoom } from '../../platform/hub';
+import { ADDRESS_PARTS, settleAddress } from './address';
+import { checkHolders, checkMoves, type HolderContracts, type MemberPair } from './families';
+import { checkReferences, valuesOf, type Checking, type LoaderOf } from './loader';
 import { uniqueKey } from './unique';
 
-type Values = ImportRow<'members'>;
-type Stored = typeof members.$inferSelect;
-/** Each holder's contract, by the holder's id. */
-type HolderContracts = Map<string, string>;
+type Member = Stored<'members'>;
 
-function membersBy({ db }: Checking, field: 'id' | 'cpf' | 'holderId', wanted: string[]) {
-  const { id, cpf, role, holderId, contractId } = members;
-  return db
-    .select({ id, cpf, role, holderId, contractId })
-    .from(members)
-    .where(isAmong(members[field], wanted));
+/** A spreadsheet that took the stored card for a number has not changed it. */
+const cardOf = (given: string, stored: Member | undefined) =>
+  stored?.cardNumber.replace(/^0+/, '') === withoutNumberFormat(given) ? stored.cardNumber : given;
+
+/** A date wins. Without one, "cancelled" ends a member at once, and "active" takes back one who has left. */
+function lastDayOf(
+  { endedOn, isActive }: ImportRow<'members'>,
+  stored: Member | undefined,
+  today: PlainDate,
+) {
+  if (endedOn) return endedOn;
+  if (isActive === false) return stored?.endedOn ?? addDays(today, -1);
+  return isActive && stored && hasEnded(stored, today) ? null : endedOn;
 }
 
-/** A holder sees their dependents' records, so a wrong link would show one family to another. */
-async function checkHolders(pairs: Pair<Values, Stored>[], run: Checking, holdersInFile: HolderContracts) {
-  const { idsInFile, faults } = run;
-  const elsewhere = pairs.flatMap(({ values: { holderId } }) =>
-    holderId && !idsInFile.has(holderId) ? holderId : [],
-  );
-  const onRecord = (await membersBy(run, 'id', elsewhere)).filter(({ role }) => role === 'holder');
-  const holdersOnRecord = new Map(onRecord.map(({ id, contractId }) => [id, contractId]));
-  for (const {
-    row,
-    values: { holderId, contractId },
-  } of pairs) {
-    if (!holderId) continue;
-    const theirs = holdersInFile.get(holderId) ?? holdersOnRecord.get(holderId);
-    if (theirs !== contractId)
-      faults.add(row, 'holderId', theirs ? 'holder.otherContract' : 'holder.unknown', holderId);
-  }
-
-  const moving = pairs.filter(
-    ({ values, stored }) =>
-      stored?.role === 'holder' && (values.role !== 'holder' || values.contractId !== stored.contractId),
-  );
-  const leftBehind = (await membersBy(run, 'holderId', idsOf(moving))).filter(({ id }) => !idsInFile.has(id));
-  for (const { row, values } of moving) {
-    if (!leftBehind.some(({ holderId }) => holderId === values.id)) continue;
-    faults.add(row, values.role === 'holder' ? 'contractId' : 'role', 'holder.leavesDependents');
-  }
+/** A CPF opens an account, and a card's QR code holds nothing but its number, so each is one person's. */
+function identityCheck(inFile: HolderContracts) {
+  const [claimCpf, claimCard] = [uniqueKey('cpf'), uniqueKey('cardNumber')];
+  return async (pairs: MemberPair[], { db, faults }: Checking) => {
+    const storedOwners = async (field: 'cpf' | 'cardNumber') => {
+      const changed = pairs.filter(({ values, stored }) => values[field] !== stored?.[field]);
+      // Someone in the file claims a card in their own row, so two members can swap theirs.
+      const owners = (await membersBy(db, field, valuesOf(changed, field))).filter(
+        ({ id }) => field === 'cpf' || !inFile.has(id),
+      );
+      return new Map(owners.map((owner) => [owner[field], owner.id]));
+    };
+    const [cpfOwners, cardOwners] = [await storedOwners('cpf'), await storedOwners('cardNumber')];
+    for (const { place, values, stored } of pairs) {
+      const { id, cpf, cardNumber } = values;
+      if (cpf && stored && stored.cpf !== cpf) faults.add(place, 'cpf', 'cpf.changed', formatCpf(cpf));
+      else if (cpf) claimCpf(faults, { place, id, key: cpf, shown: formatCpf(cpf) }, cpfOwners.get(cpf));
+      const card = cardNumber && cardOf(cardNumber, stored);
+      if (card) claimCard(faults, { place, id, key: card }, cardOwners.get(card));
+    }
+  };
 }
 
-function toRecord(values: Values, stored: Stored | undefined): Partial<Stored> {
-  if (!stored) return values;
-  const edited = Object.entries(stored).filter(
-    ([field]) => stored.editedFields.includes(field) && values[field as keyof Values] !== undefined,
-  );
-  const lostItsZeros = stored.cardNumber.replace(/^0+/, '') === values.cardNumber;
-  return { ...values, ...Object.fromEntries(edited), ...(lostItsZeros && { cardNumber: stored.cardNumber }) };
-}
-
-export function memberLoader(): Loader<Values, typeof members> {
-  const claimCpf = uniqueKey('cpf');
-  const holdersInFile: HolderContracts = new Map();
+export function memberLoader(): LoaderOf<'members'> {
+  const inFile: HolderContracts = new Map();
+  const checkIdentities = identityCheck(inFile);
   return {
-    table: members,
-    fixedColumns: ['cpf'],
-    note({ id, role, contractId }) {
-      if (role === 'holder') holdersInFile.set(id, contractId);
-    },
+    note: ({ id, role, contractId }) => inFile.set(id, role === 'dependent' ? null : role && contractId),
     async check(pairs, run) {
-      const { faults, now } = run;
-      const newCpfs = pairs.flatMap(({ values, stored }) => (stored ? [] : values.cpf));
-      const owners = new Map((await membersBy(run, 'cpf', newCpfs)).map(({ cpf, id }) => [cpf, id]));
-      const today = dayOf(now);
-      for (const { row, values, stored } of pairs) {
-        const { id, cpf } = values;
-        if (stored && stored.cpf !== cpf) faults.add(row, 'cpf', 'cpf.changed', formatCpf(cpf));
-        else claimCpf(faults, { row, id, key: cpf, shown: formatCpf(cpf) }, owners.get(cpf));
-        if (values.birthDate > today) faults.add(row, 'birthDate', 'date.future');
+      for (const { place, values } of pairs) {
+        const { birthDate = '', endedOn } = values;
+        if (birthDate > run.today) run.faults.add(place, 'birthDate', 'date.future');
+        if (endedOn && endedOn < birthDate) run.faults.add(place, 'endedOn', 'date.beforeBirth');
       }
-      await checkReferences(pairs, run, ['contractId', contracts, 'contract.unknown']);
-      await checkHolders(pairs, run, holdersInFile);
+      await checkIdentities(pairs, run);
+      await checkReferences(pairs, run, ['contractId', 'contracts', 'contract.unknown']);
+      await checkHolders(pairs, run, inFile);
+      await checkMoves(pairs, run, inFile);
     },
-    toRecord,
+    ownFields: ({ editedFields }) =>
+      ADDRESS_PARTS.some((part) => editedFields.includes(part))
+        ? [...new Set([...editedFields, ...ADDRESS_PARTS])]
+        : editedFields,
+    toRecord(values, stored, { today, clearBlanks }) {
+      const { isActive, ...fields } = values;
+      return {
+        ...fields,
+        ...settleAddress(values, stored, clearBlanks).address,
+        holderId: values.holderId ?? null,
+        cardNumber: cardOf(values.cardNumber, stored),
+        endedOn: lastDayOf(values, stored, today),
+      };
+    },
     goesFirst: ({ role }) => role === 'holder',
-    async afterSave(pairs, { db }) {
-      const ids = idsOf(pairs);
-      const formerHolders = pairs.flatMap(({ stored }) => stored?.holderId ?? []);
-      return [
-        ...formerHolders,
-        ...(await membersAndHolders(db, isAmong(members.id, ids), isAmong(members.holderId, ids))),
-      ];
+    tally({ values: { id, name }, changes: { endedOn } }, report) {
+      if (!endedOn) return;
+      report.ended = (report.ended ?? 0) + 1;
+      if (report.ending.length < MAX_ROWS_NAMED) report.ending.push({ id, name, endedOn });
     },
-    subjects: ['membership'],
+    async afterSave(saved, { db }) {
+      const readdressed = saved.filter(({ changes }) => 'email' in changes || 'holderId' in changes);
+      await noteContactAddresses(db, valuesOf(readdressed, 'id'));
+      const formerHolders = saved.flatMap(({ stored }) => stored?.holderId ?? []);
+      return [...formerHolders, ...(await withRelatives(db, valuesOf(saved, 'id')))];
+    },
+    announce: ({ hub }, memberIds) => hub.announce(memberIds.map(memberRoom), ['membership']),
   };
 }

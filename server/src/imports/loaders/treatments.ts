@@ -1,55 +1,70 @@
+import { isDeepStrictEqual } from 'node:util';
 import type { ImportRow } from '@dental/domain/imports/rows';
+import { parseMoment } from '@dental/domain/imports/spellings';
 import { dayOf } from '@dental/domain/input/dates';
+import { movedWithTreatment } from '@dental/domain/rules/treatmentStatus';
+import { membersBy, type Stored } from '../../db/imports/records';
 import { notifyFamilies, type News } from '../../db/notifications';
-import { members } from '../../db/schema/members';
-import { providers } from '../../db/schema/network';
-import { treatments } from '../../db/schema/treatments';
-import { isAmong } from '../records';
-import { checkReferences, membersAndHolders, type Loader } from './loader';
+import { memberRoom } from '../../platform/hub';
+import { checkReferences, valuesOf, type LoaderOf, type Run } from './loader';
 
 type Values = ImportRow<'treatments'>;
-type Stored = typeof treatments.$inferSelect;
+type Treatment = Stored<'treatments'>;
 
-/** An agent, or a later export, has spoken since. */
-const isOutdated = (values: Values, stored: Stored | undefined) =>
-  stored !== undefined && values.updatedAt < stored.updatedAt;
-
-function toRecord(values: Values, stored: Stored | undefined): Stored {
-  if (stored && isOutdated(values, stored)) return stored;
-  const { status, updatedAt } = values;
-  const step = stored?.status === status ? [] : [{ status, at: updatedAt, note: null }];
-  return { ...values, overruledStatus: null, history: [...(stored?.history ?? []), ...step] };
+/** When the row was written, if that tells whether it came before the record. A day with no time may not. */
+function writtenAt({ updatedAt }: Values, stored: Treatment) {
+  const isSameDay = updatedAt !== stored.updatedAt && updatedAt === parseMoment(dayOf(stored.updatedAt));
+  return isSameDay ? null : updatedAt;
 }
 
-export const treatmentLoader = (): Loader<Values, typeof treatments> => ({
-  table: treatments,
+/** An agent, or a later export, has spoken since. A row with no date is old if it repeats what an agent replaced. */
+function isOutdated(values: Values, stored: Treatment) {
+  const at = writtenAt(values, stored);
+  return at ? at < stored.updatedAt : values.status === stored.overruledStatus;
+}
+
+function toRecord(values: Values, stored: Treatment | undefined, { now }: Run): Partial<Treatment> {
+  const { updatedAt: givenAt, ...facts } = values;
+  const stepAt = (at: string) => ({ status: values.status, at, note: null });
+  if (!stored) {
+    const updatedAt = givenAt ?? (values.startedAt < now ? values.startedAt : now);
+    return { ...facts, updatedAt, history: [stepAt(updatedAt)] };
+  }
+  const at = writtenAt(values, stored);
+  if (isOutdated(values, stored))
+    return at
+      ? {}
+      : { ...facts, status: stored.status, procedures: movedWithTreatment(values, stored.status) };
+  const updatedAt = at ?? (isDeepStrictEqual({ ...stored, ...facts }, stored) ? stored.updatedAt : now);
+  const history = stored.status === values.status ? stored.history : [...stored.history, stepAt(updatedAt)];
+  return { ...facts, updatedAt, history, overruledStatus: null };
+}
+
+export const treatmentLoader = (): LoaderOf<'treatments'> => ({
   async check(pairs, run) {
-    await checkReferences(pairs, run, ['memberId', members, 'member.unknown']);
-    await checkReferences(pairs, run, ['providerId', providers, 'provider.unknown']);
-    const today = dayOf(run.now);
-    for (const { row, values, stored } of pairs) {
-      if (stored && stored.memberId !== values.memberId)
-        run.faults.add(row, 'memberId', 'treatment.otherMember', values.memberId);
+    await checkReferences(pairs, run, ['memberId', 'members', 'member.unknown']);
+    await checkReferences(pairs, run, ['providerId', 'providers', 'provider.unknown']);
+    for (const { place, values, stored } of pairs) {
+      const { memberId, updatedAt } = values;
+      if (stored && memberId && stored.memberId !== memberId)
+        run.faults.add(place, 'memberId', 'treatment.otherMember', memberId);
       // It would outrank every true change until that day.
-      if (dayOf(values.updatedAt) > today) run.faults.add(row, 'updatedAt', 'date.future');
+      if (updatedAt && dayOf(updatedAt) > run.today) run.faults.add(place, 'updatedAt', 'date.future');
     }
   },
   toRecord,
-  countedAs: ({ values, stored }) => (isOutdated(values, stored) ? 'outdated' : undefined),
-  async afterSave(pairs, { db, now }) {
-    const news = pairs.flatMap(({ values: { id, memberId, status }, stored }): News[] =>
-      stored && stored.status !== status
-        ? [{ memberId, refId: id, happening: { kind: 'treatment', status } }]
+  tally({ values, stored }, report) {
+    if (stored && isOutdated(values, stored)) report.outdated = (report.outdated ?? 0) + 1;
+  },
+  async afterSave(saved, { db, now }) {
+    const news = saved.flatMap(({ stored, changes: { status } }): News[] =>
+      stored && status
+        ? [{ memberId: stored.memberId, refId: stored.id, happening: { kind: 'treatment', status } }]
         : [],
     );
     await notifyFamilies(db, news, now);
-    return membersAndHolders(
-      db,
-      isAmong(
-        members.id,
-        pairs.map(({ values }) => values.memberId),
-      ),
-    );
+    const patients = await membersBy(db, 'id', valuesOf(saved, 'memberId'));
+    return patients.flatMap(({ id, holderId }) => [id, holderId ?? id]);
   },
-  subjects: ['treatments', 'notifications'],
+  announce: ({ hub }, memberIds) => hub.announce(memberIds.map(memberRoom), ['treatments', 'notifications']),
 });

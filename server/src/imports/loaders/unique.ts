@@ -1,19 +1,19 @@
-import { belongsTo, repeatsRow } from '@dental/domain/imports/problems';
-import type { Faults } from '../faults';
+import { belongsTo } from '@dental/domain/imports/problems';
+import type { Faults, Place } from '../faults';
 
 /** Keeps a key, such as a CPF, to one record: across a file's batches, and against what is stored. */
 export function uniqueKey(field: string) {
-  const firstRows = new Map<string, number>();
+  const firstPlaces = new Map<string, Place>();
   return (
     faults: Faults,
-    claim: { row: number; id: string; key: string; shown: string },
+    claim: { place: Place; id: string; key: string; shown?: string },
     storedOwner?: string,
   ) => {
-    const { row, id, key, shown } = claim;
-    const earlier = firstRows.get(key);
-    if (earlier) return faults.add(row, field, repeatsRow(earlier), shown);
-    firstRows.set(key, row);
+    const { place, id, key, shown = key } = claim;
+    const earlier = firstPlaces.get(key);
+    if (earlier) return faults.addRepeat(place, field, earlier, shown);
+    firstPlaces.set(key, place);
     if (storedOwner !== undefined && storedOwner !== id)
-      faults.add(row, field, belongsTo(storedOwner), shown);
+      faults.add(place, field, belongsTo(storedOwner), shown);
   };
 }

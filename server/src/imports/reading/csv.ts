@@ -1,57 +1,72 @@
-import { createReadStream } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import { pipeline } from 'node:stream';
-import { problemWords } from '@dental/domain/imports/problems';
 import { MAX_IMPORT_BYTES } from '@dental/domain/wire/imports';
-import { CsvError, parse } from 'csv-parse';
+import { parse, type Parser } from 'csv-parse';
 import iconv from 'iconv-lite';
 import { chardet } from 'jschardet';
-import { fileFault } from '../faults';
-import { notATable } from '../refusals';
-import type { Table } from './line';
+import { notATable, webPage } from '../refusals';
+import type { Line, Sheet } from './line';
 
 const ENCODINGS = ['utf-8', 'windows-1252', 'utf-16le', 'utf-16be'];
 /** Put first, as the detector takes a title such as "BMG" for the start of a bitmap. */
 const BLANK_LINES = Buffer.from('\n\n\n\n');
-const SEPARATORS = [';', ',', '\t'];
-/** Small pieces, so that members' calls are answered between them. */
-const CHUNK_BYTES = 16 * 1024;
+const SEPARATORS = [';', ',', '\t', '|'];
 const MAX_ROW_BYTES = 256 * 1024;
 
-async function* linesOf(file: string, encoding: string, delimiter: string) {
-  const parser = parse({
-    delimiter,
+function* piecesOf(text: string) {
+  for (const [piece] of text.matchAll(/.{1,16384}/gsu)) yield piece;
+}
+
+/**
+ * The text in pieces. A quote that opens a cell and has no partner at a cell's end is part of the cell. The parser would
+ * let it swallow every row up to the next quote, so such a cell is quoted properly here.
+ */
+function* withStrayQuotesEscaped(text: string, separator: string) {
+  const ends = `${separator}\\r\\n`;
+  const quotedOrStray = `"(?<=(?:^|[${ends}]) *")(?:[^"]*(?:""[^"]*)*"(?<padding> *)(?![^${ends}])|[^${ends}]*)`;
+  let done = 0;
+  for (const { 0: cell, index, groups } of text.matchAll(new RegExp(quotedOrStray, 'g'))) {
+    const padding = groups?.padding;
+    if (padding === '' && index - done < MAX_ROW_BYTES) continue;
+    yield* piecesOf(text.slice(done, index));
+    done = index + cell.length;
+    // A quote left open at the very end is a file cut short, for the parser to refuse.
+    const isStray = padding === undefined && (done < text.length || cell.includes('"', 1));
+    yield isStray ? `"${cell.replaceAll('"', '""')}"` : cell.trimEnd();
+  }
+  yield* piecesOf(text.slice(done));
+}
+
+async function* linesOf(text: string, separator: string): AsyncGenerator<Line> {
+  const parser: Parser = parse({
+    delimiter: separator,
     record_delimiter: ['\r\n', '\n', '\r'],
-    ltrim: delimiter !== '\t',
+    ltrim: separator !== '\t',
     relax_quotes: true,
     relax_column_count: true,
     max_record_size: MAX_ROW_BYTES,
+    // A thrown error would take with it the rows that wait to be read, the header among them.
+    skip_records_with_error: true,
+    on_skip: () => void parser.push([]),
   });
-  // An error surfaces in the loop below.
-  pipeline(
-    createReadStream(file, { highWaterMark: CHUNK_BYTES }),
-    iconv.decodeStream(encoding),
-    parser,
-    () => undefined,
-  );
+  pipeline(withStrayQuotesEscaped(text, separator), parser, () => undefined);
   let row = 0;
-  try {
-    for await (const cells of parser) yield { row: ++row, cells };
-  } catch (error) {
-    throw error instanceof CsvError
-      ? fileFault(parser.info.records + 1, problemWords('row.openQuote'))
-      : error;
+  for await (const cells of parser) {
+    if (!cells.length) return yield { row: row + 1, cells, problem: 'row.openQuote' };
+    yield { row: ++row, cells };
   }
 }
 
-export async function csvTables(file: string): Promise<Table[]> {
-  const { encoding } = chardet.detect(Buffer.concat([BLANK_LINES, await readFile(file)]), {
-    includeEncodings: ENCODINGS,
-    maxBytes: MAX_IMPORT_BYTES,
-  });
+export async function csvSheets(file: string): Promise<Sheet[]> {
+  const bytes = Buffer.concat([BLANK_LINES, await readFile(file)]);
+  const { encoding } = chardet.detect(bytes, { includeEncodings: ENCODINGS, maxBytes: MAX_IMPORT_BYTES });
   if (!encoding) throw notATable();
-  return SEPARATORS.map((separator) => ({
-    lines: () => linesOf(file, encoding, separator),
-    hasSeparators: true,
+  const text = iconv.decode(bytes.subarray(BLANK_LINES.length), encoding);
+  if (/^\s*(?:<|MIME-Version)/i.test(text) && /<(?:\w+:)?(?:html|table)\b/i.test(text)) throw webPage();
+  const endsInMidLine = !/[\r\n]/.test(text.slice(-1));
+  const tables = SEPARATORS.map((separator) => ({
+    lines: () => linesOf(text, separator),
+    text: { separator, endsInMidLine },
   }));
+  return [{ name: '', tables }];
 }

@@ -1,5 +1,20 @@
-/** A row of a table, with the number that a spreadsheet shows beside it. */
-export type Line = { row: number; cells: string[] };
+import type { ImportProblem } from '@dental/domain/imports/problems';
 
-/** One way to read a file as a table: a sheet of a workbook, or text split at one separator. */
-export type Table = { lines: () => AsyncGenerator<Line>; hasSeparators: boolean };
+/** A row of a table, with the number that a spreadsheet shows beside it. */
+export type Line = {
+  row: number;
+  cells: string[];
+  /** By position, why a cell's text is not its value. */
+  flaws?: Record<number, ImportProblem>;
+  /** Why the row could not be split into cells. */
+  problem?: ImportProblem;
+};
+
+/** One way to read a sheet. Text has one for each separator that it might use. */
+export type Table = {
+  lines: () => AsyncGenerator<Line>;
+  text?: { separator: string; endsInMidLine: boolean };
+};
+
+/** A text file is one sheet with no name. A hidden sheet has no tables. */
+export type Sheet = { name: string; tables: Table[] };

@@ -1,47 +1,74 @@
-import { columnsOf, matchHeader } from '@dental/domain/imports/columns';
-import type { ImportKind } from '@dental/domain/wire/imports';
+import { columnsOf, matchHeader, stackedTitles, type ImportColumn } from '@dental/domain/imports/columns';
+import { tidyCell } from '@dental/domain/imports/tidying';
+import { IMPORT_KINDS, type ImportKind } from '@dental/domain/wire/imports';
 import { fileTypeFromFile } from 'file-type';
-import { FaultyRows, noRows, type Faults } from '../faults';
 import { notATable } from '../refusals';
-import { csvTables } from './csv';
-import { xlsxTables } from './xlsx';
+import { csvSheets } from './csv';
+import type { Sheet, Table } from './line';
+import { xlsxSheets } from './xlsx';
 
 const MAX_ROWS_ABOVE_HEADER = 50;
 
 const WORKBOOK_KINDS = ['xlsx', 'xlsm', 'zip'];
 
-/** The first table with a header for this kind, left open at the line below that header. */
-export async function findTable(kind: ImportKind, file: string, faults: Faults) {
+/** A table with the row, or the last of two, that is most like its header. */
+export type HeadedTable = Table &
+  ReturnType<typeof matchHeader> & { name: string; row: number; titles: string[] };
+
+/** Undefined for a sheet with nothing to read. */
+async function findHeader(columns: ImportColumn[], { name, tables }: Sheet) {
+  let best: HeadedTable | undefined;
+  for (const table of tables) {
+    let above: string[] = [];
+    let looked = 0;
+    for await (const { row, cells } of table.lines()) {
+      const wasWhole = best?.missing.length === 0;
+      const own = cells.map((cell) => tidyCell(cell) ?? '');
+      for (const titles of own.some(Boolean) ? [own, stackedTitles(columns, above, own)] : []) {
+        const match = { ...table, ...matchHeader(columns, titles), name, row, titles };
+        if (
+          !best ||
+          (best.missing.length - match.missing.length || match.found.length - best.found.length) > 0
+        )
+          best = match;
+      }
+      above = own;
+      if (wasWhole || looked++ > MAX_ROWS_ABOVE_HEADER) break;
+    }
+    if (best?.missing.length === 0) break;
+  }
+  return best;
+}
+
+/** A sheet that lacks a column is refused, not ignored, unless it is plainly about something else. */
+function isMeant({ found, missing, titles }: HeadedTable) {
+  const isOfSomeKind = () =>
+    IMPORT_KINDS.some((kind) => !matchHeader(columnsOf(kind), titles).missing.length);
+  return (
+    !missing.length ||
+    (found.filter(({ isRequired }) => isRequired).length > missing.length && !isOfSomeKind())
+  );
+}
+
+/** Every sheet of this kind, or else the nearest to one, and the names of the others. */
+export async function findTables(kind: ImportKind, file: string) {
   // By content, whatever the file is called.
   const { ext = '', mime = '' } = (await fileTypeFromFile(file)) ?? {};
   const isWorkbook = WORKBOOK_KINDS.includes(ext);
-  const columns = columnsOf(kind);
-  let nearest: (ReturnType<typeof matchHeader> & { row: number }) | undefined;
-  let unreadable: FaultyRows | undefined;
-
-  for (const { lines: open, hasSeparators } of await (isWorkbook ? xlsxTables : csvTables)(file)) {
-    const lines = open();
-    try {
-      for (let looked = 0; looked <= MAX_ROWS_ABOVE_HEADER; looked++) {
-        const { done, value: header } = await lines.next();
-        if (done) break;
-        const match = matchHeader(columns, header.cells);
-        if (!match.missing.length) return { columns: match.found, header, lines, hasSeparators };
-        if (!nearest || match.found.length > nearest.found.length) nearest = { ...match, row: header.row };
-      }
-      await lines.return(undefined);
-    } catch (error) {
-      // The wrong separator can make sound quotes look broken.
-      if (!(error instanceof FaultyRows)) throw error;
-      unreadable ??= error;
-    }
+  const sheets = await (isWorkbook ? xlsxSheets : csvSheets)(file);
+  const headed: HeadedTable[] = [];
+  for (const sheet of sheets) {
+    const table = await findHeader(columnsOf(kind), sheet);
+    if (table) headed.push(table);
   }
 
+  const nearest = headed.toSorted((one, other) => other.found.length - one.found.length).slice(0, 1);
   // Asked last, since text may start like another kind of file: a title of "BM Odonto" like a bitmap.
-  if (!isWorkbook && !nearest?.found.length && /^(?:application|image)\//.test(mime)) throw notATable();
-  if (unreadable && !nearest?.found.length) throw unreadable;
-  const { row, missing = [] } = nearest ?? { row: 1 };
-  for (const { field } of missing) faults.add(row, field, 'column.missing');
-  faults.refuseIfAny();
-  throw noRows(row);
+  if (!isWorkbook && !nearest[0]?.found.length && /^(?:application|image)\//.test(mime)) throw notATable();
+  const tables = headed.some(isMeant) ? headed.filter(isMeant) : nearest;
+  const ignored = [
+    ...headed.filter((table) => !tables.includes(table)),
+    ...sheets.filter((sheet) => !sheet.tables.length),
+  ];
+  return { tables, ignoredSheets: ignored.map(({ name }) => name) };
 }

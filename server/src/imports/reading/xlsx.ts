@@ -1,68 +1,75 @@
 import path from 'node:path';
 import { notATable } from '../refusals';
-import type { Line, Table } from './line';
-import { MAX_HELD_BYTES, openXmlParts, type Element, type XmlParts } from './xmlParts';
+import type { Line, Sheet } from './line';
+import { columnOf, MAX_COLUMNS, mergeFiller, readMerges } from './merges';
+import { numberWriter, plainNumber } from './numbers';
+import { elementsOf, MAX_HELD_BYTES, openXmlParts, type Element, type XmlParts } from './xmlParts';
 
-// Ready-made readers hold a whole sheet in memory, and read `#N/A` as a blank, which here would erase data.
+// Ready-made readers misread some cells as blanks, or hold a whole sheet in memory. docs/imports.md compares them.
 
-const MAX_COLUMNS = 500;
-const MAX_SHEETS = 20;
-const DAY_SECONDS = 86_400;
 const BUILT_IN_DATE_FORMATS = ['14', '15', '16', '17', '22'];
 
-/** A spreadsheet keeps 15 digits of a number, and makes up the rest. */
-const KEPT_DIGITS = 15;
+type Part = ReturnType<XmlParts>;
 
-type Workbook = { sharedText: (index: number) => string; formats: string[]; dayZero: number };
+type Workbook = {
+  sharedText: (index: number) => string;
+  numberWriters: ((value: number) => string)[];
+  /** Its writer computes no formulas, and saves 0 for each. */
+  isUncalculated: boolean;
+};
 
-async function elementsNamed(parts: XmlParts, part: string, ...names: string[]) {
+async function elementsNamed(part: Part, ...names: string[]) {
   const found: Element[] = [];
-  for await (const elements of parts(part))
+  for await (const elements of elementsOf(part))
     found.push(...elements.filter(({ name }) => names.includes(name)));
   return found;
+}
+
+/** The parts that one part links to. Writers are free to name them. */
+async function linksOf(parts: XmlParts, from: string) {
+  const { dir, base } = path.posix.parse(`/${from}`);
+  const inFolder = (target = '') => path.posix.resolve(dir, target.replaceAll('\\', '/')).slice(1);
+  const links = await elementsNamed(parts(inFolder(`_rels/${base}.rels`)), 'Relationship');
+  return links.map(({ attributes: { Id, Type, Target } }) => ({
+    id: Id,
+    type: Type?.split('/').pop(),
+    name: inFolder(Target),
+  }));
 }
 
 /** `rPh` is a pronunciation guide, and no part of the text. */
 const isShownText = ({ name, parent }: Element) => name === 't' && parent !== 'rPh';
 
 const unescaped = (text: string) =>
-  text.replace(/_x([\dA-F]{4})_/g, (_, code) => String.fromCharCode(parseInt(code, 16)));
+  text.replace(/_x([\dA-Fa-f]{4})_/g, (_, code) => String.fromCharCode(parseInt(code, 16)));
 
 /** Excel lists every cell's text here. End to end in one block, it takes a third of the memory. */
-async function readSharedTexts(parts: XmlParts) {
+async function readSharedTexts(part: Part | undefined) {
   const block = Buffer.alloc(MAX_HELD_BYTES);
   const starts = [0];
   let size = 0;
-  for await (const elements of parts('xl/sharedStrings.xml')) {
+  for await (const elements of part ? elementsOf(part) : []) {
     for (const element of elements) {
       if (isShownText(element)) size += block.write(element.text, size);
       if (element.name === 'si') starts.push(size);
     }
   }
-  return (index: number) => block.toString('utf8', starts[index] ?? size, starts[index + 1] ?? size);
+  return (index: number) => {
+    if (starts[index + 1] === undefined) throw notATable();
+    return block.toString('utf8', starts[index], starts[index + 1]);
+  };
 }
 
-/** Each cell style's number format, without its literal text. */
-async function readFormats(parts: XmlParts) {
-  const elements = await elementsNamed(parts, 'xl/styles.xml', 'numFmt', 'xf');
+/** Each cell style's number format. */
+async function readFormats(part: Part | undefined) {
+  const elements = part ? await elementsNamed(part, 'numFmt', 'xf') : [];
   const under = (list: string) =>
     elements.filter(({ parent }) => parent === list).map((one) => one.attributes);
   const codes = new Map([
     ...BUILT_IN_DATE_FORMATS.map((id) => [id, 'dd/mm/yyyy'] as const),
     ...under('numFmts').map(({ numFmtId, formatCode }) => [numFmtId, formatCode] as const),
   ]);
-  return under('cellXfs').map(({ numFmtId }) => codes.get(numFmtId)?.replace(/".*?"|\[.*?\]|\\./g, '') ?? '');
-}
-
-/** As a Brazilian CSV would hold it. With a decimal comma, `1,234` is never taken for a thousand. */
-function numberText(value: number, format: string, { dayZero }: Workbook) {
-  if (/[dy]/i.test(format)) {
-    const at = new Date(dayZero + Math.round(value * DAY_SECONDS) * 1000);
-    if (!Number.isNaN(at.getTime())) return at.toISOString().slice(0, 19).replace('T00:00:00', '');
-  }
-  if (Math.abs(value) >= 10 ** KEPT_DIGITS) return value.toExponential(2).toUpperCase();
-  const text = String(Number(value.toPrecision(KEPT_DIGITS))).replace('.', ',');
-  return /^0+$/.test(format) ? text.padStart(format.length, '0') : text;
+  return under('cellXfs').map(({ numFmtId }) => codes.get(numFmtId) ?? '');
 }
 
 function cellText(
@@ -70,61 +77,74 @@ function cellText(
   value: string,
   workbook: Workbook,
 ) {
-  if (value === '') return '';
+  if (!value.trim()) return '';
   if (type === 's') return unescaped(workbook.sharedText(Number(value)));
-  if (type === 'n') return numberText(Number(value), workbook.formats[Number(style)] ?? '', workbook);
+  if (type === 'n') return (workbook.numberWriters[Number(style)] ?? plainNumber)(Number(value));
   // The copy frees the chunk of XML that the text was cut from.
   return Buffer.from(unescaped(value)).toString();
 }
 
-/** `AB12` is in column 27, counting from 0. */
-const columnOf = (address: string) =>
-  [...address.replace(/\d/g, '')].reduce((number, letter) => number * 26 + parseInt(letter, 36) - 9, 0) - 1;
+/** Only a formula for text can rightly give nothing. */
+const isResult = ({ t: type }: Element['attributes'], value: string | undefined, workbook: Workbook) =>
+  value ? !(value === '0' && workbook.isUncalculated) : value === '' && type === 'str';
 
-async function* linesOf(parts: XmlParts, sheet: string, workbook: Workbook): AsyncGenerator<Line> {
-  let row = 0;
-  let cells: string[] = [];
-  let value = '';
-  for await (const elements of parts(sheet)) {
+async function* linesOf(
+  sheet: Part,
+  workbook: Workbook,
+  fillMerged: (line: Line) => void,
+): AsyncGenerator<Line> {
+  let line: Line = { row: 0, cells: [] };
+  let value: string | undefined;
+  let isFormula = false;
+  for await (const elements of elementsOf(sheet)) {
     for (const element of elements) {
       const { name, attributes } = element;
-      if (name === 'v' || isShownText(element)) value += element.text;
+      if (name === 'v' || isShownText(element)) value = (value ?? '') + element.text;
+      if (name === 'f') isFormula = true;
       if (name === 'c') {
-        const column = attributes.r ? columnOf(attributes.r) : cells.length;
-        if (column < MAX_COLUMNS) cells[column] = cellText(attributes, value, workbook);
-        value = '';
+        const column = attributes.r ? columnOf(attributes.r) : line.cells.length;
+        if (isFormula && !isResult(attributes, value, workbook))
+          (line.flaws ??= {})[column] = 'cell.noResult';
+        if (column < MAX_COLUMNS) line.cells[column] = cellText(attributes, value ?? '', workbook);
+        [value, isFormula] = [undefined, false];
       }
       if (name === 'row') {
-        row = Number(attributes.r) || row + 1;
-        yield { row, cells: Array.from(cells, (cell = '') => cell) };
-        cells = [];
+        line.row = Number(attributes.r) || line.row + 1;
+        fillMerged(line);
+        yield { ...line, cells: Array.from(line.cells, (cell = '') => cell) };
+        line = { row: line.row, cells: [] };
       }
     }
   }
 }
 
-/** The workbook's visible sheets, in order. */
-export async function xlsxTables(file: string): Promise<Table[]> {
+export async function xlsxSheets(file: string): Promise<Sheet[]> {
   const parts = await openXmlParts(file);
-  const about = await elementsNamed(parts, 'xl/workbook.xml', 'sheet', 'workbookPr');
-  const links = await elementsNamed(parts, 'xl/_rels/workbook.xml.rels', 'Relationship');
-  const sheets = about
-    .filter(({ name, attributes }) => name === 'sheet' && (attributes.state ?? 'visible') === 'visible')
-    .slice(0, MAX_SHEETS)
-    .flatMap(
-      ({ attributes }) =>
-        links.find((link) => link.attributes.Id === attributes['r:id'])?.attributes.Target ?? [],
-    );
-  if (!sheets.length) throw notATable();
+  const main = (await linksOf(parts, '')).find(({ type }) => type === 'officeDocument');
+  if (!main) throw notATable();
+  const about = await elementsNamed(parts(main.name), 'sheet', 'workbookPr', 'calcPr');
+  const links = await linksOf(parts, main.name);
+  const linked = (wanted: string) =>
+    links.filter(({ type }) => type === wanted).map(({ name }) => parts(name))[0];
+  const isSet = (option: string) =>
+    about.some(({ attributes }) => ['1', 'true'].includes(attributes[option] ?? ''));
 
-  const isFrom1904 = about.some(({ attributes }) => ['1', 'true'].includes(attributes.date1904 ?? ''));
+  const dayZero = Date.parse(isSet('date1904') ? '1904-01-01' : '1899-12-30');
   const workbook = {
-    sharedText: await readSharedTexts(parts),
-    formats: await readFormats(parts),
-    dayZero: Date.parse(isFrom1904 ? '1904-01-01' : '1899-12-30'),
+    sharedText: await readSharedTexts(linked('sharedStrings')),
+    numberWriters: (await readFormats(linked('styles'))).map((format) => numberWriter(format, dayZero)),
+    isUncalculated: isSet('fullCalcOnLoad'),
   };
-  return sheets.map((target) => ({
-    lines: () => linesOf(parts, path.posix.resolve('/xl', target).slice(1), workbook),
-    hasSeparators: false,
-  }));
+
+  const sheets: Sheet[] = [];
+  for (const { attributes } of about.filter(({ name }) => name === 'sheet')) {
+    const { name = '', state = 'visible' } = attributes;
+    const [, linkId] = Object.entries(attributes).find(([attribute]) => attribute.endsWith(':id')) ?? [];
+    const part = links.find(({ id }) => id === linkId)?.name ?? '';
+    const merges = await readMerges(parts(part));
+    const table = { lines: () => linesOf(parts(part), workbook, mergeFiller(merges)) };
+    sheets.push({ name, tables: state === 'visible' ? [table] : [] });
+  }
+  if (!sheets.length) throw notATable();
+  return sheets;
 }

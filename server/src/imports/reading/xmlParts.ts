@@ -14,6 +14,7 @@ export const MAX_HELD_BYTES = 64 * MB;
 const MAX_PACKING_RATIO = 100;
 const MAX_BYTES_BETWEEN_TAGS = MB;
 const MAX_DEPTH = 50;
+const HOLD_TEXT = ['t', 'v'];
 
 /** An element as it closes, with its own text. Names carry no namespace prefix. */
 export type Element = { name: string; parent?: string; attributes: Record<string, string>; text: string };
@@ -28,8 +29,17 @@ function isTooBig({ fileName, uncompressedSize: size, compressedSize }: Entry) {
   return size > limit || size > 10 * MB + compressedSize * MAX_PACKING_RATIO;
 }
 
+async function* textOf(zip: ZipFile, entry: Entry | undefined): AsyncGenerator<string> {
+  if (!entry) throw notATable();
+  try {
+    yield* (await promisify(zip.openReadStream.bind(zip))(entry)).setEncoding('utf8');
+  } catch {
+    throw notATable();
+  }
+}
+
 /** Gives a few elements at a time, and holds no more of the part than those. */
-async function* elementsOf(zip: ZipFile, entry: Entry) {
+export async function* elementsOf(part: AsyncIterable<string>) {
   const parser = new SaxesParser({ position: false, xmlns: false });
   const open: Element[] = [];
   const closed: Element[] = [];
@@ -42,16 +52,17 @@ async function* elementsOf(zip: ZipFile, entry: Entry) {
     };
     if (open.push(element) > MAX_DEPTH) throw notATable();
   });
-  parser.on('text', (text) => {
+  const addText = (text: string) => {
     const element = open.at(-1);
-    if (element) element.text = text;
-  });
+    if (element && HOLD_TEXT.includes(element.name)) element.text += text;
+  };
+  parser.on('text', addText);
+  parser.on('cdata', addText);
   parser.on('closetag', () => closed.push(...open.splice(-1)));
 
   try {
-    const stream = await promisify(zip.openReadStream.bind(zip))(entry);
     let unbroken = 0;
-    for await (const text of stream.setEncoding('utf8')) {
+    for await (const text of part) {
       parser.write(text);
       unbroken = closed.length ? 0 : unbroken + text.length;
       if (unbroken > MAX_BYTES_BETWEEN_TAGS) throw workbookTooBig();
@@ -63,7 +74,7 @@ async function* elementsOf(zip: ZipFile, entry: Entry) {
   }
 }
 
-/** Gives a reader of a zip's XML parts, by name. A part that is absent has no elements. */
+/** Gives a reader of the text of a zip's parts, by name. */
 export async function openXmlParts(file: string) {
   const packed = await readFile(file);
   const entries = new Map<string, Entry>();
@@ -75,10 +86,7 @@ export async function openXmlParts(file: string) {
       zip.on('end', resolve).on('error', reject).readEntry();
     });
     if ([...entries.values()].some(isTooBig)) throw workbookTooBig();
-    return (name: string) => {
-      const entry = entries.get(name.toLowerCase());
-      return entry ? elementsOf(zip, entry) : [];
-    };
+    return (name: string) => textOf(zip, entries.get(name.toLowerCase()));
   } catch (error) {
     throw asRefusal(error);
   }

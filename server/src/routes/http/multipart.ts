@@ -13,7 +13,12 @@ const asRefusal = (error: unknown) =>
   error instanceof Refusal || (error instanceof Error && 'statusCode' in error) ? error : brokenFile();
 
 /** The bytes of the multipart field `file`, as they arrive. It throws as soon as they pass `maxBytes`. */
-export async function* sentFile(request: FastifyRequest, maxBytes: number, tooLarge: () => Refusal) {
+export async function* sentFile(
+  request: FastifyRequest,
+  maxBytes: number,
+  tooLarge: () => Refusal,
+  onName?: (fileName: string) => void,
+) {
   if (Number(request.headers['content-length']) > maxBytes + FORM_OVERHEAD_BYTES) throw tooLarge();
   const { socket } = request;
   // The parser would wait for ever on a request that closed before it began to listen.
@@ -25,6 +30,7 @@ export async function* sentFile(request: FastifyRequest, maxBytes: number, tooLa
       throwFileSizeLimit: false,
     });
     if (part?.fieldname !== 'file') throw invalid({ file: 'attachments.required' });
+    onName?.(part.filename ?? '');
     for await (const chunk of part.file as AsyncIterable<Buffer>) {
       if (part.file.truncated) break;
       yield chunk;

@@ -5,8 +5,8 @@ import { describe, expect, onTestFinished, test } from 'vitest';
 import { signIn } from '../../src/cli/signIn';
 import { createMemberAccount } from '../../src/auth/accounts';
 import { addFamily, CPFS, PASSWORD, startLive } from '../access/install';
-import { connect, nextEvent } from '../access/visitors';
-import { command, newInstall } from './commands';
+import { connect, nextEvent, signInNewStaff } from '../access/visitors';
+import { command, newInstall } from '../operating/commands';
 
 const cpf = CPFS.holder;
 
@@ -24,7 +24,9 @@ async function serveOneMember() {
     return command(settings, 'import', kind, file);
   }
   const readCard = async () => (await server.call('POST /session/match', token, { cpf })).body;
-  return { db: server.context.db, phone: await connect(server, token), importLines, readCard };
+  const admin = await signInNewStaff(server, 'admin');
+  const readLast = async () => (await server.call('GET /staff/imports/last', admin.token)).body;
+  return { readLast, db: server.context.db, phone: await connect(server, token), importLines, readCard };
 }
 
 // The embedded database takes no command while its server runs.
@@ -38,13 +40,17 @@ describe.runIf(process.env.TEST_DATABASE_URL)("a command's import beside a runni
   });
 
   test('a member whose row is being saved reads their card and writes to support', async () => {
-    const { db, phone, importLines, readCard } = await serveOneMember();
+    const { db, phone, importLines, readCard, readLast } = await serveOneMember();
     const isHeld = async () =>
       (
         await db.execute(
           sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`,
         )
       ).rowCount;
+    // A write would change the first, and a lock the second.
+    const unchangedRowVersion = async () =>
+      (await db.execute(sql`select xmin, xmax from members where id = 'noAddress'`)).rows;
+    const before = await unchangedRowVersion();
     let importing;
     await db.transaction(async (tx) => {
       // Holders are saved first, so this stops the import between the holder's row and the commit.
@@ -54,14 +60,18 @@ describe.runIf(process.env.TEST_DATABASE_URL)("a command's import beside a runni
         'id;cpf;name;birthDate;role;holderId;contractId;cardNumber;validUntil',
         `holder;${cpf};Novo Nome;01/01/1990;titular;;contract;1;31/12/2099`,
         `ownAddress;${CPFS.ownAddress};Outro Nome;01/01/1990;dependente;holder;contract;2;31/12/2099`,
+        `noAddress;${CPFS.noAddress};Conceição noAddress;01/01/1990;dependente;holder;contract;9${CPFS.noAddress};31/12/2099`,
       );
       await expect.poll(isHeld, { timeout: 100_000 }).toBe(1);
       expect((await readCard()).member.name).toBe('Conceição holder');
+      expect(await readLast()).toMatchObject({ fileName: 'import.csv', isRunning: true, report: null });
       const echo = nextEvent(phone, 'message:new');
       await phone.emitWithAck('message:send', { memberId: 'holder', text: 'Olá' });
       expect(await echo).toMatchObject({ text: 'Olá' });
     });
     await importing;
     expect((await readCard()).member.name).toBe('Novo Nome');
+    expect(await readLast()).toMatchObject({ isRunning: false, report: { updated: 2, unchanged: 1 } });
+    expect(await unchangedRowVersion()).toEqual(before);
   });
 });

@@ -1,0 +1,38 @@
+import { visibleText } from '../input/pasted';
+import type { ImportProblem } from './problems';
+
+// What holds for a cell of any column.
+
+/** `="000451"` and `'000451` keep a spreadsheet from dropping zeros. */
+const GUARDED = /^= ?"([^"]*)"$|^['‘’]([\d(+-][^']*)'?$/;
+
+const MARKS_FOR_EMPTY = [
+  // Dashes, and a mask with nothing typed in it.
+  /^[ ()*./?_\u2010-\u2015\u2212-]*$|^(?:""|'')$/,
+  /^(?:NA|ND|NaN|nan|NaT|\\N|0000-00-00(?: 00:00:00)?|00\/00\/0000)$/,
+  /^[(<[]?(?:null|nulo|none|undefined|vazio|em branco|blank|empty|n[./] ?[adi]\.?|nenhuma?)[)>\]]?$|^<NA>$/i,
+  /^(?:n[ãa]o (?:informad[oa]|possui|tem|consta|se aplica)|sem (?:informação|e-?mail|telefone|celular|complemento))$/i,
+];
+
+/** A cell's text without padding or guards, or null for a blank and for what people write in place of one. */
+export function tidyCell(raw: string) {
+  const cell = visibleText(raw.normalize('NFC')).replace(GUARDED, '$1$2').trim();
+  return MARKS_FOR_EMPTY.some((mark) => mark.test(cell)) ? null : cell;
+}
+
+const DAMAGE: [RegExp, ImportProblem][] = [
+  [/^\d(?:[.,]\d+)?E\+\d+$|^\d[.,]\d+E\d+$/i, 'cell.scientific'],
+  [/^#(?:N\/[AD]|[A-ZÚ/0]+[!?]|#+)$|^Err:\d+$/, 'cell.formulaError'],
+  [/^=[A-Z$+(]/i, 'cell.noResult'],
+  // The last two are UTF-8 that was once read as Windows-1252 and saved so: `SÃ£o`, `nÂº`.
+  [/[\ufffd\p{Cc}]|Ã[¡¢£§©ª³´µº‡‰]|Â[ª°º]/u, 'cell.garbled'],
+  // DOS and old Mac accents, read as Windows-1252, are signs inside words: `Jos‚`, `S‹o`, `Ant“nio`, `SÇO`.
+  [
+    /[a-z][‚ƒ„†‡ˆ‰‹›¡¢£¤¦¶€Æ]|[ƒ‡¶€][a-z]|[a-z][“™§][a-z]|µ[a-z]{3}|[a-z]äes\b|[bdfghjmstvz]Ç[AO]/i,
+    'cell.garbled',
+  ],
+  [/[a-z]Ž|[A-Z]ÌO|[A-Z]{2}[àâå][A-Z]/, 'cell.garbled'],
+];
+
+/** What a spreadsheet or an old code page did to a cell, which no column can undo. */
+export const damageTo = (cell: string) => DAMAGE.find(([sign]) => sign.test(cell))?.[1];

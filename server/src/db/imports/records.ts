@@ -1,0 +1,102 @@
+import type { ImportKind } from '@dental/domain/wire/imports';
+import { and, or, sql, type Column } from 'drizzle-orm';
+import { toSnakeCase } from 'drizzle-orm/casing';
+import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
+import type { Db } from '../database';
+import { glossary } from '../schema/glossary';
+import { members } from '../schema/members';
+import { providers } from '../schema/network';
+import { contracts, coverage, plans } from '../schema/plans';
+import { treatments } from '../schema/treatments';
+import { listOfNames } from '../tables';
+
+const TABLES = { plans, coverage, contracts, members, providers, treatments, glossary };
+
+export type Stored<Kind extends ImportKind> = (typeof TABLES)[Kind]['$inferSelect'];
+export type Fields = Record<string, unknown>;
+
+const tableOf = (kind: ImportKind): PgTable & { id: PgColumn } => TABLES[kind];
+
+/** One parameter, however many values. */
+const isAmong = (column: Column, values: string[]) => sql`${column} = any(${sql.param(values)}::text[])`;
+
+export const listRecords = (db: Db, kind: ImportKind, ids: string[]) =>
+  db
+    .select()
+    .from(tableOf(kind))
+    .where(isAmong(tableOf(kind).id, ids));
+
+export const lockRecords = (tx: Db, kind: ImportKind, ids: string[]) =>
+  listRecords(tx, kind, ids).for('no key update');
+
+export const countRecords = (db: Db, kind: ImportKind) => db.$count(tableOf(kind));
+
+export async function knownIds(db: Db, kind: ImportKind, ids: string[]) {
+  const table = tableOf(kind);
+  const found = await db.select({ id: table.id }).from(table).where(isAmong(table.id, ids));
+  return new Set(found.map(({ id }) => id));
+}
+
+const fieldsIn = (records: Fields[]) => [...new Set(records.flatMap(Object.keys))];
+
+/** The records' `fields` as rows of the table's own type, sent as one parameter. */
+function asRows(kind: ImportKind, fields: string[], records: Fields[]) {
+  const names = fields.map(toSnakeCase);
+  const rows = records.map((record) =>
+    Object.fromEntries(fields.map((field, at) => [names[at], record[field]])),
+  );
+  return sql`jsonb_populate_recordset(null::${tableOf(kind)}, ${JSON.stringify(rows)}::text::jsonb)`;
+}
+
+export async function insertRecords(tx: Db, kind: ImportKind, records: Fields[]) {
+  if (!records.length) return;
+  const fields = fieldsIn(records);
+  const names = listOfNames(fields.map(toSnakeCase));
+  await tx.execute(
+    sql`insert into ${tableOf(kind)} (${names}) select ${names} from ${asRows(kind, fields, records)}`,
+  );
+}
+
+/** Sets only the columns that one of these locked records changes. */
+export async function updateRecords(
+  tx: Db,
+  kind: ImportKind,
+  updates: { stored?: Fields; changes: Fields }[],
+) {
+  if (!updates.length) return;
+  const table = tableOf(kind);
+  const fields = fieldsIn(updates.map(({ changes }) => changes));
+  const records = updates.map(({ stored, changes }) => ({ ...stored, ...changes }));
+  const settings = fields
+    .map((field) => sql.identifier(toSnakeCase(field)))
+    .map((name) => sql`${name} = given.${name}`);
+  await tx.execute(sql`
+    update ${table} set ${sql.join(settings, sql`, `)}
+    from ${asRows(kind, ['id', ...fields], records)} given where ${table.id} = given.id`);
+}
+
+export const refreshStatistics = (tx: Db, kind: ImportKind) => tx.execute(sql`analyze ${tableOf(kind)}`);
+
+export async function membersBy(db: Db, field: 'id' | 'cpf' | 'cardNumber' | 'holderId', wanted: string[]) {
+  if (!wanted.length) return [];
+  const { id, cpf, cardNumber, role, holderId, contractId, endedOn } = members;
+  return db
+    .select({ id, cpf, cardNumber, role, holderId, contractId, endedOn })
+    .from(members)
+    .where(isAmong(members[field], wanted));
+}
+
+/** These members, their holders and their dependents. */
+export async function withRelatives(db: Db, ids: string[]) {
+  const found = await db
+    .select({ id: members.id, holderId: members.holderId })
+    .from(members)
+    .where(or(isAmong(members.id, ids), isAmong(members.holderId, ids)));
+  return found.flatMap(({ id, holderId }) => (holderId ? [id, holderId] : id));
+}
+
+export const coverageAmong = (db: Db, planIds: string[], procedureCodes: string[]) =>
+  db
+    .select({ id: coverage.id, planId: coverage.planId, procedureCode: coverage.procedureCode })
+    .from(coverage)
+    .where(and(isAmong(coverage.planId, planIds), isAmong(coverage.procedureCode, procedureCodes)));
