@@ -5,13 +5,16 @@ import {
   type ImportProgress,
   type ImportRefusal,
   type ImportReport,
+  type LastImport,
 } from '@dental/domain/wire/imports';
 import { COMMON_WORDS } from '@/locales/common';
-import { staffApi } from './client';
+import { get, staffApi } from './client';
 
-export type ImportOrder = { kind: ImportKind; file: File; dryRun: boolean };
+export type ImportOrder = { kind: ImportKind; file: File; dryRun?: boolean; clearBlanks?: boolean };
 export type ImportOutcome = { report: ImportReport } | { refusal: ImportRefusal };
 export type ImportStep = ImportProgress | { stage: 'sending'; done: number; total?: number };
+
+export const getLastImport = () => get<LastImport>('/imports/last');
 
 /** The last whole line of what has arrived. */
 function lastEvent(lines: string): ImportEvent | undefined {
@@ -20,14 +23,14 @@ function lastEvent(lines: string): ImportEvent | undefined {
 }
 
 export async function sendImport(
-  { kind, file, dryRun }: ImportOrder,
+  { kind, file, ...params }: ImportOrder,
   onStep: (step: ImportStep) => void,
 ): Promise<ImportOutcome> {
   const { data } = await staffApi.postForm<string>(
     `/imports/${kind}`,
     { file },
     {
-      params: { dryRun },
+      params,
       headers: { Accept: IMPORT_EVENTS_TYPE },
       timeout: 0,
       // Events stay text; a refusal before the first of them is plain JSON.

@@ -1,9 +1,12 @@
-import { IMPORT_KINDS, type ImportKind } from '@dental/domain/wire/imports';
+import { IMPORT_KINDS, type ImportKind, type ImportReport } from '@dental/domain/wire/imports';
 import { ListChecks, Upload } from 'lucide-react';
 import { Page } from '@/components/app/Page';
+import { ClearBlanksButton } from '@/components/imports/ClearBlanksButton';
 import { ImportColumns } from '@/components/imports/ImportColumns';
+import { ImportFaults } from '@/components/imports/ImportFaults';
 import { ImportProgressBar } from '@/components/imports/ImportProgressBar';
 import { ImportResult } from '@/components/imports/ImportResult';
+import { LastImportSection } from '@/components/imports/LastImportSection';
 import { FailureBanner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -14,8 +17,12 @@ import { IMPORT_PAGE_WORDS as WORDS } from '@/locales/imports';
 import { SECTION_NAMES } from '@/locales/sections';
 
 export function ImportsPage() {
-  const { kind, chooseKind, chooseFile, fileError, start, step, run } = useImportForm();
+  const { kind, chooseKind, chooseFile, fileError, start, step, run, last, isRecorded } = useImportForm();
   const isDryRun = run.variables?.dryRun ?? false;
+  const answer = isRecorded ? undefined : run.data;
+  const clearButton = (report: ImportReport) => (
+    <ClearBlanksButton kind={kind} report={report} onConfirm={() => start({ clearBlanks: true })} />
+  );
   return (
     <Page eyebrow={COMMON_WORDS.administration} title={SECTION_NAMES.imports} subtitle={WORDS.subtitle}>
       <Card>
@@ -53,19 +60,29 @@ export function ImportsPage() {
             icon={ListChecks}
             variant="outline"
             isBusy={run.isPending && isDryRun}
-            onClick={() => start(true)}
+            onClick={() => start({ dryRun: true })}
           />
           <Button
             label={WORDS.import}
             icon={Upload}
             isBusy={run.isPending && !isDryRun}
-            onClick={() => start(false)}
+            onClick={() => start()}
           />
         </div>
         {step && <ImportProgressBar step={step} />}
       </Card>
-      <FailureBanner error={run.error} />
-      {run.data && <ImportResult outcome={run.data} isDryRun={isDryRun} />}
+      {!isRecorded && <FailureBanner error={run.error} />}
+      {answer && 'refusal' in answer && <ImportFaults kind={kind} refusal={answer.refusal} />}
+      {answer && 'report' in answer && (
+        <ImportResult kind={kind} report={answer.report} isDryRun={isDryRun}>
+          {clearButton(answer.report)}
+        </ImportResult>
+      )}
+      {last && !run.isPending && (run.isIdle || isRecorded || last.isRunning) && (
+        <LastImportSection last={last}>
+          {isRecorded && last.report && clearButton(last.report)}
+        </LastImportSection>
+      )}
       <ImportColumns kind={kind} />
     </Page>
   );

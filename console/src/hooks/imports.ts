@@ -1,8 +1,10 @@
 import { MAX_IMPORT_BYTES, type ImportKind } from '@dental/domain/wire/imports';
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
-import { sendImport, type ImportOrder, type ImportStep } from '@/api/imports';
+import { getLastImport, sendImport, type ImportOrder, type ImportStep } from '@/api/imports';
 import { IMPORT_PAGE_WORDS as WORDS } from '@/locales/imports';
+
+const POLL_MS = 1500;
 
 /** A browser cannot read a chosen file that was saved again since, and would call that a network failure. */
 async function snapshotOf(file: File) {
@@ -17,17 +19,35 @@ export function useImportForm() {
   const [fileError, setFileError] = useState<string>();
   const [step, setStep] = useState<ImportStep>();
 
+  const last = useQuery({
+    queryKey: ['lastImport'],
+    queryFn: getLastImport,
+    refetchInterval: ({ state }) => (state.data?.isRunning || state.error ? POLL_MS : false),
+  });
+
   const run = useMutation({
     mutationFn: async (order: ImportOrder) =>
       sendImport({ ...order, file: await snapshotOf(order.file) }, setStep),
-    onMutate: () => setStep({ stage: 'sending', done: 0 }),
-    onSuccess: (_outcome, { dryRun }) => void (dryRun || serverData.invalidateQueries()),
+    onMutate() {
+      setStep({ stage: 'sending', done: 0 });
+      return { earlierId: last.data?.id };
+    },
+    onSettled: () => serverData.invalidateQueries(),
   });
+
+  // Once the server has a record of this page's import, that record is the truth, even if the connection was cut.
+  const isRecorded =
+    run.variables &&
+    !run.variables.dryRun &&
+    last.data?.id !== run.context?.earlierId &&
+    last.data?.fileName === file?.name;
 
   return {
     kind,
     fileError,
     run,
+    isRecorded,
+    last: last.data,
     step: run.isPending ? step : undefined,
     chooseKind(chosen: ImportKind) {
       setKind(chosen);
@@ -38,10 +58,10 @@ export function useImportForm() {
       setFileError(undefined);
       run.reset();
     },
-    start(dryRun: boolean) {
+    start(choices: Pick<ImportOrder, 'dryRun' | 'clearBlanks'> = {}) {
       if (!file) setFileError(WORDS.fileNeeded);
       else if (file.size > MAX_IMPORT_BYTES) setFileError(WORDS.fileTooBig);
-      else if (!run.isPending) run.mutate({ kind, file, dryRun });
+      else if (!run.isPending) run.mutate({ kind, file, ...choices });
     },
   };
 }

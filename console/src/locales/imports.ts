@@ -12,7 +12,8 @@ export const IMPORT_PAGE_WORDS = {
   ...inBrowserLanguage(
     localized(
       {
-        subtitle: 'Um arquivo entra inteiro ou não entra. As linhas atualizam pelo id, e nada é apagado.',
+        subtitle:
+          'Um arquivo entra inteiro ou não entra. As linhas atualizam pelo id, e células em branco só apagam se você confirmar.',
         kindLabel: 'O que importar',
         kindHint: 'Na primeira carga, siga a ordem da lista.',
         file: 'Arquivo',
@@ -23,7 +24,17 @@ export const IMPORT_PAGE_WORDS = {
         check: 'Conferir sem salvar',
         import: 'Importar',
         sending: 'Enviando o arquivo',
+        importing: 'Importando',
         imported: 'Arquivo importado.',
+        running: 'Em andamento',
+        last: 'Última importação',
+        interrupted: 'A importação foi interrompida, e nada foi salvo. Envie o arquivo de novo.',
+        byColumn: 'Mudanças por coluna',
+        andMore: (count: string) => `E mais ${count}.`,
+        clear: 'Importar e apagar',
+        clearQuestion: 'Apagar o que está em branco no arquivo?',
+        clearConsequence: (columns: string) =>
+          `Estes valores saem do cadastro: ${columns}. Só voltam se forem importados de novo.`,
         faults: 'Problemas no arquivo',
         column: 'Coluna',
         problem: 'Problema',
@@ -35,7 +46,8 @@ export const IMPORT_PAGE_WORDS = {
         example: 'Exemplo',
       },
       {
-        subtitle: 'A file goes in whole or not at all. Rows update by id, and nothing is deleted.',
+        subtitle:
+          'A file goes in whole or not at all. Rows update by id, and blank cells clear values only if you confirm.',
         kindLabel: 'What to import',
         kindHint: "For a first load, follow the list's order.",
         file: 'File',
@@ -46,7 +58,17 @@ export const IMPORT_PAGE_WORDS = {
         check: 'Check without saving',
         import: 'Import',
         sending: 'Sending the file',
+        importing: 'Importing',
         imported: 'File imported.',
+        running: 'Running',
+        last: 'Last import',
+        interrupted: 'The import was interrupted, and nothing was saved. Send the file again.',
+        byColumn: 'Changes by column',
+        andMore: (count) => `And ${count} more.`,
+        clear: 'Import and clear',
+        clearQuestion: 'Clear what is blank in the file?',
+        clearConsequence: (columns) =>
+          `These values leave the records: ${columns}. They come back only if imported again.`,
         faults: 'Problems in the file',
         column: 'Column',
         problem: 'Problem',

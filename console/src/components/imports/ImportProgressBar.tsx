@@ -1,14 +1,15 @@
 import type { ImportStep } from '@/api/imports';
 import { formatCount, IMPORT_PAGE_WORDS as WORDS } from '@/locales/imports';
 
-export function ImportProgressBar({ step: { stage, done, total } }: { step: ImportStep }) {
-  const label = stage === 'sending' ? WORDS.sending : WORDS.stage[stage];
+export function ImportProgressBar({ step }: { step: ImportStep | undefined }) {
+  const { stage, done = 0, total } = step ?? {};
+  const label = stage ? { ...WORDS.stage, sending: WORDS.sending }[stage] : WORDS.importing;
   const share = total ? done / total : undefined;
   return (
     <div className="flex flex-col gap-4">
       <div className="flex justify-between gap-12 text-muted">
         <p role="status">{label}</p>
-        {stage !== 'sending' && (
+        {stage && stage !== 'sending' && (
           <p className="tabular-nums">{[done, total ?? []].flat().map(formatCount).join(' / ')}</p>
         )}
       </div>
