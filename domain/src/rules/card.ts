@@ -1,16 +1,19 @@
 import type { PlainDate } from '../input/dates';
 import type { Contract, Member } from '../wire/members';
+import { hasEnded } from './leaving';
 
-type CardFault = 'suspended' | 'cancelled' | 'expired';
+type CardFault = 'suspended' | 'cancelled' | 'ended' | 'expired' | 'notStarted';
 
-/** Why a card is not valid, or null. It is valid through its last day. */
+/** Why a card is not valid, or null. It is valid from its first day through its last. */
 export function cardFault(
-  member: Pick<Member, 'validUntil'>,
+  member: Pick<Member, 'coverageStart' | 'validUntil' | 'endedOn'>,
   contract: Pick<Contract, 'status'>,
   today: PlainDate,
 ): CardFault | null {
   if (contract.status !== 'active') return contract.status;
-  return member.validUntil < today ? 'expired' : null;
+  if (hasEnded(member, today)) return 'ended';
+  if (member.validUntil < today) return 'expired';
+  return member.coverageStart && member.coverageStart > today ? 'notStarted' : null;
 }
 
 export const displayName = (member: Pick<Member, 'name' | 'socialName'>) => member.socialName ?? member.name;

@@ -13,5 +13,9 @@ function subscribe(onTick: () => void) {
   };
 }
 
-/** Today in São Paulo. It moves on while the app stays open. */
-export const useToday = () => useSyncExternalStore(subscribe, () => dayOf(Date.now()));
+/** What `read` makes of the present moment. It moves on while the app stays open. */
+export const useClock = (read: (now: number) => string) =>
+  useSyncExternalStore(subscribe, () => read(Date.now()));
+
+/** Today in São Paulo. */
+export const useToday = () => useClock(dayOf);

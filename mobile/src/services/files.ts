@@ -28,7 +28,7 @@ async function fetchOnto(path: string, name: string) {
   await ownFileStore('viewed').write(name, bytes, MEDIA_TYPES[extensionOf(name)]);
 }
 
-async function uriOn(storeName: FileStoreName, name: string) {
+export async function uriOn(storeName: FileStoreName, name: string) {
   const uri = await ownFileStore(storeName).uriOf(name);
   if (!uri) throw new Error('The file is not on this device');
   return uri;

@@ -1,5 +1,6 @@
 import { formatDate } from '@dental/domain/input/dates';
 import { formatCardNumber, formatCns } from '@dental/domain/input/display';
+import { coverageEndOf } from '@dental/domain/rules/benefits';
 import { displayName } from '@dental/domain/rules/card';
 import { MEMBER_WORDS } from '@dental/domain/text/members';
 import { Page } from '@/components/app/Page';
@@ -33,7 +34,7 @@ export default function CardDetailsRoute() {
           label={fields.coverageStart}
           value={person.coverageStart && formatDate(person.coverageStart)}
         />
-        <ValueRow label={fields.validUntil} value={formatDate(person.validUntil)} />
+        <ValueRow label={fields.validUntil} value={formatDate(coverageEndOf(person))} />
       </Card>
       <WaitingPeriods memberId={person.id} />
       <Card title={sections.plan}>

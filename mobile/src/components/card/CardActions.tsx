@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
+import Share from 'lucide-react-native/icons/share-2';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { useBeneficiary, useCardFault } from '@/hooks/members';
@@ -19,6 +20,13 @@ export function CardActions({ onShowQr }: { onShowQr: () => void }) {
         <Button label={words.showQr} icon={QrCode} onPress={onShowQr} />
       )}
       <View className="flex-row flex-wrap gap-8">
+        <Button
+          label={words.sharing.title}
+          icon={Share}
+          variant="soft"
+          className="grow"
+          onPress={() => router.push('/card-share')}
+        />
         <CopyNumberButton key={person.id} cardNumber={person.cardNumber} />
         <Button
           label={words.details}

@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useRef } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
@@ -6,11 +7,10 @@ import { useHasPainted } from '@/hooks/useHasPainted';
 import { CARD_WORDS } from '@/locales/card';
 import { chooseBeneficiary } from '@/stores/beneficiary';
 import { PAGE_WIDTH_PT } from '@/theme/layout';
-import { classes } from '@/utils/classes';
 import { MemberCard } from './MemberCard';
 
-/** The web has no event for the end of a swipe, so a pause in scrolling stands for it. */
-const SETTLED_MS = 120;
+/** A card counts as chosen from a tenth of its way in, so a tap that follows a flick is already about it. */
+const LEAD_PAGES = 0.4;
 
 /** One card a page. A swipe chooses the beneficiary, and choosing one elsewhere turns the page. */
 export function CardCarousel({ onShowQr }: { onShowQr: () => void }) {
@@ -21,21 +21,21 @@ export function CardCarousel({ onShowQr }: { onShowQr: () => void }) {
   const isFocused = useIsFocused();
   const hasPainted = useHasPainted();
   const pages = useRef<ScrollView>(null);
-  const settling = useRef<ReturnType<typeof setTimeout>>(undefined);
+  const swipe = useRef({ x: 0, page: -1 });
 
   const turnToChosen = () => pages.current?.scrollTo({ x: index * width, animated: false });
   useEffect(() => {
-    if (isFocused) pages.current?.scrollTo({ x: index * width, animated: false });
-    return () => clearTimeout(settling.current);
+    // A page that the finger chose is left to glide in.
+    if (!isFocused) swipe.current.page = -1;
+    else if (swipe.current.page !== index) pages.current?.scrollTo({ x: index * width, animated: false });
   }, [index, width, isFocused]);
 
   function onScrolledTo(x: number) {
-    clearTimeout(settling.current);
-    const page = Math.round(x / width);
+    if (!isFocused || x === swipe.current.x) return;
+    const page = Math.round(x / width + Math.sign(x - swipe.current.x) * LEAD_PAGES);
+    swipe.current = { x, page };
     const person = beneficiaries[page];
-    const isAtRest = Math.abs(x - page * width) < 2;
-    if (isFocused && person && isAtRest)
-      settling.current = setTimeout(() => chooseBeneficiary(person.id), SETTLED_MS);
+    if (person) chooseBeneficiary(person.id);
   }
 
   return (
@@ -71,7 +71,7 @@ export function CardCarousel({ onShowQr }: { onShowQr: () => void }) {
           {beneficiaries.map(({ id }) => (
             <View
               key={id}
-              className={classes(
+              className={clsx(
                 'h-[6px] rounded-pill',
                 id === chosen.id ? 'w-16 bg-brand' : 'w-[6px] bg-field-line',
               )}

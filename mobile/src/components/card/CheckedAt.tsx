@@ -1,11 +1,11 @@
-import { formatInstant } from '@dental/domain/input/dates';
-import { Text } from '@/components/ui/Text';
+import { Text, type TextTone } from '@/components/ui/Text';
 import { useCheckedAt } from '@/hooks/members';
 import { CARD_WORDS } from '@/locales/card';
+import { formatInstant } from '@/utils/instants';
 
-export function CheckedAt() {
+export function CheckedAt({ tone = 'muted' }: { tone?: TextTone }) {
   return (
-    <Text variant="caption" tone="muted" className="pt-4 text-center">
+    <Text variant="caption" tone={tone} className="pt-4 text-center">
       {CARD_WORDS.checkedAt(formatInstant(useCheckedAt()))}
     </Text>
   );

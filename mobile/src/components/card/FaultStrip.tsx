@@ -1,9 +1,11 @@
 import { formatDate } from '@dental/domain/input/dates';
+import { coverageEndOf } from '@dental/domain/rules/benefits';
 import type { Member } from '@dental/domain/wire/members';
 import Ban from 'lucide-react-native/icons/ban';
 import { View } from 'react-native';
 import { Banner } from '@/components/ui/Banner';
 import { Icon } from '@/components/ui/Icon';
+import { LiveRegion } from '@/components/ui/LiveRegion';
 import { Text } from '@/components/ui/Text';
 import { useCardFault } from '@/hooks/members';
 import { CARD_WORDS as words } from '@/locales/card';
@@ -11,7 +13,8 @@ import { CARD_FAULT_FILL } from '@/theme/card';
 
 function useFaultReason(person: Member) {
   const fault = useCardFault(person);
-  return fault && words.faults[fault](formatDate(person.validUntil));
+  const day = (fault === 'notStarted' && person.coverageStart) || coverageEndOf(person);
+  return fault && words.faults[fault](formatDate(day));
 }
 
 /** "Not valid" and why, across the top of a card. A valid card has none. */
@@ -19,8 +22,7 @@ export function FaultStrip({ person }: { person: Member }) {
   const reason = useFaultReason(person);
   if (!reason) return null;
   return (
-    <View
-      role="status"
+    <LiveRegion
       accessible
       className="flex-row items-center gap-12 px-16 py-8"
       style={{ backgroundColor: CARD_FAULT_FILL }}
@@ -34,7 +36,7 @@ export function FaultStrip({ person }: { person: Member }) {
           {reason}
         </Text>
       </View>
-    </View>
+    </LiveRegion>
   );
 }
 

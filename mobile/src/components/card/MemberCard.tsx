@@ -1,10 +1,12 @@
 import { formatDate } from '@dental/domain/input/dates';
 import { formatCardNumber } from '@dental/domain/input/display';
+import { coverageEndOf } from '@dental/domain/rules/benefits';
 import { displayName } from '@dental/domain/rules/card';
 import { MEMBER_WORDS } from '@dental/domain/text/members';
 import type { Member } from '@dental/domain/wire/members';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { Mark } from '@/components/app/Mark';
+import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
 import { useCardFault, useInsurer, useMembership } from '@/hooks/members';
 import { CARD_WORDS as words } from '@/locales/card';
@@ -29,22 +31,14 @@ function CardField({ label, value }: { label: string; value: string }) {
   );
 }
 
-/** The card's front. A screen reader reads it line by line, and has the button below for the tap. */
-export function MemberCard({ person, onPress }: { person: Member; onPress: () => void }) {
+export function CardFront({ person }: { person: Member }) {
   const { plan, contract } = useMembership();
   const insurer = useInsurer().data;
   const isValid = !useCardFault(person);
   const { role, segment } = inDeviceLanguage(MEMBER_WORDS);
 
   return (
-    <Pressable
-      role="group"
-      aria-label={words.cardOf(displayName(person))}
-      accessible={false}
-      tabIndex={-1}
-      onPress={onPress}
-      className="grow overflow-hidden rounded-sheet active:opacity-90"
-    >
+    <>
       <FaultStrip person={person} />
       <CardGround isValid={isValid} watermarkSize={280}>
         <View className="grow justify-between gap-16 p-[20px]">
@@ -76,12 +70,28 @@ export function MemberCard({ person, onPress }: { person: Member; onPress: () =>
           <View className="flex-row flex-wrap items-end justify-between gap-12">
             <View className="gap-12">
               <CardField label={words.fields.segment} value={segment[contract.segment]} />
-              <CardField label={words.fields.validUntil} value={formatDate(person.validUntil)} />
+              <CardField label={words.fields.validUntil} value={formatDate(coverageEndOf(person))} />
             </View>
             <CardQr person={person} size={QR_PT} />
           </View>
         </View>
       </CardGround>
+    </>
+  );
+}
+
+/** A screen reader reads the card line by line, and has the button below for the tap. */
+export function MemberCard({ person, onPress }: { person: Member; onPress: () => void }) {
+  return (
+    <Pressable
+      role="group"
+      aria-label={words.cardOf(displayName(person))}
+      accessible={false}
+      tabIndex={-1}
+      onPress={onPress}
+      className="grow overflow-hidden rounded-sheet active:opacity-90"
+    >
+      <CardFront person={person} />
     </Pressable>
   );
 }

@@ -1,10 +1,10 @@
-import { formatTime } from '@dental/domain/input/dates';
 import type { ChatMessage } from '@dental/domain/wire/chat';
 import { View } from 'react-native';
 import { Thumbnail } from '@/components/attachments/Thumbnail';
 import { Text } from '@/components/ui/Text';
 import { CHAT_WORDS as WORDS } from '@/locales/chat';
 import { classes } from '@/utils/classes';
+import { formatTime } from '@/utils/instants';
 
 export function MessageBubble({ message }: { message: ChatMessage }) {
   const { sender, text, attachmentUrl, sentAt, read } = message;

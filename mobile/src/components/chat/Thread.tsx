@@ -1,4 +1,3 @@
-import { dayOf, formatDate } from '@dental/domain/input/dates';
 import type { ChatMessage } from '@dental/domain/wire/chat';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import type { Ref } from 'react';
@@ -6,9 +5,10 @@ import { FlatList, ScrollView, View } from 'react-native';
 import { EmptyState, ErrorState, Loaded, LoadingState } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
 import type { useThread } from '@/hooks/chat/useThread';
-import { useToday } from '@/hooks/useToday';
+import { useClock } from '@/hooks/useToday';
 import { CHAT_WORDS as WORDS } from '@/locales/chat';
 import { PAGE_COLUMN } from '@/theme/layout';
+import { formatDay } from '@/utils/instants';
 import { MessageBubble } from './MessageBubble';
 
 type ThreadProps = Pick<ReturnType<typeof useThread>, 'history' | 'messages'> & {
@@ -16,7 +16,7 @@ type ThreadProps = Pick<ReturnType<typeof useThread>, 'history' | 'messages'> & 
 };
 
 export function Thread({ history, messages, ref }: ThreadProps) {
-  const today = useToday();
+  const today = useClock(formatDay);
 
   if (messages.length === 0) {
     return (
@@ -29,13 +29,13 @@ export function Thread({ history, messages, ref }: ThreadProps) {
   }
 
   function renderMessage({ item, index }: { item: ChatMessage; index: number }) {
-    const day = dayOf(item.sentAt);
+    const day = formatDay(item.sentAt);
     const before = messages[index + 1];
     return (
       <View className="py-4">
-        {(!before || dayOf(before.sentAt) !== day) && (
+        {(!before || formatDay(before.sentAt) !== day) && (
           <Text variant="caption" tone="muted" className="pb-12 pt-8 text-center font-semibold">
-            {day === today ? WORDS.today : formatDate(day)}
+            {day === today ? WORDS.today : day}
           </Text>
         )}
         <MessageBubble message={item} />

@@ -5,7 +5,7 @@ import { chooseBeneficiary } from '@/stores/beneficiary';
 import { shortName } from '@/utils/names';
 
 /** Chooses whose card, coverage and history the whole app shows. Someone on their own sees nothing. */
-export function BeneficiarySwitcher() {
+export function BeneficiarySwitcher({ isOneRow }: { isOneRow?: boolean }) {
   const { beneficiaries } = useMembership();
   const chosen = useBeneficiary();
   if (beneficiaries.length < 2) return null;
@@ -13,6 +13,7 @@ export function BeneficiarySwitcher() {
     <ChoiceChips
       label={HOME_WORDS.beneficiary}
       options={beneficiaries.map((person) => ({ value: person.id, label: shortName(person, beneficiaries) }))}
+      isOneRow={isOneRow}
       value={chosen.id}
       onChange={chooseBeneficiary}
     />

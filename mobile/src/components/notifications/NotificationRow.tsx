@@ -1,4 +1,3 @@
-import { formatInstant } from '@dental/domain/input/dates';
 import type { Notification } from '@dental/domain/wire/notifications';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
@@ -11,6 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { useRequests } from '@/hooks/requests/queries';
 import { NOTIFICATION_WORDS } from '@/locales/notifications';
 import { openNotification } from '@/services/notifications/inbox';
+import { formatInstant } from '@/utils/instants';
 
 const ICONS = { request: ReceiptText, treatment: Stethoscope, chat: MessageCircle };
 

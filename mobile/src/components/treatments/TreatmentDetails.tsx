@@ -1,4 +1,4 @@
-import { dayOf, formatDate, formatInstant } from '@dental/domain/input/dates';
+import { dayOf, formatDate } from '@dental/domain/input/dates';
 import type { Treatment } from '@dental/domain/wire/treatments';
 import { router } from 'expo-router';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
@@ -9,12 +9,17 @@ import { StatusChip } from '@/components/ui/StatusChip';
 import { Timeline } from '@/components/ui/Timeline';
 import { ValueRow } from '@/components/ui/ValueRow';
 import { TREATMENT_WORDS as WORDS } from '@/locales/treatments';
+import { formatInstant } from '@/utils/instants';
 import { statusLook } from './statusLook';
+
+/** An import gives a day with no time as its first moment in São Paulo, which further west is the day before. */
+const timeOf = (at: string) =>
+  dayOf(Date.parse(at) - 1) < dayOf(at) ? formatDate(dayOf(at)) : formatInstant(at);
 
 export function TreatmentDetails({ treatment }: { treatment: Treatment }) {
   const steps = treatment.history.map(({ status, at, note }) => {
     const { label, ...look } = statusLook(status);
-    return { ...look, title: label, time: formatInstant(at), note };
+    return { ...look, title: label, time: timeOf(at), note };
   });
 
   return (

@@ -1,5 +1,1 @@
-export async function sharePdf(uri: string, name: string) {
-  Object.assign(document.createElement('a'), { href: uri, download: name }).click();
-}
-
-export const showPdf = sharePdf;
+export { download as sharePdf, download as showPdf } from './download.web';

@@ -20,7 +20,7 @@ function CardScreen() {
   return (
     <Page eyebrow={isShort ? undefined : words.eyebrow} title={words.title} onRefresh={refreshServerData}>
       <View className="-mt-12 gap-8">
-        <BeneficiarySwitcher />
+        <BeneficiarySwitcher isOneRow />
         <CardCarousel onShowQr={showQr} />
         <AfterFirstPaint>
           <CardActions onShowQr={showQr} />
