@@ -2,6 +2,7 @@
 export const KEYS = {
   insurer: ['insurer'],
   membership: ['membership'],
+  codeAddress: (contactEmail: string | null) => ['codeAddress', contactEmail],
   coverage: ['coverage'],
   usage: (memberId: string) => ['usage', memberId],
   requests: {

@@ -1,7 +1,7 @@
 import { isRunningInExpoGo } from 'expo';
 import Constants from 'expo-constants';
 import { createURL } from 'expo-linking';
-import { maybeCompleteAuthSession, openAuthSessionAsync } from 'expo-web-browser';
+import { dismissAuthSession, maybeCompleteAuthSession, openAuthSessionAsync } from 'expo-web-browser';
 import { Platform } from 'react-native';
 
 export function redirectUri() {
@@ -15,6 +15,8 @@ export async function openLoginPage(url: string) {
   const result = await openAuthSessionAsync(url, redirectUri(), { preferEphemeralSession: true });
   return result.type === 'success' ? result.url : null;
 }
+
+export const closeLoginPopup = () => dismissAuthSession();
 
 /** In a browser the login runs in a popup, which passes its address to the window that opened it. */
 export const handBackToOpener = () =>

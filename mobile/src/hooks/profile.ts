@@ -1,39 +1,22 @@
-import { formatCep, formatPhone } from '@dental/domain/input/display';
-import { profileChange, type Member, type ProfileChange } from '@dental/domain/wire/members';
+import { changedText, contactAsText, type ContactText } from '@dental/domain/input/contact';
+import { CONTACT_FIELDS, profileChange, type Member, type ProfileChange } from '@dental/domain/wire/members';
 import type { Membership } from '@dental/domain/wire/session';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { ServerFailure } from '@/api/failure';
 import { KEYS } from '@/api/keys';
-import { changeProfile } from '@/api/members';
+import { changeProfile, getCodeAddress } from '@/api/members';
+import { openEmailConfirmation } from '@/services/signIn';
 import { useMembership } from './members';
 
 const SAVED_NOTICE_MS = 5_000;
 
-const valuesOf = (member: Member) => ({
-  cep: formatCep(member.cep ?? ''),
-  street: member.street ?? '',
-  number: member.number ?? '',
-  complement: member.complement ?? '',
-  district: member.district ?? '',
-  city: member.city ?? '',
-  uf: member.uf ?? '',
-  email: member.email ?? '',
-  mobile: formatPhone(member.mobile ?? ''),
-});
-
-type ProfileValues = ReturnType<typeof valuesOf>;
-
 /** Only what was edited is checked and sent, so a field that the insurer left blank blocks no other. */
-const changesTo = (saved: Record<string, string>) =>
-  z.preprocess(
-    (typed: ProfileValues) =>
-      Object.fromEntries(Object.entries(typed).filter(([name, text]) => text !== saved[name])),
-    profileChange,
-  );
+const changesTo = (saved: ContactText) =>
+  z.preprocess((typed: ContactText) => changedText(typed, saved), profileChange);
 
 export function useProfileChange() {
   const { member } = useMembership();
@@ -56,9 +39,9 @@ export function useProfileChange() {
 }
 
 export function useProfileForm() {
-  const values = valuesOf(useMembership().member);
+  const values = contactAsText(useMembership().member);
   const saving = useProfileChange();
-  const { control, handleSubmit, reset, setError, setFocus, formState } = useForm({
+  const { control, getValues, handleSubmit, reset, setError, setFocus, setValue, formState } = useForm({
     resolver: zodResolver(changesTo(values)),
     values,
     resetOptions: { keepDirtyValues: true, keepErrors: true },
@@ -71,11 +54,21 @@ export function useProfileForm() {
     return () => clearTimeout(timer);
   }, [isSuccess, forgetSave]);
 
-  const showOnly = (shown: ProfileValues) => reset(shown, { keepDirtyValues: false, keepErrors: false });
+  const showOnly = (shown: ContactText) => reset(shown, { keepDirtyValues: false, keepErrors: false });
+
+  /** What was typed while the save was on its way stays, as a new edit. */
+  function showSaved(saved: Member, sent: ContactText) {
+    const typedSince = changedText(getValues(), sent);
+    showOnly(contactAsText(saved));
+    for (const name of CONTACT_FIELDS) {
+      const text = typedSince[name];
+      if (text !== undefined) setValue(name, text, { shouldDirty: true });
+    }
+  }
 
   function showFieldErrors(error: Error) {
     const fields = error instanceof ServerFailure ? error.fields : {};
-    for (const name of Object.keys(values) as (keyof ProfileValues)[]) {
+    for (const name of CONTACT_FIELDS) {
       if (fields[name]) setError(name, { message: fields[name] }, { shouldFocus: true });
     }
   }
@@ -84,9 +77,10 @@ export function useProfileForm() {
     control,
     setFocus,
     isEdited: formState.isDirty,
-    submit: handleSubmit((change) =>
-      saving.mutate(change, { onSuccess: (saved) => showOnly(valuesOf(saved)), onError: showFieldErrors }),
-    ),
+    submit: handleSubmit((change) => {
+      const sent = { ...getValues() };
+      saving.mutate(change, { onSuccess: (saved) => showSaved(saved, sent), onError: showFieldErrors });
+    }),
     discard() {
       forgetSave();
       showOnly(values);
@@ -96,3 +90,21 @@ export function useProfileForm() {
 }
 
 export type ProfileForm = ReturnType<typeof useProfileForm>;
+
+/** Where sign-in codes go. Nothing is claimed until the server has said. */
+export function useCodeAddress() {
+  const { email } = useMembership().member;
+  const { data, refetch } = useQuery({
+    queryKey: KEYS.codeAddress(email),
+    queryFn: getCodeAddress,
+    enabled: Boolean(email),
+    gcTime: 0,
+  });
+  return {
+    codeEmail: data?.codeEmail,
+    isConfirmed: data && data.codeEmail === email,
+    confirm: () => void openEmailConfirmation().finally(refetch),
+  };
+}
+
+export type CodeAddressStanding = ReturnType<typeof useCodeAddress>;

@@ -4,6 +4,7 @@ import { watchConnection } from '@/services/connectivity';
 import { revokeWaitingTokens } from '@/services/revocations';
 import { startRefetchingOnMount } from '@/services/serverData';
 import { onAccountErased, restoreSession } from '@/services/session';
+import { followOtherTabs } from '@/services/signIn';
 import { onReconnect } from '@/stores/connectivity';
 import { setSession, useSession } from '@/stores/session';
 import { restoreTheme } from '@/stores/theme';
@@ -25,6 +26,6 @@ export function startAppServices() {
   startRefetchingOnMount();
   followReleases();
   void revokeWaitingTokens();
-  const stops = [watchConnection(), onReconnect(revokeWaitingTokens)];
+  const stops = [watchConnection(), onReconnect(revokeWaitingTokens), followOtherTabs()];
   return () => stops.forEach((stop) => stop());
 }

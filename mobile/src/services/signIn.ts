@@ -5,11 +5,13 @@ import { exchangeCode } from '@/api/session';
 import { SERVER_URL } from '@/constants/server';
 import { digestOf } from '@/device/digest';
 import { newId } from '@/device/ids';
-import { openLoginPage, redirectUri } from '@/device/loginBrowser';
-import { secrets } from '@/device/secrets';
+import { closeLoginPopup, openLoginPage, redirectUri } from '@/device/loginBrowser';
+import { onOtherTabWrite, tabSecrets } from '@/device/tabs';
 import { LANGUAGE } from '@/locales/language';
 import { SESSION_WORDS } from '@/locales/session';
-import { openSession } from './session';
+import { useSession } from '@/stores/session';
+import { readCredentials } from './credentials';
+import { openSession, restoreSession } from './session';
 
 /** Stored, since Android may end the app while the member fetches a code from their e-mail. */
 const ATTEMPT_KEY = 'signInAttempt.v1';
@@ -32,7 +34,7 @@ export async function startSignIn() {
   try {
     const verifier = `${newId()}${newId()}`;
     const state = newId();
-    await secrets.set(ATTEMPT_KEY, JSON.stringify({ state, verifier } satisfies Attempt));
+    await tabSecrets.set(ATTEMPT_KEY, JSON.stringify({ state, verifier } satisfies Attempt));
     const query = {
       redirectUri: redirectUri(),
       codeChallenge: await digestOf(verifier),
@@ -56,9 +58,9 @@ export async function finishSignIn({ code, state }: LoginAnswer) {
   lastCode = code;
   useSignIn.setState({ isFinishing: true, problem: undefined });
   try {
-    const attempt: Attempt | null = JSON.parse((await secrets.get(ATTEMPT_KEY)) ?? 'null');
+    const attempt: Attempt | null = JSON.parse((await tabSecrets.get(ATTEMPT_KEY)) ?? 'null');
     if (!attempt || attempt.state !== state) throw new Error('This answer is for no sign-in started here');
-    await secrets.remove(ATTEMPT_KEY);
+    await tabSecrets.remove(ATTEMPT_KEY);
     await openSession(
       await exchangeCode({ code, codeVerifier: attempt.verifier, redirectUri: redirectUri() }),
     );
@@ -66,4 +68,23 @@ export async function finishSignIn({ code, state }: LoginAnswer) {
     report(error);
   }
   useSignIn.setState({ isFinishing: false });
+}
+
+/** Resolves when the member closes the page. */
+export const openEmailConfirmation = () =>
+  openLoginPage(`${SERVER_URL}/session/confirm-email?lang=${LANGUAGE}`);
+
+const isWaitingForSignIn = () =>
+  useSession.getState().status === 'signedOut' && !useSignIn.getState().isFinishing;
+
+async function joinStoredSession() {
+  if (!isWaitingForSignIn() || !(await readCredentials())) return;
+  await restoreSession();
+  if (!isWaitingForSignIn()) closeLoginPopup();
+}
+
+/** A browser tab left on the sign-in screen joins the sign-in that another tab makes. */
+export function followOtherTabs() {
+  let joining = Promise.resolve();
+  return onOtherTabWrite(() => (joining = joining.then(joinStoredSession)));
 }

@@ -5,10 +5,11 @@ import { TREATMENT_STATUS_NAMES } from '@dental/domain/text/treatments';
 import type { AuditDetails } from '@dental/domain/wire/staff';
 import { CONTACT_WORDS } from '@/locales/contact';
 import { LANGUAGE } from '@/locales/language';
+import { REVIEW_WORDS } from '@/locales/review';
 import { SECTION_NAMES } from '@/locales/sections';
 
 const STATUS_NAMES = { ...TREATMENT_STATUS_NAMES[LANGUAGE], ...REQUEST_STATUS_NAMES[LANGUAGE] };
-const FIELD_NAMES: Record<string, string> = CONTACT_WORDS.fields;
+const FIELD_NAMES: Record<string, string> = { ...CONTACT_WORDS.fields, providerTaxId: REVIEW_WORDS.taxId };
 const COUNT_NAMES = IMPORT_WORDS[LANGUAGE].count;
 
 const fromTo = <Value,>(values: (Value | undefined)[], show: (value: Value) => string) =>

@@ -1,6 +1,7 @@
 import { useId, useState, type ReactNode, type Ref } from 'react';
 import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 import { formatWithMask, type Mask } from 'react-native-mask-input';
+import { keepCaret } from '@/device/caret';
 import { usePalette } from '@/theme/palette';
 import { LARGEST_SCALE } from '@/theme/textScale';
 import { classes } from '@/utils/classes';
@@ -41,6 +42,7 @@ export function Field({
   const noteId = useId();
   const [isFocused, setIsFocused] = useState(false);
   const masked = (text: string) => (mask ? formatWithMask({ text, mask }).masked : text);
+  const shownAs = (typed: string) => masked(prepare ? prepare(typed) : typed);
   const borderRole = error ? 'alert' : isFocused ? 'brand' : 'field-line';
 
   return (
@@ -79,7 +81,8 @@ export function Field({
             props.multiline && 'min-h-80',
           )}
           value={value && masked(value)}
-          onChangeText={(typed) => onChangeText?.(masked(prepare ? prepare(typed) : typed))}
+          onChange={(change) => keepCaret(change, shownAs(change.nativeEvent.text))}
+          onChangeText={(typed) => onChangeText?.(shownAs(typed))}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);
