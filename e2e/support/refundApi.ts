@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { randomInt, randomUUID } from 'node:crypto';
 import type { Page } from '@dental/domain/wire/common';
 import type { Coverage } from '@dental/domain/wire/coverage';
 import type { ReimbursementRequest } from '@dental/domain/wire/requests';
@@ -13,6 +13,13 @@ import { daysFromToday } from './refundForm';
 
 export const familyOf = (api: ApiClient, cpf = LOGINS.holder): Promise<Membership> =>
   api.post('/session/match', { cpf });
+
+/** One filling a tooth, each worth R$ 180, by a dentist of their own, so that no other request is the same care. */
+export const fillings = (...teeth: number[]) => ({
+  procedureCodes: teeth.map(() => '85100196'),
+  teeth,
+  providerCro: `CRO-RJ ${randomInt(1000, 1_000_000)}`,
+});
 
 /** The holder files a small refund. `changes` replace its fields. */
 export async function fileRequest(

@@ -7,6 +7,10 @@ export const radio = (page: Page, name: string) => page.getByRole('radio', { nam
 export const searchBox = (page: Page, name: string) => page.getByRole('searchbox', { name, exact: true });
 export const heading = (page: Page, name: string) => page.getByRole('heading', { name, exact: true });
 
+/** A timeline's step that has happened carries its time; one still ahead does not. */
+export const pastSteps = (page: Page) =>
+  page.getByRole('listitem').filter({ hasText: /\d\d:\d\d/, visible: true });
+
 export async function signInToTab(page: Page, tab: string, cpf?: string) {
   await signInToApp(page, cpf);
   await openTab(page, tab);

@@ -1,27 +1,28 @@
 import { formatAmount, toCentavos } from '@dental/domain/input/money';
-import { approve, confirm, decisionCard, historyCard, openRequest } from '../support/console';
+import {
+  AMOUNT,
+  approve,
+  confirm,
+  decisionCard,
+  expectSaved,
+  historyCard,
+  openRequest,
+  test,
+} from '../support/console';
 import { receiptPhoto, smallPdf } from '../support/files';
-import { expect, LOGINS, PASSWORD, test as base } from '../support/fixtures';
-import { decide, fileRequest } from '../support/refundApi';
+import { expect, LOGINS, PASSWORD } from '../support/fixtures';
+import { decide, fileRequest, fillings } from '../support/refundApi';
 import { button, field } from '../support/refundForm';
 
-const test = base.extend({
-  holder: async ({ apiAs }, use) => use(await apiAs(LOGINS.holder)),
-  agent: async ({ apiAs }, use) => use(await apiAs(LOGINS.agent)),
-  desk: async ({ openConsole }, use) => use(await openConsole()),
-});
-
-const AMOUNT = 'Approved amount (R$)';
 const choose = (desk, name) => desk.getByRole('radio', { name }).check();
 const stored = (holder, { id }) => holder.get(`/requests/${id}`);
-const expectSaved = (desk, status) => expect(decisionCard(desk)).toContainText(`Saved: ${status}.`);
 
 test('opening a request changes nothing, and one click approves its estimate', async ({
   desk,
   holder,
   agent,
 }) => {
-  const request = await fileRequest(holder, 'Clínica da Estimativa', { amountBRL: 900 });
+  const request = await fileRequest(holder, 'Clínica da Estimativa', { ...fillings(11), amountBRL: 900 });
   const { estimate } = await agent.get(`/staff/requests/${request.id}`);
   await openRequest(desk, request.protocol);
   await expect(field(desk, AMOUNT)).toHaveValue(formatAmount(estimate.figure.centavos));
@@ -29,7 +30,7 @@ test('opening a request changes nothing, and one click approves its estimate', a
   expect(await stored(holder, request)).toEqual(request);
 
   await approve(desk);
-  await expectSaved(desk, 'Approved');
+  await expectSaved(desk, 'Partly approved');
   const approved = await stored(holder, request);
   expect(toCentavos(approved.approvedBRL)).toBe(estimate.figure.centavos);
   expect(approved.reason).toContain('reference value');
@@ -63,23 +64,25 @@ test('a faulty approval is refused at its field, and nothing is sent', async ({ 
 
   await field(desk, 'Reason').fill('Só a consulta tem recibo.');
   await approve(desk);
-  await expectSaved(desk, 'Approved');
+  await expectSaved(desk, 'Partly approved');
   expect(await stored(holder, request)).toMatchObject({
     approvedBRL: 19.99,
     reason: 'Só a consulta tem recibo.',
   });
 });
 
-test('an approval over the cap is refused at its field', async ({ desk, holder }) => {
+test('an approval over the cap is refused at its field', async ({ openConsole, holder }) => {
+  const desk = await openConsole(LOGINS.admin);
   const request = await fileRequest(holder, 'Clínica do Teto', { amountBRL: 50_000 });
   await openRequest(desk, request.protocol);
   await field(desk, AMOUNT).fill('50.000');
+  await field(desk, 'Justification').fill('Ordem judicial.');
   await approve(desk);
   await expect(field(desk, AMOUNT)).toHaveAccessibleDescription(/over the beneficiary's yearly cap/);
   await field(desk, AMOUNT).fill('1');
   await field(desk, 'Reason').fill('Teto anual.');
   await approve(desk);
-  await expectSaved(desk, 'Approved');
+  await expectSaved(desk, 'Partly approved');
 });
 
 test('missing documents are listed by click and by hand', async ({ desk, holder }) => {

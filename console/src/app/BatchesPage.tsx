@@ -1,8 +1,9 @@
 import { formatReais } from '@dental/domain/input/money';
 import { Banknote, Plus } from 'lucide-react';
+import { useNavigate } from 'react-router';
 import { Page } from '@/components/app/Page';
 import { BatchTable } from '@/components/batches/BatchTable';
-import { Banner, FailureBanner } from '@/components/ui/Banner';
+import { FailureBanner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Paged } from '@/components/ui/Paged';
@@ -11,12 +12,13 @@ import { useBatches, useNewBatch } from '@/hooks/batches';
 import { BATCH_WORDS as WORDS } from '@/locales/batches';
 import { COMMON_WORDS } from '@/locales/common';
 import { SECTION_NAMES } from '@/locales/sections';
+import { batchPath } from '@/utils/paths';
 
 export function BatchesPage() {
+  const navigate = useNavigate();
   const pages = useBatches();
   const creation = useNewBatch();
   const waiting = pages.query.data?.pages[0]?.waiting;
-  const created = pages.items.find(({ number, paidAt }) => number === creation.data?.number && !paidAt);
   return (
     <Page eyebrow={COMMON_WORDS.operations} title={SECTION_NAMES.batches} subtitle={WORDS.subtitle}>
       {waiting && (
@@ -30,12 +32,13 @@ export function BatchesPage() {
             icon={Plus}
             disabled={!waiting.count}
             isBusy={creation.isPending}
-            onClick={() => creation.mutate()}
+            onClick={() =>
+              creation.mutate(undefined, { onSuccess: ({ number }) => navigate(batchPath(number)) })
+            }
           />
         </Card>
       )}
       <FailureBanner error={creation.error} />
-      {created && <Banner tone="success">{WORDS.created(created.number)}</Banner>}
       <Paged
         pages={pages}
         empty={<EmptyState icon={Banknote} title={WORDS.empty} message={WORDS.emptyHint} />}

@@ -8,19 +8,30 @@ import { Chip, Chips } from '@/components/ui/Chips';
 import { Paged } from '@/components/ui/Paged';
 import { SearchField } from '@/components/ui/SearchField';
 import { EmptyState } from '@/components/ui/States';
-import { chooseQueueView, searchQueue, useQueue, useRun } from '@/hooks/queue';
+import { chooseQueueView, searchQueue, useAdminBacklog, useHasRunEnded, useQueue } from '@/hooks/queue';
 import { COMMON_WORDS } from '@/locales/common';
 import { LANGUAGE } from '@/locales/language';
 import { QUEUE_WORDS as WORDS } from '@/locales/queue';
 import { SECTION_NAMES } from '@/locales/sections';
 import type { QueueView } from '@/stores/work';
 
-const VIEWS: QueueView[] = ['toDecide', ...REQUEST_STATUSES.filter((status) => status !== 'draft'), 'all'];
-const VIEW_NAMES = { ...REQUEST_STATUS_NAMES[LANGUAGE], toDecide: WORDS.toDecide, all: WORDS.all };
+const VIEWS: QueueView[] = [
+  'toDecide',
+  'forAdmin',
+  ...REQUEST_STATUSES.filter((status) => status !== 'draft'),
+  'all',
+];
+const VIEW_NAMES = {
+  ...REQUEST_STATUS_NAMES[LANGUAGE],
+  toDecide: WORDS.toDecide,
+  forAdmin: WORDS.forAdmin,
+  all: WORDS.all,
+};
 
 export function QueuePage() {
   const { search, view, pages } = useQueue();
-  const { hasEnded } = useRun();
+  const hasEnded = useHasRunEnded();
+  const backlog = useAdminBacklog();
   const empty = search ? (
     <EmptyState icon={SearchX} title={COMMON_WORDS.nothingFound} message={WORDS.searchHint} />
   ) : (
@@ -34,6 +45,7 @@ export function QueuePage() {
         {VIEWS.map((each) => (
           <Chip key={each} isOn={each === view} onClick={() => chooseQueueView(each)}>
             {VIEW_NAMES[each]}
+            {each === 'forAdmin' && backlog && <b className="tabular-nums">{backlog}</b>}
           </Chip>
         ))}
       </Chips>

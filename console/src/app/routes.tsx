@@ -2,6 +2,7 @@ import { createBrowserRouter, Navigate, type RouteObject } from 'react-router';
 import { AccountsPage } from './AccountsPage';
 import { AuditPage } from './AuditPage';
 import { BatchesPage } from './BatchesPage';
+import { BatchPage } from './BatchPage';
 import { ChatsPage } from './ChatsPage';
 import { CrashPage, NotFoundPage } from './FaultPages';
 import { AdminOnly, Frame } from './Frame';
@@ -16,6 +17,7 @@ const AGENT_ROUTES: RouteObject[] = [
   { path: 'requests', Component: QueuePage },
   { path: 'requests/:id', Component: ReviewPage },
   { path: 'batches', Component: BatchesPage },
+  { path: 'batches/:id', Component: BatchPage },
   { path: 'chats/:id?', Component: ChatsPage },
   { path: 'members', Component: MembersPage },
   { path: 'members/:id', Component: MemberPage },

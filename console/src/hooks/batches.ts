@@ -1,21 +1,33 @@
-import { useMutation } from '@tanstack/react-query';
-import { createBatch, payBatch, readBatches, readSpreadsheet } from '@/api/batches';
+import type { Payment } from '@dental/domain/wire/staffRequests';
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { createBatch, leaveOut, payBatch, readBatch, readBatches, readSpreadsheet } from '@/api/batches';
 import { KEYS } from '@/api/keys';
+import { actOn } from '@/api/requests';
 import { BATCH_WORDS } from '@/locales/batches';
+import { refreshRequests } from '@/services/liveUpdates';
 import { serverData } from '@/services/serverData';
 import { saveFile } from '@/utils/saveFile';
 import { usePages } from './usePages';
 
-const reload = () => serverData.invalidateQueries({ queryKey: KEYS.batches });
-
 export const useBatches = () => usePages(KEYS.batches, readBatches);
 
-export const useNewBatch = () => useMutation({ mutationFn: createBatch, onSettled: reload });
+export const useBatch = (number: number) =>
+  useQuery({ queryKey: KEYS.batch(number), queryFn: () => readBatch(number), gcTime: 0 });
 
-export const useSpreadsheet = () =>
+export const useNewBatch = () => useMutation({ mutationFn: createBatch, onSettled: refreshRequests });
+
+export const useSpreadsheet = (number: number) =>
   useMutation({
-    mutationFn: async (number: number) =>
-      saveFile(await readSpreadsheet(number), BATCH_WORDS.fileName(number)),
+    mutationFn: async () => saveFile(await readSpreadsheet(number), BATCH_WORDS.fileName(number)),
   });
 
-export const markBatchPaid = (number: number) => payBatch(number).finally(reload);
+/** Each reads the batch again, also after a refusal, which a colleague's change may have caused. */
+export function actionsOnBatch(number: number) {
+  const reload = () => serverData.invalidateQueries({ queryKey: KEYS.batch(number) });
+  return {
+    markPaid: () => payBatch(number).finally(reload),
+    leaveOut: ({ id }: Payment, reason: string) => leaveOut(number, id, reason).finally(reload),
+    markReturned: ({ requestId, version }: Payment, reason: string) =>
+      actOn({ id: requestId, version }, { route: 'returned', body: { reason } }).finally(reload),
+  };
+}

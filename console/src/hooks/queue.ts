@@ -1,15 +1,20 @@
-import type { RequestStatus } from '@dental/domain/rules/requestStatus';
+import { DECIDABLE_STATUSES } from '@dental/domain/rules/requestStatus';
 import { useMutation } from '@tanstack/react-query';
 import { useLocation, useNavigate } from 'react-router';
 import { KEYS } from '@/api/keys';
-import { readQueue, type QueueFilter } from '@/api/requests';
+import { readQueue, takeNextRequest, type QueueFilter } from '@/api/requests';
 import { useSearches, type QueueView } from '@/stores/work';
 import { requestPath } from '@/utils/paths';
+import { useIsAdmin } from './session';
 import { usePages } from './usePages';
 
-function statusesOf(view: QueueView): RequestStatus[] | undefined {
-  if (view === 'all') return undefined;
-  return view === 'toDecide' ? ['submitted', 'in_review'] : [view];
+const TO_DECIDE: QueueFilter = { statuses: DECIDABLE_STATUSES };
+const FOR_ADMIN: QueueFilter = { ...TO_DECIDE, waitsFor: 'admin' };
+
+function filterOf(view: QueueView): QueueFilter {
+  if (view === 'toDecide') return TO_DECIDE;
+  if (view === 'forAdmin') return FOR_ADMIN;
+  return view === 'all' ? {} : { statuses: [view] };
 }
 
 /** A search looks in every status, until the agent narrows it. */
@@ -17,35 +22,36 @@ export const searchQueue = (queue: string) => useSearches.setState({ queue, queu
 
 export const chooseQueueView = (queueView: QueueView) => useSearches.setState({ queueView });
 
-export function useQueue() {
+function useQueueChoice() {
   const { queue: search, queueView } = useSearches();
   const view = queueView ?? (search ? 'all' : 'toDecide');
-  const filter = { statuses: statusesOf(view), search };
-  return { search, view, pages: usePages(KEYS.queue(filter), (cursor) => readQueue(filter, cursor)) };
+  return { search, view, filter: { ...filterOf(view), search } };
 }
 
-async function firstBeyond(passed: string[], filter: QueueFilter, cursor?: string): Promise<string | null> {
-  const { items, nextCursor } = await readQueue(filter, cursor);
-  const next = items.find(({ id }) => !passed.includes(id));
-  return next?.id ?? (nextCursor && firstBeyond(passed, filter, nextCursor));
+const useQueuePages = (filter: QueueFilter, enabled = true) =>
+  usePages(KEYS.queue(filter), (cursor) => readQueue(filter, cursor), { enabled });
+
+export function useQueue() {
+  const { search, view, filter } = useQueueChoice();
+  return { search, view, pages: useQueuePages(filter) };
 }
 
-/** What one page of a run through the queue tells the next. */
-type Run = { passed?: string[]; hasEnded?: boolean };
+/** How many requests wait for this administrator, as "3" or "50+". Null when none does. */
+export function useAdminBacklog() {
+  const { items, query } = useQueuePages(FOR_ADMIN, useIsAdmin());
+  return items.length ? `${items.length}${query.hasNextPage ? '+' : ''}` : null;
+}
 
-export const useRun = (): Run => useLocation().state ?? {};
+const RUN_ENDED = 'runEnded';
 
-/** Opens the most urgent request that this run has not yet shown, from the queue as it is now. */
+export const useHasRunEnded = () => useLocation().state === RUN_ENDED;
+
+/** Opens the following request of the queue's search that no colleague has open. */
 export function useNextRequest(currentId: string) {
   const navigate = useNavigate();
-  const passed = [...(useRun().passed ?? []), currentId];
-  const { queueView } = useSearches();
-  const { mutate, isPending, error } = useMutation({
-    mutationFn: () => firstBeyond(passed, { statuses: statusesOf(queueView ?? 'toDecide') }),
-  });
-  const open = (id: string | null) =>
-    navigate(id ? requestPath(id) : '/requests', {
-      state: (id ? { passed } : { hasEnded: true }) satisfies Run,
-    });
-  return { go: () => mutate(undefined, { onSuccess: open }), isPending, error };
+  const { filter } = useQueueChoice();
+  const { mutate, isPending, error } = useMutation({ mutationFn: () => takeNextRequest(filter, currentId) });
+  const open = ({ id }: { id: string | null }) =>
+    id ? navigate(requestPath(id)) : navigate('/requests', { state: RUN_ENDED });
+  return { go: () => isPending || mutate(undefined, { onSuccess: open }), isPending, error };
 }

@@ -1,21 +1,19 @@
 import { canMove, movesFrom } from '@dental/domain/rules/requestStatus';
 import type { ReimbursementRequest, RequestEvent } from '@dental/domain/wire/requests';
-import type { Decision, Review } from '@dental/domain/wire/staffRequests';
+import { VIEWING_SECONDS, type Review } from '@dental/domain/wire/staffRequests';
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { hasStatus } from '@/api/client';
 import { KEYS } from '@/api/keys';
-import { moveRequest, readReview } from '@/api/requests';
+import { actOn, endViewing, markViewing, readReview, type Action } from '@/api/requests';
 import { refreshRequests } from '@/services/liveUpdates';
 import { serverData } from '@/services/serverData';
 import { decisionDrafts } from '@/stores/work';
 
 const reviewQuery = (id: string) => ({ queryKey: KEYS.review(id), queryFn: () => readReview(id), gcTime: 0 });
 
-/** Read once each time it is opened. The version on screen is the one that a decision answers. */
+/** Read when it is opened and after each action. The version on screen is the one that a decision answers. */
 export const useReview = (id: string) => useQuery(reviewQuery(id));
-
-export type Move = Omit<Decision, 'version'>;
 
 export const needsOpening = ({ status }: ReimbursementRequest) => canMove(status, 'in_review', 'agent');
 
@@ -27,22 +25,40 @@ export function decisionsFor(request: ReimbursementRequest) {
   return DECISIONS.filter((status) => moves.includes(status));
 }
 
-/** Sends an agent's moves. `overtakenBy` is what others did to the request when it refused one. */
-export function useMove(request: ReimbursementRequest) {
+/** Keeps colleagues' "Next" away from an undecided request, for as long as its tab is in sight. */
+export function useViewing(request: ReimbursementRequest) {
+  const { id } = request;
+  const isUndecided = decisionsFor(request).length > 0;
+  useQuery({
+    queryKey: KEYS.viewing(id),
+    queryFn: () => markViewing(id).then(() => null),
+    enabled: isUndecided,
+    refetchInterval: (VIEWING_SECONDS * 1000) / 3,
+    refetchOnWindowFocus: true,
+    gcTime: 0,
+  });
+  // A mark that cannot be ended runs out by itself.
+  useEffect(() => (isUndecided ? () => void endViewing(id).catch(() => {}) : undefined), [id, isUndecided]);
+}
+
+/** Sends what staff do to a request. `overtakenBy` is what others did to it when it refused. */
+export function useActing(request: ReimbursementRequest) {
   const { id } = request;
   const [overtakenBy, setOvertakenBy] = useState<RequestEvent[]>([]);
 
-  async function send(move: Move) {
+  async function send(action: Action) {
+    const isDecision = action.route === 'status' && action.body.status !== 'in_review';
     let seen = request;
-    const step = async (next: Move) => {
-      seen = await moveRequest(id, { ...next, version: seen.version });
+    const step = async (next: Action) => {
+      seen = await actOn(seen, next);
       serverData.setQueryData<Review>(KEYS.review(id), (review) => review && { ...review, request: seen });
     };
     setOvertakenBy([]);
     try {
-      if (needsOpening(request) && move.status !== 'in_review') await step({ status: 'in_review' });
-      await step(move);
-      if (move.status !== 'in_review') decisionDrafts.delete(id);
+      if (isDecision && needsOpening(request)) await step({ route: 'status', body: { status: 'in_review' } });
+      await step(action);
+      if (isDecision) decisionDrafts.delete(id);
+      void serverData.invalidateQueries({ queryKey: KEYS.review(id) });
     } catch (error) {
       // A refusal may come from another agent's approval using up the cap, so the estimate is read again too.
       if (hasStatus(error, 409) || hasStatus(error, 422)) {
@@ -53,7 +69,7 @@ export function useMove(request: ReimbursementRequest) {
     }
   }
 
-  return { mutation: useMutation({ mutationFn: send, onSettled: refreshRequests }), overtakenBy };
+  return { ...useMutation({ mutationFn: send, onSettled: refreshRequests }), overtakenBy };
 }
 
-export type StatusChange = ReturnType<typeof useMove>['mutation'];
+export type Acting = ReturnType<typeof useActing>;

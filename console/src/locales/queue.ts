@@ -5,8 +5,11 @@ export const QUEUE_WORDS = inBrowserLanguage(
   localized(
     {
       subtitle: 'Por prazo: o que vence primeiro vem primeiro.',
-      search: 'Protocolo, CPF ou nome',
+      search: 'Protocolo, CPF, nome ou dentista',
       toDecide: 'A decidir',
+      forAdmin: 'Para administradores',
+      waitsForAdmin: 'Aguarda administrador',
+      openBy: (name: string) => `Aberto por ${name}`,
       all: 'Todos',
       member: 'Beneficiário',
       protocol: 'Protocolo',
@@ -17,14 +20,18 @@ export const QUEUE_WORDS = inBrowserLanguage(
       dueIn: (days: number) => ['Vence hoje', 'Vence amanhã'][days] ?? `Vence em ${days} dias`,
       empty: 'Nenhum pedido aqui',
       emptyHint: 'Os novos aparecem sozinhos.',
-      searchHint: 'Confira o protocolo, o CPF ou o nome, ou escolha outro status.',
+      searchHint:
+        'Busque pelo fim do protocolo, ou pelo nome ou CPF do beneficiário, de quem recebe ou do dentista.',
       next: 'Próximo pedido',
       noNext: 'Você chegou ao fim desta lista.',
     },
     {
       subtitle: 'By due date, earliest first.',
-      search: 'Protocol, CPF or name',
+      search: 'Protocol, CPF, name or dentist',
       toDecide: 'To decide',
+      forAdmin: 'For administrators',
+      waitsForAdmin: 'Awaits an administrator',
+      openBy: (name) => `${name} has it open`,
       all: 'All',
       member: 'Member',
       protocol: 'Protocol',
@@ -35,7 +42,8 @@ export const QUEUE_WORDS = inBrowserLanguage(
       dueIn: (days) => ['Due today', 'Due tomorrow'][days] ?? `Due in ${days} days`,
       empty: 'No requests here',
       emptyHint: 'New ones appear by themselves.',
-      searchHint: 'Check the protocol, CPF or name, or choose another status.',
+      searchHint:
+        "Search by a protocol's last digits, or by the name or CPF of the member, the payee or the dentist.",
       next: 'Next request',
       noNext: 'You reached the end of this list.',
     },

@@ -21,3 +21,10 @@ export const COMMON_DOCUMENTS = inBrowserLanguage(
     ],
   ),
 );
+
+export const BANK_REASONS = inBrowserLanguage(
+  localized(
+    ['Chave Pix não encontrada', 'Conta encerrada', 'Agência ou conta inválida', 'Conta de outra pessoa'],
+    ['Pix key not found', 'Account closed', 'Invalid branch or account', "Someone else's account"],
+  ),
+);

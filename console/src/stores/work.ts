@@ -5,11 +5,17 @@ import { useSession } from './session';
 // What an agent has typed or chosen, kept through a look at another page or an expired sign-in.
 // It names members, so it lives in memory and never in storage or in the address.
 
-export type DecisionDraft = {
-  status: 'approved' | 'pending_docs' | 'denied';
+/** An approval, or the correction of one. */
+export type AwardDraft = {
+  isByLine: boolean;
   amount: string;
-  /** Why less than asked is approved. */
-  shortfall: string;
+  lines: { amount: string; reason: string }[];
+  reason: string;
+  justification: string;
+};
+
+export type DecisionDraft = AwardDraft & {
+  status: 'approved' | 'pending_docs' | 'denied';
   denial: string;
   /** One missing document a line. */
   documents: string;
@@ -19,7 +25,7 @@ export type DecisionDraft = {
 export const decisionDrafts = new Map<string, DecisionDraft>();
 export const replyDrafts = new Map<string, string>();
 
-export type QueueView = RequestStatus | 'toDecide' | 'all';
+export type QueueView = RequestStatus | 'toDecide' | 'forAdmin' | 'all';
 
 type Searches = { queue: string; queueView: QueueView | null; members: string; audit: string };
 

@@ -74,6 +74,13 @@ export const REQUEST_TYPE_NAMES = localized<Record<RequestType, string>>(
   { prior: 'Prior request', refund: 'Refund' },
 );
 
+const REANALYSIS_NAME = localized('Reanálise', 'Reanalysis');
+
+export const requestKindName = (
+  request: { type: RequestType; reanalysisOf: string | null },
+  language: Language,
+) => (request.reanalysisOf ? REANALYSIS_NAME[language] : REQUEST_TYPE_NAMES[language][request.type]);
+
 export const PIX_KEY_TYPE_NAMES = localized<Record<PixKeyType, string>>(
   { cpf: 'CPF', cnpj: 'CNPJ', phone: 'Celular', email: 'E-mail', random: 'Aleatória' },
   { cpf: 'CPF', cnpj: 'CNPJ', phone: 'Phone', email: 'E-mail', random: 'Random' },

@@ -3,9 +3,11 @@ import type { ChatMessage } from '@dental/domain/wire/chat';
 import clsx from 'clsx';
 import { Paperclip } from 'lucide-react';
 import { useState } from 'react';
+import { Link } from 'react-router';
 import { FileViewer } from '@/components/files/FileViewer';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
+import { searchQueue } from '@/hooks/queue';
 import { CHAT_WORDS as WORDS } from '@/locales/chat';
 import { COMMON_WORDS } from '@/locales/common';
 import { FILE_WORDS } from '@/locales/files';
@@ -33,6 +35,18 @@ function Attachment({ url }: { url: string }) {
   );
 }
 
+/** A protocol in a message leads to its request. */
+const withProtocolLinks = (text: string) =>
+  text.split(/\b(\d{20})\b/).map((part, index) =>
+    index % 2 ? (
+      <Link key={index} to="/requests" className="link" onClick={() => searchQueue(part)}>
+        {part}
+      </Link>
+    ) : (
+      part
+    ),
+  );
+
 export function Bubble({ message: { sender, text, attachmentUrl, sentAt, read } }: { message: ChatMessage }) {
   const isOurs = sender === 'agent';
   return (
@@ -46,7 +60,7 @@ export function Bubble({ message: { sender, text, attachmentUrl, sentAt, read } 
         className={clsx('max-w-full rounded-overlay px-12 py-8', isOurs ? 'bg-brand-tint' : 'border bg-card')}
       >
         <span className="sr-only">{WORDS.sender[sender]}: </span>
-        {text && <p className="whitespace-pre-wrap">{text}</p>}
+        {text && <p className="whitespace-pre-wrap">{withProtocolLinks(text)}</p>}
         {attachmentUrl && <Attachment url={attachmentUrl} />}
       </div>
       <p className="text-caption tabular-nums text-muted">

@@ -17,14 +17,21 @@ const MAX_NAMED_FILES = 2;
 const PDF_FRAME =
   'size-full origin-top-left [@media(width<560px)]:size-[200%] [@media(width<560px)]:scale-50';
 
-const nameOf = (url: string, index: number) => (isPdf(url) ? WORDS.pdf : WORDS.image)(index + 1);
+export const fileName = (url: string, index: number) => (isPdf(url) ? WORDS.pdf : WORDS.image)(index + 1);
 
-/** One upload at a time. Only a file that is looked at is fetched, and so audited. */
-export function FileViewer({ urls, className }: { urls: string[]; className: string }) {
-  const [shown, setShown] = useState(0);
+type FileViewerProps = { urls: string[]; newUrls?: string[]; className: string };
+
+/** One upload at a time, from the first new one. Only a file that is looked at is fetched, and so audited. */
+export function FileViewer({ urls, newUrls = [], className }: FileViewerProps) {
+  const [shown, setShown] = useState(
+    Math.max(
+      0,
+      urls.findIndex((each) => newUrls.includes(each)),
+    ),
+  );
   const frame = useRef<HTMLElement>(null);
   const url = urls[shown] ?? '';
-  const name = nameOf(url, shown);
+  const name = fileName(url, shown);
   const address = useFileAddress(url);
   useShortcut('f', () => setShown((shown + 1) % urls.length));
 
@@ -39,12 +46,13 @@ export function FileViewer({ urls, className }: { urls: string[]; className: str
           {urls.map((each, index) => (
             <Chip
               key={each}
-              aria-label={nameOf(each, index)}
+              aria-label={fileName(each, index) + (newUrls.includes(each) ? ` ${WORDS.isNew}` : '')}
               isOn={index === shown}
               onClick={() => setShown(index)}
             >
               {isPdf(each) ? <FileText /> : <Image />}
-              {urls.length > MAX_NAMED_FILES ? index + 1 : nameOf(each, index)}
+              {urls.length > MAX_NAMED_FILES ? index + 1 : fileName(each, index)}
+              {newUrls.includes(each) && <b className="text-caption uppercase">{WORDS.isNew}</b>}
             </Chip>
           ))}
         </Chips>

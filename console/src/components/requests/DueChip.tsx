@@ -7,7 +7,7 @@ import { QUEUE_WORDS } from '@/locales/queue';
 
 const SOON_DAYS = 3;
 
-type DueChipProps = { request: Pick<QueueItem, 'type' | 'status' | 'dueDate'>; today: string };
+type DueChipProps = { request: Pick<QueueItem, 'status' | 'paymentState' | 'dueDate'>; today: string };
 
 /** Marks a request that is late, or about to be. */
 export function DueChip({ request, today }: DueChipProps) {

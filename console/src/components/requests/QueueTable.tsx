@@ -1,6 +1,6 @@
 import { formatDate } from '@dental/domain/input/dates';
 import { formatReais } from '@dental/domain/input/money';
-import { REQUEST_TYPE_NAMES } from '@dental/domain/text/requests';
+import { requestKindName } from '@dental/domain/text/requests';
 import type { QueueItem } from '@dental/domain/wire/staffRequests';
 import { RowLink, Table } from '@/components/ui/Table';
 import { useToday } from '@/hooks/useToday';
@@ -11,6 +11,7 @@ import { SECTION_NAMES } from '@/locales/sections';
 import { requestPath } from '@/utils/paths';
 import { DueChip } from './DueChip';
 import { RequestStatusChip } from './RequestStatusChip';
+import { WhoseChips } from './WhoseChips';
 
 export function QueueTable({ items }: { items: QueueItem[] }) {
   const today = useToday();
@@ -22,7 +23,12 @@ export function QueueTable({ items }: { items: QueueItem[] }) {
       columns={[
         {
           title: WORDS.member,
-          cell: ({ id, memberName }) => <RowLink to={requestPath(id)}>{memberName}</RowLink>,
+          cell: ({ id, memberName, providerName }) => (
+            <>
+              <RowLink to={requestPath(id)}>{memberName}</RowLink>
+              <p className="text-caption font-normal text-muted">{providerName}</p>
+            </>
+          ),
         },
         {
           title: WORDS.due,
@@ -33,10 +39,18 @@ export function QueueTable({ items }: { items: QueueItem[] }) {
             </span>
           ),
         },
-        { title: COMMON_WORDS.status, cell: ({ status }) => <RequestStatusChip status={status} /> },
+        {
+          title: COMMON_WORDS.status,
+          cell: (request) => (
+            <span className="flex flex-wrap items-center gap-4 xs:max-lg:justify-end">
+              <RequestStatusChip request={request} />
+              <WhoseChips {...request} />
+            </span>
+          ),
+        },
         {
           title: WORDS.type,
-          cell: ({ type }) => <span className="whitespace-nowrap">{REQUEST_TYPE_NAMES[LANGUAGE][type]}</span>,
+          cell: (request) => <span className="whitespace-nowrap">{requestKindName(request, LANGUAGE)}</span>,
         },
         { title: WORDS.protocol, cell: ({ protocol }) => <span className="text-muted">{protocol}</span> },
         { title: WORDS.asked, isEnd: true, cell: ({ amountBRL }) => formatReais(amountBRL) },

@@ -1,66 +1,73 @@
 import { bankName } from '@dental/domain/input/banks';
 import { formatDate } from '@dental/domain/input/dates';
 import { formatCpf, formatTaxId } from '@dental/domain/input/display';
-import { formatPixKey } from '@dental/domain/input/payout';
 import { formatReais } from '@dental/domain/input/money';
-import { countEach } from '@dental/domain/text/countEach';
+import { formatPixKey } from '@dental/domain/input/payout';
 import { MEMBER_WORDS } from '@dental/domain/text/members';
-import { ESTIMATE_WORDS, PIX_KEY_TYPE_NAMES } from '@dental/domain/text/requests';
-import type { ReimbursementRequest } from '@dental/domain/wire/requests';
-import type { Review } from '@dental/domain/wire/staffRequests';
+import { ACCOUNT_TYPE_NAMES, PIX_KEY_TYPE_NAMES } from '@dental/domain/text/requests';
+import type { Payout } from '@dental/domain/wire/payout';
+import { providerChange, type Review } from '@dental/domain/wire/staffRequests';
+import { Pencil } from 'lucide-react';
 import { Link } from 'react-router';
 import { Card } from '@/components/ui/Card';
+import { ConfirmButton } from '@/components/ui/ConfirmButton';
 import { Facts } from '@/components/ui/Facts';
+import { useActing } from '@/hooks/review';
+import { COMMON_WORDS } from '@/locales/common';
 import { LANGUAGE } from '@/locales/language';
 import { MEMBER_FILE_WORDS } from '@/locales/members';
 import { QUEUE_WORDS } from '@/locales/queue';
 import { REVIEW_WORDS as WORDS } from '@/locales/review';
-import { memberPath, requestPath } from '@/utils/paths';
+import { memberPath } from '@/utils/paths';
+import { Lines } from './Lines';
+
+type ReviewProps = { review: Review };
+
+function TaxId({ review: { request } }: ReviewProps) {
+  const acting = useActing(request);
+  const shown = request.providerTaxId && formatTaxId(request.providerTaxId);
+  const label = shown ? WORDS.changeTaxId : WORDS.fillTaxId;
+  return (
+    <div className="flex items-center">
+      {shown ?? '—'}
+      <ConfirmButton
+        label={label}
+        icon={Pencil}
+        isLabelHidden
+        variant="ghost"
+        className="-my-12 -mr-12"
+        question={label}
+        consequence={WORDS.taxIdHint}
+        prompt={{ label: WORDS.taxId, schema: providerChange.shape.providerTaxId, initial: shown ?? '' }}
+        confirmLabel={COMMON_WORDS.save}
+        onConfirm={(providerTaxId) => acting.mutateAsync({ route: 'provider', body: { providerTaxId } })}
+      />
+    </div>
+  );
+}
 
 /** What the member declared, to hold against the receipt. */
-export function ServiceCard({ review: { request, procedures } }: { review: Review }) {
-  const { serviceDate, providerTaxId, priorRequestId } = request;
+export function ServiceCard({ review }: ReviewProps) {
+  const { amountBRL, serviceDate, providerName, providerCro, teeth, lines } = review.request;
   return (
     <Card title={WORDS.request}>
       <Facts
         facts={[
-          [QUEUE_WORDS.asked, formatReais(request.amountBRL)],
+          [QUEUE_WORDS.asked, formatReais(amountBRL)],
           [WORDS.serviceDate, serviceDate && formatDate(serviceDate)],
-          [WORDS.dentist, request.providerName],
-          ['CRO', request.providerCro],
-          [WORDS.taxId, providerTaxId && formatTaxId(providerTaxId)],
-          [WORDS.teeth, request.teeth.join(', ')],
+          [WORDS.dentist, providerName],
+          ['CRO', providerCro],
+          [WORDS.taxId, <TaxId key="taxId" review={review} />],
+          // Teeth that came as a list of their own, and could not be paired with a procedure.
+          [WORDS.teeth, teeth.filter((tooth) => !lines.some((line) => line.tooth === tooth)).join(', ')],
         ]}
       />
-      <h3 className="border-t pt-12 text-caption text-muted">{WORDS.procedures}</h3>
-      <ul className="-mt-4 flex flex-col gap-8 tabular-nums">
-        {countEach(procedures, ({ code }) => code).map(
-          ({ item: { code, name, referenceValueBRL }, count }) => (
-            <li key={code}>
-              <p className="font-medium">{name}</p>
-              <p className="flex flex-wrap justify-between gap-x-8">
-                <span className="text-muted">{code}</span>
-                <span>
-                  {count > 1 && <b>{count} × </b>}
-                  {referenceValueBRL === null
-                    ? ESTIMATE_WORDS[LANGUAGE].toBeAssessed
-                    : formatReais(referenceValueBRL)}
-                </span>
-              </p>
-            </li>
-          ),
-        )}
-      </ul>
-      {priorRequestId && (
-        <Link to={requestPath(priorRequestId)} className="link">
-          {WORDS.priorRequest}
-        </Link>
-      )}
+      <Lines review={review} />
     </Card>
   );
 }
 
-export const BeneficiaryCard = ({ review: { member, plan } }: { review: Review }) => (
+export const BeneficiaryCard = ({ review: { member, plan } }: ReviewProps) => (
   <Card title={MEMBER_FILE_WORDS.member}>
     <Facts
       facts={[
@@ -77,18 +84,19 @@ export const BeneficiaryCard = ({ review: { member, plan } }: { review: Review }
   </Card>
 );
 
-export const PayoutCard = ({ request: { bank, pixKey, pixKeyType } }: { request: ReimbursementRequest }) => (
+export function payoutFacts({ bank, pixKey, pixKeyType }: Payout): [label: string, value: string][] {
+  if (pixKey && pixKeyType)
+    return [[WORDS.pixKey(PIX_KEY_TYPE_NAMES[LANGUAGE][pixKeyType]), formatPixKey(pixKeyType, pixKey)]];
+  if (!bank) return [];
+  return [
+    [WORDS.bank, [bank.code, bankName(bank.code)].filter(Boolean).join(' · ')],
+    [WORDS.branch, bank.branch],
+    [bank.accountType ? ACCOUNT_TYPE_NAMES[LANGUAGE][bank.accountType] : WORDS.account, bank.account],
+  ];
+}
+
+export const PayoutCard = ({ review: { request, filer } }: ReviewProps) => (
   <Card title={WORDS.payout}>
-    <Facts
-      facts={
-        pixKey && pixKeyType
-          ? [[WORDS.pixKey(PIX_KEY_TYPE_NAMES[LANGUAGE][pixKeyType]), formatPixKey(pixKeyType, pixKey)]]
-          : [
-              [WORDS.bank, bank && [bank.code, bankName(bank.code)].filter(Boolean).join(' · ')],
-              [WORDS.branch, bank?.branch],
-              [WORDS.account, bank?.account],
-            ]
-      }
-    />
+    <Facts facts={[[WORDS.payee, filer.name], ['CPF', formatCpf(filer.cpf)], ...payoutFacts(request)]} />
   </Card>
 );

@@ -1,4 +1,4 @@
-import type { RequestStatus } from '@dental/domain/rules/requestStatus';
+import { standingOf, type Standing } from '@dental/domain/rules/requestStatus';
 import { REQUEST_STATUS_NAMES, REQUEST_STATUS_TONES } from '@dental/domain/text/requests';
 import {
   Ban,
@@ -8,13 +8,14 @@ import {
   Pencil,
   ScanSearch,
   Send,
+  Undo2,
   X,
   type LucideIcon,
 } from 'lucide-react';
 import { StatusChip } from '@/components/ui/StatusChip';
 import { LANGUAGE } from '@/locales/language';
 
-const ICONS: Record<RequestStatus, LucideIcon> = {
+const ICONS: Record<Standing, LucideIcon> = {
   draft: Pencil,
   submitted: Send,
   in_review: ScanSearch,
@@ -23,12 +24,18 @@ const ICONS: Record<RequestStatus, LucideIcon> = {
   denied: X,
   paid: Banknote,
   cancelled: Ban,
+  partly_approved: Check,
+  nothing_due: Ban,
+  payment_returned: Undo2,
 };
 
-export const RequestStatusChip = ({ status }: { status: RequestStatus }) => (
-  <StatusChip
-    label={REQUEST_STATUS_NAMES[LANGUAGE][status]}
-    tone={REQUEST_STATUS_TONES[status]}
-    icon={ICONS[status]}
-  />
-);
+export function RequestStatusChip({ request }: { request: Parameters<typeof standingOf>[0] }) {
+  const standing = standingOf(request);
+  return (
+    <StatusChip
+      label={REQUEST_STATUS_NAMES[LANGUAGE][standing]}
+      tone={REQUEST_STATUS_TONES[standing]}
+      icon={ICONS[standing]}
+    />
+  );
+}

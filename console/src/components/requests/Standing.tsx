@@ -1,29 +1,47 @@
 import { formatReais } from '@dental/domain/input/money';
-import { canMove } from '@dental/domain/rules/requestStatus';
+import { canCorrect } from '@dental/domain/rules/requestActions';
+import { isLivePayment } from '@dental/domain/rules/requestStatus';
 import type { Review } from '@dental/domain/wire/staffRequests';
 import { Link } from 'react-router';
 import { ConfirmButton } from '@/components/ui/ConfirmButton';
-import type { StatusChange } from '@/hooks/review';
+import type { Acting } from '@/hooks/review';
+import { useIsAdmin } from '@/hooks/session';
 import { DECISION_WORDS as WORDS } from '@/locales/decision';
 import { REVIEW_WORDS } from '@/locales/review';
-import { requestPath } from '@/utils/paths';
+import { batchPath, requestPath } from '@/utils/paths';
+import { CorrectionButton } from './CorrectionButton';
 import { Figure } from './EstimateSummary';
 import { DocumentList } from './History';
+import { ReturnButton } from './ReturnButton';
 
-type StandingProps = { review: Review; statusChange: StatusChange };
+type StandingProps = { review: Review; acting: Acting };
 
-function Payment({ review: { request, batchNumber }, statusChange }: StandingProps) {
-  if (batchNumber !== null)
+function Payment({ review: { request, filer, batchNumber }, acting }: StandingProps) {
+  const { approvedBRL, paymentState, linkedRefundId } = request;
+  if (!approvedBRL) return <p className="text-muted">{WORDS.closed}</p>;
+  if (paymentState === 'returned') return <p className="text-muted">{WORDS.awaitsPayout}</p>;
+  if (isLivePayment(paymentState)) {
     return (
-      <Link to="/batches" className="link">
-        {WORDS.inBatch(batchNumber)}
-      </Link>
+      <>
+        {batchNumber !== null && (
+          <Link to={batchPath(batchNumber)} className="link">
+            {(paymentState === 'paid' ? WORDS.paidWithBatch : WORDS.inBatch)(batchNumber)}
+          </Link>
+        )}
+        <ReturnButton
+          variant="outline"
+          amountBRL={approvedBRL}
+          payee={filer.name}
+          onConfirm={(reason) => acting.mutateAsync({ route: 'returned', body: { reason } })}
+        />
+      </>
     );
-  if (request.linkedRefundId) {
+  }
+  if (linkedRefundId) {
     return (
       <>
         <p className="text-muted">{WORDS.priorLinked}</p>
-        <Link to={requestPath(request.linkedRefundId)} className="link">
+        <Link to={requestPath(linkedRefundId)} className="link">
           {REVIEW_WORDS.linkedRefund}
         </Link>
       </>
@@ -31,20 +49,21 @@ function Payment({ review: { request, batchNumber }, statusChange }: StandingPro
   }
   return (
     <>
-      <p className="text-muted">{request.type === 'refund' ? WORDS.awaitsBatch : WORDS.priorOpen}</p>
+      <p className="text-muted">{paymentState ? WORDS.awaitsBatch : WORDS.priorOpen}</p>
       <ConfirmButton
         label={WORDS.pay}
         variant="outline"
-        question={WORDS.payQuestion(formatReais(request.approvedBRL ?? 0))}
+        question={WORDS.payQuestion(formatReais(approvedBRL))}
         consequence={WORDS.payConsequence}
-        onConfirm={() => statusChange.mutateAsync({ status: 'paid' })}
+        onConfirm={() => acting.mutateAsync({ route: 'status', body: { status: 'paid' } })}
       />
     </>
   );
 }
 
-/** Where a request stands once there is nothing to decide. */
-export function Standing({ review, statusChange }: StandingProps) {
+/** Where a request stands once there is nothing to decide, and what can still be put right. */
+export function Standing({ review, acting }: StandingProps) {
+  const isAdmin = useIsAdmin();
   const { status, approvedBRL, reason, pendingDocuments } = review.request;
   if (status === 'pending_docs') {
     return (
@@ -58,11 +77,8 @@ export function Standing({ review, statusChange }: StandingProps) {
     <>
       {approvedBRL !== null && <Figure label={REVIEW_WORDS.approved} value={formatReais(approvedBRL)} />}
       {reason && <p className="whitespace-pre-line">{reason}</p>}
-      {canMove(status, 'paid', 'agent') ? (
-        <Payment review={review} statusChange={statusChange} />
-      ) : (
-        <p className="text-muted">{WORDS.closed}</p>
-      )}
+      <Payment review={review} acting={acting} />
+      {isAdmin && canCorrect(review.request) && <CorrectionButton review={review} acting={acting} />}
     </>
   );
 }
