@@ -4,7 +4,7 @@ import fs from 'node:fs/promises';
 import { inRoot } from '../../scripts/lib/run.mjs';
 
 /** Demo data as first seeded. Copying it is far cheaper than seeding again. */
-export const SEEDED_DIR = inRoot('.cache/seeded-demo');
+export const SEEDED_DIR = process.env.E2E_SEEDED_DIR ?? inRoot('.cache/seeded-demo');
 
 /** The built command, or an installed package's. */
 export const COMMAND = process.env.E2E_COMMAND ?? inRoot('dist/server/main.js');
