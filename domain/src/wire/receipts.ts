@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { plainDate } from './common';
 
-export const RECEIPT_WARNINGS = ['needsPassword', 'cancelled', 'sameFile', 'alreadyFiled'] as const;
+const FILE_FAULTS = ['needsPassword', 'cancelled'] as const;
+export const RECEIPT_WARNINGS = [...FILE_FAULTS, 'sameFile', 'alreadyFiled'] as const;
 
 /** `sameFile` and `alreadyFiled` name the earlier request, which is one that the caller may see. */
 const receiptWarning = z.object({
@@ -27,3 +28,20 @@ export const receiptReading = z.object({
   warnings: z.array(receiptWarning),
 });
 export type ReceiptReading = z.infer<typeof receiptReading>;
+
+/** A request held against its files, for the agent. */
+export const receiptCheck = z.object({
+  /** Some files are still being read, so there may be more to come. */
+  isReading: z.boolean(),
+  /** What a file says instead. For `memberId` it is a relative's name, or a stranger's CPF. */
+  disagreements: z.array(
+    z.object({
+      field: z.enum(['amountBRL', 'serviceDate', 'providerTaxId', 'providerCro', 'memberId']),
+      url: z.string(),
+      read: z.union([z.string(), z.number()]),
+    }),
+  ),
+  faults: z.array(z.object({ kind: z.enum(FILE_FAULTS), url: z.string() })),
+  providerTaxId: z.string().nullable(),
+});
+export type ReceiptCheck = z.infer<typeof receiptCheck>;

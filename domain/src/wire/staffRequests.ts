@@ -7,6 +7,7 @@ import { pageOf, plainDate, searchQuery, timestamp } from './common';
 import * as field from './fields';
 import { contract, member, plan } from './members';
 import { payout } from './payout';
+import { receiptCheck } from './receipts';
 import { providerTaxId, reimbursementRequest } from './requests';
 
 const { optional } = field;
@@ -110,7 +111,7 @@ export type PayoutMark = (typeof PAYOUT_MARKS)[number];
 
 /** Something to look at before deciding. A payout mark concerns the request itself, and has no `other`. */
 const flag = z.object({
-  kind: z.enum(['same_file', 'same_service', 'payout_changed', ...PAYOUT_MARKS]),
+  kind: z.enum(['same_file', 'same_invoice', 'same_service', 'payout_changed', ...PAYOUT_MARKS]),
   requestId: z.string(),
   protocol: z.string(),
   other: requestBrief.optional(),
@@ -146,6 +147,7 @@ export const review = z.object({
   /** This person's other requests on the same teeth, and the filer's for other people on the same receipt. */
   sameTeeth: z.array(requestBrief),
   sameReceipt: z.array(requestBrief),
+  receipt: receiptCheck,
   /** The files of the last round of documents, or those added for a reanalysis. */
   newAttachmentUrls: z.array(z.string()),
   staffNotes: z.array(staffNote),

@@ -9,6 +9,7 @@ import { insurerRoutes } from './insurer';
 import { memberRoutes } from './members';
 import { networkRoutes } from './network';
 import { notificationRoutes } from './notifications';
+import { receiptRoutes } from './receipts';
 import { requestRoutes } from './requests';
 import { signInRoutes } from './signIn';
 import { siteRoutes } from './sites';
@@ -32,6 +33,7 @@ export const ROUTES: Routes[] = [
   batchRoutes,
   treatmentRoutes,
   uploadRoutes,
+  receiptRoutes,
   staffAccessRoutes,
   importRoutes,
   siteRoutes,

@@ -53,7 +53,7 @@ export const ROUTINE_CARE: Family[] = [
     soughtAs: 'chapa, exame de imagem, radiologia',
     documents: ['xray'],
     variants: [
-      ['81000421', 'Raio X de um dente', 'X-ray of one tooth', 'periapical'],
+      ['81000421', 'Raio X pequeno, de um dente', 'X-ray of one tooth', 'periapical'],
       ['81000405', 'Raio X panorâmico', 'Panoramic X-ray', 'panorâmica, ortopantomografia, raio x da boca toda'],
       ['81000375', 'Raio X entre os dentes', 'Bitewing X-ray', 'interproximal, bite wing, bitewing'],
       ['81000294', 'Raio X de todos os dentes, um a um', 'Full-mouth X-ray series', 'levantamento radiográfico, levantamento periapical, periapical completo'],

@@ -4,9 +4,9 @@ import { and, desc, eq, inArray, lt, ne, not, notInArray, or, sql, type SQL } fr
 import { alias } from 'drizzle-orm/pg-core';
 import type { Db } from '../database';
 import { shownName } from '../members';
+import { holdsSameFile, holdsSameInvoice } from '../receipts';
 import { members } from '../schema/members';
-import { attachments, requests } from '../schema/requests';
-import { uploads } from '../schema/uploads';
+import { requests } from '../schema/requests';
 import { EVERYONE } from '../visibility';
 import { REQUEST_COLUMNS, toRequest, type RequestRow } from './read';
 
@@ -41,17 +41,6 @@ const isForRelativeOf = ({ filedBy, memberId }: RequestRow) =>
 export const unrelatedTo = (request: RequestRow) =>
   and(outsideCaseOf(request), not(isForRelativeOf(request)));
 
-function sharesFileWith(db: Db, request: RequestRow) {
-  const twins = alias(uploads, 'twins');
-  const holders = db
-    .select({ id: attachments.requestId })
-    .from(uploads)
-    .innerJoin(twins, eq(twins.sha256, uploads.sha256))
-    .innerJoin(attachments, eq(attachments.url, twins.url))
-    .where(inArray(uploads.url, request.attachmentUrls));
-  return sql`${requests.id} = any(array(${holders}))`;
-}
-
 async function listBriefs(
   db: Db,
   filter: SQL | undefined,
@@ -72,10 +61,23 @@ export const findBrief = async (db: Db, id: string | null) =>
   id ? ((await listBriefs(db, eq(requests.id, id)))[0] ?? null) : null;
 
 export const withSameFile = (db: Db, request: RequestRow) =>
-  listBriefs(db, and(sharesFileWith(db, request), unrelatedTo(request)));
+  listBriefs(db, and(holdsSameFile(db, request.attachmentUrls), unrelatedTo(request)));
 
-export const withSameReceipt = (db: Db, request: RequestRow) =>
-  listBriefs(db, and(sharesFileWith(db, request), isNotWithdrawn, isForRelativeOf(request)));
+/** The same invoice in another file, such as a photo of the printed PDF. */
+export const withSameInvoice = (db: Db, request: RequestRow) =>
+  listBriefs(
+    db,
+    and(
+      holdsSameInvoice(db, request.attachmentUrls),
+      not(holdsSameFile(db, request.attachmentUrls)),
+      unrelatedTo(request),
+    ),
+  );
+
+export function withSameReceipt(db: Db, request: RequestRow) {
+  const holdsIt = or(holdsSameFile(db, request.attachmentUrls), holdsSameInvoice(db, request.attachmentUrls));
+  return listBriefs(db, and(holdsIt, isNotWithdrawn, isForRelativeOf(request)));
+}
 
 export async function withSameService(db: Db, request: RequestRow) {
   if (!request.serviceDate) return [];

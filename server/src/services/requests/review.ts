@@ -12,6 +12,7 @@ import { EVERYONE } from '../../db/visibility';
 import type { Staff } from '../../platform/callers';
 import { found } from '../../platform/refusal';
 import type { Context } from '../context';
+import { checkReceipts } from '../receipts/forAgent';
 import { assess, type Assessment } from './assessing';
 import { auditRequest } from './changing';
 import { onlookerOf } from './queue';
@@ -23,6 +24,7 @@ async function cautionsFor(db: Db, row: RequestRow) {
   const { marks, batchNumber } = await findPaymentFacts(db, row.id);
   const flags = [
     ...flagged('same_file', await related.withSameFile(db, row)),
+    ...flagged('same_invoice', await related.withSameInvoice(db, row)),
     ...flagged('same_service', await related.withSameService(db, row)),
     ...flagged('payout_changed', await related.withOtherPayout(db, row)),
     ...marks.map((kind) => ({ kind, requestId: row.id, protocol: row.protocol })),
@@ -37,6 +39,8 @@ const bindingPriorId = ({ estimate, usage, claim }: Assessment) =>
 export async function reviewRequest(context: Context, staff: Staff, id: string): Promise<Review> {
   const { db, config, now } = context;
   const row = found(await findRequest(db, EVERYONE, id));
+  // First, as the estimate and the flags draw on what is read.
+  const receipt = await checkReceipts(context, row);
   const [assessment, cautions, handling, filer, sameTeeth, sameReceipt] = await Promise.all([
     assess(db, row, dayOf(now())),
     cautionsFor(db, row),
@@ -61,6 +65,7 @@ export async function reviewRequest(context: Context, staff: Staff, id: string):
     contested: await related.findBrief(db, row.reanalysisOf),
     sameTeeth,
     sameReceipt,
+    receipt,
     newAttachmentUrls: row.history.findLast(({ roundUrls }) => roundUrls)?.roundUrls ?? [],
     staffNotes: row.staffNotes,
     agentLimitBRL: toReais(config.agentLimitCentavos),

@@ -1,0 +1,88 @@
+import { parseDate } from '../input/dates';
+import { parseMoney } from '../input/money';
+import { agreed, findAll, labelsOf, type Found, type Sheet } from './layout';
+
+type Figure<Value> = { value: Value; labels: string[] };
+
+/** Letters and digits alone, since PDFs and OCR both drop and add spaces. `R$` is often read as `RS`. */
+const squeezed = (label: string) => label.replace(/\br[$s5]\$?(?![a-z])|[^a-z0-9]/g, '');
+
+const ITEM_COLUMN = /\b(?:qtde?|quant|unit|descri|discrimina)/;
+
+/** The figures of one kind, each with its labels. One that OCR doubts counts only if it is printed twice. */
+function figuresOf<Value>(sheet: Sheet, pattern: RegExp, parse: (found: Found) => Value | null) {
+  const all = findAll(sheet, pattern).map((found) => ({ found, value: parse(found) }));
+  const counts = new Map<Value | null, number>();
+  for (const { value } of all) counts.set(value, (counts.get(value) ?? 0) + 1);
+  return all.flatMap(({ found, value }): Figure<Value>[] => {
+    if (!value || (sheet.isDoubtful(found) && counts.get(value) === 1)) return [];
+    const { before, above } = labelsOf(sheet, found);
+    // Over a list of items, "Valor total" heads each item's price.
+    const heading =
+      above && !sheet.rows[above.row]?.some(({ plain }) => ITEM_COLUMN.test(plain)) ? above.plain : '';
+    return [{ value, labels: [before, heading].map(squeezed) }];
+  });
+}
+
+/** The values under the first of these labels that has any. */
+function bestLabelled<Value>(figures: Figure<Value>[], labels: RegExp[]) {
+  const under = (label: RegExp) => figures.filter((figure) => figure.labels.some((text) => label.test(text)));
+  return (labels.map(under).find((found) => found.length) ?? []).map(({ value }) => value);
+}
+
+const AMOUNT =
+  /(?<![\d.,/-])(?:(?:\d\.\d{3}|\d{1,3})\.\d{3},\d\d|\d{1,7},\d\d|(?<=\$ ?)(?:\d{1,3},)?\d{1,7}\.\d\d)(?![\d/]|[.,]\d| ?%)/g;
+
+const GROSS =
+  /(?:valor|vlr?|total|preco)(?:total|bruto)?(?:d[aeo]s?)?(?:servicos?(?:prestados?)?|operacao(?:servico)?)$|(?:valor|total)bruto(?:da(?:nota(?:fiscal)?|nfs?e?))?$/;
+const INVOICE_TOTAL = /(?:valor|vlr?|tota[li1])(?:da)?(?:nota(?:fiscal)?|nfs?e?[a-z]{0,12})$/;
+const PAID =
+  /(?:(?:valor|total)(?:pago|recebido|dorecibo|dopagamento)(?:de)?|(?:importancia|quantia)(?:total|supra)?(?:de)?|ovalorde)$/;
+const TOTAL = /(?:^|valor|vlr?)total(?:geral|apagar|de)?$/;
+const ANY_VALUE = /(?:^valor|valorde|^recibo(?:no?\d+)?)$/;
+
+/** The gross amount in centavos. An invoice holds many amounts, so there only a label counts. */
+export function amountOf(sheet: Sheet, isInvoice: boolean) {
+  const amounts = figuresOf(sheet, AMOUNT, ({ text }) => parseMoney(text));
+  const isOnlyAmount = agreed(findAll(sheet, /\$\s?[\d.,]*\d/g).map(({ text }) => text.replace(/\D/g, '')));
+  const labels = isInvoice ? [GROSS, INVOICE_TOTAL, TOTAL] : [PAID, INVOICE_TOTAL, TOTAL, GROSS, ANY_VALUE];
+  return agreed(bestLabelled(amounts, !isInvoice && isOnlyAmount ? [...labels, /^/] : labels));
+}
+
+const DATE =
+  /(?<![\d/.-])(?:\d{1,2}[/.-]\d{1,2}[/.-]20\d\d|\d\d\/\d\d\/\d\d(?![\d/])|20\d\d-\d\d-\d\d|\d{1,2}º?(?:\sde\s|\/)[a-z]{3,9}\.?(?:\sde\s|\/)20\d\d)/g;
+
+const NOT_OF_THE_CARE = /[dr]ps|venc|nasc|impress|validade|lei|decreto|cancel/;
+const CARE_DAY =
+  /(?:datad?[aeo]?s?(?:atendimento|servico|consulta|procedimento|prestacao|realizacao|execucao|sessao)s?(?:dos?servicos?)?|(?:realizad|atendid|prestad)[ao]s?(?:em|nodia)|atendimento(?:em|nodia)?|fatogerador)$/;
+const COMPETENCE_DAY = /competencia(?:danfse)?$/;
+const PAYMENT_DAY = /(?:datad?[eo]?pagamento|pagoem|recebidoem)$/;
+const ISSUE_DAY = /(?:emissao|geracao)(?:da)?(?:nfs?e?|nota(?:fiscal)?|dorecibo)?$|emitid[ao]em$/;
+const ANY_DAY = /^data(?:e?hora|danota|dorecibo)?$/;
+
+/** The day of the care where it is given, and otherwise the day of payment or issue. */
+export function dateOf(sheet: Sheet, isInvoice: boolean) {
+  const dates = figuresOf(sheet, DATE, ({ text }) => parseDate(text.replace(/\s/g, ' '))).filter(
+    ({ value, labels }) =>
+      !NOT_OF_THE_CARE.test(labels[0]?.slice(-32) ?? '') &&
+      // Many towns print the month of competence as its first day.
+      !(value.endsWith('-01') && labels.some((label) => COMPETENCE_DAY.test(label))),
+  );
+  const labels = isInvoice ? [COMPETENCE_DAY, ISSUE_DAY, ANY_DAY] : [PAYMENT_DAY, ISSUE_DAY, ANY_DAY, /^/];
+  return agreed(bestLabelled(dates, [CARE_DAY, ...labels]));
+}
+
+const SERIAL = /(?<![\w.,/:-])\d[\d.]{0,14}(?:[/-]\d{1,8})?(?![\w,/:-])/g;
+const SERIAL_LABELS = [
+  /^(?:numero|nro|no?)(?:d[ao])?(?:nota(?:fiscal)?|nfs?e|recibo)$|(?:nota(?:fiscal)?|nfs?e|recibo[a-z]*?)(?:numero|nro|no?)$/,
+  /^numeroserie$/,
+];
+
+/** The number that the issuer gave the invoice or receipt. */
+export const serialOf = (sheet: Sheet) =>
+  agreed(
+    bestLabelled(
+      figuresOf(sheet, SERIAL, ({ text }) => text.replace(/^[0.]+|\./g, '')),
+      SERIAL_LABELS,
+    ),
+  );

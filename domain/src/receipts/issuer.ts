@@ -1,0 +1,153 @@
+import { parseCro } from '../input/identifiers';
+import {
+  agreed,
+  cellBelow,
+  cellBeside,
+  findAll,
+  type Cell,
+  type Found,
+  type Sheet,
+  type Span,
+} from './layout';
+import type { PrintedId, RoleWord } from './parties';
+
+const CPF_LENGTH = 11;
+const COUNCIL = /\b(?:cro|crm|crp|crn|crfa|crefito)/;
+
+const isCustomer = (word?: RoleWord) => word?.role === 'payer' || word?.role === 'patient';
+const rowsApart = (one: Found, other: Found) => Math.abs(one.cell.row - other.cell.row);
+
+/** Where an invoice gives its issuer: from that heading, or from the top where it has none, to the customer's. */
+function issuerSection(sheet: Sheet, roleWords: RoleWord[], ids: PrintedId[]): Span {
+  const heading = ids.find(({ under }) => under?.role === 'issuer')?.under;
+  const firstCustomer = ids.find(({ under }) => isCustomer(under))?.under ?? roleWords.find(isCustomer);
+  const end = firstCustomer?.start ?? sheet.plain.length;
+  const headingAbove = roleWords.find(({ role, start }) => role === 'issuer' && start < end);
+  if (headingAbove || !heading || ids.some(({ start }) => start < end))
+    return { start: headingAbove?.start ?? 0, end };
+  return { start: heading.start, end: sheet.plain.length };
+}
+
+function invoiceIssuerId(sheet: Sheet, section: Span, ids: PrintedId[]) {
+  const isTownHalls = (id: PrintedId) => id.under?.role === 'authority' && rowsApart(id, id.under) <= 2;
+  const id = ids.find((each) => each.start >= section.start && !isTownHalls(each) && !isCustomer(each.under));
+  if (!id || (id.under?.start ?? id.start) >= section.end) return undefined;
+  // A second label means that the issuer's own number was illegible, and that this is the next party's.
+  const labelledRows = sheet.plain.slice(id.under?.start ?? section.start, id.start).match(/(?:cpf|cnpj).*/g);
+  return (labelledRows?.length ?? 0) > 1 ? undefined : id;
+}
+
+/** A plain receipt gives its issuer in the letterhead or at the signature, often with no word for it. */
+function receiptIssuerId(sheet: Sheet, ids: PrintedId[], familyCpfs: string[]) {
+  const isSigned = (id: PrintedId) =>
+    sheet.rows
+      .slice(Math.max(0, id.cell.row - 1), id.cell.row + 2)
+      .some((row) => row.some(({ plain }) => COUNCIL.test(plain)));
+  const isCustomers = (id: PrintedId) =>
+    familyCpfs.includes(id.taxId ?? '') ||
+    (id.under &&
+      isCustomer(id.under) &&
+      (rowsApart(id, id.under) <= 2 || !(isSigned(id) || id.text.includes('/'))));
+  const customers = ids.filter(isCustomers);
+  return ids.find(
+    (id) =>
+      !customers.some((customer) => customer === id || (id.taxId && customer.taxId === id.taxId)) &&
+      (id.under?.role === 'issuer' || id.taxId?.length !== CPF_LENGTH || isSigned(id)),
+  );
+}
+
+const CRO_NUMBER = String.raw`(?:n[o°º.]* ?|cd[ -]?)?(?:\d{1,3}\.\d{3}|\d{3,6})`;
+const CRO = new RegExp(
+  String.raw`(?:\bc\.?r\.?o|registro(?: profissional| no conselho)?)[\s:./(-]{0,3}` +
+    String.raw`(?<registration>(?!n[or])[a-z]{2}[\s:.)/-]{0,3}(?:sob o )?${CRO_NUMBER}|${CRO_NUMBER}[ /(-]{1,3}[a-z]{2})(?!\w|[.,]\d)`,
+  'g',
+);
+
+/** A bare "registro" may be any council's, so it counts only on a dentist's receipt. */
+const crosOf = (sheet: Sheet, isDental: boolean) =>
+  findAll(sheet, CRO)
+    .filter((found) => isDental || !found.text.startsWith('registro'))
+    .map((found) => ({
+      ...found,
+      cro: parseCro(found.groups.registration?.replace(/sob o|[\s:()]/g, ' ') ?? ''),
+    }))
+    .filter(({ cro }) => cro);
+
+const NAME_LABEL =
+  /(?:nome ?(?:\/|ou) ?)?(?:razao social|nome empresarial)(?: ?\/ ?nome)?(?: do prestador)? ?:?|\bnome(?: d[oa] \w+| completo)?(?: ?:|(?=[\t\n]))/g;
+const NAME_AFTER_ROLE =
+  /(?:prestadora?(?: d[eo]s? servicos?)?|emitente|emitido por|recebedor|profissional|dentista|empresa) ?:|\beu,/g;
+const NOT_A_NAME =
+  /[@:$]|\d{3}|^(?:rua|r\.|av\b|avenida|alameda|praca|rodovia|travessa|dados)|\b(?:recibo|nota fiscal|nfs|prefeitura|secretaria|inscricao|endereco|e-?mail|telefone|municipio|nome|razao|assinatura|cirurgia|cirurgiao|prestador|tomador|cpf|cnpj)\b/;
+const NAME_END = /\s?[,|(]|[\s-]*\b(?:cpf|cnpj|cro|crm|crp|inscr|cirurgia|e-?mail|telefone)|$/;
+const TRADE_OR_TITLE =
+  /^(?:dra?|clinica|consultorio|centro|instituto)\b|odonto|\b(?:ltda|eireli|epp|me|s[/.][as])\b/;
+
+/** The name that a stretch of a cell starts with, if it is one and was read without doubt. */
+function nameIn(sheet: Sheet, { start, end }: Span) {
+  const plain = sheet.plain.slice(start, end);
+  const length = plain.search(NAME_END);
+  const name = sheet.printed.slice(start, start + length).replace(/^[\s:_-]+|[\s_-]+$/g, '');
+  const isName =
+    /^[\p{Lu}\d].*\s.*\p{L}/u.test(name) &&
+    name.length <= 120 &&
+    !NOT_A_NAME.test(plain.slice(0, length).trim());
+  return isName && !sheet.isDoubtful({ start: start + 1, end: start + length }) ? name : null;
+}
+
+function nameLabelledBy(sheet: Sheet, { end, cell, text }: Found) {
+  if (end < cell.end) return nameIn(sheet, { start: end, end: cell.end });
+  const [beside, below] = [cellBeside(sheet, cell, 1), cellBelow(sheet, cell)].map(
+    (next) => next && nameIn(sheet, next),
+  );
+  return (text.endsWith(':') ? (beside ?? below) : (below ?? beside)) ?? null;
+}
+
+const LETTERHEAD_ROWS = 10;
+
+/** The name over or before a number, as a letterhead or a signature has it. */
+function nameNear(sheet: Sheet, { cell }: Found) {
+  const inColumn = (rows: number) =>
+    sheet.rows
+      .slice(Math.max(0, cell.row - rows), cell.row + 1)
+      .flatMap((row) => row.filter(({ left, right }) => left < cell.right && cell.left < right))
+      .reverse();
+  const namesIn = (cells: Cell[]) => cells.flatMap((each) => nameIn(sheet, each) ?? []);
+  const isCapitalised = (name: string) => !/(?:^|\s)\p{Ll}{4}/u.test(name);
+  const titled = inColumn(LETTERHEAD_ROWS).filter(({ plain }) => TRADE_OR_TITLE.test(plain));
+  return [...namesIn(inColumn(0)), ...namesIn(titled), ...namesIn(inColumn(1))].find(isCapitalised) ?? null;
+}
+
+type Clues = {
+  roleWords: RoleWord[];
+  ids: PrintedId[];
+  familyCpfs: string[];
+  isInvoice: boolean;
+  isDental: boolean;
+};
+
+/** Who issued the document: their name, their CPF or CNPJ, and the dentist's CRO. */
+export function issuerOf(sheet: Sheet, { roleWords, ids, familyCpfs, isInvoice, isDental }: Clues) {
+  const section = issuerSection(sheet, roleWords, ids);
+  const strangersIds = ids.filter(({ taxId }) => !familyCpfs.includes(taxId ?? ''));
+  const id = isInvoice
+    ? invoiceIssuerId(sheet, section, strangersIds)
+    : receiptIssuerId(sheet, ids, familyCpfs);
+  const cros = crosOf(sheet, isDental);
+
+  const isIssuers = ({ start }: Found) =>
+    isInvoice
+      ? start >= section.start && start < section.end
+      : roleWords.filter((word) => word.start <= start).at(-1)?.role === 'issuer';
+  const [label] = [NAME_LABEL, NAME_AFTER_ROLE].flatMap((pattern) =>
+    findAll(sheet, pattern).filter(isIssuers),
+  );
+  const number = id ?? cros[0];
+  return {
+    providerName: label ? nameLabelledBy(sheet, label) : number ? nameNear(sheet, number) : null,
+    providerTaxId: id?.taxId ?? null,
+    providerCro: agreed(
+      cros.map((found) => (sheet.isDoubtful({ start: found.end - 3, end: found.end }) ? null : found.cro)),
+    ),
+  };
+}

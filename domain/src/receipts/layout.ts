@@ -1,0 +1,150 @@
+export type Box = { left: number; top: number; right: number; bottom: number };
+
+/** `isDoubtful` marks a word that OCR may have misread. */
+export type Word = Box & { text: string; isDoubtful?: boolean };
+
+/** `stamps` holds the letters that run across the page at an angle. */
+export type PrintedPage = { words: Word[]; stamps: string };
+
+/** A stretch of a sheet's text. */
+export type Span = { start: number; end: number };
+
+/** Words that follow each other closely: a label, a value, both, or a line of prose. */
+export type Cell = Box & Span & { row: number; plain: string };
+
+export type Sheet = {
+  /** In reading order: a tab parts cells, and a line break parts rows. */
+  printed: string;
+  /** The same, letter for letter, in lower case and without accents. */
+  plain: string;
+  rows: Cell[][];
+  cellAt: (offset: number) => Cell;
+  isDoubtful: (span: Span) => boolean;
+};
+
+export const heightOf = (box: Box) => box.bottom - box.top;
+const middleOf = (box: Box) => (box.top + box.bottom) / 2;
+
+const areLevel = (one: Box, other: Box) =>
+  Math.min(one.bottom, other.bottom) - Math.max(one.top, other.top) >
+  Math.max(Math.min(heightOf(one), heightOf(other)) / 2, Math.max(heightOf(one), heightOf(other)) / 3);
+
+type Run = Box & { words: Word[]; last: Word };
+
+function runsOf(words: Word[]) {
+  const runs: Run[] = [];
+  let open: Run[] = [];
+  for (const word of [...words].sort((one, other) => one.left - other.left)) {
+    open = open.filter(({ last }) => word.left - last.right < heightOf(last) * 0.9);
+    const run = open.find(({ last }) => areLevel(last, word));
+    if (run) Object.assign(run, { right: word.right, last: word }).words.push(word);
+    else {
+      const started = { ...word, words: [word], last: word };
+      runs.push(started);
+      open.push(started);
+    }
+  }
+  return runs;
+}
+
+function rowsOf({ words }: PrintedPage) {
+  const rows: [Run, ...Run[]][] = [];
+  for (const run of runsOf(words).sort((one, other) => middleOf(one) - middleOf(other))) {
+    const row = rows.at(-1);
+    if (row && areLevel(row[0], run)) row.push(run);
+    else rows.push([run]);
+  }
+  return rows.map((row) => row.sort((one, other) => one.left - other.left));
+}
+
+export const plainOf = (text: string) =>
+  text.replace(/[^\0-~]/g, (letter) => letter.normalize('NFD').charAt(0)).toLowerCase();
+
+export function sheetOf(pages: PrintedPage[]): Sheet {
+  let printed = '';
+  const cellsByOffset: Cell[] = [];
+  const doubts: boolean[] = [];
+  const rows = pages.flatMap(rowsOf).map((runs, row) =>
+    runs.map(({ words, left, top, right, bottom }, column) => {
+      const texts = words.map((word) =>
+        word.text.normalize().replace(/[\u00ad\u2010-\u2015\u2212\ufffe]/g, '-'),
+      );
+      const text = texts.join(' ');
+      const start = printed.length;
+      const cell = { left, top, right, bottom, row, start, end: start + text.length, plain: plainOf(text) };
+      printed += text + (column < runs.length - 1 ? '\t' : '\n');
+      texts.forEach(({ length }, index) => {
+        for (let letter = 0; letter <= length; letter++) {
+          cellsByOffset.push(cell);
+          doubts.push(words[index]?.isDoubtful ?? false);
+        }
+      });
+      return cell;
+    }),
+  );
+  return {
+    printed,
+    plain: plainOf(printed),
+    rows,
+    cellAt: (offset) => cellsByOffset[offset]!,
+    isDoubtful: ({ start, end }) => doubts.slice(start, end).includes(true),
+  };
+}
+
+export type Found = Span & { text: string; groups: Record<string, string | undefined>; cell: Cell };
+
+/** Each match of a global pattern in the sheet's plain text. */
+export const findAll = (sheet: Sheet, pattern: RegExp): Found[] =>
+  [...sheet.plain.matchAll(pattern)].map(({ 0: text, index: start, groups = {} }) => ({
+    text,
+    groups,
+    start,
+    end: start + text.length,
+    cell: sheet.cellAt(start),
+  }));
+
+export function cellBeside({ rows }: Sheet, cell: Cell, side: -1 | 1) {
+  const row = rows[cell.row] ?? [];
+  return row[row.indexOf(cell) + side];
+}
+
+/** In heights of the print. */
+const MAX_LABEL_DISTANCE = 3;
+
+function cellsNear({ rows }: Sheet, cell: Cell, side: -1 | 1) {
+  const isNear = (other: Cell) =>
+    Math.abs(middleOf(other) - middleOf(cell)) <
+    MAX_LABEL_DISTANCE * Math.max(heightOf(cell), heightOf(other));
+  return [1, 2, 3].flatMap((step) => rows[cell.row + side * step] ?? []).filter(isNear);
+}
+
+const shareColumn = (one: Box, other: Box) => one.left < other.right && other.left < one.right;
+
+export const cellBelow = (sheet: Sheet, cell: Cell) =>
+  cellsNear(sheet, cell, 1).find((other) => shareColumn(cell, other));
+
+/** A form's box may have its label in the left corner and its figure in the right, so the two need not overlap. */
+export function cellAbove(sheet: Sheet, cell: Cell) {
+  const near = cellsNear(sheet, cell, -1);
+  const boxStart = cellBeside(sheet, cell, -1)?.right ?? -Infinity;
+  const inCorner = near.filter(({ left }) => left > boxStart && left < cell.left);
+  return (
+    near.find((other) => shareColumn(cell, other)) ?? inCorner.sort((one, other) => other.left - one.left)[0]
+  );
+}
+
+const hasWords = (text: string) => /[a-z]{3}/.test(text);
+const LONGEST_LABEL = 60;
+
+/** What may name a value: the words that lead up to it or, where it stands alone, the cells to its left and above. */
+export function labelsOf(sheet: Sheet, { start, cell }: Found): { before: string; above?: Cell } {
+  const lead = sheet.plain.slice(Math.max(cell.start, start - LONGEST_LABEL), start);
+  if (hasWords(lead)) return { before: lead };
+  const above = cellAbove(sheet, cell);
+  const isProse = hasWords(sheet.plain.slice(start, cell.end));
+  const previous = cellBeside(sheet, cell, -1) ?? (isProse ? above : undefined);
+  return { before: `${previous?.plain.slice(-LONGEST_LABEL) ?? ''} ${lead}`, above };
+}
+
+/** The value that all agree on, or null. */
+export const agreed = <Value>(values: Value[]) => (new Set(values).size === 1 ? (values[0] ?? null) : null);

@@ -1,0 +1,60 @@
+import { cellBelow, plainOf, type Sheet } from './layout';
+import type { PrintedId, RoleWord } from './parties';
+
+export type Relative = { id: string; name: string; cpf: string };
+
+const namesIn = (text: string): string[] => plainOf(text).match(/\b(?!d[aeo]s?\b|e\b)[a-z]+/g) ?? [];
+
+/** The capitalised words that a text starts with, after any punctuation, label or form of address. */
+const LEADING_NAME = /^(?:[\s:,(-]|\(a\)|d[oa] (?:servi[çc]o|atendimento)|nome|sra?\b\.?)*/i;
+const CAPITALISED = /^(?:(?!CPF|RG|CNPJ)\p{Lu}[\p{L}']*(?:(?<=\b\p{Lu})\.)?(?: d[aeo]s?)? ?)+/u;
+const LONGEST_NAME = 150;
+
+/** Whom a printed name fits: it may be a first name alone, or have initials, but holds no other surname. */
+function relativesNamedAt({ printed }: Sheet, start: number, family: Relative[]) {
+  const text = printed.slice(start, start + LONGEST_NAME).replace(LEADING_NAME, '');
+  const [first, ...surnames] = namesIn(CAPITALISED.exec(text)?.[0] ?? '');
+  const fitting = family.filter((relative) => {
+    const own = namesIn(relative.name);
+    return (
+      own[0] === first && surnames.every((name) => own.some((each) => each === name || each[0] === name))
+    );
+  });
+  return fitting.length > 1
+    ? fitting.filter(({ name }) => namesIn(name).length === surnames.length + 1)
+    : fitting;
+}
+
+/**
+ * Who was treated. `patientIds` are those of the family named as patients, and `strangerCpf` is a patient's from
+ * outside it. Where no patient is named, the one relative besides the payer was treated, or else the payer.
+ */
+export function patientOf(sheet: Sheet, roleWords: RoleWord[], ids: PrintedId[], family: Relative[]) {
+  const cpfUnder = (word: RoleWord) =>
+    ids.find(({ under, cell }) => under === word && cell.row - word.cell.row <= 2)?.taxId;
+  const relativesUnder = (word: RoleWord) => {
+    const starts = [word.end, cellBelow(sheet, word.cell)?.start ?? word.end];
+    const named = starts.map((start) => relativesNamedAt(sheet, start, family)).find((found) => found.length);
+    return named ?? family.filter(({ cpf }) => cpf === cpfUnder(word));
+  };
+  const idsOf = (relatives: Relative[]) => [...new Set(relatives.map(({ id }) => id))];
+  const wordsFor = (wanted: RoleWord['role']) => roleWords.filter(({ role }) => role === wanted);
+
+  const patientWords = wordsFor('patient');
+  const patientIds = idsOf(patientWords.flatMap(relativesUnder));
+  const strangerCpf = patientIds.length
+    ? null
+    : (patientWords.map(cpfUnder).find((id) => id?.length === 11) ?? null);
+
+  const everyName = ` ${namesIn(sheet.plain).join(' ')} `;
+  const mentioned = idsOf(
+    family.filter(
+      ({ name, cpf }) =>
+        ids.some(({ taxId }) => taxId === cpf) || everyName.includes(` ${namesIn(name).join(' ')} `),
+    ),
+  );
+  const payers = idsOf(wordsFor('payer').flatMap(relativesUnder));
+  const presumed = mentioned.length > 1 ? mentioned.filter((id) => !payers.includes(id)) : mentioned;
+  const [memberId = null, another] = patientWords.length ? patientIds : presumed;
+  return { memberId: another ? null : memberId, patientIds, strangerCpf };
+}
