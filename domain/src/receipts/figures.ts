@@ -30,8 +30,17 @@ function bestLabelled<Value>(figures: Figure<Value>[], labels: RegExp[]) {
   return (labels.map(under).find((found) => found.length) ?? []).map(({ value }) => value);
 }
 
-const AMOUNT =
-  /(?<![\d.,/-])(?:(?:\d\.\d{3}|\d{1,3})\.\d{3},\d\d|\d{1,7},\d\d|(?<=\$ ?)(?:\d{1,3},)?\d{1,7}\.\d\d)(?![\d/]|[.,]\d| ?%)/g;
+const AMOUNT_SPELLINGS = [
+  /(?:\d\.\d{3}|\d{1,3})\.\d{3},\d\d/,
+  /\d{1,7},\d\d/,
+  /(?<=r\$ ?)(?:\d{1,3},\d{3}|\d{1,7})\.\d\d/,
+  // OCR drops commas, so whole reais count only in prose.
+  /(?<=r\$ ?)(?:\d{1,3}\.\d{3}|\d{1,6})(?= \(| reais|,? referente)/,
+].map(({ source }) => source);
+const AMOUNT = new RegExp(
+  String.raw`(?<![\d.,/]|\d-|(?:€|us\$) ?)(?:${AMOUNT_SPELLINGS.join('|')})(?!\d|[.,/]\d| ?(?:%|€|eur|usd))`,
+  'g',
+);
 
 const GROSS =
   /(?:valor|vlr?|total|preco)(?:total|bruto)?(?:d[aeo]s?)?(?:servicos?(?:prestados?)?|operacao(?:servico)?)$|(?:valor|total)bruto(?:da(?:nota(?:fiscal)?|nfs?e?))?$/;
@@ -39,7 +48,7 @@ const INVOICE_TOTAL = /(?:valor|vlr?|tota[li1])(?:da)?(?:nota(?:fiscal)?|nfs?e?[
 const PAID =
   /(?:(?:valor|total)(?:pago|recebido|dorecibo|dopagamento)(?:de)?|(?:importancia|quantia)(?:total|supra)?(?:de)?|ovalorde)$/;
 const TOTAL = /(?:^|valor|vlr?)total(?:geral|apagar|de)?$/;
-const ANY_VALUE = /(?:^valor|valorde|^recibo(?:no?\d+)?)$/;
+const ANY_VALUE = /(?:^valor|valorde|^recibo)$/;
 
 /** The gross amount in centavos. An invoice holds many amounts, so there only a label counts. */
 export function amountOf(sheet: Sheet, isInvoice: boolean) {
@@ -68,8 +77,16 @@ export function dateOf(sheet: Sheet, isInvoice: boolean) {
       // Many towns print the month of competence as its first day.
       !(value.endsWith('-01') && labels.some((label) => COMPETENCE_DAY.test(label))),
   );
-  const labels = isInvoice ? [COMPETENCE_DAY, ISSUE_DAY, ANY_DAY] : [PAYMENT_DAY, ISSUE_DAY, ANY_DAY, /^/];
-  return agreed(bestLabelled(dates, [CARE_DAY, ...labels]));
+  const labelled = bestLabelled(dates, [
+    CARE_DAY,
+    isInvoice ? COMPETENCE_DAY : PAYMENT_DAY,
+    ISSUE_DAY,
+    ANY_DAY,
+  ]);
+  if (isInvoice || labelled.length) return agreed(labelled);
+  return agreed(
+    dates.filter(({ labels }) => !NOT_OF_THE_CARE.test(labels[1] ?? '')).map(({ value }) => value),
+  );
 }
 
 const SERIAL = /(?<![\w.,/:-])\d[\d.]{0,14}(?:[/-]\d{1,8})?(?![\w,/:-])/g;

@@ -9,9 +9,8 @@ import {
   type Sheet,
   type Span,
 } from './layout';
-import type { PrintedId, RoleWord } from './parties';
+import { CPF_LENGTH, type PrintedId, type RoleWord } from './parties';
 
-const CPF_LENGTH = 11;
 const COUNCIL = /\b(?:cro|crm|crp|crn|crfa|crefito)/;
 
 const isCustomer = (word?: RoleWord) => word?.role === 'payer' || word?.role === 'patient';
@@ -142,9 +141,11 @@ export function issuerOf(sheet: Sheet, { roleWords, ids, familyCpfs, isInvoice, 
   const [label] = [NAME_LABEL, NAME_AFTER_ROLE].flatMap((pattern) =>
     findAll(sheet, pattern).filter(isIssuers),
   );
-  const number = id ?? cros[0];
+  const nearNumber = [id, ...(isInvoice ? [] : cros)]
+    .map((number) => number && nameNear(sheet, number))
+    .find(Boolean);
   return {
-    providerName: label ? nameLabelledBy(sheet, label) : number ? nameNear(sheet, number) : null,
+    providerName: label ? nameLabelledBy(sheet, label) : (nearNumber ?? null),
     providerTaxId: id?.taxId ?? null,
     providerCro: agreed(
       cros.map((found) => (sheet.isDoubtful({ start: found.end - 3, end: found.end }) ? null : found.cro)),

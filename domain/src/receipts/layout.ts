@@ -143,7 +143,9 @@ export function labelsOf(sheet: Sheet, { start, cell }: Found): { before: string
   const above = cellAbove(sheet, cell);
   const isProse = hasWords(sheet.plain.slice(start, cell.end));
   const previous = cellBeside(sheet, cell, -1) ?? (isProse ? above : undefined);
-  return { before: `${previous?.plain.slice(-LONGEST_LABEL) ?? ''} ${lead}`, above };
+  // A cell that ends in a figure has had its own value.
+  const label = previous && !/\d$/.test(previous.plain) ? previous.plain.slice(-LONGEST_LABEL) : '';
+  return { before: `${label} ${lead}`, above };
 }
 
 /** The value that all agree on, or null. */

@@ -23,6 +23,8 @@ export const roleWordsOf = (sheet: Sheet) =>
     ROLES.filter((role) => found.groups[role]).map((role): RoleWord => ({ ...found, role })),
   );
 
+export const CPF_LENGTH = 11;
+
 // OCR turns dots into commas, and drops or adds a space.
 const CNPJ = /(?:\d\d[., ]{0,2}\d{3}[., ]{0,2}\d{3} ?\/? ?\d{4}|\w\w\.\w{3}\.\w{3}\/\w{4})[- ]{0,3}\d\d/;
 const CPF = /[\d*]{3}[., ]{0,2}[\d*]{3}[., ]{0,2}[\d*]{3}[-./ ]{0,3}[\d*]{2}/;

@@ -1,5 +1,5 @@
 import { cellBelow, plainOf, type Sheet } from './layout';
-import type { PrintedId, RoleWord } from './parties';
+import { CPF_LENGTH, type PrintedId, type RoleWord } from './parties';
 
 export type Relative = { id: string; name: string; cpf: string };
 
@@ -35,7 +35,9 @@ export function patientOf(sheet: Sheet, roleWords: RoleWord[], ids: PrintedId[],
   const relativesUnder = (word: RoleWord) => {
     const starts = [word.end, cellBelow(sheet, word.cell)?.start ?? word.end];
     const named = starts.map((start) => relativesNamedAt(sheet, start, family)).find((found) => found.length);
-    return named ?? family.filter(({ cpf }) => cpf === cpfUnder(word));
+    const numbered = family.filter(({ cpf }) => cpf === cpfUnder(word));
+    // A child's name may come with a parent's CPF, but a namesake's CPF is nobody's in the family.
+    return named && (numbered.length || cpfUnder(word)?.length !== CPF_LENGTH) ? named : numbered;
   };
   const idsOf = (relatives: Relative[]) => [...new Set(relatives.map(({ id }) => id))];
   const wordsFor = (wanted: RoleWord['role']) => roleWords.filter(({ role }) => role === wanted);
@@ -44,7 +46,7 @@ export function patientOf(sheet: Sheet, roleWords: RoleWord[], ids: PrintedId[],
   const patientIds = idsOf(patientWords.flatMap(relativesUnder));
   const strangerCpf = patientIds.length
     ? null
-    : (patientWords.map(cpfUnder).find((id) => id?.length === 11) ?? null);
+    : (patientWords.map(cpfUnder).find((id) => id?.length === CPF_LENGTH) ?? null);
 
   const everyName = ` ${namesIn(sheet.plain).join(' ')} `;
   const mentioned = idsOf(

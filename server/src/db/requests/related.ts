@@ -1,6 +1,6 @@
 import { isSamePayout } from '@dental/domain/rules/payout';
 import { DROPPED_STATUSES } from '@dental/domain/rules/requestStatus';
-import { and, desc, eq, inArray, lt, ne, not, notInArray, or, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, lt, ne, not, notInArray, or, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { Db } from '../database';
 import { shownName } from '../members';

@@ -1,6 +1,6 @@
 import { createRequire } from 'node:module';
 import path from 'node:path';
-import type { PrintedPage } from '@dental/domain/receipts/layout';
+import type { PrintedPage, Word } from '@dental/domain/receipts/layout';
 import sharp, { type Sharp } from 'sharp';
 import { createWorker, OEM, PSM, type Worker } from 'tesseract.js';
 import { cleanPicture, imageOf, PICTURE_SIDE_PIXELS } from './cleanPicture';
@@ -8,6 +8,7 @@ import { drawPages } from './pdfium';
 
 /** Tesseract's confidence in a word, from 0 to 100. */
 const SURE_FROM = 85;
+const UPSIDE_DOWN_BELOW = 0.25;
 
 async function startTesseract() {
   // Left to itself, the library downloads its language and caches it in the working folder.
@@ -42,9 +43,17 @@ async function wordsOn(image: Sharp) {
   );
 }
 
+function legibleShareOf(words: Word[]) {
+  const long = words.filter(({ text }) => text.length > 3);
+  return long.filter(({ isDoubtful }) => !isDoubtful).length / (long.length || 1);
+}
+
 async function recognize(image: Sharp): Promise<PrintedPage> {
   const picture = await cleanPicture(image);
-  return { words: await wordsOn(imageOf(picture)), stamps: '' };
+  const asItLies = await wordsOn(imageOf(picture));
+  const turned =
+    legibleShareOf(asItLies) < UPSIDE_DOWN_BELOW ? await wordsOn(imageOf(picture).rotate(180)) : [];
+  return { words: legibleShareOf(turned) > legibleShareOf(asItLies) ? turned : asItLies, stamps: '' };
 }
 
 /** The words on a photo, or on a scanned PDF's first pages one by one. */

@@ -1,0 +1,279 @@
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+import { readReceipt } from '../src/receipts/read';
+
+const SENDER = {
+  family: [
+    { id: 'marina', name: 'Marina Albuquerque Teles', cpf: '00000010154' },
+    { id: 'rafael', name: 'Rafael Albuquerque Teles', cpf: '00000010235' },
+  ],
+  plan: [
+    { procedureCode: '85100196', name: 'Restauração em resina fotopolimerizável 1 face' },
+    { procedureCode: '85100200', name: 'Restauração em resina fotopolimerizável 2 faces' },
+    { procedureCode: '84000198', name: 'Profilaxia: polimento coronário' },
+    { procedureCode: '86000357', name: 'Manutenção de aparelho ortodôntico fixo' },
+    { procedureCode: '85200166', name: 'Tratamento endodôntico unirradicular' },
+    { procedureCode: '85200140', name: 'Tratamento endodôntico birradicular' },
+  ],
+};
+
+/** Reads a page as typed here, column for column. A word that ends in ¿ is one that OCR doubts. */
+function read(text, stamps = '') {
+  const words = text.split('\n').flatMap((line, row) =>
+    [...line.matchAll(/\S+/g)].map(({ 0: word, index }) => ({
+      text: word.replace('¿', ''),
+      isDoubtful: word.endsWith('¿'),
+      ...{ left: index * 6, right: (index + word.length) * 6, top: row * 14, bottom: row * 14 + 10 },
+    })),
+  );
+  return readReceipt([{ words, stamps }], SENDER);
+}
+
+const INVOICE = `
+  PREFEITURA DE VILA FICTÍCIA            Número da Nota
+  CNPJ 00.000.000/0001-91                00000418
+  NOTA FISCAL DE SERVIÇOS - NFS-e        Data e Hora de Emissão
+  RPS nº 77, emitido em 04/01/2027       05/01/2027 10:15:00
+  NFS-e substituída                      Competência: 01/01/2027
+                   PRESTADOR DE SERVIÇOS
+  CPF/CNPJ: 11.222.333/0001-81           Inscrição Municipal: 12345678901
+  Nome/Razão Social: CLINICA DENTE DE LEAO LTDA
+                   TOMADOR DE SERVIÇOS
+  Nome/Razão Social: MARINA ALBUQUERQUE TELES
+  CPF/CNPJ: 000.000.101-54
+                   DISCRIMINAÇÃO DOS SERVIÇOS
+  Profilaxia
+                   VALOR TOTAL DO SERVIÇO = R$ 1.600,00
+  Código do Serviço: 04693 - Odontologia, consulta e implante dentário
+  Valor Total das Deduções (R$)   Valor do ISS (R$)   Valor Líquido da Nota (R$)
+                         100,00               30,00                     1.570,00
+  Data de vencimento do ISS: 10/02/2027`;
+
+const RECEIPT = `
+  RECIBO                                            R$ 350,00
+  Recebi de Marina A. Teles, CPF 000.000.101-54, a importância de
+  R$ 350,00 (trezentos e cinquenta reais), referente a extração
+  simples do dente 48, realizada em seu filho Rafael.
+  São Paulo, 5 de janeiro de 2027.
+
+  Helena Sampaio Lins
+  Cirurgiã-dentista - CRO/SP 45.678
+  CPF 000.000.106-69`;
+
+describe('an invoice', () => {
+  test('gives its issuer, day and gross amount, and not those that stand beside them', () => {
+    expect(read(INVOICE)).toMatchObject({
+      providerName: 'CLINICA DENTE DE LEAO LTDA',
+      providerTaxId: '11222333000181',
+      providerCro: null,
+      serial: '418',
+      serviceDate: '2027-01-05',
+      amountCentavos: 160_000,
+      memberId: 'marina',
+      patientIds: [],
+      lines: [{ procedureCode: '84000198', tooth: null }],
+      isCancelled: false,
+    });
+  });
+
+  test('may put its labels above their values, and its parties side by side', () => {
+    expect(
+      read(`
+        Documento Auxiliar da NFS-e
+        Número da NFS-e      Competência da NFS-e      Data e Hora da emissão da NFS-e
+        12                   28/12/2026                05/01/2027 10:15:00
+        TOMADOR DO SERVIÇO                PRESTADOR DO SERVIÇO
+        CNPJ / CPF                        CNPJ / CPF
+        000.000.103-16                    12.ABC.345/01DE-35
+        VALOR TOTAL DA NFS-e     Valor da Operação / Serviço     Valor Líquido da NFS-e + IBS/CBS
+                                 R$ 500,00                       R$ 505,00`),
+    ).toMatchObject({
+      providerTaxId: '12ABC34501DE35',
+      serviceDate: '2026-12-28',
+      amountCentavos: 50_000,
+      memberId: null,
+    });
+  });
+
+  test.each([
+    ['fails its check digits', '11.222.333/0001-18'],
+    ['is illegible', 'll.2Z2.3'],
+  ])("gives no number, and never the customer's, when the issuer's %s", (_, printed) => {
+    const strangers = INVOICE.replace('11.222.333/0001-81', printed).replace(
+      '000.000.101-54',
+      '000.000.103-16',
+    );
+    expect(read(strangers).providerTaxId).toBeNull();
+    expect(read(strangers.replace('TOMADOR', 'T0MAD0R')).providerTaxId).toBeNull();
+  });
+
+  test('a figure that OCR doubts counts only if it is printed twice', () => {
+    const doubted = INVOICE.replace('1.600,00', '1.600,00¿');
+    expect(read(doubted).amountCentavos).toBeNull();
+    expect(read(`${doubted}\n  Base de cálculo: 1.600,00`).amountCentavos).toBe(160_000);
+  });
+
+  test('is cancelled by a stamp or a notice', () => {
+    expect(read(INVOICE, 'SUBSTITUÍDA').isCancelled).toBe(true);
+    expect(read(`${INVOICE}\n  *** NOTA CANCELADA ***`).isCancelled).toBe(true);
+    expect(read(`${INVOICE}\n  Situação: Cancelada`).isCancelled).toBe(true);
+    expect(read(`${INVOICE}\n  Esta nota pode ser cancelada em 30 dias.   Cancelada: Não`).isCancelled).toBe(
+      false,
+    );
+  });
+});
+
+describe('a plain receipt', () => {
+  test('is read from its prose and its signature', () => {
+    expect(read(RECEIPT)).toMatchObject({
+      providerName: 'Helena Sampaio Lins',
+      providerTaxId: '00000010669',
+      providerCro: 'CRO-SP 45678',
+      serviceDate: '2027-01-05',
+      amountCentavos: 35_000,
+      memberId: 'rafael',
+      lines: [{ procedureCode: '82000875', tooth: 48 }],
+    });
+  });
+
+  test('may be a form, as from Receita Saúde', () => {
+    expect(
+      read(`
+        Receita Saúde - Recibo Eletrônico de Serviços de Saúde
+        Profissional
+        Nome                          CPF
+        HELENA SAMPAIO LINS           000.000.106-69
+        Ocupação: Odontólogo          Registro profissional: 45678/SP
+        Pagador
+        Nome                          CPF
+        MARINA ALBUQUERQUE TELES      000.000.101-54
+        Beneficiário
+        Nome                          CPF
+        RAFAEL ALBUQUERQUE TELES      000.000.102-35
+        Data do pagamento             Valor
+        04/01/2027                    R$ 180,00
+        Emitido em 06/01/2027`),
+    ).toMatchObject({
+      providerName: 'HELENA SAMPAIO LINS',
+      providerTaxId: '00000010669',
+      providerCro: 'CRO-SP 45678',
+      serviceDate: '2027-01-04',
+      amountCentavos: 18_000,
+      memberId: 'rafael',
+    });
+  });
+
+  test("never takes the payer's CPF for the dentist's", () => {
+    const unsigned = RECEIPT.replace('CPF 000.000.106-69', '');
+    expect(read(unsigned).providerTaxId).toBeNull();
+    expect(read(unsigned.replace('000.000.101-54', '000.000.103-16')).providerTaxId).toBeNull();
+  });
+
+  test.each([
+    ['CRO-SP 45678', 'CRO-SP 45678'],
+    ['CRO: 45678/SP', 'CRO-SP 45678'],
+    ['CROSP nº 45.678', 'CRO-SP 45678'],
+    ['C.R.O. SP-CD-45678', 'CRO-SP 45678'],
+    ['CRO 45678', null],
+    ['CRO 45678 de São Paulo', null],
+    ['CRM-SP 45678', null],
+    ['CRO-SP 45678 e CRO-SP 11111', null],
+  ])('the registration %s is %s', (printed, cro) => {
+    expect(read(RECEIPT.replace('CRO/SP 45.678', printed)).providerCro).toBe(cro);
+  });
+
+  test.each([
+    ['Valor total do tratamento: R$ 3.000,00\nRecebi a quantia de R$ 500,00', 50_000],
+    [
+      'Descrição   Qtde   Valor total\nLimpeza     1           160,00\nFlúor       1            80,00\nTOTAL                   240,00',
+      24_000,
+    ],
+    ['Subtotal: R$ 200,00\nDesconto: R$ 20,00\nTotal: R$ 180,00', 18_000],
+    ['Recebi a importância de R$ 1.200 (mil e duzentos reais)', 120_000],
+    ['Limpeza R$ 160,00\nFlúor R$ 80,00', null],
+    ['Total: R$ 160,00\nRECIBO\nTotal: R$ 80,00', null],
+    ['Total: 90,00 €', null],
+  ])('the amount of %j is %s', (text, centavos) => {
+    expect(read(`RECIBO\n${text}`).amountCentavos).toBe(centavos);
+  });
+
+  test.each([
+    ['Data do atendimento: 02/01/27\nData: 05/01/2027', '2027-01-02'],
+    ['Data de nascimento: 22/11/2014\nCampinas, 1º de janeiro de 2027', '2027-01-01'],
+    ['Nascimento\n22/11/2014', null],
+    ['Sessões em 02/01/2027 e 04/01/2027', null],
+    ['Data: 31/02/2027', null],
+  ])('the day of %j is %s', (text, date) => {
+    expect(read(`RECIBO\n${text}`).serviceDate).toBe(date);
+  });
+
+  test.each([
+    ['Paciente: RAFAEL A. TELES', { memberId: 'rafael' }],
+    ['Tratamento de Rafael Albuquerque Teles', { memberId: 'rafael', patientIds: [] }],
+    ['Paciente: Rafael Souza', { memberId: null }],
+    ['Paciente: Rafael, CPF 000.000.103-16', { memberId: null, strangerCpf: '00000010316' }],
+    ['Paciente: Rafael\nPaciente: Marina', { memberId: null, patientIds: ['rafael', 'marina'] }],
+    [
+      'Paciente: a mesma\nDra. Helena Lins, CPF 000.000.106-69',
+      { strangerCpf: null, providerTaxId: '00000010669' },
+    ],
+  ])('who was treated in %j', (text, expected) => {
+    expect(read(`Recebi de Marina Albuquerque Teles\n${text}`)).toMatchObject(expected);
+  });
+
+  test.each([
+    ['Limpeza e aplicação de flúor', ['84000198', '84000090']],
+    ['Limpeza e profilaxia', ['84000198']],
+    ['Obturação em resina, duas faces, dentes 16, 26 e 36', ['85100200:16', '85100200:26', '85100200:36']],
+    ['Restauração em resina fotopolimerizável\n1 face (14); Selante #36', ['85100196:14', '84000074:36']],
+    ['Dente 11: canal unirradicular\nDente 24: canal 2 condutos', ['85200166:11', '85200140:24']],
+    ['8.510.019-6 Rest. el. 21   R$ 180,00', ['85100196:21']],
+    ['Exodontia de dente de leite', ['83000089']],
+    ['Manutenção ortodôntica, parcela 11 de 24', ['86000357']],
+    ['Consulta de urgência + RX periapical', ['81000049', '81000421']],
+    ['Raio X', []],
+    ['Restauração de amálgama', []],
+    ['Tratamento odontológico', []],
+  ])('the procedures of %j are %j', (text, expected) => {
+    const { lines } = read(`RECIBO ODONTOLÓGICO\nDescrição\n${text}\nTotal: R$ 1,00`);
+    expect(lines.map(({ procedureCode, tooth }) => procedureCode + (tooth ? `:${tooth}` : ''))).toEqual(
+      expected,
+    );
+  });
+
+  test('words that fit several procedures only suggest them', () => {
+    expect(read('Recibo referente a 2 restaurações em resina no dente 26')).toMatchObject({
+      lines: [],
+      teeth: [26],
+      suggestedCodes: ['85100196', '85100200'],
+    });
+  });
+
+  test("another trade's receipt names no dental procedure", () => {
+    expect(read('Recebi R$ 90,00 referente a consulta e limpeza de pele')).toMatchObject({
+      amountCentavos: 9000,
+      lines: [],
+    });
+  });
+});
+
+test('a paper that is no receipt gives blanks', () => {
+  const report = read(
+    'LAUDO RADIOGRÁFICO\nData: 05/01/2027\nDra. Helena Lins CRO-SP 45678 CPF 000.000.106-69',
+  );
+  expect(Object.values(report).flat().filter(Boolean)).toEqual([]);
+});
+
+test('with any words lost, the issuer and the amount are right or blank', () => {
+  fc.assert(
+    fc.property(fc.constantFrom(INVOICE, RECEIPT), fc.array(fc.nat(100), { maxLength: 6 }), (text, lost) => {
+      let position = 0;
+      const damaged = read(
+        text.replace(/\S+/g, (word) => (lost.includes(position++) ? '~'.repeat(word.length) : word)),
+      );
+      const whole = read(text);
+      for (const field of ['providerTaxId', 'amountCentavos'])
+        expect([null, whole[field]]).toContain(damaged[field]);
+    }),
+  );
+});
