@@ -34,7 +34,7 @@ test('the queue follows due dates, filters, searches, and updates by itself', as
     [protocol, 1],
     [LOGINS.holder, own.length],
     ['ninguém assim', 0],
-    [member.name.toUpperCase(), own.length],
+    [member.name.toUpperCase(), lists[0].items.length],
   ]) {
     await desk.getByRole('searchbox').fill(typed);
     await expect(count ? rows : desk.getByText('Nothing found')).toHaveCount(count || 1);

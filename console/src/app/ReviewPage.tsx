@@ -66,12 +66,12 @@ function Desk({ review }: { review: Review }) {
         <FileViewer
           urls={request.attachmentUrls}
           newUrls={review.newAttachmentUrls}
-          className="h-[70dvh] min-h-[360px] lg:sticky lg:top-16 lg:h-[calc(100dvh-8.5rem)]"
+          className="h-[70dvh] min-h-[360px] max-lg:order-1 lg:sticky lg:top-16 lg:h-[calc(100dvh-8.5rem)]"
         />
-        <div className="flex min-w-0 flex-col gap-16">
+        <div className="flex min-w-0 flex-col gap-16 max-lg:contents">
           <Cautions review={review} />
           <Background review={review} />
-          <div className="grid grid-cols-1 items-start gap-16 md:grid-cols-2 lg:grid-cols-1 xl:grid-cols-[minmax(0,27fr)_minmax(0,33fr)]">
+          <div className="grid grid-cols-1 items-start gap-16 max-lg:order-1 md:grid-cols-2 lg:grid-cols-1 xl:grid-cols-[minmax(0,27fr)_minmax(0,33fr)]">
             <div className="flex flex-col gap-16">
               <ServiceCard review={review} />
               <BeneficiaryCard review={review} />

@@ -12,9 +12,16 @@ const schema = correction.omit({ version: true });
 const centavosOf = ({ approvedBRL }: { approvedBRL: number | null }) =>
   approvedBRL && toCentavos(approvedBRL);
 
+/** What was decided line by line is corrected so, or its lines would lose their reasons. */
+function asApproved({ request }: Review): AwardDraft {
+  const draft = awardDraftOf(centavosOf(request), request.lines.map(centavosOf));
+  const lines = draft.lines.map((line, at) => ({ ...line, reason: request.lines[at]?.reason ?? '' }));
+  return { ...draft, lines, isByLine: lines.some(({ reason }) => reason) };
+}
+
 export const useCorrectionForm = (review: Review, acting: Acting, onSaved: () => void) =>
   useAwardForm<AwardDraft, Amendment>(
-    awardDraftOf(centavosOf(review.request), review.request.lines.map(centavosOf)),
+    asApproved(review),
     {
       bodyOf: (draft) => ({ ...readAward(draft, review).award, reason: draft.reason }),
       schema,

@@ -21,7 +21,7 @@ export const QUEUE_WORDS = inBrowserLanguage(
       empty: 'Nenhum pedido aqui',
       emptyHint: 'Os novos aparecem sozinhos.',
       searchHint:
-        'Busque pelo fim do protocolo, ou pelo nome ou CPF do beneficiário, de quem recebe ou do dentista.',
+        'Busque pelo fim do protocolo, pelo beneficiário, pelo CPF de quem recebe ou pelo dentista.',
       next: 'Próximo pedido',
       noNext: 'Você chegou ao fim desta lista.',
     },
@@ -42,8 +42,7 @@ export const QUEUE_WORDS = inBrowserLanguage(
       dueIn: (days) => ['Due today', 'Due tomorrow'][days] ?? `Due in ${days} days`,
       empty: 'No requests here',
       emptyHint: 'New ones appear by themselves.',
-      searchHint:
-        "Search by a protocol's last digits, or by the name or CPF of the member, the payee or the dentist.",
+      searchHint: "Search by a protocol's last digits, the member, the payee's CPF or the dentist.",
       next: 'Next request',
       noNext: 'You reached the end of this list.',
     },

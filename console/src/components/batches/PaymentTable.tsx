@@ -15,7 +15,7 @@ import { requestPath } from '@/utils/paths';
 import { PaymentChip } from './BatchStatus';
 
 const payeeOf = ({ requestId, protocol, payee, payeeCpf }: Payment) => (
-  <div className="lg:py-4">
+  <div>
     <p className="font-semibold">{payee}</p>
     <p className="flex flex-wrap gap-x-8 text-caption font-normal text-muted">
       {formatCpf(payeeCpf)}
@@ -29,7 +29,7 @@ const payeeOf = ({ requestId, protocol, payee, payeeCpf }: Payment) => (
 const payoutOf = (payment: Payment) => (
   <div className="[overflow-wrap:anywhere]">
     {payoutFacts(payment).map(([label, value]) => (
-      <span key={label} className="inline-block max-lg:pl-8 lg:pr-8">
+      <span key={label} className="inline-block pr-8">
         <span className="text-muted">{label}</span> {value}
       </span>
     ))}
@@ -52,7 +52,7 @@ export function PaymentTable({ number, payments }: { number: number; payments: P
   const { leaveOut, markReturned } = actionsOnBatch(number);
   const actionsOf = (payment: Payment) =>
     (payment.state === 'batched' || payment.state === 'paid') && (
-      <div className="flex grow justify-end max-xl:flex-wrap xl:[&>button]:whitespace-nowrap">
+      <div className="flex grow justify-end max-xl:flex-wrap max-sm:[&>button]:grow xl:[&>button]:whitespace-nowrap">
         {payment.state === 'batched' && (
           <ConfirmButton
             label={WORDS.leaveOut}
@@ -77,8 +77,15 @@ export function PaymentTable({ number, payments }: { number: number; payments: P
       rows={payments}
       keyOf={({ id }) => id}
       columns={[
-        { title: REVIEW_WORDS.payee, cell: payeeOf },
-        { title: REVIEW_WORDS.payout, cell: payoutOf },
+        {
+          title: REVIEW_WORDS.payee,
+          cell: (payment) => (
+            <div className="grid items-center gap-x-16 gap-y-4 py-4 font-normal xl:grid-cols-[2fr_3fr]">
+              {payeeOf(payment)}
+              {payoutOf(payment)}
+            </div>
+          ),
+        },
         { title: WORDS.amount, isEnd: true, cell: ({ amountBRL }) => formatReais(amountBRL) },
         { title: COMMON_WORDS.status, cell: stateOf },
         { title: COMMON_WORDS.actions, isEnd: true, cell: actionsOf },

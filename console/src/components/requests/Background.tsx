@@ -15,7 +15,7 @@ import { OtherRequest } from './OtherRequest';
 const Entry = ({ label, children }: { label: string; children: ReactNode }) =>
   Children.toArray(children).some(Boolean) && (
     <div className="gap-x-12 py-8 sm:flex">
-      <dt className="w-[6.5rem] shrink-0 text-muted">{label}</dt>
+      <dt className="shrink-0 text-muted sm:w-[7rem]">{label}</dt>
       <dd className="flex min-w-0 flex-col gap-4 whitespace-pre-line">{children}</dd>
     </div>
   );

@@ -26,6 +26,9 @@ const Overtaken = ({ events }: { events: RequestEvent[] }) => (
   </Banner>
 );
 
+/** A long form's button may be far from the answer to it. */
+const bringIntoView = (answer: HTMLElement | null) => void answer?.scrollIntoView({ block: 'nearest' });
+
 export function DecisionCard({ review, next }: { review: Review; next: ButtonProps }) {
   const acting = useActing(review.request);
   const { error, isSuccess, variables: action, overtakenBy } = acting;
@@ -35,18 +38,20 @@ export function DecisionCard({ review, next }: { review: Review; next: ButtonPro
 
   return (
     <Card title={WORDS.decision}>
-      {overtakenBy.length > 0 ? (
-        <Overtaken events={overtakenBy} />
-      ) : (
-        !refusedFields(error) && <FailureBanner error={error} />
-      )}
-      {isSuccess && (
-        <Banner tone="success">
-          {isReferred
-            ? WORDS.referred
-            : WORDS.saved(REQUEST_STATUS_NAMES[LANGUAGE][standingOf(review.request)])}
-        </Banner>
-      )}
+      <div key={acting.status} ref={bringIntoView} className="scroll-my-16 empty:hidden">
+        {overtakenBy.length > 0 ? (
+          <Overtaken events={overtakenBy} />
+        ) : (
+          !refusedFields(error) && <FailureBanner error={error} />
+        )}
+        {isSuccess && (
+          <Banner tone="success">
+            {isReferred
+              ? WORDS.referred
+              : WORDS.saved(REQUEST_STATUS_NAMES[LANGUAGE][standingOf(review.request)])}
+          </Banner>
+        )}
+      </div>
       {canDecide && !isReferred && (
         <>
           <EstimateSummary review={review} />

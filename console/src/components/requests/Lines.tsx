@@ -7,7 +7,7 @@ import { REVIEW_WORDS as WORDS } from '@/locales/review';
 import { estimatedAmount } from './EstimateSummary';
 
 export const lineName = ({ name, tooth }: { name: string; tooth: number | null }) =>
-  tooth ? `${name}, ${WORDS.tooth(tooth)}` : name;
+  tooth ? `${WORDS.tooth(tooth)} · ${name}` : name;
 
 /** Each line with today's estimate or, once decided, with what it was given. */
 export function Lines({ review: { request, estimate } }: { review: Review }) {

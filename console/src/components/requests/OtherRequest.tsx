@@ -22,9 +22,10 @@ export function OtherRequest({ request, isNamed }: { request: RequestBrief; isNa
   const isCut = approvedBRL !== null && approvedBRL < amountBRL;
   return (
     <p>
-      <Link to={requestPath(id)} title={protocol} className="tabular-nums underline underline-offset-2">
+      <Link to={requestPath(id)} title={protocol} className="tabular-nums underline-offset-2 hover:underline">
         {isNamed && `${memberName} · `}
-        {formatDate(serviceDate ?? dayOf(createdAt))} · {careOf(request)} ·{' '}
+        <span className="font-medium underline">{formatDate(serviceDate ?? dayOf(createdAt))}</span> ·{' '}
+        {careOf(request)} ·{' '}
         <b className="font-semibold">{isCut ? REVIEW_WORDS.outOf(formatReais(approvedBRL), asked) : asked}</b>
       </Link>{' '}
       <RequestStatusChip request={request} />
