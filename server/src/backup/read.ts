@@ -1,16 +1,13 @@
-import { createReadStream } from 'node:fs';
 import fs from 'node:fs/promises';
 import path from 'node:path';
-import { createInterface } from 'node:readline';
-import { sql } from 'drizzle-orm';
 import * as tar from 'tar';
 import type { Db } from '../db/database';
-import { listOfNames, tableNames } from '../db/tables';
+import { hasAnyRow, lastMigration, loadDump, loadRows } from '../db/dump';
+import { syncFolder, syncTree } from '../platform/disk';
+import { isDiskFull } from '../platform/errorCodes';
 import { MIGRATIONS_DIR } from '../platform/paths';
-import { foreignKeys, lastMigration, rowsOf, storedColumns } from './catalog';
-import { FORMAT, manifest, MANIFEST_FILE, tableFile, type Manifest } from './manifest';
+import { FILES_FOLDER, FORMAT, linesOf, manifest, MANIFEST_FILE, type Manifest } from './manifest';
 
-const BATCH_ROWS = 1000;
 const MAX_MANIFEST_BYTES = 1024 * 1024;
 /** Each read is unpacked whole in memory, and may grow a thousandfold. */
 const READ_BYTES = 64 * 1024;
@@ -23,8 +20,9 @@ const readJson = async (...parts: string[]) => JSON.parse(await fs.readFile(path
 
 export async function unpackBackup(archive: string, folder: string) {
   await fs.access(archive);
+  // tar writes a file that shares its bytes with another as a hard link to that one.
   const filter = (_name: string, entry: object) =>
-    'type' in entry && ['File', 'Directory'].includes(String(entry.type));
+    'type' in entry && ['File', 'Link', 'Directory'].includes(String(entry.type));
   let found;
   try {
     // In step, as a failed extraction would otherwise go on writing into a folder that is being removed.
@@ -41,7 +39,7 @@ export async function unpackBackup(archive: string, folder: string) {
       throw new Error('Its manifest is too large.');
     found = await readJson(folder, MANIFEST_FILE);
   } catch (cause) {
-    if ((cause as NodeJS.ErrnoException).code === 'ENOSPC') throw cause;
+    if (isDiskFull(cause)) throw cause;
     throw new Error(`${archive} is damaged, or is no backup of this product.`, { cause });
   }
   if (found.format > FORMAT) throw fromLaterRelease();
@@ -60,46 +58,29 @@ export async function migrationsUpTo({ migration }: Manifest, folder: string) {
 }
 
 export async function checkIsNew(db: Db, { migration }: Manifest) {
-  let isNew = (await lastMigration(db)) === migration;
-  for (const table of await tableNames(db)) {
-    isNew &&= !(await rowsOf(db, sql`select 1 from ${sql.identifier(table)} limit 1`)).length;
-  }
-  if (isNew) return;
+  if ((await lastMigration(db)) === migration && !(await hasAnyRow(db))) return;
   throw new Error(
     'This database is in use, and a restore overwrites nothing. Name a new one in DATA_DIR or DATABASE_URL.',
   );
 }
 
-async function loadTable(tx: Db, name: string, file: string) {
-  const table = sql.identifier(name);
-  const columns = listOfNames(await storedColumns(tx, name));
-  const batch: string[] = [];
-  const flush = () =>
-    tx.execute(sql`insert into ${table} (${columns}) select ${columns}
-      from jsonb_populate_recordset(null::${table}, ${`[${batch.splice(0).join()}]`}::text::jsonb)`);
-  let count = 0;
-  for await (const line of createInterface(createReadStream(file))) {
-    count += 1;
-    if (batch.push(line) === BATCH_ROWS) await flush();
+/** Returns once they are on the disk. */
+export async function copyFiles(folder: string, names: string[], filesDir: string) {
+  await fs.mkdir(filesDir, { recursive: true, mode: 0o700 });
+  for (const name of names) {
+    const copy = path.join(filesDir, path.relative(FILES_FOLDER, name));
+    await fs.mkdir(path.dirname(copy), { recursive: true, mode: 0o700 });
+    await fs.copyFile(path.join(folder, name), copy);
   }
-  await flush();
-  return count;
+  await syncTree(filesDir);
+  await syncFolder(path.dirname(filesDir));
 }
 
-/** All or nothing. Foreign keys come back last, so that rows load in any order and are still checked. */
-export async function loadTables(db: Db, { tables, sequences }: Manifest, folder: string) {
-  await db.transaction(async (tx) => {
-    const keys = await foreignKeys(tx);
-    for (const { drop } of keys) await tx.execute(sql.raw(drop));
+export const loadTables = (db: Db, { tables, sequences }: Manifest, folder: string) =>
+  loadDump(db, sequences, async (tx) => {
     for (const [table, expected] of Object.entries(tables)) {
-      const count = await loadTable(tx, table, tableFile(folder, table));
+      const count = await loadRows(tx, table, linesOf(folder, table));
       if (count !== expected)
         throw new Error(`The backup is damaged: ${table} has ${count} of ${expected} rows.`);
     }
-    for (const { add } of keys) await tx.execute(sql.raw(add));
-    for (const [name, value] of Object.entries(sequences)) {
-      await tx.execute(sql`select setval(quote_ident(${name})::regclass, ${value}::bigint)`);
-    }
-    await tx.execute(sql`analyze ${listOfNames(Object.keys(tables))}`);
   });
-}

@@ -2,7 +2,7 @@ import fs from 'node:fs';
 import path from 'node:path';
 import type { Config, Mode } from '../platform/config';
 import type { Context, OpenContext } from '../services/context';
-import { claimDatabase, finishSeeding, readInstallation, startSeeding } from '../db/installation';
+import { claimDatabase, finishSeeding, isSeeded, startSeeding } from '../db/installation';
 import { withAdvisoryLock } from '../db/advisoryLock';
 
 const WRONG_DATA: Record<Mode, string> = {
@@ -27,6 +27,16 @@ export function markFolder({ dataDir, mode }: Pick<Config, 'dataDir' | 'mode'>) 
   fs.writeFileSync(markOf(dataDir), mode, { flush: true });
 }
 
+const postgresMarkOf = ({ dataDir }: Config) => path.join(dataDir, 'uses-postgres');
+
+/** If so, an embedded database in the folder is a leftover. */
+export const usesPostgres = (config: Config) => fs.existsSync(postgresMarkOf(config));
+
+export function markDatabaseKind(config: Config) {
+  if (config.databaseUrl?.startsWith('postgres')) fs.writeFileSync(postgresMarkOf(config), '');
+  else fs.rmSync(postgresMarkOf(config), { force: true });
+}
+
 /** Marks a new database and folder as this mode's, and refuses the other mode's. */
 export async function claimData({ db, config: { mode, dataDir, databaseUrl } }: Context) {
   if ((await claimDatabase(db, mode)) !== mode) {
@@ -38,7 +48,7 @@ export async function claimData({ db, config: { mode, dataDir, databaseUrl } }: 
 /** For a database that the demo has claimed. What a killed run left half made is cleared first. */
 export const seedOnce = (context: OpenContext, seed: (context: OpenContext) => Promise<unknown>) =>
   withAdvisoryLock(context.database, 'demo seed', async (db) => {
-    if ((await readInstallation(db)).isSeeded) return;
+    if (await isSeeded(db)) return;
     await startSeeding(db);
     await seed(context);
     await finishSeeding(db);

@@ -9,7 +9,7 @@ import { sweepScratchFolders } from '../platform/scratch';
 import { loadStarterGlossary } from '../services/glossary';
 import { checkMailServer } from '../services/mail';
 import { sweepUploads } from '../services/uploads';
-import { checkFolder, claimData, seedOnce } from './installation';
+import { checkFolder, claimData, markDatabaseKind, seedOnce } from './installation';
 
 /** Several times a day, as a sweep that meets a backup deletes nothing. */
 const SWEEP_EVERY_MS = 6 * 3_600_000;
@@ -57,6 +57,7 @@ export async function runServer(mode: Mode) {
   const context = await openContext(config);
   try {
     await claimData(context);
+    markDatabaseKind(config);
     if (mode === 'demo') await seedOnce(context, seedDemo);
     await loadStarterGlossary(context);
     const api = await buildApp(context);

@@ -6,7 +6,11 @@ import { members } from './schema/members';
 import { notifications } from './schema/notifications';
 import { listOfNames, tableNames } from './tables';
 
-export const readInstallation = async (db: Db) => only(await db.select().from(installation));
+/** None for a database that no server or command has used. */
+export async function modeOfDatabase(db: Db) {
+  if (!(await tableNames(db)).includes(getTableName(installation))) return undefined;
+  return (await db.select({ mode: installation.mode }).from(installation))[0]?.mode;
+}
 
 /** Marks a new database as this mode's, and gives the mode that it has. */
 export async function claimDatabase(db: Db, mode: Mode) {
@@ -15,8 +19,10 @@ export async function claimDatabase(db: Db, mode: Mode) {
     .insert(installation)
     .values({ mode: hasMembers ? 'serve' : mode })
     .onConflictDoNothing();
-  return (await readInstallation(db)).mode;
+  return modeOfDatabase(db);
 }
+
+export const isSeeded = async (db: Db) => only(await db.select().from(installation)).isSeeded;
 
 export async function startSeeding(db: Db) {
   const tables = (await tableNames(db)).filter((name) => name !== getTableName(installation));

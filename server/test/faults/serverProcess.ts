@@ -8,19 +8,36 @@ import { DEMO_LOGINS, DEMO_PASSWORD } from '../../src/demo/logins';
 import { PACKAGE_DIR } from '../../src/platform/paths';
 import { makeStorage } from '../access/install';
 import { clientOf } from '../members/demoServer';
+import { copiesOf } from '../storage';
 import { freePort } from '../../../scripts/lib/freePort.mjs';
 
 export const isPostgres = Boolean(process.env.TEST_DATABASE_URL);
 
-/** Storage that outlives a process: PostgreSQL, or else the embedded database on disk. */
-export async function lastingStorage() {
-  const { name, settings, remove } = await makeStorage();
-  onTestFinished(remove);
-  return { name, settings: { ...settings, ...(!isPostgres && { DATABASE_URL: '' }) } };
-}
+// Tests that run concurrently pass their own context as `test`.
+
+const untilTheEnd =
+  (make) =>
+  async (test = { onTestFinished }) => {
+    const storage = await make();
+    test.onTestFinished(storage.remove);
+    return storage;
+  };
+
+export const lastingStorage = untilTheEnd(makeStorage);
+
+/** What the demo command leaves, with a token for each of some logins. */
+export const demoStorage = untilTheEnd(
+  copiesOf(async (settings) => {
+    const server = await serverProcess(settings, { onTestFinished: () => undefined });
+    await server.start();
+    const names = ['holder', 'dependent', 'otherHolder', 'agent'];
+    const signIns = names.map(async (name) => [name, await server.tokenOf(name)]);
+    return { tokens: Object.fromEntries(await Promise.all(signIns).finally(server.stop)) };
+  }),
+);
 
 /** The built server on the demo's records, as a child process that can be killed and started again. */
-export async function serverProcess(settings) {
+export async function serverProcess(settings, test = { onTestFinished }) {
   const port = await freePort();
   const url = `http://127.0.0.1:${port}`;
   const env = { PATH: process.env.PATH, LOG_LEVEL: 'debug', PORT: port, ...settings };
@@ -55,7 +72,7 @@ export async function serverProcess(settings) {
     if (fs.existsSync(lock)) fs.utimesSync(lock, 0, 0);
   }
 
-  onTestFinished(async () => void (child && isRunning() && (await end('SIGKILL'))));
+  test.onTestFinished(async () => void (child && isRunning() && (await end('SIGKILL'))));
 
   const tokenOf = (name) => signIn(url, DEMO_LOGINS[name].login, DEMO_PASSWORD);
 
@@ -63,6 +80,7 @@ export async function serverProcess(settings) {
     url,
     start,
     kill,
+    signal: (name) => child.kill(name),
     isRunning,
     isListening: () => isListening,
     tokenOf,
@@ -75,4 +93,12 @@ export async function serverProcess(settings) {
     peakMegabytes: () =>
       /VmHWM:\s+(\d+)/.exec(fs.readFileSync(`/proc/${child.pid}/status`, 'utf8'))[1] / 1024,
   };
+}
+
+/** A started server on a `demoStorage`, with a client for each of its tokens. */
+export async function runningDemo({ settings, tokens }, test?, otherSettings = {}) {
+  const server = await serverProcess({ ...settings, ...otherSettings }, test);
+  await server.start();
+  const clients = Object.entries(tokens).map(([name, token]) => [name, clientOf(server.url, token)]);
+  return { ...server, ...Object.fromEntries(clients) };
 }
