@@ -69,17 +69,24 @@ program
     process.stdout.write((await import('@dental/domain/imports/columns')).templateOf(kind, language));
   });
 
+const skipOption = () =>
+  new Option('--skip-damaged-files', 'go on without the files that do not match their records').default(
+    false,
+  );
+
 program
   .command('backup')
   .description('write the database and the files to one .tar.gz')
   .argument('<file>')
-  .action(async (file: string) => (await import('./backups')).backUp(file));
+  .addOption(skipOption())
+  .action(async (file: string, options) => (await import('./backups')).backUp(file, options));
 
 program
   .command('restore')
   .description('load a backup into a new database, embedded or PostgreSQL')
   .argument('<file>')
-  .action(async (file: string) => (await import('./backups')).restore(file));
+  .addOption(skipOption())
+  .action(async (file: string, options) => (await import('./backups')).restore(file, options));
 
 try {
   await program.parseAsync();
