@@ -1,8 +1,8 @@
 import { cva } from 'class-variance-authority';
 import { clsx } from 'clsx';
 import Check from 'lucide-react-native/icons/check';
-import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { ScrollView, View, type ViewProps } from 'react-native';
 import { useIsTextLarge } from '@/theme/textScale';
 import { choiceProps } from '@/utils/choiceProps';
 import { FieldNote } from './FieldNote';
@@ -48,12 +48,15 @@ function Labelled({ label, isLabelShown, hint, error, children }: GroupProps & {
   );
 }
 
-function Chip({ label, isChosen, onPress }: { label: string; isChosen: boolean; onPress: () => void }) {
+type ChipProps = Pick<ViewProps, 'onLayout'> & { label: string; isChosen: boolean; onPress: () => void };
+
+function Chip({ label, isChosen, onPress, onLayout }: ChipProps) {
   return (
     <Pressable
       role="radio"
       aria-checked={isChosen}
       {...choiceProps(onPress)}
+      onLayout={onLayout}
       className="max-w-full py-4 active:opacity-70"
     >
       <View className={choiceLook({ shape: 'chip', isChosen })}>
@@ -66,6 +69,19 @@ function Chip({ label, isChosen, onPress }: { label: string; isChosen: boolean; 
   );
 }
 
+/** How much of the chip before the chosen one stays in view. */
+const PEEK_PT = 56;
+
+function SlidingRow({ chosenLeft, children }: { chosenLeft: number; children: ReactNode }) {
+  const row = useRef<ScrollView>(null);
+  useEffect(() => row.current?.scrollTo({ x: Math.max(0, chosenLeft - PEEK_PT) }), [chosenLeft]);
+  return (
+    <ScrollView ref={row} horizontal showsHorizontalScrollIndicator={false} className="-mx-16">
+      {children}
+    </ScrollView>
+  );
+}
+
 /** One choice among several, as pills that wrap. `isOneRow` slides them sideways instead, for a list's filters. */
 export function ChoiceChips<Value>({
   options,
@@ -74,6 +90,8 @@ export function ChoiceChips<Value>({
   isOneRow,
   ...group
 }: ChoicesProps<Value> & { isOneRow?: boolean }) {
+  const [lefts, setLefts] = useState<Record<string, number>>({});
+  const noteLeft = (chip: Value, left: number) => setLefts((known) => ({ ...known, [String(chip)]: left }));
   const chips = (
     <View
       role="radiogroup"
@@ -86,19 +104,14 @@ export function ChoiceChips<Value>({
           label={option.label}
           isChosen={option.value === value}
           onPress={() => onChange(option.value)}
+          onLayout={isOneRow ? ({ nativeEvent }) => noteLeft(option.value, nativeEvent.layout.x) : undefined}
         />
       ))}
     </View>
   );
   return (
     <Labelled {...group}>
-      {isOneRow ? (
-        <ScrollView horizontal showsHorizontalScrollIndicator={false} className="-mx-16">
-          {chips}
-        </ScrollView>
-      ) : (
-        chips
-      )}
+      {isOneRow ? <SlidingRow chosenLeft={lefts[String(value)] ?? 0}>{chips}</SlidingRow> : chips}
     </Labelled>
   );
 }
