@@ -10,7 +10,7 @@ export async function receiptPhoto(name: string, options: PhotoOptions = {}): Pr
   const lines = Array.from(
     { length: 14 },
     (_, line) =>
-      `<text x="24" y="${48 + line * 24}" font-size="11">RECIBO FICTICIO ${randomInt(1e9)} R$ ${line},00</text>`,
+      `<text x="24" y="${48 + line * 24}" font-size="11">RECIBO FICTICIO ${randomInt(1e9)} ${line}</text>`,
   );
   const print = `<svg width="${width}" height="${height}" viewBox="0 0 300 400">${lines.join('')}</svg>`;
   const noise = { type: 'gaussian', mean: 200, sigma: grain } as const;
@@ -34,6 +34,7 @@ export const smallPdf = (name: string): SentFile => ({
       '1 0 obj <</Type /Catalog /Pages 2 0 R>> endobj',
       '2 0 obj <</Type /Pages /Kids [3 0 R] /Count 1>> endobj',
       '3 0 obj <</Type /Page /Parent 2 0 R /MediaBox [0 0 200 200]>> endobj',
+      `% ${name}`,
       'trailer <</Root 1 0 R>>',
       '%%EOF\n',
     ].join('\n'),

@@ -31,42 +31,67 @@ export async function startRequest(page: Page) {
   await button(page, 'New').click();
 }
 
-/** Takes the first procedure that a search finds. */
-export async function addProcedure(page: Page, search: string) {
+export const tooth = (page: Page, number: number) => page.getByRole('checkbox', { name: `${number}:` });
+
+/** Takes the first procedure that a search finds. One that is done tooth by tooth asks for them. */
+export async function addProcedure(page: Page, search: string, teeth: number[] = []) {
+  const sheet = page.getByRole('dialog');
   await button(page, 'Add procedure').click();
-  await page.getByRole('searchbox').fill(search);
-  await page.getByRole('dialog').getByRole('button', { name: /\d{8}/ }).first().click();
+  await sheet.getByRole('searchbox').fill(search);
+  await sheet.getByRole('button', { name: /\d{8}/ }).first().click();
+  await expect(sheet.getByRole('searchbox')).toBeHidden();
+  if (await sheet.isHidden()) return;
+  for (const number of teeth) await tooth(page, number).click();
+  await button(page, teeth.length ? 'Done' : 'I do not know the tooth').click();
 }
 
-export async function fillUpToProcedures(page: Page, dentist: string) {
+/** From the hub to the page of details. */
+export async function startWithFiles(page: Page, files?: SentFile[], source?: string) {
   await startRequest(page);
-  await field(page, 'Service date').fill(formatDate(daysFromToday(-3)));
-  await continueTo(page, 'Dentist');
+  await attach(page, files ?? [await receiptPhoto('receipt.jpg')], source);
+  await expect(page.getByRole('heading', { name: 'Request details' })).toBeVisible();
+}
+
+type Care = { procedure?: string; teeth?: number[]; amount?: string };
+
+// Each refund is for another day, or all but the first would be the same care.
+let daysAgo = 0;
+
+export async function fillCare(page: Page, dentist: string, care: Care = {}) {
+  const { procedure = 'raiz residual', teeth, amount = 'R$ 1.850,00' } = care;
+  const serviceDate = daysFromToday(-1 - (daysAgo++ % 60));
+  await field(page, 'Service date').fill(formatDate(serviceDate));
   await field(page, 'Name of the dentist or clinic').fill(dentist);
   await field(page, 'CRO').fill('12345/sp');
-  await continueTo(page, 'Procedures');
+  await addProcedure(page, procedure, teeth);
+  await field(page, 'Amount paid (R$)').fill(amount);
+  return serviceDate;
 }
 
-/** From the hub to the step that asks for documents. */
-export async function fillUpToDocuments(page: Page, dentist: string) {
-  await fillUpToProcedures(page, dentist);
-  await addProcedure(page, 'raiz residual');
-  await field(page, 'Amount paid (R$)').fill('R$ 1.850,00');
-  await continueTo(page, 'Documents');
+/** Types a key, in place of the one that the form may have filled in. */
+export async function fillPixKey(page: Page, pixKey = '(11) 98765-4374') {
+  const choice = page.getByRole('radio', { name: 'Another Pix key' });
+  if (await choice.isHidden()) await button(page, 'Edit: Payout').click();
+  await choice.click();
+  await field(page, 'Pix key').fill(pixKey);
 }
 
-export async function fillFromDocuments(page: Page) {
-  await continueTo(page, 'Payout');
-  await page.getByRole('radio', { name: 'Phone' }).click();
-  await field(page, 'Pix key').fill('(11) 98765-4374');
+/** From the hub to the review, by hand. */
+export async function fillRefund(
+  page: Page,
+  dentist: string,
+  { files, pixKey, ...care }: Care & { files?: SentFile[]; pixKey?: string } = {},
+) {
+  await startWithFiles(page, files);
+  await fillCare(page, dentist, care);
+  await fillPixKey(page, pixKey);
   await continueTo(page, 'Review');
 }
 
-/** From the hub to the review. */
-export async function fillRefund(page: Page, dentist: string, files?: SentFile[]) {
-  await fillUpToDocuments(page, dentist);
-  await attach(page, files ?? [await receiptPhoto('receipt.jpg')]);
-  await fillFromDocuments(page);
+/** What a form that an earlier request has filled in still lacks. */
+export async function addReceiptAndDate(page: Page) {
+  await attach(page, [await receiptPhoto('receipt.jpg')]);
+  await page.getByRole('radio', { name: 'Today' }).click();
 }
 
 /** Submits, and gives the protocol number that the outcome card shows. */

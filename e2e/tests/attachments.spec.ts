@@ -8,7 +8,7 @@ import * as form from '../support/refundForm';
 
 const { button } = form;
 
-test('a 14 MB photo is shrunk and set upright, a WebP and a large clear PNG become JPEGs on white, and a PDF stays as it is', async ({
+test('a 14 MB photo is shrunk and set upright, a WebP and a large clear PNG become JPEGs on white, and a PDF with no extension or type stays as it is', async ({
   page,
   apiAs,
 }) => {
@@ -26,10 +26,10 @@ test('a 14 MB photo is shrunk and set upright, a WebP and a large clear PNG beco
     mimeType: 'image/png',
     buffer: await clearPng.png({ compressionLevel: 0 }).toBuffer(),
   };
-  const pdf = smallPdf('report.pdf');
+  const pdf = { ...smallPdf('report'), mimeType: '' };
 
   await signInToApp(page);
-  await form.fillRefund(page, 'Clínica dos Formatos', [huge, pdf, webp, png]);
+  await form.fillRefund(page, 'Clínica dos Formatos', { files: [huge, pdf, webp, png] });
   await form.submitForProtocol(page);
 
   const holder = await apiAs(LOGINS.holder);
@@ -67,23 +67,29 @@ test('a 14 MB photo is shrunk and set upright, a WebP and a large clear PNG beco
 test('each file that cannot be sent says why, and the good ones stay', async ({ page }) => {
   const bytes = (name, mimeType, size) => ({ name, mimeType, buffer: Buffer.alloc(size, 'x') });
   await signInToApp(page);
-  await form.fillUpToDocuments(page, 'Clínica dos Enganos');
+  await form.startRequest(page);
+  await button(page, 'Fill in by hand').click();
+  await form.fillCare(page, 'Clínica dos Enganos');
+  await form.fillPixKey(page);
   await button(page, 'Continue').click();
   await expect(shown(page, 'Attach at least one document.')).toBeVisible();
 
+  const good = await receiptPhoto('good.jpg');
   await form.chooseFiles(page, [
     bytes('notes.txt', 'text/plain', 10),
     bytes('empty.pdf', 'application/pdf', 0),
     bytes('long.pdf', 'application/pdf', 10 * 2 ** 20 + 1),
     bytes('photo.heic', 'image/heic', 100),
     bytes('fake.jpg', 'image/jpeg', 100),
-    await receiptPhoto('good.jpg'),
+    good,
+    { ...good, name: 'copy.jpg' },
   ]);
   const problems = page.getByRole('alert').filter({ hasText: 'notes.txt' });
   await expect(problems).toContainText('notes.txt: Only JPEG, PNG or PDF');
   await expect(problems).toContainText('empty.pdf: The file is empty');
   await expect(problems).toContainText('long.pdf: The file is over 10 MB');
   await expect(problems).toContainText(/photo\.heic: .*HEIC/);
+  await expect(problems).toContainText('copy.jpg: This file is already attached');
   await expect(shown(page, 'Ready')).toHaveCount(1);
 
   await button(page, 'Continue').click();
@@ -95,7 +101,7 @@ test('each file that cannot be sent says why, and the good ones stay', async ({ 
   );
   await expect(shown(page, 'The limit is 10 files: 2 were left out.')).toBeVisible();
   await expect(button(page, 'Camera')).toBeDisabled();
-  await form.continueTo(page, 'Payout');
+  await form.continueTo(page, 'Review');
 });
 
 test.describe(() => {
@@ -103,7 +109,7 @@ test.describe(() => {
 
   test('a failed upload keeps its file, and offers a retry', async ({ page }) => {
     await signInToApp(page);
-    await form.fillUpToDocuments(page, 'Clínica da Insistência');
+    await form.startRequest(page);
     await page.route(
       '**/uploads',
       (route) => route.fulfill({ status: 500, json: { code: 'internal', message: 'Failed' } }),

@@ -36,65 +36,68 @@ test('a request is filed and answered by keyboard alone, and a screen reader is 
   await test.step('each step takes the focus under its name, and an error takes it to its field', async () => {
     await enter(page.getByRole('tab', { name: 'Reimbursement' }));
     await enter(button(page, 'New'));
-    await expectStep('Step 1 of 6: New request');
-    await enter(page.getByRole('radiogroup', { name: 'Beneficiary' }).getByRole('radio').last());
+    await expectStep('Step 1 of 3: New request');
     await expectAccessible(page);
-    await enter(field(page, 'Service date'), formatDate(daysFromToday(0)));
+    await attach(await receiptPhoto('receipt.jpg'));
 
-    await expectStep('Step 2 of 6: Dentist');
+    await expectStep('Step 2 of 3: Request details');
+    await enter(page.getByRole('radiogroup', { name: 'Beneficiary' }).getByRole('radio').last());
+    await enter(field(page, 'Service date'), formatDate(daysFromToday(0)));
     await enter(field(page, 'Name of the dentist or clinic'), DENTIST);
     await enter(field(page, 'CRO'), '12345');
     await enter(field(page, "Dentist's CPF or CNPJ (optional)"), '12.abc.345/01de-35');
+    await enter(button(page, 'Continue'));
     await expect(field(page, 'CRO')).toBeFocused();
     await expect(field(page, 'CRO')).toHaveAccessibleDescription(/state and number/);
     await expectAccessible(page);
     await page.keyboard.press('End');
     await page.keyboard.type('/sp');
-    await enter(button(page, 'Continue'));
   });
 
   await test.step('a sheet and the viewer give the focus back, and the estimate is announced', async () => {
-    await expectStep('Step 3 of 6: Procedures');
     await enter(button(page, 'Add procedure'));
-    await expect(dialog.getByRole('searchbox')).toBeFocused();
     await expectAccessible(page);
     await enter(dialog.getByRole('searchbox'), '8.510.019-6');
+    await enter(page.getByRole('checkbox', { name: '16: 1st molar, upper, right' }));
+    await expectAccessible(page);
+    await enter(field(page, 'Tooth numbers'), '16 e 27');
     await expect(button(page, 'Add procedure')).toBeFocused();
-    await tabTo(field(page, 'Amount paid (R$)'));
-    await page.keyboard.type('1.850');
-    await expect(page.getByRole('status')).toContainText(/Estimated refund.*180,00/);
-    await enter(field(page, 'Teeth (optional)'), '16 e 27');
+    await enter(field(page, 'Amount paid (R$)'), '1.850');
+    await expect(page.getByRole('status').last()).toContainText(/Estimated refund.*360,00/);
 
-    await expectStep('Step 4 of 6: Documents');
-    await attach(await receiptPhoto('receipt.jpg'));
     await enter(button(page, 'Open receipt.jpg'));
     await expect(dialog).toHaveAccessibleName('receipt.jpg');
     await page.keyboard.press('Escape');
     await expect(button(page, 'Open receipt.jpg')).toBeFocused();
-    await enter(button(page, 'Continue'));
 
-    await expectStep('Step 5 of 6: Payout');
+    await enter(button(page, 'Edit: Payout'));
     await enter(radio(page, 'Bank account'));
+    await enter(page.getByRole('radio', { name: 'Savings' }));
     await enter(field(page, 'Bank'), 'itau');
     await enter(field(page, 'Branch'), '0042');
     await expectAccessible(page);
     await enter(field(page, 'Account with check digit'), '00123x');
+    await enter(button(page, 'Continue'));
   });
 
   await test.step('the review and the outcome read in order', async () => {
-    await expectStep('Step 6 of 6: Review');
+    await expectStep('Step 3 of 3: Review');
     await expect(page.getByRole('group', { name: 'Review' })).toMatchAriaSnapshot(`
-      - status: /Estimated refund R\\$ 180,00 Limited by/
-      - text: /Type of request Refund Beneficiary .+ Service date/
-      - 'button "Edit: New request"'
+      - status:
+        - text: /Estimated refund R\\$ 360,00 Limited by/
+        - list:
+          - listitem: /180,00 Tooth 16/
+          - listitem: /180,00 Tooth 27/
+      - text: Type of request Refund
       - text: /Dentist ${DENTIST} CRO-SP 12345/
       - 'button "Edit: Dentist"'
-      - text: /Teeth 16, 27 Amount asked R\\$ 1\\.850,00/
+      - text: /Teeth 16, 27/
       - 'button "Edit: Procedures"'
+      - text: /Amount R\\$ 1\\.850,00/
+      - text: /Branch 0042 .*00123-X/
+      - 'button "Edit: Payout"'
       - button "Open Document 1"
       - 'button "Edit: Documents"'
-      - text: /Branch 0042 Account 00123-X/
-      - 'button "Edit: Payout"'
     `);
     await enter(button(page, 'Submit request'));
     await expect(page.getByRole('dialog', { name: 'Request submitted' })).toMatchAriaSnapshot(`
@@ -113,7 +116,7 @@ test('a request is filed and answered by keyboard alone, and a screen reader is 
     providerTaxId: '12ABC34501DE35',
     teeth: [16, 27],
     amountBRL: 1850,
-    bank: { code: '341', branch: '0042', account: '00123-X' },
+    bank: { code: '341', branch: '0042', account: '00123-X', accountType: 'savings' },
   });
 
   await test.step("the agent's question is announced, and answered", async () => {

@@ -43,7 +43,7 @@ test('the main job: show the card, file a refund, see it paid, and find it all a
 
   const desk = await openConsole();
   const protocol = await test.step('they file a refund with two files', async () => {
-    await fillRefund(page, DENTIST, [await receiptPhoto('receipt.jpg'), pdf]);
+    await fillRefund(page, DENTIST, { files: [await receiptPhoto('receipt.jpg'), pdf] });
     const given = await submitForProtocol(page);
     await button(page, 'Follow the request').click();
     await expect(pastSteps(page)).toContainText(STATUSES.slice(0, 1));

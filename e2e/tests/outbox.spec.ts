@@ -76,7 +76,7 @@ test('submitted offline, closed, reopened and reconnected, it arrives once', asy
 
 test('an upload cut midway is sent again', async ({ page, server, apiAs }) => {
   await signInToApp(page);
-  await form.fillUpToDocuments(page, 'Clínica Interrompida');
+  await form.startRequest(page);
   const link = await page.context().newCDPSession(page);
   const throttle = (uploadThroughput) =>
     link.send('Network.emulateNetworkConditions', {
@@ -88,7 +88,9 @@ test('an upload cut midway is sent again', async ({ page, server, apiAs }) => {
   await throttle(10_000);
   await form.attach(page, [await receiptPhoto('receipt.jpg', { width: 1200, height: 1600, grain: 20 })]);
   await expect(shown(page, /^Uploading [1-9]\d?%$/)).toBeVisible();
-  await form.fillFromDocuments(page);
+  await form.fillCare(page, 'Clínica Interrompida');
+  await form.fillPixKey(page);
+  await form.continueTo(page, 'Review');
   await button(page, 'Submit request').click();
   await expect(page.getByRole('dialog', { name: 'Sending…' })).toBeVisible();
 
@@ -113,10 +115,9 @@ test('a queued request that is refused becomes a draft with the reason, and bloc
   await rowOf(page, 'Clínica da Prévia').click();
   await goOffline(page);
   await button(page, 'Ask for the refund').click();
-  await form.field(page, 'Service date').fill(form.daysFromToday(-1));
-  for (const step of ['Dentist', 'Procedures', 'Documents']) await form.continueTo(page, step);
-  await form.attach(page, [await receiptPhoto('receipt.jpg')]);
-  for (const step of ['Payout', 'Review']) await form.continueTo(page, step);
+  await form.addReceiptAndDate(page);
+  await form.fillPixKey(page);
+  await form.continueTo(page, 'Review');
   await form.submitToQueue(page);
   await button(page, 'Back').click();
   await form.fillRefund(page, 'Clínica Seguinte');

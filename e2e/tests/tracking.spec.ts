@@ -88,17 +88,16 @@ test('an approved prior request becomes one prefilled, linked refund', async ({ 
   const prior = await decide(agent, filed, { status: 'approved', approvedBRL: 40 });
   await openRequest(page, prior);
   await button(page, 'Ask for the refund').click();
-  await form.field(page, 'Service date').fill(form.daysFromToday(0));
-  for (const step of ['Dentist', 'Procedures', 'Documents']) await form.continueTo(page, step);
-  await form.attach(page, [await receiptPhoto('receipt.jpg')]);
-  for (const step of ['Payout', 'Review']) await form.continueTo(page, step);
+  await form.addReceiptAndDate(page);
+  await form.fillPixKey(page);
+  await form.continueTo(page, 'Review');
   await form.submitForProtocol(page);
   await button(page, 'Follow the request').click();
   await button(page, 'See the prior request').click();
   await expect(button(page, 'See the refund')).toBeVisible();
   await expect(button(page, 'Ask for the refund')).toHaveCount(0);
 
-  const { procedureCodes, teeth, amountBRL, bank } = prior;
+  const { procedureCodes, teeth, amountBRL } = prior;
   const [refund] = await requestsFor(holder, 'Clínica Prevista');
   expect(refund).toMatchObject({
     type: 'refund',
@@ -106,7 +105,6 @@ test('an approved prior request becomes one prefilled, linked refund', async ({ 
     procedureCodes,
     teeth,
     amountBRL,
-    bank,
   });
 });
 

@@ -1,6 +1,11 @@
 import type { KeptData } from '@dental/domain/wire/changes';
 import type { Page } from '@dental/domain/wire/common';
-import type { DocumentRound, newRequest, ReimbursementRequest } from '@dental/domain/wire/requests';
+import type {
+  DocumentRound,
+  NewReanalysis,
+  newRequest,
+  ReimbursementRequest,
+} from '@dental/domain/wire/requests';
 import type { z } from 'zod';
 import { memberPath, read, server } from './client';
 
@@ -32,6 +37,9 @@ export const postRequest = async (request: z.input<typeof newRequest>, signal: A
 
 export const postDocuments = async (id: string, round: DocumentRound, signal: AbortSignal) =>
   (await server.post<ReimbursementRequest>(`${requestPath(id)}/documents`, round, { signal })).data;
+
+export const postReanalysis = async (id: string, reanalysis: NewReanalysis, signal: AbortSignal) =>
+  (await server.post<ReimbursementRequest>(`${requestPath(id)}/reanalysis`, reanalysis, { signal })).data;
 
 export const cancelRequest = async (id: string) =>
   (await server.post<ReimbursementRequest>(`${requestPath(id)}/cancel`, {})).data;

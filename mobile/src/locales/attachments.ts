@@ -20,6 +20,7 @@ export const ATTACHMENT_WORDS = inDeviceLanguage(
         wrongKind: 'Só aceitamos JPEG, PNG ou PDF.',
         unreadable:
           'A imagem está danificada ou num formato que este aparelho não lê, como HEIC. Envie em JPEG, PNG ou PDF.',
+        repeated: 'Este arquivo já está anexado.',
         notKept: 'Não foi possível guardar o arquivo. Libere espaço no aparelho e tente de novo.',
       },
       leftOut: (count: number, max: number) =>
@@ -32,6 +33,25 @@ export const ATTACHMENT_WORDS = inDeviceLanguage(
       uploading: (percent: number) => `Enviando ${percent}%`,
       uploaded: 'Pronto',
       notAccepted: 'Recusado',
+      warning: {
+        needsPassword: {
+          title: 'Precisa de senha',
+          hint: 'A análise não consegue abrir este PDF. Troque-o por uma cópia sem senha ou por um print.',
+        },
+        cancelled: {
+          title: 'Nota cancelada',
+          hint: 'Esta nota foi cancelada ou substituída. Peça ao dentista a que está valendo.',
+        },
+        sameFile: {
+          title: 'Arquivo já enviado',
+          hint: 'Este arquivo já está em outro pedido. Só siga se for a parte de outra pessoa da família.',
+        },
+        alreadyFiled: {
+          title: 'Parece já ter sido pedido',
+          hint: 'Já existe um pedido com os dados deste recibo. Confira antes de enviar outro.',
+        },
+      },
+      seeRequest: 'Ver o outro pedido',
       waiting: 'Guardado no aparelho',
       failed: 'Falhou',
       failedHint: 'O envio falhou. O arquivo está guardado.',
@@ -58,6 +78,7 @@ export const ATTACHMENT_WORDS = inDeviceLanguage(
         wrongKind: 'Only JPEG, PNG or PDF is accepted.',
         unreadable:
           'The image is damaged, or in a format that this device cannot read, such as HEIC. Send a JPEG, PNG or PDF.',
+        repeated: 'This file is already attached.',
         notKept: 'The file could not be stored. Free some space on this device and try again.',
       },
       leftOut: (count, max) =>
@@ -70,6 +91,25 @@ export const ATTACHMENT_WORDS = inDeviceLanguage(
       uploading: (percent) => `Uploading ${percent}%`,
       uploaded: 'Ready',
       notAccepted: 'Refused',
+      warning: {
+        needsPassword: {
+          title: 'Needs a password',
+          hint: 'The reviewer cannot open this PDF. Replace it with a copy that has no password, or a screenshot.',
+        },
+        cancelled: {
+          title: 'Cancelled invoice',
+          hint: 'This invoice was cancelled or replaced. Ask the dentist for the valid one.',
+        },
+        sameFile: {
+          title: 'File already sent',
+          hint: "This file is already on another request. Go on only if this is another family member's share.",
+        },
+        alreadyFiled: {
+          title: 'Seems already filed',
+          hint: "There is already a request with this receipt's details. Check it before you send another.",
+        },
+      },
+      seeRequest: 'See the other request',
       waiting: 'Kept on this device',
       failed: 'Failed',
       failedHint: 'The upload failed. The file is kept.',

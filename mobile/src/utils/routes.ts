@@ -7,8 +7,13 @@ export const routeOfDocuments = (id: string): Href => ({
   params: { id },
 });
 
-/** `draft` is the id that the request will have. `type` and `prior` count only for a new one. */
-export const routeOfForm = (params: { draft: string; type?: string; prior?: string }): Href => ({
+/** `draft` is the id that the request will have. The others count only for a new one. */
+export const routeOfForm = (params: {
+  draft: string;
+  type?: string;
+  prior?: string;
+  repeat?: string;
+}): Href => ({
   pathname: '/requests/new',
   params,
 });

@@ -30,8 +30,15 @@ const failure = (status) => [status, { code: 'failed', message: `Failed with ${s
 async function writeDraft(providerName = 'Clínica') {
   const id = randomUUID();
   const answers = { ...blankAnswers('prior', holder.id), providerName, amountBRL: '1.850' };
-  await saveDraft({ ...blankDraft(id), kind: 'request', step: 'review', answers });
-  await savePayout(holder.id, id, { ...payoutOf(), pixKeyType: 'email', pixKey: 'ana@example.test' });
+  await saveDraft({
+    ...blankDraft(id),
+    kind: 'request',
+    step: 'review',
+    answers,
+    copied: {},
+    typedFields: ['amountBRL'],
+  });
+  await savePayout(holder.id, id, { ...payoutOf(), method: 'pix', pixKey: 'ana@example.test' });
   const { uri } = cachedPhoto();
   await attachFiles(id, [{ uri, label: null, mediaType: 'image/jpeg', bytes: 5 }]);
   expect(new File(uri).exists).toBe(false);
@@ -194,9 +201,9 @@ test('a version 1 record opens, and asks again for payout data that cannot be de
       isPicking: false,
       refusal: null,
       files: [{ name: 'a.jpg', label: null, url: '/uploads/a.jpg', refusal: null }],
-      answers: blankAnswers('refund', holder.id),
+      answers: { ...blankAnswers('refund', holder.id), lines: undefined, procedureCodes: [], teeth: '' },
     }),
-    'draft.holder.later': '{"version":2,"id":"later","stage":"queued"}',
+    'draft.holder.later': '{"version":3,"id":"later","stage":"queued"}',
     'draft.holder.torn': '{"version":1,"id"',
   };
   await keyValue.multiSet(Object.entries(stored));
@@ -210,3 +217,22 @@ test('a version 1 record opens, and asks again for payout data that cannot be de
   expect(callsTo('POST /requests')).toEqual([]);
   expect(await keyValue.getItem('draft.holder.later')).toBe(stored['draft.holder.later']);
 });
+
+test.each(['documents', 'reanalysis'])(
+  'a written statement with no file waits in the queue: %s',
+  async (kind) => {
+    const route = `POST /requests/${REQUEST.id}/${kind}`;
+    const callsTo = scriptServer({ [route]: () => [200, REQUEST] });
+    await startApp();
+    useIsOffline.setState(true);
+    const id = randomUUID();
+    await saveDraft({ ...blankDraft(id), kind, requestId: REQUEST.id, statement: ' Não houve raio-X. ' });
+    await enqueue(id);
+
+    await startApp();
+    expect(callsTo(route)).toMatchObject([
+      { body: { id, statement: 'Não houve raio-X.', attachmentUrls: [] } },
+    ]);
+    expect(getDraft(id)).toBeUndefined();
+  },
+);

@@ -87,5 +87,6 @@ test('a picture that the platform cannot read is named as such, unless the serve
   });
   expect(await prepareFile(picked('image/heic', 30_000))).toBe('unreadable');
   expect(await prepareFile(picked('image/jpeg', 14e6))).toBe('unreadable');
+  expect(await prepareFile(picked(null, 30_000))).toMatchObject({ extension: 'pdf' });
   expect(await prepareFile(picked('image/jpeg', 9e6))).toMatchObject({ uri: 'file:///picked' });
 });

@@ -36,7 +36,9 @@ export const REQUEST = {
   providerName: 'Clínica Exemplo',
   providerCro: 'CRO-SP 1',
   procedureCodes: [PROCEDURE.procedureCode],
+  lines: [{ procedureCode: PROCEDURE.procedureCode, tooth: null, name: PROCEDURE.name }],
   teeth: [],
+  reanalyses: [],
   amountBRL: 100,
   approvedBRL: null,
   attachmentUrls: [],
@@ -53,6 +55,7 @@ export function scriptServer(answers = {}) {
   const calls = [];
   const script = {
     'POST /uploads': () => [201, { url: `/uploads/${randomUUID()}.jpg` }],
+    'GET /payouts': () => [200, { suggested: null, returned: [] }],
     'POST /requests': (body) => [201, { ...REQUEST, ...body }],
     'POST /changes': (asked) => [200, changesFrom({ coverage: [PROCEDURE] }, asked)],
     ...answers,
@@ -61,7 +64,8 @@ export function scriptServer(answers = {}) {
     const route = `${config.method.toUpperCase()} ${config.url}`;
     const body = typeof config.data === 'string' ? JSON.parse(config.data) : config.data;
     calls.push({ route, body, config, at: Date.now() });
-    const otherwise = () => (config.url.startsWith('/requests/') ? [404, { code: 'not_found' }] : page([]));
+    const otherwise = () =>
+      /^\/(requests|uploads)\//.test(config.url) ? [404, { code: 'not_found' }] : page([]);
     const [status, data] = await new Promise((resolve, reject) => {
       if (config.signal) config.signal.onabort = () => reject(new CanceledError());
       Promise.resolve((script[route] ?? otherwise)(body, config)).then(resolve);

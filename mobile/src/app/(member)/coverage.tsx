@@ -10,8 +10,8 @@ import { Button } from '@/components/ui/Button';
 import { SearchField } from '@/components/ui/SearchField';
 import { EmptyState } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
-import { useCoverageSearch } from '@/hooks/coverage';
 import { useBeneficiary, useCardFault, useMembership } from '@/hooks/members';
+import { useCoverageSearch } from '@/hooks/useCoverageSearch';
 import { COVERAGE_WORDS as words } from '@/locales/coverage';
 
 export default function CoverageRoute() {
@@ -30,19 +30,14 @@ export default function CoverageRoute() {
       updatedAt={query.dataUpdatedAt}
       items={rows}
       keyOf={({ item }) => item.id}
-      renderItem={({ item, standing, heading }) => (
+      renderItem={({ heading, ...row }) => (
         <>
           {heading && (
             <Text variant="heading" className="pb-8 pt-8">
               {heading}
             </Text>
           )}
-          <ProcedureCard
-            item={item}
-            standing={standing}
-            isStartKnown={person.coverageStart !== null}
-            isCardValid={!fault}
-          />
+          <ProcedureCard {...row} isStartKnown={person.coverageStart !== null} isCardValid={!fault} />
         </>
       )}
       empty={
@@ -53,7 +48,12 @@ export default function CoverageRoute() {
     >
       <BeneficiarySwitcher />
       <FaultBanner person={person} />
-      <SearchField label={words.search} value={search} onChangeText={setSearch} />
+      <SearchField
+        label={words.search}
+        placeholder={words.searchExamples}
+        value={search}
+        onChangeText={setSearch}
+      />
       {benefits && !search && !fault && <CapSummary benefits={benefits} />}
     </ListPage>
   );

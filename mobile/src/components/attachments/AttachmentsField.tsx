@@ -6,11 +6,36 @@ import { RowGroup } from '@/components/ui/Card';
 import { FieldNote } from '@/components/ui/FieldNote';
 import type { Attachments } from '@/hooks/requests/useAttachments';
 import { ATTACHMENT_WORDS } from '@/locales/attachments';
+import type { DraftFile } from '@/stores/drafts/format';
 import { FileRow } from './FileRow';
 import { SourceButtons } from './SourceButtons';
 
-export function AttachmentsField({ attachments, error }: { attachments: Attachments; error?: string }) {
-  const { files, isPreparing, unavailable, problems, pick, remove, retry } = attachments;
+export function FileList({ attachments, files }: { attachments: Attachments; files: DraftFile[] }) {
+  if (!files.length) return null;
+  return (
+    <RowGroup>
+      {files.map((file) => (
+        <FileRow
+          key={file.name}
+          file={file}
+          position={attachments.files.indexOf(file) + 1}
+          onRetry={attachments.retry}
+          onRemove={() => attachments.remove(file.name)}
+        />
+      ))}
+    </RowGroup>
+  );
+}
+
+type AttachmentsFieldProps = {
+  attachments: Attachments;
+  /** The files that stand under the buttons. By default, all. */
+  listed?: DraftFile[];
+  error?: string;
+};
+
+export function AttachmentsField({ attachments, listed = attachments.files, error }: AttachmentsFieldProps) {
+  const { files, isPreparing, unavailable, problems, pick } = attachments;
   return (
     <View className="gap-12">
       <View className="gap-8">
@@ -32,19 +57,7 @@ export function AttachmentsField({ attachments, error }: { attachments: Attachme
         </Banner>
       )}
       {problems.length > 0 && <Banner tone="alert" message={problems.join('\n')} />}
-      {files.length > 0 && (
-        <RowGroup>
-          {files.map((file, index) => (
-            <FileRow
-              key={file.name}
-              file={file}
-              position={index + 1}
-              onRetry={retry}
-              onRemove={() => remove(file.name)}
-            />
-          ))}
-        </RowGroup>
-      )}
+      <FileList attachments={attachments} files={listed} />
     </View>
   );
 }

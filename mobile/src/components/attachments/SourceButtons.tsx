@@ -1,8 +1,9 @@
 import Camera from 'lucide-react-native/icons/camera';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import Images from 'lucide-react-native/icons/images';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
+import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
 import type { FileSource } from '@/device/pickers/types';
 import { ATTACHMENT_WORDS } from '@/locales/attachments';

@@ -1,11 +1,12 @@
-import { addDays, formatDate } from '@dental/domain/input/dates';
+import { formatDate } from '@dental/domain/input/dates';
 import { formatMoney, toCentavos } from '@dental/domain/input/money';
-import { capLeft, planYear, type Benefits } from '@dental/domain/rules/benefits';
+import { capLeft, type Benefits } from '@dental/domain/rules/benefits';
 import { View } from 'react-native';
 import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { useMembership } from '@/hooks/members';
+import { renewalOf } from '@/hooks/useCoverageSearch';
 import { useToday } from '@/hooks/useToday';
 import { COVERAGE_WORDS as words } from '@/locales/coverage';
 
@@ -17,7 +18,7 @@ export function CapSummary({ benefits }: { benefits: Benefits }) {
   if (left === null) return <Banner tone="brand" message={words.noCap} />;
 
   const cap = toCentavos(benefits.capBRL ?? 0);
-  const renewal = addDays(planYear(benefits.coverageStart, today).to, 1);
+  const renewal = renewalOf(benefits, today);
   return (
     <Card accessible>
       <View>

@@ -1,8 +1,7 @@
-import { formatDate } from '@dental/domain/input/dates';
+import { formatDate, type PlainDate } from '@dental/domain/input/dates';
 import { formatReais } from '@dental/domain/input/money';
 import type { ProcedureStanding } from '@dental/domain/rules/benefits';
 import type { Coverage } from '@dental/domain/wire/coverage';
-import Ban from 'lucide-react-native/icons/ban';
 import Banknote from 'lucide-react-native/icons/banknote';
 import Check from 'lucide-react-native/icons/check';
 import Hourglass from 'lucide-react-native/icons/hourglass';
@@ -14,16 +13,19 @@ import { StatusChip } from '@/components/ui/StatusChip';
 import { Text } from '@/components/ui/Text';
 import { useMembership } from '@/hooks/members';
 import { COVERAGE_WORDS as words } from '@/locales/coverage';
+import { namesOf } from '@/utils/procedureNames';
 
 type ProcedureCardProps = {
   item: Coverage;
   standing: ProcedureStanding;
   isStartKnown: boolean;
   isCardValid: boolean;
+  /** When the yearly limits start anew. */
+  renewal: PlainDate;
 };
 
 /** "Available" is said only where it is certain. */
-function Availability({ item, standing, isStartKnown, isCardValid }: ProcedureCardProps) {
+function Availability({ item, standing, isStartKnown, isCardValid, renewal }: ProcedureCardProps) {
   if (standing.availableFrom) {
     return (
       <StatusChip
@@ -33,7 +35,8 @@ function Availability({ item, standing, isStartKnown, isCardValid }: ProcedureCa
       />
     );
   }
-  if (standing.timesLeft === 0) return <StatusChip tone="alert" icon={Ban} label={words.limitReached} />;
+  if (standing.timesLeft === 0)
+    return <StatusChip tone="warning" icon={Repeat} label={words.availableAgain(formatDate(renewal))} />;
   const isCertain = isCardValid && (isStartKnown || item.waitingDays === 0);
   return isCertain ? <StatusChip tone="success" icon={Check} label={words.available} /> : null;
 }
@@ -59,11 +62,13 @@ const refundWords = ({ referenceValueBRL }: Coverage) =>
 
 export function ProcedureCard(props: ProcedureCardProps) {
   const { item, standing } = props;
+  const { title, official } = namesOf(item);
   const isReimbursable = useMembership().plan.reimbursementCovered && item.reimbursable;
   return (
     <Card accessible role="article" testID={`procedure-${item.procedureCode}`}>
       <View className="gap-4">
-        <Text variant="strong">{item.name}</Text>
+        <Text variant="strong">{title}</Text>
+        {official ? <Text variant="note">{official}</Text> : null}
         <View className="flex-row flex-wrap items-center justify-between gap-4">
           <Text variant="note" tone="muted">
             {words.code(item.procedureCode)}

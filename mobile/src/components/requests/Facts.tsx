@@ -4,10 +4,9 @@ import { formatTaxId } from '@dental/domain/input/display';
 import { formatPixKey } from '@dental/domain/input/payout';
 import { formatReais } from '@dental/domain/input/money';
 import { displayName } from '@dental/domain/rules/card';
-import { PIX_KEY_TYPE_NAMES, REQUEST_TYPE_NAMES } from '@dental/domain/text/requests';
+import { ACCOUNT_TYPE_NAMES, PIX_KEY_TYPE_NAMES, REQUEST_TYPE_NAMES } from '@dental/domain/text/requests';
 import { ValueRow } from '@/components/ui/ValueRow';
 import { useMembership } from '@/hooks/members';
-import { useProcedureNames } from '@/hooks/requests/names';
 import { LANGUAGE } from '@/locales/language';
 import { FILING_WORDS } from '@/locales/requests/filing';
 import { PAYOUT_WORDS } from '@/locales/requests/payout';
@@ -23,27 +22,20 @@ export function StartFacts({ facts }: FactsProps) {
   return (
     <>
       <ValueRow label={FILING_WORDS.type} value={REQUEST_TYPE_NAMES[LANGUAGE][facts.type]} />
-      <ValueRow label={FILING_WORDS.beneficiary} value={person && displayName(person)} />
-      <ValueRow label={FILING_WORDS.serviceDate} value={facts.serviceDate && formatDate(facts.serviceDate)} />
+      <ValueRow label={FILING_WORDS.parts.beneficiary} value={person && displayName(person)} />
+      <ValueRow label={FILING_WORDS.parts.date} value={facts.serviceDate && formatDate(facts.serviceDate)} />
     </>
   );
 }
 
-export function DentistFacts({ facts: { providerName, providerCro, providerTaxId } }: FactsProps) {
+export function describeDentist({ providerName, providerCro, providerTaxId }: ServiceFacts) {
   const registration = [providerCro, providerTaxId && formatTaxId(providerTaxId)].filter(Boolean).join(' · ');
-  return <ValueRow label={FILING_WORDS.steps.dentist.title} value={`${providerName}\n${registration}`} />;
+  return `${providerName}\n${registration}`;
 }
 
-export function ProcedureFacts({ facts }: FactsProps) {
-  const names = useProcedureNames(facts.procedureCodes);
-  const lines = names.length > 1 ? names.map((name) => `• ${name}`) : names;
-  return (
-    <>
-      <ValueRow label={FILING_WORDS.steps.procedures.title} value={lines.join('\n')} />
-      <ValueRow label={TRACKING_WORDS.teeth} value={facts.teeth.join(', ')} />
-    </>
-  );
-}
+export const DentistFacts = ({ facts }: FactsProps) => (
+  <ValueRow label={FILING_WORDS.parts.dentist} value={describeDentist(facts)} />
+);
 
 export const AmountFact = ({ facts }: FactsProps) => (
   <ValueRow label={TRACKING_WORDS.asked} value={formatReais(facts.amountBRL)} />
@@ -52,12 +44,13 @@ export const AmountFact = ({ facts }: FactsProps) => (
 export function describePayout({ bank, pixKey, pixKeyType }: PayoutFacts) {
   if (bank) {
     const name = bankName(bank.code) ?? PAYOUT_WORDS.bank;
-    return `${name} (${bank.code})\n${PAYOUT_WORDS.describeAccount(bank.branch, bank.account)}`;
+    const type = bank.accountType ? ` · ${ACCOUNT_TYPE_NAMES[LANGUAGE][bank.accountType]}` : '';
+    return `${name} (${bank.code})${type}\n${PAYOUT_WORDS.describeAccount(bank.branch, bank.account)}`;
   }
   if (!pixKey || !pixKeyType) return undefined;
   return `Pix (${PIX_KEY_TYPE_NAMES[LANGUAGE][pixKeyType]})\n${formatPixKey(pixKeyType, pixKey)}`;
 }
 
 export const PayoutFact = ({ facts }: { facts: PayoutFacts }) => (
-  <ValueRow label={FILING_WORDS.steps.payout.title} value={describePayout(facts)} />
+  <ValueRow label={FILING_WORDS.parts.payout} value={describePayout(facts)} />
 );

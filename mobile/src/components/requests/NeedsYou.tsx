@@ -7,31 +7,32 @@ import { ListRow } from '@/components/ui/ListRow';
 import { useRequests } from '@/hooks/requests/queries';
 import { LANGUAGE } from '@/locales/language';
 import { HUB_WORDS } from '@/locales/requests/hub';
+import { SENDING_WORDS } from '@/locales/requests/sending';
 import { useDrafts } from '@/stores/drafts/store';
 import { routeOfDraft, routeOfRequest } from '@/utils/routes';
 
-/** What waits for the member: sends that were refused, and requests that lack documents. */
+/** What waits for the member: sends that were refused or taken back, and requests that lack documents. */
 export function NeedsYou() {
   const drafts = useDrafts();
-  const refused = drafts.filter((draft) => draft.refusal);
+  const stopped = drafts.filter((draft) => draft.stage === 'editing' && (draft.refusal || draft.wasUnqueued));
   const answeredIds = drafts.flatMap((draft) =>
     draft.kind === 'documents' && (draft.refusal || draft.stage !== 'editing') ? draft.requestId : [],
   );
   const pending = (useRequests().data ?? []).filter(
     ({ id, status }) => status === 'pending_docs' && !answeredIds.includes(id),
   );
-  if (!refused.length && !pending.length) return null;
+  if (!stopped.length && !pending.length) return null;
 
   return (
     <Section title={HUB_WORDS.needsYou}>
       <RowGroup>
-        {refused.map((draft) => (
+        {stopped.map((draft) => (
           <ListRow
             key={draft.id}
             icon={TriangleAlert}
-            tone="alert"
-            title={HUB_WORDS.couldNotSend}
-            detail={draft.refusal?.message}
+            tone={draft.refusal ? 'alert' : 'warning'}
+            title={draft.refusal ? HUB_WORDS.couldNotSend : SENDING_WORDS.state.unqueued}
+            detail={draft.refusal?.message ?? SENDING_WORDS.unqueuedHint}
             onPress={() => router.push(routeOfDraft(draft))}
           />
         ))}

@@ -44,6 +44,7 @@ export const dueLineOf = ({ status, dueDate }: ReimbursementRequest) =>
 
 const DRAFT_LOOKS: Record<DraftState, Omit<StatusLook, 'label'>> = {
   draft: { tone: 'neutral', icon: Pencil },
+  unqueued: { tone: 'warning', icon: Pencil },
   waiting: { tone: 'warning', icon: Clock },
   sending: { tone: 'accent', icon: CloudUpload },
   refused: { tone: 'alert', icon: TriangleAlert },

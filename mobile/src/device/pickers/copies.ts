@@ -1,10 +1,21 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { deleted } from '../files/fileStore';
+import { newId } from '../ids';
 import type { PickedFile } from './types';
 
 // The libraries leave a copy of all that they touch in these folders of the app's cache.
 const PHOTO_FOLDER = 'ImagePicker';
-const FOLDERS = [PHOTO_FOLDER, 'DocumentPicker', 'ImageManipulator'];
+const DOCUMENT_FOLDER = 'DocumentPicker';
+const FOLDERS = [PHOTO_FOLDER, DOCUMENT_FOLDER, 'ImageManipulator'];
+
+/** Copies a document that another app lends, by a `content:` address, into our cache. */
+export async function makeCopy(uri: string) {
+  const folder = new Directory(Paths.cache, DOCUMENT_FOLDER);
+  folder.create({ idempotent: true });
+  const copy = new File(folder, newId());
+  await new File(uri).copy(copy);
+  return copy.uri;
+}
 
 export const discardCopy = (uri: string) => void deleted(new File(uri));
 

@@ -1,7 +1,8 @@
 import { MEDIA_TYPES } from '@dental/domain/rules/attachments';
 import { getDocumentAsync } from 'expo-document-picker';
 import * as ImagePicker from 'expo-image-picker';
-import { photosLeftSince } from './copies';
+import { Platform } from 'react-native';
+import { makeCopy, photosLeftSince } from './copies';
 import type { FileSource, PickedFile } from './types';
 
 const fromPhotos = (result: ImagePicker.ImagePickerResult): PickedFile[] =>
@@ -12,15 +13,22 @@ const fromPhotos = (result: ImagePicker.ImagePickerResult): PickedFile[] =>
     bytes: asset.fileSize ?? null,
   }));
 
+/** What a system calls a file that it does not know, such as a PDF saved with no extension. */
+const UNKNOWN_TYPE = 'application/octet-stream';
+
 async function pickDocuments(limit: number): Promise<PickedFile[]> {
-  const type = [MEDIA_TYPES.pdf, 'image/*'];
-  const result = await getDocumentAsync({ type, multiple: limit > 1, base64: false });
-  return (result.assets ?? []).map((asset) => ({
-    uri: asset.uri,
-    label: asset.name,
-    mediaType: asset.mimeType ?? null,
-    bytes: asset.size ?? null,
-  }));
+  // On Android the library copies into the host app's cache, which a project in Expo Go may not read.
+  const copyToCacheDirectory = Platform.OS !== 'android';
+  const type = [MEDIA_TYPES.pdf, 'image/*', UNKNOWN_TYPE];
+  const result = await getDocumentAsync({ type, multiple: limit > 1, base64: false, copyToCacheDirectory });
+  return Promise.all(
+    (result.assets ?? []).map(async ({ uri, name, mimeType, size }) => ({
+      uri: copyToCacheDirectory ? uri : await makeCopy(uri),
+      label: name,
+      mediaType: mimeType && mimeType !== UNKNOWN_TYPE ? mimeType : null,
+      bytes: size ?? null,
+    })),
+  );
 }
 
 async function takePhoto() {

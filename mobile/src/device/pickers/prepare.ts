@@ -39,14 +39,16 @@ export async function prepareFile(file: PickedFile): Promise<ReadyFile | FileFau
   const { uri, label, mediaType, bytes } = file;
   if (bytes === 0) return 'empty';
   const fits = (bytes ?? 0) <= MAX_UPLOAD_BYTES;
-  if (mediaType === MEDIA_TYPES.pdf) return fits ? { uri, label, extension: 'pdf' } : 'tooLarge';
-  // Some systems know no media type for HEIC.
-  if (!mediaType?.startsWith('image/') && !/\.hei[cf]$/i.test(label ?? '')) return 'wrongKind';
+  const asPdf = fits ? ({ uri, label, extension: 'pdf' } as const) : 'tooLarge';
+  if (mediaType === MEDIA_TYPES.pdf) return asPdf;
+  if (mediaType && !mediaType.startsWith('image/')) return 'wrongKind';
 
   const extension = (['jpg', 'png'] as const).find((kind) => MEDIA_TYPES[kind] === mediaType);
   if (extension && bytes && bytes <= PHOTO_BYTES) return { uri, label, extension };
   const shrunk = await shrink(file).catch(() => undefined);
   if (shrunk) return { uri: shrunk.uri, label, extension: shrunk.extension };
+  // What has no type and is no picture may be a PDF. Some systems know no type for HEIC either.
+  if (!mediaType && !/\.hei[cf]$/i.test(label ?? '')) return asPdf;
   // A phone may lack the memory to decode a picture that the server reads.
   return extension && fits ? { uri, label, extension } : 'unreadable';
 }

@@ -1,7 +1,7 @@
 import { countEach } from '@dental/domain/text/countEach';
+import { usePlanCoverage } from '@/hooks/coverage';
 import { shortName } from '@/utils/names';
 import { useMembership } from '../members';
-import { usePlanCoverage } from './queries';
 
 /** Who a request is for. Undefined for a member on their own, to whom it says nothing. */
 export function useBeneficiaryName(memberId: string | undefined) {

@@ -30,8 +30,6 @@ export const useCancelRequest = (id: string) =>
     onError: () => void serverData.invalidateQueries({ queryKey: KEYS.requests.all }),
   });
 
-export { usePlanCoverage } from '../coverage';
-
 /** Undefined until secure storage has answered. */
 export function useStoredPayout(id: string) {
   const account = useMembership().member.id;

@@ -5,6 +5,7 @@ import type { FileSource } from '@/device/pickers/types';
 import { ATTACHMENT_WORDS } from '@/locales/attachments';
 import { LANGUAGE } from '@/locales/language';
 import { attachFiles, detachFile, roomLeftIn } from '@/services/outbox/attachments';
+import { readAhead } from '@/services/outbox/readings';
 import { uploadAhead } from '@/services/outbox/uploads';
 import { useIsOffline } from '@/stores/connectivity';
 import { changeDraft } from '@/stores/drafts/actions';
@@ -17,8 +18,15 @@ export function filesProblem(files: DraftFile[]) {
   return files.some((file) => file.refusal) ? ATTACHMENT_WORDS.refused : undefined;
 }
 
-/** A draft's files. `beforePick` makes the draft, where the screen has none yet. */
-export function useAttachments(draftId: string, beforePick?: () => Promise<void>) {
+type AttachmentEvents = {
+  /** Makes the draft, where the screen has none yet. */
+  beforePick: () => Promise<void>;
+  /** All that was picked has been attached. */
+  onAttached?: () => void;
+};
+
+/** A draft's files. */
+export function useAttachments(draftId: string, { beforePick, onAttached }: AttachmentEvents) {
   const files = useDraft(draftId)?.files ?? [];
   const isOffline = useIsOffline();
   const [isPreparing, setIsPreparing] = useState(false);
@@ -31,6 +39,11 @@ export function useAttachments(draftId: string, beforePick?: () => Promise<void>
     if (names && !isOffline) uploadAhead(draftId);
   }, [draftId, names, isOffline]);
 
+  const urls = files.map((file) => file.url).join();
+  useEffect(() => {
+    if (urls && !isOffline) readAhead(draftId);
+  }, [draftId, urls, isOffline]);
+
   async function pick(source: FileSource) {
     setUnavailable(null);
     setProblems([]);
@@ -41,8 +54,10 @@ export function useAttachments(draftId: string, beforePick?: () => Promise<void>
     setUnavailable(picked === 'unavailable' ? source : null);
     if (picked !== 'unavailable') {
       setIsPreparing(true);
-      setProblems(await attachFiles(draftId, picked));
+      const leftOut = await attachFiles(draftId, picked);
+      setProblems(leftOut);
       setIsPreparing(false);
+      if (picked.length && !leftOut.length) onAttached?.();
     }
     await changeDraft(draftId, { isPicking: false });
   }

@@ -2,7 +2,7 @@ import type { ReimbursementRequest } from '@dental/domain/wire/requests';
 import { useEffect, useState } from 'react';
 import { newId } from '@/device/ids';
 import { enqueue } from '@/services/outbox/queue';
-import { removeDraft, saveDraft } from '@/stores/drafts/actions';
+import { removeIfEmpty, saveDraft } from '@/stores/drafts/actions';
 import { blankDraft } from '@/stores/drafts/format';
 import { getDraft, useDraft, useDrafts } from '@/stores/drafts/store';
 import { filesProblem, useAttachments } from './useAttachments';
@@ -17,8 +17,11 @@ export function useDocumentRound({ id: requestId, providerName }: ReimbursementR
   const draft = useDraft(id);
   const [isChecked, setIsChecked] = useState(false);
 
-  const attachments = useAttachments(id, async () => {
-    if (!getDraft(id)) await saveDraft({ ...blankDraft(id), kind: 'documents', requestId, providerName });
+  const attachments = useAttachments(id, {
+    async beforePick() {
+      if (!getDraft(id))
+        await saveDraft({ ...blankDraft(id), kind: 'documents', requestId, providerName, statement: '' });
+    },
   });
   const problem = filesProblem(attachments.files);
 
@@ -27,8 +30,7 @@ export function useDocumentRound({ id: requestId, providerName }: ReimbursementR
     if (!problem) void enqueue(id);
   }
 
-  // A round with no file is no unsent work.
-  useEffect(() => () => void (getDraft(id)?.files.length === 0 && removeDraft(id)), [id]);
+  useEffect(() => () => removeIfEmpty(id), [id]);
 
   return { id, draft, attachments, error: isChecked ? problem : undefined, submit };
 }

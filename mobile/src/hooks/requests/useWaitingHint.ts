@@ -5,5 +5,5 @@ import type { Draft } from '@/stores/drafts/format';
 /** Why a queued item has not gone yet, and that it will. */
 export function useWaitingHint({ kind }: Pick<Draft, 'kind'>) {
   const { cause, until } = SENDING_WORDS.trouble[useTrouble()];
-  return `${cause} ${SENDING_WORDS.waitingHint[kind](until)}`.trim();
+  return `${cause} ${SENDING_WORDS.waitingHint[kind === 'documents' ? kind : 'request'](until)}`.trim();
 }

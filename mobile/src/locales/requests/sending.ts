@@ -6,6 +6,7 @@ export const SENDING_WORDS = inDeviceLanguage(
     {
       state: {
         draft: 'Rascunho',
+        unqueued: 'Fora da fila',
         waiting: 'Aguardando envio',
         sending: 'Enviando',
         refused: 'Precisa de atenção',
@@ -26,7 +27,27 @@ export const SENDING_WORDS = inDeviceLanguage(
         documents: (until: string) =>
           `Os documentos estão guardados neste aparelho e seguem sozinhos ${until}, com o app aberto.`,
       },
-      sent: { request: 'Pedido enviado', documents: 'Documentos enviados' },
+      sent: { request: 'Pedido enviado', documents: 'Documentos enviados', reanalysis: 'Reanálise pedida' },
+      sameReceipt: 'Mesmo recibo, outra pessoa',
+      statement: 'O que você escreveu',
+      unqueuedHint: 'Você o tirou da fila para editar. Ele só segue quando você enviar de novo.',
+      memberLeft:
+        'A pessoa deste pedido não está mais no seu plano. Ela mesma pode pedir pelo app, ou o atendimento ajuda você.',
+      editsUnsent: {
+        request: 'Um envio anterior já tinha chegado, sem as suas alterações. Escolha qual versão vale.',
+        other:
+          'Um envio anterior já tinha chegado, sem as suas alterações. Mande o que falta pelo chat e descarte este rascunho.',
+      },
+      earlier: {
+        title: 'Um envio anterior já tinha chegado',
+        replaceHint: 'O que você alterou depois não foi enviado. Escolha qual versão vale.',
+        supportHint:
+          'O que você alterou depois não foi enviado, e a análise já começou. O atendimento ajuda a corrigir.',
+        arrived: 'O que chegou',
+        unsent: 'Com as suas alterações',
+        replace: 'Cancelar e usar as alterações',
+        keep: 'Ficar com o que chegou',
+      },
       follow: 'Acompanhar pedido',
       gotIt: 'Entendi',
       sendNow: 'Enviar agora',
@@ -40,7 +61,13 @@ export const SENDING_WORDS = inDeviceLanguage(
       keep: 'Manter',
     },
     {
-      state: { draft: 'Draft', waiting: 'Waiting to send', sending: 'Sending', refused: 'Needs attention' },
+      state: {
+        draft: 'Draft',
+        unqueued: 'Out of the queue',
+        waiting: 'Waiting to send',
+        sending: 'Sending',
+        refused: 'Needs attention',
+      },
       untitled: 'Request with no dentist yet',
       documentsFor: (provider) => `Documents for ${provider}`,
       sendingTitle: 'Sending…',
@@ -57,7 +84,27 @@ export const SENDING_WORDS = inDeviceLanguage(
         documents: (until) =>
           `The documents are kept on this device, and go by themselves ${until} and the app is open.`,
       },
-      sent: { request: 'Request submitted', documents: 'Documents sent' },
+      sent: { request: 'Request submitted', documents: 'Documents sent', reanalysis: 'Reanalysis requested' },
+      sameReceipt: 'Same receipt, another person',
+      statement: 'What you wrote',
+      unqueuedHint: 'You took it out of the queue to edit it. It goes only when you submit it again.',
+      memberLeft:
+        'The person on this request is no longer on your plan. They can file it in the app themselves, or support can help you.',
+      editsUnsent: {
+        request: 'An earlier send had arrived, without your edits. Choose which version stands.',
+        other:
+          'An earlier send had arrived, without your edits. Send what is missing in the chat, and discard this draft.',
+      },
+      earlier: {
+        title: 'An earlier send had arrived',
+        replaceHint: 'What you changed since has not been sent. Choose which version stands.',
+        supportHint:
+          'What you changed since has not been sent, and the review has begun. Support can help to correct it.',
+        arrived: 'What arrived',
+        unsent: 'With your edits',
+        replace: 'Cancel it and use my edits',
+        keep: 'Keep what arrived',
+      },
       follow: 'Follow the request',
       gotIt: 'Got it',
       sendNow: 'Send now',

@@ -87,10 +87,10 @@ export async function takeBack(id: string) {
   if (draft.stage === 'in_doubt') {
     const isPosting = () => useTransfers.getState().sendingId === id;
     if (isPosting()) return false;
-    const hasArrived = await settleIfArrived(draft, outbox.signal).catch(() => null);
+    const hasArrived = await settleIfArrived(draft, outbox).catch(() => null);
     if (hasArrived) return true;
     if (hasArrived === null || isPosting()) return false;
   }
-  await changeDraft(id, { stage: 'editing' });
+  await changeDraft(id, { stage: 'editing', wasUnqueued: true });
   return true;
 }

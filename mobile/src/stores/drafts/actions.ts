@@ -1,9 +1,11 @@
 import { fileStoreOf } from '@/device/files/fileStore';
+import { newId } from '@/device/ids';
 import { keyValue } from '@/device/keyValue';
 import { storageName } from '@/utils/storageName';
-import { DRAFT_VERSION, type Draft, type DraftFile } from './format';
-import { LAST_PAYOUT, removePayout } from './payouts';
+import { isEmpty, type DocumentsDraft, type Draft, type DraftFile } from './format';
+import { LAST_PAYOUT, readPayout, removePayout, savePayout } from './payouts';
 import { getDraft, NO_DRAFTS, useDraftsStore } from './store';
+import { upgraded } from './upgrade';
 import { writeInOrder, writesSettled } from './writes';
 
 // One key a draft, so that a damaged one, or one from a later release, harms no other and is left as it is.
@@ -14,8 +16,7 @@ const keysOf = async (account: string) =>
 
 async function readDraft(key: string): Promise<Draft | null> {
   try {
-    const draft = JSON.parse((await keyValue.getItem(key)) ?? '');
-    return draft.version === DRAFT_VERSION ? draft : null;
+    return upgraded(JSON.parse((await keyValue.getItem(key)) ?? ''));
   } catch {
     return null;
   }
@@ -27,6 +28,7 @@ export async function openDrafts(account: string, signal: AbortSignal) {
   if (signal.aborted) return;
   const drafts = Object.fromEntries(stored.flatMap((draft) => (draft ? [[draft.id, draft]] : [])));
   useDraftsStore.setState({ ...NO_DRAFTS, account, drafts });
+  for (const draft of stored) if (draft && !draft.isPicking) removeIfEmpty(draft.id);
 }
 
 export const closeDrafts = () => useDraftsStore.setState(NO_DRAFTS);
@@ -39,7 +41,7 @@ export async function saveDraft(draft: Draft) {
   await writeInOrder(key, () => keyValue.setItem(key, JSON.stringify(draft)));
 }
 
-type Change = Partial<Pick<Draft, 'stage' | 'files' | 'refusal' | 'isPicking' | 'updatedAt'>>;
+type Change = Partial<Omit<DocumentsDraft, 'version' | 'id' | 'kind' | 'requestId' | 'providerName'>>;
 
 /** Does nothing to a draft that has been sent or discarded meanwhile, or that is another account's. */
 export async function changeDraft(id: string, change: Change) {
@@ -65,6 +67,27 @@ export async function removeDraft(id: string) {
     await Promise.all(draft.files.map((file) => fileStoreOf(account, 'drafts').remove(file.name)));
   });
   await removePayout(account, id);
+}
+
+/** Looking at a form and leaving it keeps nothing. */
+export function removeIfEmpty(id: string) {
+  const draft = getDraft(id);
+  if (draft && isEmpty(draft)) void removeDraft(id);
+}
+
+/** Gives a draft a new id, as its own is now a request's. `follow` runs while both exist. */
+export async function moveDraft(oldId: string, follow: (id: string) => void) {
+  const { account, drafts } = useDraftsStore.getState();
+  const draft = drafts[oldId];
+  if (!account || !draft) return;
+  const id = newId();
+  const payout = await readPayout(account, oldId);
+  if (payout) await savePayout(account, id, payout);
+  await saveDraft({ ...draft, id, refusal: null, wasUnqueued: true });
+  // The files are now the new draft's, and must not go with the old one.
+  await changeDraft(oldId, { files: [] });
+  follow(id);
+  await removeDraft(oldId);
 }
 
 export async function wipeDrafts(account: string) {

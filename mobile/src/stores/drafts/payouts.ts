@@ -1,6 +1,6 @@
 import { vault } from '@/device/vault';
 import { storageName } from '@/utils/storageName';
-import { DRAFT_VERSION, type Payout } from './format';
+import { PAYOUT_VERSION, type Payout } from './format';
 import { isUnsaved, writeInOrder } from './writes';
 
 // One entry a draft: some versions of iOS refuse a keychain value of more than about 2 KB.
@@ -15,7 +15,7 @@ const inMemory = new Map<string, string>();
 
 export async function savePayout(account: string, id: string, payout: Payout) {
   const key = keyOf(account, id);
-  const text = JSON.stringify({ version: DRAFT_VERSION, payout });
+  const text = JSON.stringify({ version: PAYOUT_VERSION, payout });
   if (inMemory.get(key) === text && !isUnsaved(key)) return;
   inMemory.set(key, text);
   await writeInOrder(key, () => vault.set(key, text));

@@ -1,5 +1,5 @@
 import { create } from 'zustand';
-import type { Draft } from './format';
+import { isEmpty, type Draft } from './format';
 
 type DraftsState = {
   /** Whose drafts these are. Null until they have been read, and after the sign-in ends. */
@@ -22,9 +22,10 @@ export const listDrafts = (drafts = useDraftsStore.getState().drafts) =>
     .sort((a, b) => b.updatedAt - a.updatedAt);
 
 export const useDraft = (id: string) => useDraftsStore((state) => state.drafts[id]);
-export const useDrafts = () => listDrafts(useDraftsStore((state) => state.drafts));
+export const useDrafts = () =>
+  listDrafts(useDraftsStore((state) => state.drafts)).filter((draft) => !isEmpty(draft));
 export const useAreDraftsRead = () => useDraftsStore((state) => state.account !== null);
 export const useHasUnsavedWork = () => useDraftsStore((state) => state.unsavedKeys.length > 0);
 
 /** Drafts and queued items: all that a sign-out would delete. */
-export const useUnsentCount = () => useDraftsStore((state) => Object.keys(state.drafts).length);
+export const useUnsentCount = () => useDrafts().length;

@@ -12,7 +12,8 @@ import { LANGUAGE } from '@/locales/language';
 import { FILING_WORDS } from '@/locales/requests/filing';
 import { TRACKING_WORDS } from '@/locales/requests/tracking';
 import { routeOfRequest } from '@/utils/routes';
-import { DentistFacts, PayoutFact, ProcedureFacts, StartFacts } from '../Facts';
+import { RepeatButton } from '../RepeatButton';
+import { PartFacts } from '../sending/PartFacts';
 import { AmountsCard } from './AmountsCard';
 import { useMainAction } from './MainAction';
 import { OtherActions } from './OtherActions';
@@ -49,17 +50,15 @@ export function RequestDetail({ request, query }: { request: ReimbursementReques
       <Section title={TRACKING_WORDS.timeline}>
         <RequestTimeline request={request} />
       </Section>
-      <Section title={FILING_WORDS.steps.documents.title}>
+      <Section title={FILING_WORDS.documents}>
         <ThumbnailGrid files={request.attachmentUrls.map((url) => ({ url }))} />
       </Section>
       <Section title={TRACKING_WORDS.details}>
         <Card>
-          <StartFacts facts={request} />
-          <DentistFacts facts={request} />
-          <ProcedureFacts facts={request} />
-          <PayoutFact facts={request} />
+          <PartFacts facts={request} payout={request} />
         </Card>
       </Section>
+      <RepeatButton request={request} />
       <OtherActions request={request} />
     </Page>
   );

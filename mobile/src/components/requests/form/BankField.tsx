@@ -1,17 +1,18 @@
 import { bankName, searchBanks } from '@dental/domain/input/banks';
 import { parseBankCode } from '@dental/domain/input/payout';
-import { useWatch } from 'react-hook-form';
+import { useFormContext, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { RowGroup } from '@/components/ui/Card';
 import { FormField } from '@/components/ui/FormField';
 import { ListRow } from '@/components/ui/ListRow';
 import { PAYOUT_WORDS } from '@/locales/requests/payout';
-import type { StepProps } from './stepProps';
+import type { Payout } from '@/stores/drafts/format';
 
 const MOST_SHOWN = 4;
 
 /** Takes a bank's code, listed or not. Anything else is a search by name. */
-export function BankField({ form: { control, setValue, setFocus } }: Pick<StepProps, 'form'>) {
+export function BankField({ onFocus }: { onFocus?: () => void }) {
+  const { control, setValue, setFocus } = useFormContext<Payout>();
   const typed = useWatch({ control, name: 'bank.code' });
   const code = parseBankCode(typed);
   const matches = !code && typed.trim() ? searchBanks(typed).slice(0, MOST_SHOWN) : [];
@@ -32,6 +33,7 @@ export function BankField({ form: { control, setValue, setFocus } }: Pick<StepPr
         hint={name ?? searchHint}
         autoCorrect={false}
         maxLength={60}
+        onFocus={onFocus}
         enterKeyHint="next"
         submitBehavior="submit"
         onSubmitEditing={() => choose(matches[0]?.code ?? typed)}

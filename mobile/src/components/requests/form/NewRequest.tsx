@@ -2,27 +2,29 @@ import { filingBar } from '@dental/domain/rules/filing';
 import { Redirect, router } from 'expo-router';
 import { PageFrame } from '@/components/app/PageFrame';
 import { useMembership } from '@/hooks/members';
-import { useOpeningValues, type Opening } from '@/hooks/requests/form/useOpeningValues';
+import { useOpening, type Origin } from '@/hooks/requests/form/useOpening';
 import { useRequests } from '@/hooks/requests/queries';
 import { useAreDraftsRead, useDraft } from '@/stores/drafts/store';
 import { routeOfRequest } from '@/utils/routes';
 import { FilingBarred } from '../FilingBarred';
 import { DraftScreen } from '../sending/DraftScreen';
+import { EarlierSend } from '../sending/EarlierSend';
 import { RequestForm } from './RequestForm';
 
-type NewRequestProps = Opening & { id: string };
+type NewRequestProps = Origin & { id: string };
 
-function Editor({ id, ...opening }: NewRequestProps) {
+function Editor({ id, ...origin }: NewRequestProps) {
   const { plan, contract } = useMembership();
   const bar = filingBar(plan, contract);
   const draft = useDraft(id);
-  const values = useOpeningValues(id, opening);
-  const isFiled = useRequests().data?.some((request) => request.id === id);
+  const opening = useOpening(id, origin);
+  const filed = useRequests().data?.find((request) => request.id === id);
+  if (filed && draft?.kind === 'request') return <EarlierSend draft={draft} request={filed} />;
   // The address of a draft that has been sent, as after a reload. Its id must not start another.
-  if (isFiled && !draft) return <Redirect href={routeOfRequest(id)} />;
+  if (filed) return <Redirect href={routeOfRequest(id)} />;
   // A draft written before the bar stays open, so that it can be read, sent later or discarded.
   if (bar && !draft) return <FilingBarred bar={bar} />;
-  return values ? <RequestForm id={id} openingValues={values} /> : <PageFrame />;
+  return opening ? <RequestForm id={id} opening={opening} /> : <PageFrame />;
 }
 
 export function NewRequest(props: NewRequestProps) {

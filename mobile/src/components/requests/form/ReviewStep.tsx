@@ -1,63 +1,55 @@
-import Pencil from 'lucide-react-native/icons/pencil';
-import type { ReactNode } from 'react';
+import { REQUEST_TYPE_NAMES } from '@dental/domain/text/requests';
 import { View } from 'react-native';
+import { FileRow, warningsOf } from '@/components/attachments/FileRow';
 import { ThumbnailGrid } from '@/components/attachments/ThumbnailGrid';
 import { RowGroup } from '@/components/ui/Card';
-import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
+import type { Filing } from '@/hooks/requests/form/useRequestForm';
 import { useValues } from '@/hooks/requests/form/useValues';
-import { FILING_WORDS } from '@/locales/requests/filing';
+import { partsOf } from '@/hooks/requests/form/values';
+import { LANGUAGE } from '@/locales/language';
+import { FILING_WORDS as words } from '@/locales/requests/filing';
 import { payoutFacts, serviceFacts } from '@/stores/drafts/facts';
-import type { DraftFile, Step } from '@/stores/drafts/format';
-import { AmountFact, DentistFacts, PayoutFact, ProcedureFacts, StartFacts } from '../Facts';
+import { useDescription } from '../useDescription';
 import { EstimateCard } from './EstimateCard';
-import type { StepProps } from './stepProps';
+import { useWantedDocuments } from './FileSections';
+import { PartRow } from './PartRow';
 
-type PartProps = { step: Step; onEdit: (step: Step) => void; children: ReactNode };
-
-function Part({ step, onEdit, children }: PartProps) {
-  return (
-    <View className="flex-row items-start pl-16 pr-4">
-      <View className="flex-1 gap-12 py-12">{children}</View>
-      <IconButton
-        icon={Pencil}
-        tone="brand"
-        className="mt-8"
-        label={FILING_WORDS.edit(FILING_WORDS.steps[step].title)}
-        onPress={() => onEdit(step)}
-      />
-    </View>
-  );
-}
-
-type ReviewStepProps = Pick<StepProps, 'form'> & Pick<PartProps, 'onEdit'> & { files: DraftFile[] };
-
-export function ReviewStep({ form, files, onEdit }: ReviewStepProps) {
-  const values = useValues(form.control);
-  const facts = serviceFacts(values);
+export function ReviewStep({ filing: { attachments, goTo, edit } }: { filing: Filing }) {
+  const { files } = attachments;
+  const values = useValues();
+  const wanted = useWantedDocuments();
+  const description = useDescription(serviceFacts(values), payoutFacts(values));
+  const warned = files.filter((file) => warningsOf(file).length > 0);
   return (
     <View className="gap-16">
-      <EstimateCard facts={facts} />
+      {warned.length > 0 && (
+        <RowGroup>
+          {warned.map((file) => (
+            <FileRow key={file.name} file={file} position={files.indexOf(file) + 1} />
+          ))}
+        </RowGroup>
+      )}
+      <EstimateCard files={files} />
       <RowGroup>
-        <Part step="start" onEdit={onEdit}>
-          <StartFacts facts={facts} />
-        </Part>
-        <Part step="dentist" onEdit={onEdit}>
-          <DentistFacts facts={facts} />
-        </Part>
-        <Part step="procedures" onEdit={onEdit}>
-          <ProcedureFacts facts={facts} />
-          <AmountFact facts={facts} />
-        </Part>
-        <Part step="documents" onEdit={onEdit}>
-          <Text variant="note" tone="muted" className="-mb-8">
-            {FILING_WORDS.steps.documents.title}
-          </Text>
-          <ThumbnailGrid files={files.map(({ name }) => ({ draftFile: name }))} />
-        </Part>
-        <Part step="payout" onEdit={onEdit}>
-          <PayoutFact facts={payoutFacts(values)} />
-        </Part>
+        <PartRow label={words.type} onEdit={() => goTo('receipt')}>
+          {REQUEST_TYPE_NAMES[LANGUAGE][values.type]}
+        </PartRow>
+        {partsOf(values.type).map((part) => (
+          <PartRow key={part} label={words.parts[part]} onEdit={() => edit(part)}>
+            {description[part]}
+          </PartRow>
+        ))}
+        <PartRow label={words.documents} onEdit={() => edit('documents')}>
+          <View className="gap-8 pt-4">
+            <ThumbnailGrid files={files.map(({ name }) => ({ draftFile: name }))} />
+            {wanted.length > 0 && files.length === 1 && (
+              <Text variant="note" tone="warning">
+                {words.attachToo} {wanted.join('; ')}.
+              </Text>
+            )}
+          </View>
+        </PartRow>
       </RowGroup>
     </View>
   );

@@ -3,17 +3,18 @@ import { MAX_SERVICE_AGE_DAYS } from '@dental/domain/rules/limits';
 import { LANGUAGE_TAGS } from '@dental/domain/text/language';
 import Calendar from 'lucide-react-native/icons/calendar';
 import { Suspense, use, useState } from 'react';
-import { useController, type Control } from 'react-hook-form';
-import { Keyboard } from 'react-native';
-import { FormField } from '@/components/ui/FormField';
+import { Keyboard, View } from 'react-native';
+import { ChoiceChips } from '@/components/ui/Choices';
 import { IconButton } from '@/components/ui/IconButton';
 import { DatePicker } from '@/device/pickers/datePicker';
-import type { RequestValues } from '@/hooks/requests/form/values';
+import type { Prefill } from '@/hooks/requests/form/usePrefill';
+import { useAnswer } from '@/hooks/requests/form/useValues';
 import { useToday } from '@/hooks/useToday';
 import { COMMON_WORDS } from '@/locales/common';
 import { LANGUAGE } from '@/locales/language';
 import { FILING_WORDS } from '@/locales/requests/filing';
 import { SchemeContext } from '@/theme/palette';
+import { AnswerField } from './AnswerField';
 import { dateMask } from './dateMask';
 
 // The picker works in the phone's own time zone. Its day is read there too, so no zone can shift it.
@@ -21,25 +22,23 @@ const localNoon = (day: PlainDate) => new Date(`${day}T12:00:00`);
 const localDay = (at: Date) =>
   new Date(Date.UTC(at.getFullYear(), at.getMonth(), at.getDate())).toISOString().slice(0, 10);
 
-type ServiceDateFieldProps = { control: Control<RequestValues>; onSubmit: () => void };
-
-export function ServiceDateField({ control, onSubmit }: ServiceDateFieldProps) {
+export function ServiceDateField({ prefill }: { prefill: Prefill }) {
   const today = useToday();
   const scheme = use(SchemeContext);
-  const { field } = useController({ control, name: 'serviceDate' });
+  const field = useAnswer('serviceDate');
   const [isOpen, setIsOpen] = useState(false);
   return (
-    <>
-      <FormField
-        control={control}
+    <View className="gap-4">
+      <AnswerField
+        prefill={prefill}
         name="serviceDate"
-        label={FILING_WORDS.serviceDate}
+        label={FILING_WORDS.parts.date}
         hint={FILING_WORDS.serviceDateHint}
         placeholder={FILING_WORDS.datePattern}
         inputMode="numeric"
         mask={dateMask}
         maxLength={20}
-        onSubmitEditing={onSubmit}
+        next="providerName"
         trailing={
           DatePicker && (
             <IconButton
@@ -55,6 +54,15 @@ export function ServiceDateField({ control, onSubmit }: ServiceDateFieldProps) {
           )
         }
       />
+      <ChoiceChips
+        label={FILING_WORDS.recentDays}
+        options={FILING_WORDS.daysAgo.map((label, days) => ({
+          label,
+          value: formatDate(addDays(today, -days)),
+        }))}
+        value={field.value}
+        onChange={field.onChange}
+      />
       {DatePicker && isOpen && (
         <Suspense>
           <DatePicker
@@ -63,7 +71,7 @@ export function ServiceDateField({ control, onSubmit }: ServiceDateFieldProps) {
             mode="date"
             theme={scheme}
             locale={LANGUAGE_TAGS[LANGUAGE]}
-            title={FILING_WORDS.serviceDate}
+            title={FILING_WORDS.parts.date}
             confirmText={FILING_WORDS.confirm}
             cancelText={COMMON_WORDS.cancel}
             date={localNoon(parseDate(field.value) ?? today)}
@@ -77,6 +85,6 @@ export function ServiceDateField({ control, onSubmit }: ServiceDateFieldProps) {
           />
         </Suspense>
       )}
-    </>
+    </View>
   );
 }

@@ -81,11 +81,11 @@ export function DraftRow({ draft }: { draft: Draft }) {
     <Row
       look={lookOfDraft(useDraftState(draft))}
       title={
-        draft.kind === 'documents'
+        draft.kind !== 'request'
           ? SENDING_WORDS.documentsFor(draft.providerName)
           : draft.answers.providerName.trim() || SENDING_WORDS.untitled
       }
-      procedureCodes={answers?.procedureCodes}
+      procedureCodes={answers?.lines.map((line) => line.procedureCode)}
       amount={centavos ? formatMoney(centavos) : undefined}
       details={[name, formatDate(dayOf(draft.updatedAt))]}
       alert={draft.refusal?.message}

@@ -4,6 +4,8 @@ import { Page } from '@/components/app/Page';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card, RowGroup } from '@/components/ui/Card';
+import { ValueRow } from '@/components/ui/ValueRow';
+import { answersIn } from '@/hooks/requests/form/draft';
 import { useWaitingHint } from '@/hooks/requests/useWaitingHint';
 import { SENDING_WORDS } from '@/locales/requests/sending';
 import { checkConnection } from '@/services/connectivity';
@@ -11,8 +13,8 @@ import { serviceFacts } from '@/stores/drafts/facts';
 import { sendNow, takeBack } from '@/services/outbox/queue';
 import type { Draft } from '@/stores/drafts/format';
 import { useDraftState } from '@/stores/transfers';
-import { AmountFact, DentistFacts, ProcedureFacts, StartFacts } from '../Facts';
 import { DraftNotices } from './DraftNotices';
+import { PartFacts } from './PartFacts';
 
 /** An item in the queue. It can be hurried, or taken back to be edited. */
 export function QueuedDraft({ draft }: { draft: Draft }) {
@@ -20,7 +22,6 @@ export function QueuedDraft({ draft }: { draft: Draft }) {
   const waitingHint = useWaitingHint(draft);
   const edit = useMutation({ mutationFn: () => takeBack(draft.id) });
   const hurry = useMutation({ mutationFn: () => checkConnection().then(sendNow) });
-  const facts = draft.kind === 'request' && serviceFacts(draft.answers);
 
   return (
     <Page
@@ -44,19 +45,19 @@ export function QueuedDraft({ draft }: { draft: Draft }) {
     >
       <DraftNotices draft={draft} />
       {edit.data === false && <Banner tone="warning" message={SENDING_WORDS.inDoubt} />}
-      {facts && (
+      {draft.kind === 'request' && (
         <Card>
-          <StartFacts facts={facts} />
-          <DentistFacts facts={facts} />
-          <ProcedureFacts facts={facts} />
-          <AmountFact facts={facts} />
+          <PartFacts facts={serviceFacts(answersIn(draft))} />
         </Card>
       )}
-      <RowGroup>
-        {draft.files.map((file, index) => (
-          <FileRow key={file.name} file={file} position={index + 1} />
-        ))}
-      </RowGroup>
+      {draft.kind !== 'request' && <ValueRow label={SENDING_WORDS.statement} value={draft.statement} />}
+      {draft.files.length > 0 && (
+        <RowGroup>
+          {draft.files.map((file, index) => (
+            <FileRow key={file.name} file={file} position={index + 1} />
+          ))}
+        </RowGroup>
+      )}
     </Page>
   );
 }

@@ -1,24 +1,29 @@
-import type { ReimbursementRequest } from '@dental/domain/wire/requests';
 import { goBack } from '@/components/app/PageFrame';
 import { Button } from '@/components/ui/Button';
 import { Outcome } from '@/components/ui/Outcome';
 import { ProgressBar } from '@/components/ui/ProgressBar';
+import { useSameReceipt } from '@/hooks/requests/form/useSameReceipt';
 import { useWaitingHint } from '@/hooks/requests/useWaitingHint';
 import { FILING_WORDS } from '@/locales/requests/filing';
 import { SENDING_WORDS } from '@/locales/requests/sending';
 import { useIsOffline } from '@/stores/connectivity';
 import type { Draft } from '@/stores/drafts/format';
 import { useHasUnsavedWork } from '@/stores/drafts/store';
-import { useDraftState, useUploadedPercent } from '@/stores/transfers';
+import { useDraftState, useUploadedPercent, type Arrival } from '@/stores/transfers';
 import { ProtocolRow } from '../ProtocolRow';
 import { dueLineOf } from '../statusLooks';
 
 type SendOutcomeProps = {
   kind: Draft['kind'];
   draft: Draft | undefined;
-  arrival: ReimbursementRequest | undefined;
+  arrival: Arrival | undefined;
   onFollow: () => void;
 };
+
+function SameReceiptButton({ arrival }: { arrival: Arrival }) {
+  const action = useSameReceipt(arrival);
+  return action && <Button label={SENDING_WORDS.sameReceipt} variant="ghost" {...action} />;
+}
 
 /** From the press of "send" to the protocol number. One card throughout, since iOS cannot swap modals at once. */
 export function SendOutcome({ kind, draft, arrival, onFollow }: SendOutcomeProps) {
@@ -30,9 +35,15 @@ export function SendOutcome({ kind, draft, arrival, onFollow }: SendOutcomeProps
 
   if (arrival) {
     return (
-      <Outcome state="done" title={SENDING_WORDS.sent[kind]} message={dueLineOf(arrival)} onClose={onFollow}>
-        <ProtocolRow protocol={arrival.protocol} />
+      <Outcome
+        state="done"
+        title={SENDING_WORDS.sent[kind]}
+        message={dueLineOf(arrival.request)}
+        onClose={onFollow}
+      >
+        <ProtocolRow protocol={arrival.request.protocol} />
         <Button label={SENDING_WORDS.follow} onPress={onFollow} />
+        <SameReceiptButton arrival={arrival} />
       </Outcome>
     );
   }

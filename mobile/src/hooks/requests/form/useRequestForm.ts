@@ -1,89 +1,119 @@
-import { dayOf } from '@dental/domain/input/dates';
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useState } from 'react';
-import { useForm, type Resolver } from 'react-hook-form';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { usePlanCoverage } from '@/hooks/coverage';
 import { useMembership } from '@/hooks/members';
+import { useToday } from '@/hooks/useToday';
 import { enqueue } from '@/services/outbox/queue';
-import { STEPS, type Step } from '@/stores/drafts/format';
+import { removeIfEmpty, saveDraft } from '@/stores/drafts/actions';
+import { isEmpty, type Step } from '@/stores/drafts/format';
 import { LAST_PAYOUT, savePayout } from '@/stores/drafts/payouts';
 import { getDraft } from '@/stores/drafts/store';
-import { usePlanCoverage } from '../queries';
-import { filesProblem } from '../useAttachments';
-import { refusedFields, stepToResume, storeForm } from './draft';
-import { requestSchema } from './schema';
-import { ALL_FIELDS, splitValues, STEP_FIELDS, type RequestValues } from './values';
+import { useAttachments } from '../useAttachments';
+import { draftOf, refusedFields, stepToResume } from './draft';
+import { requestSchema, resolverOf, type FilingContext } from './schema';
+import { useKnownPayouts } from './useKnownPayouts';
+import type { Opening } from './useOpening';
+import { ALL_FIELDS, PART_FIELDS, splitValues, type SpotName, type Part, type RequestValues } from './values';
 
-type Codes = { reimbursableCodes: string[] | null };
-
-// The form keeps what was typed. The outbox makes the stored forms, from the draft.
-const resolver: Resolver<RequestValues, Codes> = (values, context, options) => {
-  const filing = { today: dayOf(Date.now()), reimbursableCodes: context?.reimbursableCodes ?? null };
-  const check = zodResolver(requestSchema(values, filing), undefined, { raw: true });
-  return (check as unknown as Resolver<RequestValues, Codes>)(values, context, options);
-};
-
-/** The steps of a new request. Every change is written to its draft. */
-export function useRequestForm(id: string, defaultValues: RequestValues) {
-  const account = useMembership().member.id;
+export function useFilingContext(): FilingContext {
   const coverage = usePlanCoverage().data;
-  const reimbursableCodes =
-    coverage?.flatMap((item) => (item.reimbursable ? item.procedureCode : [])) ?? null;
-  const form = useForm<RequestValues, Codes>({ defaultValues, resolver, context: { reimbursableCodes } });
-  const [step, setStep] = useState(() => stepToResume(id));
-  const [wasReviewed, setWasReviewed] = useState(() => step === 'review' || Boolean(getDraft(id)?.refusal));
-  const [areFilesChecked, setAreFilesChecked] = useState(false);
+  return {
+    today: useToday(),
+    memberIds: useMembership().beneficiaries.map(({ id }) => id),
+    reimbursableCodes: coverage?.flatMap((item) => (item.reimbursable ? item.procedureCode : [])) ?? null,
+    wasReturned: useKnownPayouts().wasReturned,
+  };
+}
 
-  useEffect(() => {
-    return form.subscribe({
-      formState: { values: true },
-      callback({ values }) {
-        storeForm(account, id, values, step);
-        // An error leaves as it is mended, and none appears while a field is still being typed.
-        const faulty = ALL_FIELDS.filter((field) => form.getFieldState(field).invalid);
-        if (faulty.length) void form.trigger(faulty);
-      },
-    });
-  }, [form, account, id, step]);
+function fileFaults(id: string): SpotName[] {
+  const files = getDraft(id)?.files ?? [];
+  if (!files.length) return ['receipt'];
+  return files.filter((file) => file.refusal).map((file) => (file.isReceipt ? 'receipt' : 'documents'));
+}
+
+/** The steps of a new request. Once the member has put something in, every change is written to its draft. */
+export function useRequestForm(id: string, { values: defaultValues, copied }: Opening) {
+  const account = useMembership().member.id;
+  const context = useFilingContext();
+  const resolver = resolverOf((values: RequestValues) => requestSchema(values, context));
+  const form = useForm<RequestValues>({ defaultValues, resolver });
+  const [step, setStep] = useState(() => stepToResume(id));
+  /** What the last check failed at. */
+  const [faults, setFaults] = useState<SpotName[]>(() => refusedFields(id).map(({ field }) => field));
+  /** What the page should open and scroll to: those faults, or the part whose pencil was pressed. */
+  const [sought, setSought] = useState(faults);
+
+  const asDraft = (change?: { step?: Step; typedField?: string }) =>
+    draftOf(id, { values: form.getValues(), step, copied, ...change });
+
+  async function store(draft = asDraft()) {
+    if (draft.stage !== 'editing') return;
+    await Promise.all([saveDraft(draft), savePayout(account, id, splitValues(form.getValues()).payout)]);
+  }
+
+  function storeIfBegun(change: Parameters<typeof asDraft>[0]) {
+    const draft = asDraft(change);
+    if (getDraft(id) || !isEmpty(draft)) void store(draft);
+  }
+
+  const noteChange = useEffectEvent((typedField?: string) => {
+    storeIfBegun({ typedField });
+    // An error leaves as it is mended, and none appears while a field is still being typed.
+    const faulty = ALL_FIELDS.filter((field) => form.getFieldState(field).invalid);
+    if (faulty.length) void form.trigger(faulty);
+  });
 
   useEffect(() => {
     for (const { field, message } of refusedFields(id)) form.setError(field, { message });
+    const unsubscribe = form.subscribe({
+      formState: { values: true },
+      callback: ({ name, type }) => noteChange(type === 'change' ? name : undefined),
+    });
+    return () => {
+      unsubscribe();
+      removeIfEmpty(id);
+    };
   }, [form, id]);
 
   function goTo(next: Step) {
     setStep(next);
-    if (next === 'review') setWasReviewed(true);
-    storeForm(account, id, form.getValues(), next);
+    setSought([]);
+    storeIfBegun({ step: next });
   }
 
-  async function isSound(checked: Step) {
-    if (checked === 'documents') {
-      const isFine = !filesProblem(getDraft(id)?.files ?? []);
-      setAreFilesChecked(!isFine);
-      return isFine;
-    }
-    return checked === 'review' || form.trigger(STEP_FIELDS[checked], { shouldFocus: true });
+  function edit(part: Part | 'documents') {
+    if (step !== 'details') goTo('details');
+    setSought(part === 'documents' ? [part] : [...PART_FIELDS[part]]);
   }
 
-  async function next() {
-    if (await isSound(step)) goTo(wasReviewed ? 'review' : (STEPS[STEPS.indexOf(step) + 1] ?? step));
+  const attachments = useAttachments(id, {
+    beforePick: () => store(),
+    onAttached: () => step === 'receipt' && goTo('details'),
+  });
+
+  /** Shows what is wrong, if anything is. */
+  async function isSound() {
+    await form.trigger();
+    const found = [...fileFaults(id), ...ALL_FIELDS.filter((field) => form.getFieldState(field).invalid)];
+    if (found.length && step !== 'details') goTo('details');
+    setFaults(found);
+    setSought(found);
+    return !found.length;
   }
 
-  /** False on the first step, which has nothing behind it. */
-  function back() {
-    const previous = STEPS[STEPS.indexOf(step) - 1];
-    if (previous) goTo(previous);
-    return Boolean(previous);
+  async function review() {
+    if (await isSound()) goTo('review');
   }
 
-  /** Checks all again, since a draft may be days old. The first faulty step opens; otherwise the request is queued. */
+  /** Checks all again, since a draft may be days old. */
   async function submit() {
-    for (const checked of STEPS) {
-      if (!(await isSound(checked))) return goTo(checked);
-    }
-    storeForm(account, id, form.getValues(), 'review');
+    if (!(await isSound())) return;
+    void store();
     void savePayout(account, LAST_PAYOUT, splitValues(form.getValues()).payout);
     await enqueue(id);
   }
 
-  return { form, step, wasReviewed, areFilesChecked, goTo, next, back, submit };
+  return { id, copied, form, attachments, step, faults, sought, goTo, edit, review, submit };
 }
+
+export type Filing = ReturnType<typeof useRequestForm>;

@@ -1,27 +1,39 @@
+import { formatDate } from '@dental/domain/input/dates';
 import { formatTaxId } from '@dental/domain/input/display';
 import { formatAmount, toCentavos } from '@dental/domain/input/money';
 import type { RequestType } from '@dental/domain/rules/requestStatus';
-import type { ReimbursementRequest } from '@dental/domain/wire/requests';
+import type { ReceiptReading } from '@dental/domain/wire/receipts';
 import type { FieldPath } from 'react-hook-form';
 import type { PayoutFacts } from '@/stores/drafts/facts';
-import { STEPS, type Answers, type Payout, type Step } from '@/stores/drafts/format';
+import type { Answers, Payout } from '@/stores/drafts/format';
 
 export type RequestValues = Answers & Payout;
-type RequestField = FieldPath<RequestValues>;
+export type RequestField = FieldPath<RequestValues>;
 
-export const STEP_FIELDS: Record<Step, RequestField[]> = {
-  start: ['priorRequestId', 'type', 'memberId', 'serviceDate'],
-  dentist: ['providerName', 'providerCro', 'providerTaxId'],
-  procedures: ['procedureCodes', 'amountBRL', 'teeth'],
-  documents: [],
-  payout: ['pixKeyType', 'pixKey', 'bank.code', 'bank.branch', 'bank.account'],
-  review: [],
+/** A place on the page of details: a field, or one of the two lists of files. */
+export type SpotName = RequestField | 'receipt' | 'documents';
+
+export const DENTIST_FIELDS = ['providerName', 'providerCro', 'providerTaxId'] as const;
+
+/** The fields that a receipt or an earlier request can supply. */
+export const SUPPLIED_FIELDS = ['memberId', 'serviceDate', ...DENTIST_FIELDS, 'lines', 'amountBRL'] as const;
+export type SuppliedField = (typeof SUPPLIED_FIELDS)[number];
+
+export const PARTS = ['beneficiary', 'date', 'dentist', 'procedures', 'amount', 'payout'] as const;
+export type Part = (typeof PARTS)[number];
+
+export const PART_FIELDS: Record<Part, RequestField[]> = {
+  beneficiary: ['memberId'],
+  date: ['serviceDate'],
+  dentist: [...DENTIST_FIELDS],
+  procedures: ['lines'],
+  amount: ['amountBRL'],
+  payout: ['method', 'pixKey', 'pixKeyType', 'bank.code', 'bank.branch', 'bank.account', 'bank.accountType'],
 };
 
-export const ALL_FIELDS = STEPS.flatMap((step) => STEP_FIELDS[step]);
+export const ALL_FIELDS: RequestField[] = ['priorRequestId', ...PARTS.flatMap((part) => PART_FIELDS[part])];
 
-export const stepOf = (field: RequestField | undefined) =>
-  STEPS.find((step) => field && STEP_FIELDS[step].includes(field));
+export const partsOf = (type: RequestType) => PARTS.filter((part) => type === 'refund' || part !== 'date');
 
 export const blankAnswers = (type: RequestType, memberId: string): Answers => ({
   type,
@@ -31,31 +43,30 @@ export const blankAnswers = (type: RequestType, memberId: string): Answers => ({
   providerName: '',
   providerCro: '',
   providerTaxId: '',
-  procedureCodes: [],
-  teeth: '',
+  lines: [],
   amountBRL: '',
 });
 
-export const dentistOf = ({ providerName, providerCro, providerTaxId }: ReimbursementRequest) => ({
-  providerName,
-  providerCro,
-  providerTaxId: formatTaxId(providerTaxId ?? ''),
-});
+/** Some fields of a request or a reading, as the form holds them. Those that it lacks are left out. */
+export function answersOf(
+  source: Pick<ReceiptReading, SuppliedField>,
+  fields: readonly SuppliedField[] = SUPPLIED_FIELDS,
+): Partial<Answers> {
+  const all = {
+    ...source,
+    serviceDate: source.serviceDate && formatDate(source.serviceDate),
+    providerTaxId: source.providerTaxId && formatTaxId(source.providerTaxId),
+    lines: source.lines.map(({ procedureCode, tooth }) => ({ procedureCode, tooth })),
+    amountBRL: source.amountBRL ? formatAmount(toCentavos(source.amountBRL)) : null,
+  };
+  return Object.fromEntries(fields.flatMap((field) => (all[field]?.length ? [[field, all[field]]] : [])));
+}
 
 export const payoutOf = (facts?: PayoutFacts): Payout => ({
-  method: facts?.bank ? 'bank' : 'pix',
+  method: facts ? (facts.bank ? 'bank' : 'pix') : null,
   pixKeyType: facts?.pixKeyType ?? null,
   pixKey: facts?.pixKey ?? '',
   bank: facts?.bank ?? { code: '', branch: '', account: '' },
-});
-
-export const answersFromPrior = (prior: ReimbursementRequest): Answers => ({
-  ...blankAnswers('refund', prior.memberId),
-  ...dentistOf(prior),
-  priorRequestId: prior.id,
-  procedureCodes: prior.procedureCodes,
-  teeth: prior.teeth.join(', '),
-  amountBRL: formatAmount(toCentavos(prior.amountBRL)),
 });
 
 export function splitValues({ method, pixKeyType, pixKey, bank, ...answers }: RequestValues) {
