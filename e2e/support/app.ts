@@ -36,11 +36,10 @@ export async function waitUntilStored(page: Page, familySize: number) {
 }
 
 /** What a scanner would read from a picture of this. */
-export async function scanQr(target: Page | Locator) {
-  const { data, info } = await sharp(await target.screenshot())
-    .ensureAlpha()
-    .raw()
-    .toBuffer({ resolveWithObject: true });
+export const scanQr = async (target: Page | Locator) => qrIn(await target.screenshot());
+
+export async function qrIn(picture: Uint8Array) {
+  const { data, info } = await sharp(picture).ensureAlpha().raw().toBuffer({ resolveWithObject: true });
   return jsQR(new Uint8ClampedArray(data), info.width, info.height, { inversionAttempts: 'dontInvert' })
     ?.data;
 }

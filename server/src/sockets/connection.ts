@@ -6,7 +6,7 @@ import type { Context } from '../services/context';
 import type { Api } from '../routes/http/api';
 import { identify } from '../auth/identity';
 import { hearPlanAnnouncements } from '../services/changes/audience';
-import { APPS_ROOM, memberRoom, STAFF_ROOM, tokenRoom, userRoom } from '../platform/hub';
+import { memberRoom, STAFF_ROOM, tokenRoom, userRoom } from '../platform/hub';
 
 const MINUTE_MS = 60_000;
 
@@ -56,7 +56,6 @@ export function acceptSockets(api: Api, context: Context) {
       if (!caller || !homeRoom) return next(new Error('unauthorized'));
       socket.data = { caller, language: languageOf(typeof language === 'string' ? language : null) };
       await socket.join([homeRoom, userRoom(caller.id), tokenRoom(hashOfToken(token))]);
-      if (caller.kind === 'account') await socket.join(APPS_ROOM);
       next();
     } catch (err) {
       context.log.error({ err }, 'socket failed');

@@ -22,7 +22,6 @@ type Io = Server<ClientEvents, ServerEvents, Record<string, (message: unknown) =
 /** A member's room: their chat, and all else that is theirs alone. */
 export const memberRoom = channelOf;
 export const STAFF_ROOM = 'staff';
-export const APPS_ROOM = 'apps';
 /** These two exist so that a revocation finds its sockets. */
 export const userRoom = (userId: string) => `user:${userId}`;
 export const tokenRoom = (tokenHash: string) => `token:${tokenHash}`;
