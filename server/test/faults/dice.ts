@@ -8,5 +8,6 @@ export function diceOf(...names) {
   return {
     chance: (odds) => fraction() < odds,
     between: (least, most) => least + Math.floor(fraction() * (most - least + 1)),
+    pick: (choices) => choices[Math.floor(fraction() * choices.length)],
   };
 }

@@ -9,7 +9,7 @@ import { seedDemo } from '../../src/demo/seed';
 import { askPostgres } from '../access/install';
 import { clientOf, daysAgo } from '../members/demoServer';
 import { diceOf } from './dice';
-import { newLedger, persistent, playBeneficiary, PRIVATE } from './people';
+import { newLedger, persistent, playBeneficiary, PRIVATE, WORDS } from './people';
 import { checkFiles, checkLog, checkTables } from './promises';
 import { startProxy } from './proxy';
 import { isPostgres, lastingStorage, serverProcess } from './serverProcess';
@@ -74,7 +74,11 @@ test(
     const { name, settings } = await lastingStorage();
     await inProcess(settings, seed);
     const database = isPostgres ? await startProxy(settings.DATABASE_URL) : undefined;
-    const server = await serverProcess({ ...settings, ...(database && { DATABASE_URL: database.url }) });
+    const server = await serverProcess({
+      ...settings,
+      AGENT_LIMIT_BRL: '3500',
+      ...(database && { DATABASE_URL: database.url }),
+    });
     const network = await startProxy(server.url);
     await server.start();
 
@@ -123,6 +127,7 @@ test(
       providerTaxId,
       bank.account,
       ...procedureCodes,
+      WORDS,
       'marina',
       ...Object.values(tokens),
     ]);
@@ -134,6 +139,8 @@ test(
       calls,
       resends,
       overCap,
+      reanalyses: rows.filter(({ reanalysisOf }) => reanalysisOf).length,
+      putRight: rows.flatMap(({ history }) => history.filter(({ kind }) => kind)).length,
       batches: new Set(ledger.batches.map(({ number }) => number)).size,
       droppedReplies: network.cuts.reply,
       ...(database && { databaseCuts: database.cuts.request + database.cuts.reply }),

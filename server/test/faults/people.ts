@@ -19,6 +19,9 @@ export const PRIVATE = {
   procedureCodes: ['81000030'],
 };
 
+/** Every statement, reason and justification. */
+export const WORDS = 'Palavras sigilosas';
+
 export const newLedger = () => ({
   calls: 0,
   resends: 0,
@@ -26,6 +29,7 @@ export const newLedger = () => ({
   files: new Map(),
   requests: [],
   batches: [],
+  leftOut: [],
 });
 
 /** As the app's queue does: the same call again after a network error or a 5xx. */
@@ -56,34 +60,52 @@ export const persistent = (client, ledger) => ({
 
 const times = (count, act) => Promise.all(Array.from({ length: count }, (_, index) => act(index)));
 
-/** One beneficiary's requests, filed by their holder. Together they ask for about twice the plan's cap. */
+/**
+ * One beneficiary's requests, filed by their holder. Together they ask for about twice the plan's cap. The last of
+ * `agents` is an administrator.
+ */
 export async function playBeneficiary({ memberId, holder, agents, ledger, diceFor }) {
   const read = ({ id }) => holder.call(`GET /requests/${id}`);
   const uploads = (dice) => times(dice.between(1, 2), () => holder.upload(dice));
 
-  /** Two agents at once, from the same page. */
-  const decide = ({ id, version }, decision, ...allowed) =>
+  /** Two of the staff at once, from the same page. */
+  const act = (staff, action, { id, version }, body, ...allowed) =>
     Promise.all(
-      agents.map(async (agent) => {
-        const route = `POST /staff/requests/${id}/status`;
-        const answer = await agent.call(route, { version, ...decision }, 'stale_version', ...allowed);
+      staff.map(async (agent) => {
+        const route = `POST /staff/requests/${id}/${action}`;
+        const answer = await agent.call(
+          route,
+          { id: randomUUID(), version, ...body },
+          'stale_version',
+          ...allowed,
+        );
         if (answer.code === 'over_cap') ledger.overCap++;
       }),
     );
+  const decide = (request, decision, ...allowed) =>
+    act(agents, 'status', request, decision, 'for_administrators', ...allowed);
+  const send = async (dice, route, body, ...allowed) =>
+    (await times(dice.between(1, 2), () => holder.call(route, body, ...allowed)))[0];
 
-  async function file(dice, changes, ...allowed) {
-    const request = {
-      ...PRIVATE,
-      id: randomUUID(),
-      memberId,
-      providerCro: 'SP 12345',
-      serviceDate: daysAgo(1),
-      amountBRL: dice.between(2500_00, 4500_00) / 100,
-      attachmentUrls: await uploads(dice),
-      ...changes,
-    };
-    const [first] = await times(dice.between(1, 2), () => holder.call('POST /requests', request, ...allowed));
-    return first;
+  const file = async (dice, changes, ...allowed) =>
+    send(
+      dice,
+      'POST /requests',
+      {
+        ...PRIVATE,
+        id: randomUUID(),
+        memberId,
+        serviceDate: daysAgo(1),
+        amountBRL: dice.between(2500_00, 4500_00) / 100,
+        attachmentUrls: await uploads(dice),
+        ...changes,
+      },
+      ...allowed,
+    );
+
+  function changePayout(dice, { id }, ...allowed) {
+    const bank = { ...PRIVATE.bank, branch: String(dice.between(1, 99_999)) };
+    return send(dice, `POST /requests/${id}/payout`, { bank }, ...allowed);
   }
 
   async function review(dice, filed) {
@@ -93,46 +115,94 @@ export async function playBeneficiary({ memberId, holder, agents, ledger, diceFo
     const request = await read(filed);
     if (request.status === 'cancelled' || dice.chance(0.6)) return request;
     await decide(request, { status: 'pending_docs', pendingDocuments: ['Laudo'] });
-    const round = { id: randomUUID(), attachmentUrls: await uploads(dice) };
-    await times(dice.between(1, 2), () => holder.call(`POST /requests/${filed.id}/documents`, round));
+    const answer = dice.chance(0.7) ? { attachmentUrls: await uploads(dice) } : { statement: WORDS };
+    await send(dice, `POST /requests/${filed.id}/documents`, { id: randomUUID(), ...answer });
     return read(filed);
   }
 
+  const award = (dice, { amountBRL }) => ({
+    approvedBRL: dice.chance(0.6) ? amountBRL : Math.ceil(amountBRL / 2),
+    reason: WORDS,
+    justification: WORDS,
+  });
+
   async function judge(dice, request) {
     if (request.status !== 'in_review') return;
+    // `invalid` is a refund whose prior request was paid first.
     if (dice.chance(0.9))
-      await decide(request, { status: 'approved', approvedBRL: request.amountBRL }, 'over_cap');
+      await decide(request, { status: 'approved', ...award(dice, request) }, 'over_cap', 'invalid');
     const judged = await read(request);
     if (judged.status === 'in_review') await decide(judged, { status: 'denied', reason: 'Acima do teto' });
-    else if (judged.type === 'prior') await payOrLink(dice, judged);
-    else if (dice.chance(0.2)) await decide(judged, { status: 'paid' }, 'in_batch', 'illegal_move');
+    else if (judged.type === 'prior') return payOrLink(dice, judged);
+    else await putRight(dice, judged);
+    if (judged.reanalysisOf || judged.approvedBRL === judged.amountBRL || dice.chance(0.5)) return;
+    const asked = { id: randomUUID(), statement: WORDS };
+    const reanalysis = await send(
+      dice,
+      `POST /requests/${judged.id}/reanalysis`,
+      asked,
+      'nothing_to_contest',
+    );
+    if (reanalysis.id) await judge(dice, await review(dice, reanalysis));
   }
 
-  /** An agent pays a prior request just as the member makes a refund of it. */
+  /** A correction, new payout data and a payment by hand race each other, and the other family's batches. */
+  const putRight = (dice, request) =>
+    Promise.all([
+      dice.chance(0.4) &&
+        act(
+          agents.slice(-1),
+          'correction',
+          request,
+          award(dice, request),
+          'over_cap',
+          'not_correctable',
+          'over_difference',
+        ),
+      dice.chance(0.3) && changePayout(dice, request, 'payout_closed'),
+      dice.chance(0.2) && decide(request, { status: 'paid' }, 'in_batch', 'illegal_move'),
+    ]);
+
+  /** An agent pays a prior request just as the member files its refund, naming it or not. */
   async function payOrLink(dice, prior) {
+    const link = { providerCro: prior.providerCro, ...(dice.chance(0.5) && { priorRequestId: prior.id }) };
     const [refund] = await Promise.all([
-      file(dice, { type: 'refund', priorRequestId: prior.id }, 'invalid'),
+      file(dice, { type: 'refund', ...link }, 'invalid'),
       pause(dice.between(0, 200)).then(() => decide(prior, { status: 'paid' }, 'prior_linked', 'over_cap')),
     ]);
     if (refund.id) await judge(dice, await review(dice, refund));
   }
 
+  /** As a batch is paid, one of its rows is left out and another comes back from the bank. */
+  async function payBatch(dice, agent, number) {
+    const { payments } = await agent.call(`GET /staff/batches/${number}`);
+    const own = new Set((await holder.call(`GET /members/${memberId}/requests`)).items.map(({ id }) => id));
+    const [bounced, left] = payments.filter(({ requestId }) => own.has(requestId));
+    async function leaveOut() {
+      const route = `POST /staff/batches/${number}/payments/${left.id}/left-out`;
+      if (!(await agent.call(route, {}, 'payment_settled')).code) ledger.leftOut.push(left.id);
+    }
+    const markPaid = () => agent.call(`POST /staff/batches/${number}/paid`);
+    await Promise.all([left && leaveOut(), pause(dice.between(0, 400)).then(markPaid)]);
+    if (!bounced) return;
+    const request = await read({ id: bounced.requestId });
+    await act(agents, 'returned', request, { reason: WORDS }, 'no_payment');
+    if ((await read(request)).paymentState === 'returned') await changePayout(dice, request);
+  }
+
   const stories = await times(REQUESTS_PER_BENEFICIARY, async (index) => {
     const dice = diceFor(index);
-    return {
-      dice,
-      request: await review(dice, await file(dice, { type: dice.chance(0.25) ? 'prior' : 'refund' })),
-    };
+    const claim = { type: dice.chance(0.25) ? 'prior' : 'refund', providerCro: `SP ${index + 1}` };
+    return { dice, request: await review(dice, await file(dice, claim)) };
   });
   // All at once, so that they compete for the cap.
   await Promise.all(stories.map(({ dice, request }) => judge(dice, request)));
 
-  await Promise.all(
-    agents.map(async (agent) => {
-      const batch = await agent.call('POST /staff/batches', undefined, 'nothing_to_batch');
-      if (batch.number) ledger.batches.push(batch);
-      for (const { number, paidAt } of (await agent.call('GET /staff/batches')).items)
-        if (!paidAt) ledger.batches.push(await agent.call(`POST /staff/batches/${number}/paid`));
-    }),
-  );
+  for (const batch of await Promise.all(
+    agents.map((agent) => agent.call('POST /staff/batches', undefined, 'nothing_to_batch')),
+  ))
+    if (batch.number) ledger.batches.push(batch);
+  const dice = diceFor('batches');
+  for (const { number, paidAt } of (await agents[0].call('GET /staff/batches')).items)
+    if (!paidAt) await payBatch(dice, agents[0], number);
 }

@@ -1,10 +1,12 @@
-import { canMove } from '@dental/domain/rules/requestStatus';
-import { like } from 'drizzle-orm';
+import { sumOf } from '@dental/domain/input/money';
+import { canMove, isLivePayment } from '@dental/domain/rules/requestStatus';
+import { inArray } from 'drizzle-orm';
 import sharp from 'sharp';
 import { expect } from 'vitest';
 import { audit } from '../../src/db/schema/audit';
 import { notifications } from '../../src/db/schema/notifications';
-import { attachments, batches, requests } from '../../src/db/schema/requests';
+import { batches, payments } from '../../src/db/schema/payments';
+import { attachments, requests } from '../../src/db/schema/requests';
 import { PLANS } from '../../src/demo/plans';
 
 // What must hold after the fault run. Each check is soft, so that one run shows all that broke.
@@ -27,8 +29,10 @@ export async function checkFiles({ files }) {
 function checkAcknowledged(ledger, rows) {
   const acknowledgedIds = new Set(ledger.requests.map(({ id }) => id));
   check(new Set(rows.map(({ id }) => id)), 'the requests are those acknowledged').toEqual(acknowledgedIds);
-  const firstFiles = new Set(rows.map(({ attachmentUrls }) => attachmentUrls[0]));
-  check(firstFiles.size, 'no request is doubled').toBe(rows.length);
+  const firstFiles = rows.flatMap(({ attachmentUrls, reanalysisOf }) =>
+    reanalysisOf ? [] : attachmentUrls[0],
+  );
+  check(new Set(firstFiles).size, 'no request is doubled').toBe(firstFiles.length);
   const rowOf = new Map(rows.map((row) => [row.id, row]));
   for (const { id, protocol, history, attachmentUrls } of ledger.requests) {
     const row = rowOf.get(id);
@@ -40,11 +44,15 @@ function checkAcknowledged(ledger, rows) {
 
 function checkRequest({ id, history, ...row }, tables, ledger) {
   const path = ['draft', ...statusesOf(history)];
-  const isLegal = history.every(({ status, actor }, step) => canMove(path[step], status, actor));
+  const isLegal = history.every(({ status, actor, kind }, step) =>
+    kind
+      ? status === (kind === 'payment_returned' ? 'approved' : path[step])
+      : canMove(path[step], status, actor),
+  );
   check(isLegal, `${path} is a legal path`).toBe(true);
   check([row.status, row.version]).toEqual([path.at(-1), history.length]);
-  const rounds = history.flatMap(({ roundId }) => roundId ?? []);
-  check(new Set(rounds).size, 'a round of documents counts once').toBe(rounds.length);
+  const rounds = history.flatMap(({ roundId, actionHash }) => roundId ?? actionHash ?? []);
+  check(new Set(rounds).size, 'a round of documents, or a staff action, counts once').toBe(rounds.length);
 
   const news = tables.notifications.filter(({ refId }) => refId === id);
   for (const reader of [row.memberId, row.filedBy]) {
@@ -52,11 +60,22 @@ function checkRequest({ id, history, ...row }, tables, ledger) {
     check(statusesOf(told), 'each change has its one notification').toEqual(statusesOf(history));
   }
 
-  const decisions = history.filter(
-    ({ actor, status }) => actor === 'agent' && !(status === 'paid' && row.batchNumber),
-  );
+  const tries = tables.payments.filter(({ requestId }) => requestId === id);
+  const byHand = tries.filter(({ batchNumber }) => !batchNumber);
+  const decisions = history.filter(({ actor, status }) => actor === 'agent' && status !== 'paid');
   const recorded = tables.audit.filter(({ target }) => target === row.protocol);
-  check(recorded.length, 'each decision is audited once').toBe(decisions.length);
+  check(recorded.length, 'each decision is audited once').toBe(decisions.length + byHand.length);
+
+  const live = { state: row.paymentState, centavos: row.approvedCentavos, bank: row.bank };
+  check(
+    tries.filter(({ state }) => isLivePayment(state)),
+    'it is paid once, as approved, where its filer said',
+  ).toMatchObject(isLivePayment(row.paymentState) ? [live] : []);
+  check(row.status === 'paid', 'it reads paid only while it is').toBe(row.paymentState === 'paid');
+  check(
+    tries.filter(({ state }) => state === 'returned'),
+    'each return is in its history',
+  ).toHaveLength(history.filter(({ kind }) => kind === 'payment_returned').length);
 
   const held = tables.attachments.filter(({ requestId }) => requestId === id).map(({ url }) => url);
   check(held.sort(), 'its files are safe from the sweep').toEqual(row.attachmentUrls.toSorted());
@@ -71,21 +90,33 @@ function checkMoney(rows) {
     const spent = total(spending.filter(({ memberId }) => memberId === id));
     check(spent, 'the cap holds').toBeLessThanOrEqual(CAP_CENTAVOS);
   }
-  const claims = spending.map(({ id, priorRequestId }) => priorRequestId ?? id);
-  check(new Set(claims).size, 'a prior request and its refund are not both paid').toBe(claims.length);
+  // Each story has a dentist of its own.
+  const storiesOf = (type) =>
+    spending.filter((row) => row.type === type).map((row) => row.memberId + row.providerCro);
+  check(
+    storiesOf('prior').filter((story) => storiesOf('refund').includes(story)),
+    'a prior request and its refund are not both paid',
+  ).toEqual([]);
+  for (const { id, amountCentavos } of rows) {
+    const given = total(rows.filter((row) => row.id === id || row.reanalysisOf === id));
+    check(given, 'with its reanalyses, a request gets no more than it asked').toBeLessThanOrEqual(
+      amountCentavos,
+    );
+  }
 }
 
-/** A refund that moved to a second batch would be missing from the sums that its first was given. */
 function checkBatches(ledger, tables) {
-  const rowsIn = (number) => tables.requests.filter(({ batchNumber }) => batchNumber === number);
+  const rowsIn = (number) => tables.payments.filter(({ batchNumber }) => batchNumber === number);
   for (const { number, count, totalBRL } of ledger.batches) {
-    const found = [rowsIn(number).length, total(rowsIn(number)) / 100];
-    check(found, 'a batch keeps its refunds').toEqual([count, totalBRL]);
+    const found = [rowsIn(number).length, sumOf(rowsIn(number).map(({ centavos }) => centavos)) / 100];
+    check(found, 'a batch keeps its rows').toEqual([count, totalBRL]);
   }
+  const leftOut = tables.payments.filter(({ state }) => state === 'left_out').map(({ id }) => id);
+  check(new Set(leftOut), 'the rows left out are those acknowledged').toEqual(new Set(ledger.leftOut));
   tables.batches.forEach(({ number, paidAt }, index) => {
     check(number, 'batch numbers have no gap').toBe(index + 1);
-    const statuses = new Set(statusesOf(rowsIn(number)));
-    check(statuses, 'a batch is paid whole').toEqual(new Set([paidAt ? 'paid' : 'approved']));
+    const states = rowsIn(number).map(({ state }) => state);
+    check(states, 'what stands of a batch is paid whole').not.toContain(paidAt ? 'batched' : 'paid');
   });
 }
 
@@ -95,7 +126,11 @@ export async function checkTables(db, ledger, prefix) {
     requests: await db.select().from(requests),
     attachments: await db.select().from(attachments),
     notifications: await db.select().from(notifications).orderBy(notifications.id),
-    audit: await db.select().from(audit).where(like(audit.action, 'request.status')),
+    audit: await db
+      .select()
+      .from(audit)
+      .where(inArray(audit.action, ['request.status', 'request.correct', 'payment.return'])),
+    payments: await db.select().from(payments),
     batches: await db.select().from(batches).orderBy(batches.number),
   };
   const rows = tables.requests.filter(({ memberId }) => memberId.startsWith(prefix));

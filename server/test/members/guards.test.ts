@@ -24,6 +24,8 @@ const HOLDERS_RECORDS = {
 const BODIES = {
   'PATCH /members/{id}': { notifyEnabled: false },
   'POST /requests/{id}/documents': { id: randomUUID(), attachmentUrls: request.attachmentUrls },
+  'POST /requests/{id}/payout': { pixKey: 'outra@example.test' },
+  'POST /requests/{id}/reanalysis': { id: randomUUID(), statement: 'Discordo.' },
 };
 
 const visit = async (client, { name, path }) =>
