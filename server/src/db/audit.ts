@@ -26,7 +26,7 @@ export async function recordLook(
   db: Db,
   staff: Author,
   at: Date,
-  look: Pick<AuditedAction, 'action' | 'target'>,
+  look: Omit<AuditedAction, 'details'>,
 ) {
   const recent = db
     .select()

@@ -1,5 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { daysAgo } from '../members/demoServer';
+import { pdfOf } from '../platform/files';
+import { invoicePdf } from '../receipts/papers';
 import {
   care,
   CLEANING,
@@ -114,6 +116,27 @@ describe('the same care counts once', () => {
     for (const teeth of [[11], [12]])
       expect((await holder.file({ ...instalment, teeth })).body.estimatedBRL).toBe(400);
   });
+});
+
+test('one receipt of R$ 390 for two people is linked, not suspect, and pays R$ 390 at most', async () => {
+  const attachmentUrls = [(await holder.upload(await invoicePdf())).body.url];
+  const claim = { ...care(ROOT_CANAL, 16), ...newDentist(), amountBRL: 230, attachmentUrls };
+  const first = await approved(claim);
+  const second = await inReview({ ...claim, memberId: 'rafael' });
+  expect(await outcomeOf(approve(second))).toBe('over_receipt');
+  const { flags, sameReceipt, estimate } = await reviewOf(second);
+  expect(flags.filter(({ requestId }) => requestId === first.id)).toEqual([]);
+  expect([sameReceipt, estimate.figure]).toMatchObject([[{ id: first.id }], { centavos: 160_00, limitedBy: 'receipt' }]);
+  expect(await outcomeOf(approve(second, 160))).toBe('saved');
+});
+
+test("a dependent who files the holder's receipt again is flagged", async () => {
+  const bytes = pdfOf();
+  const file = async (filer) =>
+    (await filer.file({ memberId: 'rafael', attachmentUrls: [(await filer.upload(bytes)).body.url] })).body;
+  const { id } = await file(holder);
+  const { flags } = await reviewOf(await file(dependent));
+  expect(flags.filter(({ kind }) => kind === 'same_file')).toMatchObject([{ other: { id, amountBRL: 19.99 } }]);
 });
 
 describe('care that the plan does not owe is estimated at nothing, with its cause, and can still be sent', () => {

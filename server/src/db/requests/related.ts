@@ -1,6 +1,6 @@
 import { isSamePayout } from '@dental/domain/rules/payout';
 import { DROPPED_STATUSES } from '@dental/domain/rules/requestStatus';
-import { and, desc, eq, lt, ne, not, notInArray, or, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gt, lt, ne, not, notInArray, or, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { Db } from '../database';
 import { shownName } from '../members';
@@ -74,10 +74,25 @@ export const withSameInvoice = (db: Db, request: RequestRow) =>
     ),
   );
 
-export function withSameReceipt(db: Db, request: RequestRow) {
-  const holdsIt = or(holdsSameFile(db, request.attachmentUrls), holdsSameInvoice(db, request.attachmentUrls));
-  return listBriefs(db, and(holdsIt, isNotWithdrawn, isForRelativeOf(request)));
-}
+const holdsSamePaper = (db: Db, urls: string[]) => or(holdsSameFile(db, urls), holdsSameInvoice(db, urls));
+
+export const withSameReceipt = (db: Db, request: RequestRow) =>
+  listBriefs(db, and(holdsSamePaper(db, request.attachmentUrls), isNotWithdrawn, isForRelativeOf(request)));
+
+/** The filer's other refunds, for whomever, that were approved on one of these receipts. */
+export const listApprovalsOn = (db: Db, { id, filedBy }: RequestRow, urls: string[]) =>
+  db
+    .select({ memberId: requests.memberId, centavos: requests.approvedCentavos, urls: requests.attachmentUrls })
+    .from(requests)
+    .where(
+      and(
+        holdsSamePaper(db, urls),
+        eq(requests.filedBy, filedBy),
+        ne(requests.id, id),
+        eq(requests.type, 'refund'),
+        gt(requests.approvedCentavos, 0),
+      ),
+    );
 
 export async function withSameService(db: Db, request: RequestRow) {
   if (!request.serviceDate) return [];

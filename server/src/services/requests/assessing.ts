@@ -8,6 +8,7 @@ import type { StoredLine } from '../../db/schema/requests';
 import { listUsageBeside } from '../../db/usage';
 import { EVERYONE } from '../../db/visibility';
 import { found } from '../../platform/refusal';
+import { receiptLeft } from './sharedReceipt';
 
 /**
  * A request's estimate as of today: by the terms that it was filed under, against all else that the beneficiary has
@@ -21,6 +22,7 @@ export async function assess(db: Db, row: RequestRow, today: string) {
     amountBRL: toReais(row.amountCentavos),
     date: row.serviceDate ?? row.approvedOn ?? today,
     priorRequestId: original.priorRequestId,
+    receiptLeftCentavos: await receiptLeft(db, row),
   };
   const usage = await listUsageBeside(db, row);
   const benefits = { ...row.terms, coverageEnd: coverageEndOf(file.member), usage };

@@ -16,6 +16,7 @@ import { checkedAward, requireNoRefund } from './awarding';
 import { auditRequest, changeAsStaff, changeRequest, unchanged, withNote } from './changing';
 import { payByHand } from './payments';
 import { alreadyDecided, forAdministrators, illegalMove, notCorrectable } from './refusals';
+import { readSharedReceipt } from './sharedReceipt';
 
 async function approve(
   tx: Db,
@@ -46,8 +47,9 @@ async function changesFor(
   return decision.status === 'denied' ? { reason: decision.reason } : {};
 }
 
-export const decideRequest = (context: Context, staff: Staff, id: string, decision: Decision) =>
-  changeAsStaff(context, staff, id, decision, async (tx, request, at) => {
+export async function decideRequest(context: Context, staff: Staff, id: string, decision: Decision) {
+  if (decision.status === 'approved') await readSharedReceipt(context, id);
+  return changeAsStaff(context, staff, id, decision, async (tx, request, at) => {
     const { status, note, justification } = decision;
     if (!canMove(request.status, status, 'agent')) throw illegalMove(request.status, status);
     const agentLimitBRL = toReais(context.config.agentLimitCentavos);
@@ -72,6 +74,7 @@ export const decideRequest = (context: Context, staff: Staff, id: string, decisi
       },
     };
   });
+}
 
 /** A refund raised from nothing is due again, and still needs new payout data if it did before. */
 function paymentStateAfter({ approvedBRL }: Correction, row: RequestRow): PaymentState | null {

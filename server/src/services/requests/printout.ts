@@ -4,16 +4,16 @@ import { formatReais } from '@dental/domain/input/money';
 import { displayName, DISQUE_ANS_PHONE } from '@dental/domain/rules/card';
 import { withheldCentavos } from '@dental/domain/rules/requestActions';
 import { DECIDED_STATUSES, standingOf, whoActsNext } from '@dental/domain/rules/requestStatus';
+import { toldHistory } from '@dental/domain/text/history';
 import type { Language } from '@dental/domain/text/language';
 import {
   ESTIMATE_WORDS,
-  eventName,
   REANALYSIS_NOTICE,
   REQUEST_STATUS_NAMES,
   REQUEST_STATUS_TONES,
-  REQUEST_TYPE_NAMES,
+  requestKindName,
 } from '@dental/domain/text/requests';
-import type { RequestEvent, RequestLine } from '@dental/domain/wire/requests';
+import type { RequestLine } from '@dental/domain/wire/requests';
 import type { Context } from '../context';
 import { findMemberFile } from '../../db/members';
 import { findRequest, toRequest } from '../../db/requests/read';
@@ -37,19 +37,6 @@ function lineRow(line: RequestLine, language: Language): Section['rows'][number]
     joined([procedureCode, tooth !== null && `${words.tooth} ${tooth}`]),
     joined([name, amounts, why], '\n'),
   ];
-}
-
-function eventRow(
-  event: RequestEvent,
-  next: RequestEvent | undefined,
-  language: Language,
-): Section['rows'][number] {
-  const { at, status, fromBRL, toBRL = 0, statement, note } = event;
-  const words = PRINTOUT_WORDS[language];
-  const wasUndone = status === 'paid' && next?.kind === 'payment_returned';
-  const title = wasUndone ? words.sentToBank : eventName(event, language);
-  const amounts = fromBRL !== undefined && words.corrected(formatReais(fromBRL), formatReais(toBRL));
-  return [formatInstant(at), joined([title, amounts, statement && `“${statement}”`, note], '\n')];
 }
 
 /** A request and its decision in writing. It is made to be handed on, so it holds no payout data. */
@@ -94,13 +81,16 @@ export async function printRequest(
     [words.teeth, request.teeth.join(', ')],
     [words.attachments, String(request.attachmentUrls.length)],
   ];
-  const history = request.history.map((event, at, all) => eventRow(event, all[at + 1], language));
+  const history: Section['rows'] = toldHistory(request, language).map(({ at, title, change, statement, note }) => [
+    formatInstant(at),
+    joined([title, change, statement && `“${statement}”`, note], '\n'),
+  ]);
 
   const protocol = `${words.protocol} ${request.protocol}`;
   const bytes = await renderPdf(viewer, {
     language,
     eyebrow: joined([insurer.name, `ANS ${insurer.ansRegistration}`, insurer.isDemo && words.demo]),
-    title: contested ? words.reanalysis : REQUEST_TYPE_NAMES[language][request.type],
+    title: requestKindName(request, language),
     subtitle: protocol,
     status: { name: statusNames[standing], tone: REQUEST_STATUS_TONES[standing] },
     sections: [

@@ -2,6 +2,7 @@ import { dayOf } from '@dental/domain/input/dates';
 import { toReais } from '@dental/domain/input/money';
 import { foreseenBy } from '@dental/domain/rules/sameCare';
 import type { Flag, RequestBrief, Review } from '@dental/domain/wire/staffRequests';
+import { recordLook } from '../../db/audit';
 import type { Db } from '../../db/database';
 import { findMemberFile, reaisOrNull } from '../../db/members';
 import { findPaymentFacts } from '../../db/requests/payments';
@@ -14,7 +15,6 @@ import { found } from '../../platform/refusal';
 import type { Context } from '../context';
 import { checkReceipts } from '../receipts/forAgent';
 import { assess, type Assessment } from './assessing';
-import { auditRequest } from './changing';
 import { onlookerOf } from './queue';
 
 const flagged = (kind: Flag['kind'], others: RequestBrief[]) =>
@@ -48,7 +48,7 @@ export async function reviewRequest(context: Context, staff: Staff, id: string):
     findMemberFile(db, EVERYONE, row.filedBy),
     related.withSameTeeth(db, row),
     related.withSameReceipt(db, row),
-    auditRequest(db, staff, now(), row, { action: 'request.view' }),
+    recordLook(db, staff, now(), { action: 'request.view', memberId: row.memberId, target: row.protocol }),
   ]);
   return {
     ...assessment,
