@@ -22,12 +22,7 @@ const SAME_LOOK_MS = 15 * 60_000;
 const RECENT_ENTRIES = 100;
 
 /** For a list that the console reads again by itself at every change: the same look is one entry for a while. */
-export async function recordLook(
-  db: Db,
-  staff: Author,
-  at: Date,
-  look: Omit<AuditedAction, 'details'>,
-) {
+export async function recordLook(db: Db, staff: Author, at: Date, look: Omit<AuditedAction, 'details'>) {
   const recent = db
     .select()
     .from(audit)

@@ -126,7 +126,10 @@ test('one receipt of R$ 390 for two people is linked, not suspect, and pays R$ 3
   expect(await outcomeOf(approve(second))).toBe('over_receipt');
   const { flags, sameReceipt, estimate } = await reviewOf(second);
   expect(flags.filter(({ requestId }) => requestId === first.id)).toEqual([]);
-  expect([sameReceipt, estimate.figure]).toMatchObject([[{ id: first.id }], { centavos: 160_00, limitedBy: 'receipt' }]);
+  expect([sameReceipt, estimate.figure]).toMatchObject([
+    [{ id: first.id }],
+    { centavos: 160_00, limitedBy: 'receipt' },
+  ]);
   expect(await outcomeOf(approve(second, 160))).toBe('saved');
 });
 
@@ -136,7 +139,9 @@ test("a dependent who files the holder's receipt again is flagged", async () => 
     (await filer.file({ memberId: 'rafael', attachmentUrls: [(await filer.upload(bytes)).body.url] })).body;
   const { id } = await file(holder);
   const { flags } = await reviewOf(await file(dependent));
-  expect(flags.filter(({ kind }) => kind === 'same_file')).toMatchObject([{ other: { id, amountBRL: 19.99 } }]);
+  expect(flags.filter(({ kind }) => kind === 'same_file')).toMatchObject([
+    { other: { id, amountBRL: 19.99 } },
+  ]);
 });
 
 describe('care that the plan does not owe is estimated at nothing, with its cause, and can still be sent', () => {

@@ -82,7 +82,11 @@ export const withSameReceipt = (db: Db, request: RequestRow) =>
 /** The filer's other refunds, for whomever, that were approved on one of these receipts. */
 export const listApprovalsOn = (db: Db, { id, filedBy }: RequestRow, urls: string[]) =>
   db
-    .select({ memberId: requests.memberId, centavos: requests.approvedCentavos, urls: requests.attachmentUrls })
+    .select({
+      memberId: requests.memberId,
+      centavos: requests.approvedCentavos,
+      urls: requests.attachmentUrls,
+    })
     .from(requests)
     .where(
       and(

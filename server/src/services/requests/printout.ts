@@ -81,10 +81,12 @@ export async function printRequest(
     [words.teeth, request.teeth.join(', ')],
     [words.attachments, String(request.attachmentUrls.length)],
   ];
-  const history: Section['rows'] = toldHistory(request, language).map(({ at, title, change, statement, note }) => [
-    formatInstant(at),
-    joined([title, change, statement && `“${statement}”`, note], '\n'),
-  ]);
+  const history: Section['rows'] = toldHistory(request, language).map(
+    ({ at, title, change, statement, note }) => [
+      formatInstant(at),
+      joined([title, change, statement && `“${statement}”`, note], '\n'),
+    ],
+  );
 
   const protocol = `${words.protocol} ${request.protocol}`;
   const bytes = await renderPdf(viewer, {
