@@ -58,13 +58,13 @@ test('a long PDF loses nothing, and every page names its protocol', async () => 
   const request = await inReview();
   const pendingDocuments = Array.from(
     { length: 20 },
-    (_, place) => `Laudo ${place}: ${'completo '.repeat(14)}`,
+    (_, place) => `Laudo ${place}: ${'completo '.repeat(20)}`,
   );
   await move(request, { status: 'pending_docs', pendingDocuments });
   const pages = await pagesOf(request);
   expect(pages.join().match(/Laudo \d+/g)).toHaveLength(20);
   expect(pages).toEqual(
-    ['1/2', '2/2'].map((place) => expect.stringMatching(`${request.protocol}.*${place}`)),
+    ['1/3', '2/3', '3/3'].map((place) => expect.stringMatching(`${request.protocol}.*${place}`)),
   );
 });
 
@@ -81,6 +81,7 @@ test("a batch's sheet pays the filer, keeps zeros and centavos, holds no formula
   const { bytes } = await agent.call(`GET /staff/batches/${number}/spreadsheet`);
   const rows = await readSheet(bytes);
   const rowOf = ({ protocol }) => rows.find(([cell]) => cell === protocol)?.slice(1);
+  expect(rows[0].slice(0, 3)).toEqual(['Protocol', 'Beneficiary', 'Payee']);
   const payee = [expect.stringMatching(/^João/), '000.000.103-16'];
   expect(rowOf(byBank)).toEqual([
     '=1+1',

@@ -114,7 +114,9 @@ test(
     for (const line of [network, database ?? {}]) line.cutsAt = () => false;
 
     await checkFiles(ledger);
-    const listeners = "select from pg_stat_activity where datname = $1 and query like 'LISTEN%'";
+    // The link that listens is the one that keeps talking when all is quiet.
+    const listeners = `select from pg_stat_activity
+      where datname = $1 and query = 'select 1' and query_start > now() - interval '6 seconds'`;
     if (database)
       await expect
         .poll(async () => (await askPostgres(listeners, [name])).rowCount, { timeout: 30_000 })

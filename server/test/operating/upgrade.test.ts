@@ -7,7 +7,6 @@ import { writeBackup } from '../../src/backup/write';
 import { explain } from '../../src/cli/explain';
 import { signIn } from '../../src/cli/signIn';
 import { readConfig } from '../../src/platform/config';
-import { filesDirOf } from '../../src/services/context';
 import { payBatch } from '../../src/services/requests/batches';
 import { openDatabase } from '../../src/db/open';
 import { createMemberAccount } from '../../src/auth/accounts';
@@ -69,14 +68,11 @@ async function openFirstRelease(settings) {
 test("the first release's database and its backup both open in this one", { timeout: 400_000 }, async () => {
   const [upgraded, restored] = [await newInstall(), await newInstall()];
   const archive = path.join(upgraded.DATA_DIR, 'old.tgz');
-  const { config, db, close } = await openFirstRelease(upgraded);
-  for (const rows of FIRST_RELEASE_ROWS) await db.execute(sql.raw(rows));
-  const written = await writeBackup(
-    { config, db, filesDir: filesDirOf(config), now: () => new Date() },
-    archive,
-  );
-  expect(written).toMatchObject(FIRST_RELEASE);
-  await close();
+  const { config, ...database } = await openFirstRelease(upgraded);
+  for (const rows of FIRST_RELEASE_ROWS) await database.db.execute(sql.raw(rows));
+  const { manifest } = await writeBackup(database, config, archive, { skipDamagedFiles: false });
+  expect(manifest).toMatchObject(FIRST_RELEASE);
+  await database.close();
   await command(restored, 'restore', archive);
 
   for (const settings of [upgraded, restored]) {
