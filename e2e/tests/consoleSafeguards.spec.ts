@@ -1,4 +1,5 @@
 import { formatDate } from '@dental/domain/input/dates';
+import { invoicePdf } from '../../server/test/receipts/papers';
 import * as staff from '../support/console';
 import { doublePress } from '../support/doublePress';
 import { receiptPhoto } from '../support/files';
@@ -206,4 +207,30 @@ test('an administrator corrects an amount until it is in a batch, and after it i
   await expectSaved(admin, 'Nothing to pay');
   await expect(staff.historyCard(admin)).toContainText('From R$ 40,00 to R$ 0,00.');
   expect(await stored(holder, request)).toMatchObject({ approvedBRL: 0, paymentState: null });
+});
+
+test('the review holds a request against its receipt, and tells a reused invoice from a shared one', async ({
+  desk,
+  holder,
+}) => {
+  const [, dependent] = (await familyOf(holder)).beneficiaries;
+  async function fileInvoice(patient, changes) {
+    const buffer = await invoicePdf({ serial: 424242, patient });
+    const { url } = await holder.upload({ name: 'nota.pdf', mimeType: 'application/pdf', buffer });
+    await expect.poll(async () => (await holder.raw.get(`${url}/reading`)).status()).toBe(200);
+    return fileRequest(holder, 'Clínica Dente de Leão', { attachmentUrls: [url], ...changes });
+  }
+  await fileInvoice('Marina', { ...fillings(31), amountBRL: 111 });
+  await fileInvoice('Rafael', { ...fillings(32), amountBRL: 122, memberId: dependent.id });
+  const request = await fileInvoice('M. Teles', { ...fillings(33), amountBRL: 930 });
+
+  await openRequest(desk, request.protocol);
+  await expect(desk.getByText('PDF 1 is for R$ 390,00; the request says R$ 930,00.')).toBeInViewport();
+  const reuse = desk.getByRole('listitem').filter({ hasText: 'The same invoice was used in' });
+  await expect(reuse.getByRole('link')).toContainText(['111,00']);
+  await expect(background(desk)).toContainText(
+    new RegExp(`Same receipt, another person${dependent.name}.*122,00`),
+  );
+  await button(desk, 'Fill in the CPF or CNPJ').click();
+  await expect(field(desk, 'CPF or CNPJ')).toHaveValue('11.222.333/0001-81');
 });

@@ -12,8 +12,14 @@ import { decisionDrafts } from '@/stores/work';
 
 const reviewQuery = (id: string) => ({ queryKey: KEYS.review(id), queryFn: () => readReview(id), gcTime: 0 });
 
-/** Read when it is opened and after each action. The version on screen is the one that a decision answers. */
-export const useReview = (id: string) => useQuery(reviewQuery(id));
+const READING_POLL_MS = 3000;
+
+/** Read when it is opened, after each action and while its files are being read. A decision answers the version on screen. */
+export const useReview = (id: string) =>
+  useQuery({
+    ...reviewQuery(id),
+    refetchInterval: ({ state }) => state.data?.receipt.isReading && READING_POLL_MS,
+  });
 
 export const needsOpening = ({ status }: ReimbursementRequest) => canMove(status, 'in_review', 'agent');
 

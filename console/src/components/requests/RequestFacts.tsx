@@ -23,9 +23,10 @@ import { Lines } from './Lines';
 
 type ReviewProps = { review: Review };
 
-function TaxId({ review: { request } }: ReviewProps) {
+function TaxId({ review: { request, receipt } }: ReviewProps) {
   const acting = useActing(request);
   const shown = request.providerTaxId && formatTaxId(request.providerTaxId);
+  const read = !shown && receipt.providerTaxId ? formatTaxId(receipt.providerTaxId) : undefined;
   const label = shown ? WORDS.changeTaxId : WORDS.fillTaxId;
   return (
     <div className="flex items-center">
@@ -38,7 +39,12 @@ function TaxId({ review: { request } }: ReviewProps) {
         className="-my-12 -mr-12"
         question={label}
         consequence={WORDS.taxIdHint}
-        prompt={{ label: WORDS.taxId, schema: providerChange.shape.providerTaxId, initial: shown ?? '' }}
+        prompt={{
+          label: WORDS.taxId,
+          schema: providerChange.shape.providerTaxId,
+          initial: shown ?? read,
+          hint: read && WORDS.taxIdRead,
+        }}
         confirmLabel={COMMON_WORDS.save}
         onConfirm={(providerTaxId) => acting.mutateAsync({ route: 'provider', body: { providerTaxId } })}
       />
@@ -62,6 +68,7 @@ export function ServiceCard({ review }: ReviewProps) {
           [WORDS.teeth, teeth.filter((tooth) => !lines.some((line) => line.tooth === tooth)).join(', ')],
         ]}
       />
+      {review.receipt.isReading && <p className="text-caption text-muted">{WORDS.reading}</p>}
       <Lines review={review} />
     </Card>
   );
