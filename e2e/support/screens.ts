@@ -16,6 +16,11 @@ export async function signInToTab(page: Page, tab: string, cpf?: string) {
   await openTab(page, tab);
 }
 
+export async function signInToRequest(page: Page, { id }: { id: string }, cpf?: string) {
+  await signInToApp(page, cpf);
+  await page.goto(`/app/requests/${id}`);
+}
+
 /** Signs in, and taps one of Home's tiles. */
 export async function signInToTile(page: Page, tile: string, cpf?: string) {
   await signInToApp(page, cpf);

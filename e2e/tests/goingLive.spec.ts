@@ -5,7 +5,7 @@ import { promisify } from 'node:util';
 import { expect, test } from '@playwright/test';
 import { selfSignedCertificate, startMailServer, totpOf } from '../../server/test/access/surroundings';
 import { cardOf, openTab, scanQr, shown } from '../support/app';
-import { approve, confirm, createBatch, openRequest, openSection, tableRows } from '../support/console';
+import { approve, createBatch, openRequest, openSection, payBatch, tableRows } from '../support/console';
 import { COMMAND } from '../support/demoServer';
 import { freePort } from '../../scripts/lib/freePort.mjs';
 import { button, field, fillRefund, submitForProtocol } from '../support/refundForm';
@@ -126,9 +126,9 @@ test("an operator goes live, and an imported member's first access ends in a pai
     await openRequest(desk, protocol);
     await approve(desk);
     await expect(shown(page, /R\$\s90,00/).first()).toBeVisible();
-    await expect(page.getByRole('listitem').filter({ hasText: /Approved.*\d\d:\d\d/ })).toBeVisible();
-    await button(await createBatch(desk), 'Mark as paid').click();
-    await confirm(desk, 'Mark as paid');
+    await expect(page.getByRole('listitem').filter({ hasText: /Partly approved.*\d\d:\d\d/ })).toBeVisible();
+    await createBatch(desk);
+    await payBatch(desk);
     await expect(page.getByRole('listitem').filter({ hasText: /Paid.*\d\d:\d\d/ })).toBeVisible();
   });
 

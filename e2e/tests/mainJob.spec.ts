@@ -2,23 +2,21 @@ import { formatCardNumber } from '@dental/domain/input/display';
 import { cardOf, openTab, scanQr, shown, swipeLeft } from '../support/app';
 import {
   approve,
-  confirm,
   createBatch,
   decisionCard,
   historyCard,
   openRequest,
+  payBatch,
   tableRows,
 } from '../support/console';
 import { receiptPhoto, smallPdf } from '../support/files';
 import { expect, LOGINS, signInToApp, test } from '../support/fixtures';
 import { familyOf, requestsFor } from '../support/refundApi';
 import { button, field, fillRefund, rowOf, submitForProtocol } from '../support/refundForm';
+import { pastSteps } from '../support/screens';
 
 const DENTIST = 'Clínica do Caminho Inteiro';
-const STATUSES = ['Submitted', 'In review', 'Approved', 'Paid'];
-
-/** A step that has happened carries its time; one still ahead does not. */
-const pastSteps = (page) => page.getByRole('listitem').filter({ hasText: /\d\d:\d\d/, visible: true });
+const STATUSES = ['Submitted', 'In review', 'Partly approved', 'Paid'];
 
 test('the main job: show the card, file a refund, see it paid, and find it all after a restart', async ({
   page,
@@ -59,9 +57,8 @@ test('the main job: show the card, file a refund, see it paid, and find it all a
     await approve(desk);
     await expect(pastSteps(page)).toContainText(STATUSES.slice(0, 3));
 
-    const batch = await createBatch(desk);
-    await batch.getByRole('button', { name: 'Mark as paid' }).click();
-    await confirm(desk, 'Mark as paid');
+    await createBatch(desk);
+    await payBatch(desk);
     await expect(pastSteps(page)).toContainText(STATUSES);
   });
 

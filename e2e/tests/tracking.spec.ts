@@ -4,14 +4,10 @@ import { receiptPhoto } from '../support/files';
 import { expect, LOGINS, signInToApp, test } from '../support/fixtures';
 import { decide, familyOf, fileRequest, requestsFor } from '../support/refundApi';
 import * as form from '../support/refundForm';
+import { signInToRequest } from '../support/screens';
 
 const { button, rowOf } = form;
 const DAY_MS = 86_400_000;
-
-async function openRequest(page, { id }, cpf?) {
-  await signInToApp(page, cpf);
-  await page.goto(`/app/requests/${id}`);
-}
 
 test('an open request follows the agent to a partial approval and its payment, and reads offline', async ({
   page,
@@ -20,14 +16,17 @@ test('an open request follows the agent to a partial approval and its payment, a
 }) => {
   const [holder, agent] = await Promise.all([apiAs(LOGINS.holder), apiAs(LOGINS.agent)]);
   const request = await fileRequest(holder, 'Clínica Parcial');
-  await openRequest(page, request);
+  await signInToRequest(page, request);
   await expect(shown(page, /^We have your request/)).toBeVisible();
   const approved = await decide(agent, request, {
     status: 'approved',
     approvedBRL: 19.99,
     reason: 'Valor de tabela.',
   });
-  for (const text of [/^R\$\s40,00$/, /^R\$\s19,99$/, 'Why it is lower', 'Valor de tabela.', /^Payment by/]) {
+  await expect(page.getByRole('group', { name: 'Amounts' })).toContainText(
+    'AskedR$ 40,00EstimatedR$ 40,00ApprovedR$ 19,99',
+  );
+  for (const text of ['Why it is lower', 'Valor de tabela.', /^Payment by/]) {
     await expect(shown(page, text)).toBeVisible();
   }
   await decide(agent, approved, { status: 'paid' });
@@ -55,7 +54,7 @@ test('a denial gives its reason and the way to re-analysis, and saves as a PDF',
     reason: 'Recibo sem CRO.',
   });
   await context.grantPermissions(['clipboard-read', 'clipboard-write']);
-  await openRequest(page, request);
+  await signInToRequest(page, request);
   await expect(shown(page, 'Recibo sem CRO.')).toBeVisible();
   await expect(shown(page, /right to ask the ouvidoria/)).toBeVisible();
   await expect(button(page, /^Ouvidoria: [\d(]/)).toBeVisible();
@@ -72,7 +71,7 @@ test('a late request says so, and a submitted one can be cancelled', async ({ pa
   const holder = await apiAs(LOGINS.holder);
   const request = await fileRequest(holder, 'Clínica Desistida');
   await page.clock.install({ time: Date.now() + 32 * DAY_MS });
-  await openRequest(page, request);
+  await signInToRequest(page, request);
   await expect(shown(page, /^The due date passed/)).toBeVisible();
   await expect(button(page, 'Contact support')).toBeVisible();
 
@@ -86,7 +85,7 @@ test('an approved prior request becomes one prefilled, linked refund', async ({ 
   const [holder, agent] = await Promise.all([apiAs(LOGINS.holder), apiAs(LOGINS.agent)]);
   const filed = await fileRequest(holder, 'Clínica Prevista', { type: 'prior', teeth: [36] });
   const prior = await decide(agent, filed, { status: 'approved', approvedBRL: 40 });
-  await openRequest(page, prior);
+  await signInToRequest(page, prior);
   await button(page, 'Ask for the refund').click();
   await form.addReceiptAndDate(page);
   await form.fillPixKey(page);
@@ -108,7 +107,7 @@ test('an approved prior request becomes one prefilled, linked refund', async ({ 
   });
 });
 
-test("a dependent sees only their own requests, and never the holder's payout data", async ({
+test("a dependent sees only their own requests, and can neither cancel the holder's filing nor see its payout data", async ({
   page,
   apiAs,
 }) => {
@@ -123,6 +122,7 @@ test("a dependent sees only their own requests, and never the holder's payout da
   await rowOf(page, 'Clínica do Dependente').click();
   await expect(shown(page, 'Details')).toBeVisible();
   await expect(page.getByText('004455')).toHaveCount(0);
+  await expect(button(page, /Cancel request|Change payout details/)).toHaveCount(0);
 
   await page.goto(`/app/requests/${holders.id}`);
   await expect(shown(page, 'Could not load this')).toBeVisible();

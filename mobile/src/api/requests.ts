@@ -1,5 +1,6 @@
 import type { KeptData } from '@dental/domain/wire/changes';
 import type { Page } from '@dental/domain/wire/common';
+import type { Payout } from '@dental/domain/wire/payout';
 import type {
   DocumentRound,
   NewReanalysis,
@@ -40,6 +41,9 @@ export const postDocuments = async (id: string, round: DocumentRound, signal: Ab
 
 export const postReanalysis = async (id: string, reanalysis: NewReanalysis, signal: AbortSignal) =>
   (await server.post<ReimbursementRequest>(`${requestPath(id)}/reanalysis`, reanalysis, { signal })).data;
+
+export const postPayout = async (id: string, payout: Payout) =>
+  (await server.post<ReimbursementRequest>(`${requestPath(id)}/payout`, payout)).data;
 
 export const cancelRequest = async (id: string) =>
   (await server.post<ReimbursementRequest>(`${requestPath(id)}/cancel`, {})).data;

@@ -2,8 +2,8 @@ import type { Href } from 'expo-router';
 
 export const routeOfRequest = (id: string): Href => ({ pathname: '/requests/[id]', params: { id } });
 
-export const routeOfDocuments = (id: string): Href => ({
-  pathname: '/requests/[id]/documents',
+export const routeOfFollowUp = (id: string, kind: 'documents' | 'reanalysis' | 'payout'): Href => ({
+  pathname: `/requests/[id]/${kind}`,
   params: { id },
 });
 
@@ -18,5 +18,7 @@ export const routeOfForm = (params: {
   params,
 });
 
-export const routeOfDraft = (draft: { id: string; requestId?: string }): Href =>
-  draft.requestId ? routeOfDocuments(draft.requestId) : routeOfForm({ draft: draft.id });
+type DraftOf = { kind: 'request'; id: string } | { kind: 'documents' | 'reanalysis'; requestId: string };
+
+export const routeOfDraft = (draft: DraftOf) =>
+  draft.kind === 'request' ? routeOfForm({ draft: draft.id }) : routeOfFollowUp(draft.requestId, draft.kind);

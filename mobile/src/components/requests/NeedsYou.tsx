@@ -1,9 +1,10 @@
-import { REQUEST_TYPE_NAMES } from '@dental/domain/text/requests';
+import { REQUEST_STATUS_NAMES, requestKindName } from '@dental/domain/text/requests';
 import { router } from 'expo-router';
 import FileClock from 'lucide-react-native/icons/file-clock';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { RowGroup, Section } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
+import { useMembership } from '@/hooks/members';
 import { useRequests } from '@/hooks/requests/queries';
 import { LANGUAGE } from '@/locales/language';
 import { HUB_WORDS } from '@/locales/requests/hub';
@@ -11,15 +12,18 @@ import { SENDING_WORDS } from '@/locales/requests/sending';
 import { useDrafts } from '@/stores/drafts/store';
 import { routeOfDraft, routeOfRequest } from '@/utils/routes';
 
-/** What waits for the member: sends that were refused or taken back, and requests that lack documents. */
+/** What waits for the member: sends that were refused or taken back, missing documents and returned payments. */
 export function NeedsYou() {
+  const viewer = useMembership().member.id;
   const drafts = useDrafts();
   const stopped = drafts.filter((draft) => draft.stage === 'editing' && (draft.refusal || draft.wasUnqueued));
   const answeredIds = drafts.flatMap((draft) =>
     draft.kind === 'documents' && (draft.refusal || draft.stage !== 'editing') ? draft.requestId : [],
   );
   const pending = (useRequests().data ?? []).filter(
-    ({ id, status }) => status === 'pending_docs' && !answeredIds.includes(id),
+    ({ id, status, paymentState, filedBy }) =>
+      (status === 'pending_docs' && !answeredIds.includes(id)) ||
+      (paymentState === 'returned' && filedBy === viewer),
   );
   if (!stopped.length && !pending.length) return null;
 
@@ -39,10 +43,14 @@ export function NeedsYou() {
         {pending.map((request) => (
           <ListRow
             key={request.id}
-            icon={FileClock}
+            icon={request.paymentState ? TriangleAlert : FileClock}
             tone="warning"
-            title={HUB_WORDS.missingDocuments(request.pendingDocuments.length)}
-            detail={`${REQUEST_TYPE_NAMES[LANGUAGE][request.type]} · ${request.providerName}`}
+            title={
+              request.paymentState
+                ? REQUEST_STATUS_NAMES[LANGUAGE].payment_returned
+                : HUB_WORDS.missingDocuments(request.pendingDocuments.length)
+            }
+            detail={`${requestKindName(request, LANGUAGE)} · ${request.providerName}`}
             onPress={() => router.push(routeOfRequest(request.id))}
           />
         ))}

@@ -1,5 +1,5 @@
 import { formatDate } from '@dental/domain/input/dates';
-import type { RequestStatus } from '@dental/domain/rules/requestStatus';
+import type { Standing } from '@dental/domain/rules/requestStatus';
 import { REQUEST_STATUS_NAMES, REQUEST_STATUS_TONES } from '@dental/domain/text/requests';
 import type { ReimbursementRequest } from '@dental/domain/wire/requests';
 import Ban from 'lucide-react-native/icons/ban';
@@ -13,6 +13,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Search from 'lucide-react-native/icons/search';
 import Send from 'lucide-react-native/icons/send';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import Undo from 'lucide-react-native/icons/undo-2';
 import type { Glyph } from '@/components/ui/Icon';
 import { LANGUAGE } from '@/locales/language';
 import { SENDING_WORDS } from '@/locales/requests/sending';
@@ -22,7 +23,7 @@ import type { AnyTone } from '@/theme/palette';
 
 export type StatusLook = { label: string; tone: AnyTone; icon: Glyph };
 
-const STATUS_ICONS: Record<RequestStatus, Glyph> = {
+const STATUS_ICONS: Record<Standing, Glyph> = {
   draft: Pencil,
   submitted: Send,
   in_review: Search,
@@ -31,9 +32,12 @@ const STATUS_ICONS: Record<RequestStatus, Glyph> = {
   denied: CircleX,
   paid: Banknote,
   cancelled: Ban,
+  partly_approved: CircleCheck,
+  nothing_due: Ban,
+  payment_returned: Undo,
 };
 
-export const lookOfStatus = (status: RequestStatus): StatusLook => ({
+export const lookOfStatus = (status: Standing): StatusLook => ({
   label: REQUEST_STATUS_NAMES[LANGUAGE][status],
   tone: REQUEST_STATUS_TONES[status],
   icon: STATUS_ICONS[status],

@@ -5,16 +5,14 @@ import { uploadFile } from '@/api/uploads';
 import { newId } from '@/device/ids';
 import type { ReadyFile } from '@/device/pickers/prepare';
 import { sendMessage, signalTyping } from '@/services/chat';
-import { keepUnsentText, useUnsentTexts } from '@/stores/unsentText';
+import { CHAT_FIELD, keepUnsentText, useUnsentTexts } from '@/stores/unsentText';
 import { useChatFile } from './useChatFile';
-
-const FIELD = 'chat';
 
 type Content = { text: string; file: ReadyFile | null };
 type Attempt = Content & { id: string; attachmentUrl?: string };
 
 export function useComposer(onSent: (message: ChatMessage) => void) {
-  const text = useUnsentTexts((texts) => texts[FIELD] ?? '');
+  const text = useUnsentTexts((texts) => texts[CHAT_FIELD] ?? '');
   const attachment = useChatFile();
   // The same content is sent again under the same id, so a lost answer never doubles it.
   const unconfirmed = useRef<Attempt | null>(null);
@@ -33,8 +31,8 @@ export function useComposer(onSent: (message: ChatMessage) => void) {
       onSent(message);
       attachment.remove();
       // What was typed while the message travelled stays in the box.
-      const typed = useUnsentTexts.getState()[FIELD] ?? '';
-      if (typed.startsWith(sent.text)) keepUnsentText(FIELD, typed.slice(sent.text.length).trimStart());
+      const typed = useUnsentTexts.getState()[CHAT_FIELD] ?? '';
+      if (typed.startsWith(sent.text)) keepUnsentText(CHAT_FIELD, typed.slice(sent.text.length).trimStart());
     },
   });
 
@@ -42,7 +40,7 @@ export function useComposer(onSent: (message: ChatMessage) => void) {
     text,
     attachment,
     type(typed: string) {
-      keepUnsentText(FIELD, typed);
+      keepUnsentText(CHAT_FIELD, typed);
       signalTyping();
     },
     isReady: (text.trim() !== '' || attachment.file !== null) && !attachment.isPreparing,

@@ -1,3 +1,4 @@
+import type { ReimbursementRequest } from '@dental/domain/wire/requests';
 import { skipToken, useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
 import { KEYS } from '@/api/keys';
 import { cancelRequest, getRequest } from '@/api/requests';
@@ -22,13 +23,16 @@ export function useRequest(id: string | undefined) {
   return { data, dataUpdatedAt, error: detail.error, isFetching: detail.isFetching, refetch: detail.refetch };
 }
 
-export const useCancelRequest = (id: string) =>
+/** A change that is made at once or not at all, and so waits in no queue. */
+export const useRequestChange = <Change = void>(send: (change: Change) => Promise<ReimbursementRequest>) =>
   useMutation({
-    mutationFn: () => cancelRequest(id),
+    mutationFn: send,
     onSuccess: rememberRequest,
-    // An agent may have started on it first.
+    // Staff may have moved it on first.
     onError: () => void serverData.invalidateQueries({ queryKey: KEYS.requests.all }),
   });
+
+export const useCancelRequest = (id: string) => useRequestChange(() => cancelRequest(id));
 
 /** Undefined until secure storage has answered. */
 export function useStoredPayout(id: string) {

@@ -12,9 +12,7 @@ export const SENDING_WORDS = inDeviceLanguage(
         refused: 'Precisa de atenção',
       },
       untitled: 'Pedido sem dentista',
-      documentsFor: (provider: string) => `Documentos para ${provider}`,
       sendingTitle: 'Enviando…',
-      roundState: (state: string) => `Documentos: ${state.toLowerCase()}`,
       sendingHint: 'O envio continua se você sair desta tela.',
       trouble: {
         connection: { cause: '', until: 'quando houver conexão' },
@@ -69,9 +67,7 @@ export const SENDING_WORDS = inDeviceLanguage(
         refused: 'Needs attention',
       },
       untitled: 'Request with no dentist yet',
-      documentsFor: (provider) => `Documents for ${provider}`,
       sendingTitle: 'Sending…',
-      roundState: (state) => `Documents: ${state.toLowerCase()}`,
       sendingHint: 'Sending goes on if you leave this screen.',
       trouble: {
         connection: { cause: '', until: 'once there is a connection' },

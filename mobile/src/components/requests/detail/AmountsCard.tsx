@@ -1,45 +1,44 @@
-import { formatReais } from '@dental/domain/input/money';
+import { formatMoney, formatReais, toCentavos } from '@dental/domain/input/money';
+import { withheldCentavos } from '@dental/domain/rules/requestActions';
 import type { ReimbursementRequest } from '@dental/domain/wire/requests';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Text, type TextTone } from '@/components/ui/Text';
-import { ValueRow } from '@/components/ui/ValueRow';
-import { TRACKING_WORDS } from '@/locales/requests/tracking';
-import { ProtocolRow } from '../ProtocolRow';
+import { TRACKING_WORDS as WORDS } from '@/locales/requests/tracking';
+import { Lines } from './Lines';
 
-function Amount({ label, reais, tone }: { label: string; reais: number; tone?: TextTone }) {
+function Amount({ label, reais, tone }: { label: string; reais: number | null; tone?: TextTone }) {
+  if (reais === null) return null;
   return (
-    <View accessible className="min-w-[40%] max-w-full grow">
+    <View accessible className="max-w-full grow">
       <Text variant="note" tone="muted">
         {label}
       </Text>
-      <Text variant="heading" role="none" tone={tone}>
+      <Text variant="strong" tone={tone}>
         {formatReais(reais)}
       </Text>
     </View>
   );
 }
 
-/** What was asked, what was approved and why they differ, with the protocol number. */
-export function AmountsCard({ request }: { request: ReimbursementRequest }) {
-  const { amountBRL, approvedBRL, reason, protocol } = request;
+/** What was asked, estimated and approved, and why they differ. */
+export function AmountsCard({ request, children }: { request: ReimbursementRequest; children: ReactNode }) {
+  const { amountBRL, estimatedBRL, approvedBRL, reanalysisOf, reanalyses } = request;
   return (
-    <Card>
-      <View className="flex-row flex-wrap gap-12">
-        <Amount label={TRACKING_WORDS.asked} reais={amountBRL} />
-        {approvedBRL !== null && (
-          <Amount label={TRACKING_WORDS.approved} reais={approvedBRL} tone="success" />
-        )}
+    <Card role="group" aria-label={WORDS.amounts.title}>
+      <View className="flex-row flex-wrap gap-8">
+        <Amount label={reanalysisOf ? WORDS.amounts.contested : WORDS.amounts.asked} reais={amountBRL} />
+        <Amount label={WORDS.amounts.estimated} reais={estimatedBRL} />
+        <Amount label={WORDS.amounts.approved} reais={approvedBRL} tone={approvedBRL ? 'success' : 'ink'} />
       </View>
-      {approvedBRL !== null && (
-        <ValueRow
-          label={approvedBRL < amountBRL ? TRACKING_WORDS.difference : TRACKING_WORDS.reason}
-          value={reason}
-        />
+      {reanalyses.some((each) => each.approvedBRL) && (
+        <Text variant="label" tone="success">
+          {WORDS.withReanalysis(formatMoney(toCentavos(amountBRL) - withheldCentavos(request)))}
+        </Text>
       )}
-      <View className="border-t border-line pt-12">
-        <ProtocolRow protocol={protocol} />
-      </View>
+      <Lines request={request} />
+      {children}
     </Card>
   );
 }

@@ -13,7 +13,7 @@ export function Deadline({ request }: { request: ReimbursementRequest }) {
   const today = useToday();
   const actor = whoActsNext(request);
   const date = formatDate(request.dueDate);
-  if (!actor) return null;
+  if (!actor || request.paymentState === 'returned') return null;
   if (request.dueDate >= today) {
     return actor === 'agent' ? (
       <Text variant="strong">{dueLineOf(request)}</Text>

@@ -1,4 +1,4 @@
-import { canMove } from '@dental/domain/rules/requestStatus';
+import { canCancel } from '@dental/domain/rules/requestActions';
 import type { ReimbursementRequest } from '@dental/domain/wire/requests';
 import { useMutation } from '@tanstack/react-query';
 import Download from 'lucide-react-native/icons/download';
@@ -8,11 +8,14 @@ import { failureMessage } from '@/api/failure';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { useMembership } from '@/hooks/members';
 import { useCancelRequest } from '@/hooks/requests/queries';
 import { TRACKING_WORDS } from '@/locales/requests/tracking';
 import { saveRequestPdf } from '@/services/files';
+import { RepeatButton } from '../RepeatButton';
 
 export function OtherActions({ request }: { request: ReimbursementRequest }) {
+  const viewer = useMembership().member.id;
   const [isAsking, setIsAsking] = useState(false);
   const saving = useMutation({ mutationFn: () => saveRequestPdf(request) });
   const cancelling = useCancelRequest(request.id);
@@ -22,6 +25,7 @@ export function OtherActions({ request }: { request: ReimbursementRequest }) {
   return (
     <View className="gap-8">
       {error && <Banner tone="alert" message={failureMessage(error)} />}
+      <RepeatButton request={request} />
       <Button
         label={TRACKING_WORDS.savePdf}
         icon={Download}
@@ -29,7 +33,7 @@ export function OtherActions({ request }: { request: ReimbursementRequest }) {
         isBusy={saving.isPending}
         onPress={() => saving.mutate()}
       />
-      {canMove(request.status, 'cancelled', 'member') && (
+      {canCancel(request, viewer) && (
         <Button
           label={TRACKING_WORDS.cancel}
           variant="ghost"

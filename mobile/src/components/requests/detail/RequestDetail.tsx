@@ -1,34 +1,34 @@
-import { REQUEST_TYPE_NAMES } from '@dental/domain/text/requests';
+import { canAskReanalysis, canChangePayout } from '@dental/domain/rules/requestActions';
+import { requestKindName } from '@dental/domain/text/requests';
 import type { ReimbursementRequest } from '@dental/domain/wire/requests';
-import { router } from 'expo-router';
-import Link from 'lucide-react-native/icons/link';
 import { View } from 'react-native';
 import { Page } from '@/components/app/Page';
 import { ThumbnailGrid } from '@/components/attachments/ThumbnailGrid';
-import { Card, RowGroup, Section } from '@/components/ui/Card';
-import { ListRow } from '@/components/ui/ListRow';
+import { Card, Section } from '@/components/ui/Card';
+import { useMembership } from '@/hooks/members';
 import { useBeneficiaryName } from '@/hooks/requests/names';
 import { LANGUAGE } from '@/locales/language';
 import { FILING_WORDS } from '@/locales/requests/filing';
+import { FOLLOW_UP_WORDS } from '@/locales/requests/followUps';
 import { TRACKING_WORDS } from '@/locales/requests/tracking';
-import { routeOfRequest } from '@/utils/routes';
-import { RepeatButton } from '../RepeatButton';
 import { PartFacts } from '../sending/PartFacts';
 import { AmountsCard } from './AmountsCard';
-import { useMainAction } from './MainAction';
+import { FollowUpButton, PayoutButton, useMainAction } from './MainAction';
 import { OtherActions } from './OtherActions';
+import { ProtocolCard } from './ProtocolCard';
+import { Related } from './Related';
 import { RequestTimeline } from './RequestTimeline';
 import { StandingCard } from './StandingCard';
 import type { RequestQuery } from './WithRequest';
 
 export function RequestDetail({ request, query }: { request: ReimbursementRequest; query: RequestQuery }) {
   const name = useBeneficiaryName(request.memberId);
+  const viewer = useMembership().member.id;
   const mainAction = useMainAction(request);
-  const linkedId = request.linkedRefundId ?? request.priorRequestId;
   return (
     <Page
       eyebrow={name}
-      title={REQUEST_TYPE_NAMES[LANGUAGE][request.type]}
+      title={requestKindName(request, LANGUAGE)}
       hint={request.providerName}
       updatedAt={query.dataUpdatedAt}
       onRefresh={query.refetch}
@@ -36,16 +36,13 @@ export function RequestDetail({ request, query }: { request: ReimbursementReques
     >
       <View className="gap-8">
         <StandingCard request={request} />
-        <AmountsCard request={request} />
-        {linkedId && (
-          <RowGroup>
-            <ListRow
-              icon={Link}
-              title={request.linkedRefundId ? TRACKING_WORDS.seeRefund : TRACKING_WORDS.seePrior}
-              onPress={() => router.push(routeOfRequest(linkedId))}
-            />
-          </RowGroup>
-        )}
+        <Related request={request} />
+        <AmountsCard request={request}>
+          {Boolean(request.approvedBRL) && canAskReanalysis(request, viewer) && (
+            <FollowUpButton request={request} kind="reanalysis" variant="soft" />
+          )}
+        </AmountsCard>
+        <ProtocolCard protocol={request.protocol} />
       </View>
       <Section title={TRACKING_WORDS.timeline}>
         <RequestTimeline request={request} />
@@ -55,10 +52,12 @@ export function RequestDetail({ request, query }: { request: ReimbursementReques
       </Section>
       <Section title={TRACKING_WORDS.details}>
         <Card>
-          <PartFacts facts={request} payout={request} />
+          <PartFacts facts={request} payout={request} parts={['beneficiary', 'date', 'dentist', 'payout']} />
+          {request.paymentState !== 'returned' && canChangePayout(request, viewer) && (
+            <PayoutButton request={request} label={FOLLOW_UP_WORDS.payout.change} variant="soft" />
+          )}
         </Card>
       </Section>
-      <RepeatButton request={request} />
       <OtherActions request={request} />
     </Page>
   );

@@ -1,12 +1,14 @@
 import { ValueRow } from '@/components/ui/ValueRow';
-import { PARTS } from '@/hooks/requests/form/values';
+import { PARTS, type Part } from '@/hooks/requests/form/values';
 import { FILING_WORDS } from '@/locales/requests/filing';
 import type { PayoutFacts, ServiceFacts } from '@/stores/drafts/facts';
 import { useDescription } from '../useDescription';
 
-export function PartFacts({ facts, payout }: { facts: ServiceFacts; payout?: PayoutFacts | null }) {
+type PartFactsProps = { facts: ServiceFacts; payout?: PayoutFacts | null; parts?: readonly Part[] };
+
+export function PartFacts({ facts, payout, parts = PARTS }: PartFactsProps) {
   const description = useDescription(facts, payout);
-  return PARTS.map((part) => (
+  return parts.map((part) => (
     <ValueRow key={part} label={FILING_WORDS.parts[part]} value={description[part]} />
   ));
 }

@@ -26,13 +26,14 @@ export function withTeeth(lines: Line[], procedureCode: string, teeth: number[])
   return [...lines.slice(0, first), ...own, ...without(lines.slice(first), procedureCode)];
 }
 
-/** Each procedure once, with its names, count and teeth. One that has left the plan goes by its code. */
-export function useProcedures(lines: Line[]) {
+/** Each procedure once, with its names, count and teeth. A filed line keeps the name that it was filed under. */
+export function useProcedures(lines: (Line & { name?: string })[]) {
   const coverage = usePlanCoverage().data;
   return countEach(lines.map((line) => line.procedureCode)).map(({ item: code, count }) => {
     const item = coverage?.find(({ procedureCode }) => procedureCode === code);
+    const name = lines.find((line) => line.procedureCode === code)?.name ?? item?.name ?? code;
     return {
-      ...namesOf(item ?? { procedureCode: code, name: code }),
+      ...namesOf({ procedureCode: code, name }),
       code,
       count,
       teeth: teethOf(lines, code),

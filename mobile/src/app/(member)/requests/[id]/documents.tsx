@@ -1,12 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
-import { AddDocuments } from '@/components/requests/detail/AddDocuments';
-import { WithRequest } from '@/components/requests/detail/WithRequest';
-import { useAreDraftsRead } from '@/stores/drafts/store';
+import { FollowUpScreen } from '@/components/requests/detail/FollowUpScreen';
 
 export default function DocumentsScreen() {
-  const { id } = useLocalSearchParams<{ id: string }>();
-  const isReady = useAreDraftsRead();
-  return (
-    <WithRequest id={id}>{(request) => isReady && <AddDocuments key={id} request={request} />}</WithRequest>
-  );
+  return <FollowUpScreen id={useLocalSearchParams<{ id: string }>().id} kind="documents" />;
 }
