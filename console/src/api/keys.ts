@@ -14,5 +14,6 @@ export const KEYS = {
   threads: ['thread'],
   thread: (channelId: string) => ['thread', channelId],
   accounts: ['accounts'],
+  lastImport: ['lastImport'],
   audit: (search: string) => ['audit', search],
 } as const;

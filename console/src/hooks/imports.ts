@@ -2,6 +2,7 @@ import { MAX_IMPORT_BYTES, type ImportKind } from '@dental/domain/wire/imports';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { getLastImport, sendImport, type ImportOrder, type ImportStep } from '@/api/imports';
+import { KEYS } from '@/api/keys';
 import { IMPORT_PAGE_WORDS as WORDS } from '@/locales/imports';
 
 const POLL_MS = 1500;
@@ -20,7 +21,7 @@ export function useImportForm() {
   const [step, setStep] = useState<ImportStep>();
 
   const last = useQuery({
-    queryKey: ['lastImport'],
+    queryKey: KEYS.lastImport,
     queryFn: getLastImport,
     refetchInterval: ({ state }) => (state.data?.isRunning || state.error ? POLL_MS : false),
   });
@@ -32,7 +33,7 @@ export function useImportForm() {
       setStep({ stage: 'sending', done: 0 });
       return { earlierId: last.data?.id };
     },
-    onSettled: () => serverData.invalidateQueries(),
+    onSettled: (_outcome, _error, { dryRun }) => (dryRun ? last.refetch() : serverData.invalidateQueries()),
   });
 
   // Once the server has a record of this page's import, that record is the truth, even if the connection was cut.

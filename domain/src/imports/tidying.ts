@@ -26,13 +26,14 @@ const DAMAGE: [RegExp, ImportProblem][] = [
   [/^=[A-Z$+(]/i, 'cell.noResult'],
   // The last two are UTF-8 that was once read as Windows-1252 and saved so: `SÃ£o`, `nÂº`.
   [/[\ufffd\p{Cc}]|Ã[¡¢£§©ª³´µº‡‰]|Â[ª°º]/u, 'cell.garbled'],
-  // DOS and old Mac accents, read as Windows-1252, are signs inside words: `Jos‚`, `S‹o`, `Ant“nio`, `SÇO`.
-  [
-    /[a-z][‚ƒ„†‡ˆ‰‹›¡¢£¤¦¶€Æ]|[ƒ‡¶€][a-z]|[a-z][“™§][a-z]|µ[a-z]{3}|[a-z]äes\b|[bdfghjmstvz]Ç[AO]/i,
-    'cell.garbled',
-  ],
-  [/[a-z]Ž|[A-Z]ÌO|[A-Z]{2}[àâå][A-Z]/, 'cell.garbled'],
+  // DOS and old Mac accents, read as Windows-1252, are signs inside words or letters out of place: `Jos‚`, `SÆo`.
+  [/[a-z][‚ƒ„†‡ˆ‰‹›¡¢£¤¦¶€]|[ƒ‡¶€][a-z]|[a-z][“™§][a-z]|µ[a-z]{3}|[a-z]äes\b/i, 'cell.garbled'],
+  [/[a-z][ŽÆ]|[A-Z]Æ[a-z]|[A-Z]ÌO|[A-Z]{2}[àâå][A-Z]|(?:[BDGHMSTV]|JO)ÇO/, 'cell.garbled'],
 ];
 
+/** DOS's `á` turns into a no-break space, which tidying would hide: `M rcia`. */
+const LOST_ACCENT = /^[B-DF-HJ-NP-TV-Z][lr]?\u00a0[a-z]{3}/;
+
 /** What a spreadsheet or an old code page did to a cell, which no column can undo. */
-export const damageTo = (cell: string) => DAMAGE.find(([sign]) => sign.test(cell))?.[1];
+export const damageTo = (cell: string, raw = cell) =>
+  LOST_ACCENT.test(raw) ? 'cell.garbled' : DAMAGE.find(([sign]) => sign.test(cell))?.[1];

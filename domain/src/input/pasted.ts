@@ -1,6 +1,6 @@
-// Contacts, chats and web pages add direction marks, soft hyphens and joiners that nobody sees.
+// Contacts, chats and web pages add direction marks, soft hyphens and joiners that nobody sees. An emoji keeps its own.
 const INVISIBLE =
-  /[\0\u00ad\u061c\u180e\u200b\u200c\u200e\u200f\u202a-\u202e\u2060-\u206f\ufeff]|\u200d|\ufe0f/g;
+  /[\0\u00ad\u061c\u180e\u200b\u200c\u200e\u200f\u202a-\u202e\u2060-\u206f\ufeff]|(?<![^ -~])(?:\u200d|\ufe0f)/g;
 const DASHES = /[\u2010-\u2015\u2043\u2212\ufe58\ufe63]/g;
 const FULL_WIDTH = /[\uff01-\uff5e]/g;
 

@@ -109,7 +109,7 @@ describe('text', () => {
   });
 
   test.each(['cp850', 'cp860', 'macintosh'])('%s is refused as garbled', async (encoding) => {
-    for (const name of ['José Conceição', 'Antônio Simões', 'JOSÉ DA CONCEIÇÃO', 'André'])
+    for (const name of ['José Conceição', 'Antônio Simões', 'JOSÉ DA CONCEIÇÃO', 'André', 'Márcia'])
       expect(
         (await send('members', iconv.encode(csvOf(person({ name })), encoding))).rows,
         name,
@@ -128,6 +128,7 @@ describe('cells', () => {
     ['mobile', ['(  )     -    '], null],
     ['endedOn', ['0000-00-00', '  /  /    ', '31/12/9999'], null],
     ['socialName', ['Nan'], 'Nan'],
+    ['complement', ['desça à loja Kjær 👩‍🔧'], 'desça à loja Kjær 👩‍🔧'],
     ['name', ['JOÃO D’ÁVILA “JÔ” GONÇALVES MÜLLER'], 'JOÃO D’ÁVILA “JÔ” GONÇALVES MÜLLER'],
     ['number', ['S/N'], 'S/N'],
     ['number', ['="000451"', '"=""000451"""', "'000451", '\t000451'], '000451'],

@@ -16,7 +16,7 @@ function parseRow(kind: ImportKind, table: HeadedTable, line: Line, place: Place
   const cells: Record<string, string | null> = {};
   for (const { field, index } of table.found) {
     const cell = (cells[field] = tidyCell(line.cells[index] ?? ''));
-    const damage = line.flaws?.[index] ?? (cell && damageTo(cell));
+    const damage = line.flaws?.[index] ?? (cell && damageTo(cell, line.cells[index]));
     if (damage) faults.add(place, field, damage, cell);
   }
   const { data, error } = ROW_SCHEMAS[kind].safeParse(cells);
