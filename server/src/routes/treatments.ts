@@ -1,16 +1,10 @@
 import { idParams, pageOf, pageQuery } from '@dental/domain/wire/common';
 import { treatment, treatmentChange } from '@dental/domain/wire/treatments';
-import { recordAudit } from '../db/audit';
-import { findMemberFile } from '../db/members';
-import { findTreatment, listTreatments } from '../db/treatments';
-import { EVERYONE, type Scope } from '../db/visibility';
 import type { Routes } from './http/api';
 import { staffOf, viewerOf } from './http/guard';
-import { found } from '../platform/refusal';
-import { changeTreatment } from '../services/treatments';
+import { changeTreatment, historyPage, readTreatment, staffHistoryPage } from '../services/treatments';
 
 export const treatmentRoutes: Routes = (api, context) => {
-  const { db, now } = context;
   const history = {
     schema: {
       summary: "A beneficiary's treatments, newest first",
@@ -20,25 +14,18 @@ export const treatmentRoutes: Routes = (api, context) => {
     },
   };
 
-  async function historyOf(scope: Scope, memberId: string, cursor: string | undefined) {
-    found(await findMemberFile(db, scope, memberId));
-    return listTreatments(db, scope, memberId, cursor);
-  }
-
   api.get('/members/:id/treatments', history, (request) =>
-    historyOf(viewerOf(request), request.params.id, request.query.cursor),
+    historyPage(context, viewerOf(request), request.params.id, request.query.cursor),
   );
 
-  api.get('/staff/members/:id/treatments', history, async (request) => {
-    const page = await historyOf(EVERYONE, request.params.id, request.query.cursor);
-    await recordAudit(db, staffOf(request), now(), { action: 'treatment.view', memberId: request.params.id });
-    return page;
-  });
+  api.get('/staff/members/:id/treatments', history, (request) =>
+    staffHistoryPage(context, staffOf(request), request.params.id, request.query.cursor),
+  );
 
   api.get(
     '/treatments/:id',
     { schema: { summary: 'A treatment', params: idParams, response: { 200: treatment } } },
-    async (request) => found(await findTreatment(db, viewerOf(request), request.params.id)),
+    (request) => readTreatment(context, viewerOf(request), request.params.id),
   );
 
   api.post(
