@@ -27,6 +27,12 @@ export class DemoServer {
     return this.process?.pid;
   }
 
+  /** The demo prints its mail. */
+  codesMailedTo(address: string) {
+    const mails = [...this.output.matchAll(/E-mail to (\S+): .*\nYour code is (\d+)/g)];
+    return mails.filter(([, to]) => to === address).map(([, , code]) => code);
+  }
+
   /** `settings` are environment variables, for this run alone. */
   async start(settings: Record<string, string> = {}) {
     if (this.process) return;
@@ -61,6 +67,7 @@ export class DemoServer {
   /** Back to the demo's first state. Every sign-in ends. */
   async reset() {
     await this.remove();
+    this.output = '';
     await fs.cp(SEEDED_DIR, this.dataDir, { recursive: true });
     await this.start();
   }

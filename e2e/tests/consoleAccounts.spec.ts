@@ -5,7 +5,7 @@ import { button, field } from '../support/refundForm';
 
 const EMAIL = 'nova.atendente@example.test';
 
-test('an administrator adds an agent, who is signed out the moment they are disabled', async ({
+test('an administrator adds an agent, who is signed out the moment they are disabled or renewed', async ({
   openConsole,
   page,
 }) => {
@@ -39,6 +39,15 @@ test('an administrator adds an agent, who is signed out the moment they are disa
   await row.getByRole('button', { name: 'Enable' }).click();
   await expect(row).toContainText('Active');
   await signInToConsole(page, EMAIL, password);
+
+  await row.getByRole('button', { name: 'Renew access' }).click();
+  await confirm(admin, 'Renew access');
+  await expect(page.getByText('Your session ended.')).toBeVisible();
+  const renewed = admin
+    .getByRole('dialog', { name: 'New access for Nova Atendente' })
+    .getByRole('definition');
+  await expect(renewed.last()).not.toHaveText(secret);
+  await signInToConsole(page, EMAIL, await renewed.first().innerText());
 });
 
 test('sign-in names a wrong password, and asks for a code when the server does', async ({ page }) => {

@@ -1,5 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect, LOGINS, signInToApp, test } from '../support/fixtures';
+import { openLoginPopup } from '../support/signIn';
 
 const NEW_PASSWORD = 'um sorriso novo';
 
@@ -9,16 +10,9 @@ const APP_REQUEST = new URLSearchParams({
   state: 'state',
 });
 
-async function openLoginPopup(page) {
-  await page.goto('/app/');
-  const opened = page.waitForEvent('popup');
-  await page.getByRole('button', { name: 'Sign in' }).click();
-  return opened;
-}
-
-async function savePassword(popup, code) {
+async function savePassword(popup, code, password = NEW_PASSWORD) {
   await popup.getByLabel('Code').fill(code);
-  await popup.getByLabel('New password').fill(NEW_PASSWORD);
+  await popup.getByLabel('New password').fill(password);
   await popup.getByRole('button', { name: 'Save and sign in' }).click({ noWaitAfter: true });
 }
 
@@ -34,15 +28,20 @@ test('a mailed code sets a password, signs in, and signs the other phone out', a
   await expect(cardTab(otherPhone)).toBeVisible();
 
   const popup = await openLoginPopup(page);
+  await popup.getByLabel('CPF').pressSequentially('00000010316');
   await popup.getByRole('link', { name: 'Forgot my password' }).click();
-  await popup.getByLabel('CPF').fill(LOGINS.otherFamily);
+  await expect(popup.getByLabel('CPF')).toHaveValue(LOGINS.otherFamily);
   await popup.getByRole('button', { name: 'Send code' }).click();
-  const printedCode = () => /Your code is (\d+)/.exec(server.output)?.[1];
+  const printedCode = () => server.codesMailedTo('joao@example.test')[0];
   await expect.poll(printedCode).toBeTruthy();
+  await expect(popup.getByText('your plan may not be on file')).toBeVisible();
+  await popup.reload();
 
   await savePassword(popup, '00000000');
   await expect(popup.getByLabel('Code')).toHaveAccessibleDescription(/wrong, expired or already used/);
   await expect(popup.getByLabel('CPF')).toHaveValue(LOGINS.otherFamily);
+  await savePassword(popup, printedCode(), 'senha123');
+  await expect(popup.getByLabel('New password')).toHaveAccessibleDescription(/too common/);
   await savePassword(popup, printedCode());
 
   await expect(cardTab(page)).toBeVisible();
@@ -66,6 +65,16 @@ test("a dependent's first access takes the code that an agent reads out", async 
   await expect(cardTab(page)).toBeVisible();
 });
 
+test("the CPF's mask takes a paste, and an edit in its middle", async ({ page }) => {
+  await page.goto(`/session/authorize?${APP_REQUEST}`);
+  const cpf = page.getByLabel('CPF');
+  await cpf.fill('\u202a000 000 991\u201154\u202c');
+  await expect(cpf).toHaveValue('000.000.991-54');
+  for (const key of [...Array(4).fill('ArrowLeft'), 'Backspace', 'Backspace', '1', '0'])
+    await page.keyboard.press(key);
+  await expect(cpf).toHaveValue(LOGINS.holder);
+});
+
 for (const colorScheme of ['light', 'dark'] as const) {
   test(`the login pages pass axe and fit a small phone at 200% text, in ${colorScheme}`, async ({ page }) => {
     await page.emulateMedia({ colorScheme });
@@ -79,7 +88,7 @@ for (const colorScheme of ['light', 'dark'] as const) {
       expect(width).toBe(320);
     }
 
-    for (const path of ['authorize', 'first-access', 'password']) {
+    for (const path of ['authorize', 'first-access', 'password', 'confirm-email', 'confirm-email/code']) {
       await page.goto(`/session/${path}?${APP_REQUEST}`);
       await check();
     }

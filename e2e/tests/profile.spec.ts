@@ -42,6 +42,33 @@ test('phones and CEPs are read as people type or paste them', async ({ page, api
   }
 });
 
+test('the caret stays in the middle of a CEP, and what is typed during a slow save is kept', async ({
+  page,
+  apiAs,
+}) => {
+  const api = await apiAs(LOGINS.holder);
+  await signInToTab(page, 'Profile');
+  await field(page, 'CEP').fill('04022-020');
+  for (const key of [...Array(5).fill('ArrowLeft'), 'Backspace', 'Backspace', '5', '7'])
+    await page.keyboard.press(key);
+  await expect(field(page, 'CEP')).toHaveValue('04572-020');
+
+  const held = [];
+  await page.route('**/members/marina', (route) => void held.push(route), { times: 1 });
+  await button(page, 'Save').click();
+  await expect.poll(() => held).toHaveLength(1);
+  await field(page, 'District').fill('Brooklin');
+  const answered = page.waitForResponse('**/members/marina');
+  await held[0].continue();
+  await answered;
+
+  await expect(button(page, 'Discard')).toBeEnabled();
+  await expect(field(page, 'District')).toHaveValue('Brooklin');
+  await button(page, 'Save').click();
+  await expect(shown(page, 'Details saved.')).toBeVisible();
+  expect((await familyOf(api)).member).toMatchObject({ cep: '04572020', district: 'Brooklin' });
+});
+
 test('a failed save keeps what was typed, and the saved city becomes the search', async ({
   page,
   server,

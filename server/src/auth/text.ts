@@ -35,7 +35,7 @@ export const LOGIN_WORDS = localized(
     setPassword: {
       title: 'Crie sua senha',
       hint: `Digite o código que você recebeu. Ele vale por ${CODE_LIFE_MINUTES} minutos.`,
-      sent: `Se este CPF tem um e-mail próprio no cadastro, o código foi enviado. Ele vale por ${CODE_LIFE_MINUTES} minutos. Veja também a caixa de spam.`,
+      sent: `Se este CPF já tem plano e e-mail próprio no cadastro, o código foi enviado. Ele vale por ${CODE_LIFE_MINUTES} minutos. Veja também a caixa de spam.`,
       submit: 'Salvar e entrar',
       stuck: {
         title: 'O código não chegou?',
@@ -101,7 +101,7 @@ export const LOGIN_WORDS = localized(
     setPassword: {
       title: 'Create your password',
       hint: `Type the code you were given. It lasts ${CODE_LIFE_MINUTES} minutes.`,
-      sent: `If this CPF has its own e-mail on file, the code is on its way. It lasts ${CODE_LIFE_MINUTES} minutes. Check your spam folder too.`,
+      sent: `If this CPF already has a plan and its own e-mail on file, the code is on its way. It lasts ${CODE_LIFE_MINUTES} minutes. Check your spam folder too.`,
       submit: 'Save and sign in',
       stuck: {
         title: 'No code came?',

@@ -43,7 +43,8 @@ export async function changeTreatment(
       procedures: movedWithTreatment(before, status),
       history: [...before.history, { status, at: updatedAt, note: note ?? null }],
     });
-    await recordAudit(tx, staff, at, { action: 'treatment.status', memberId, target: id });
+    const details = { statusBefore: before.status, status, note };
+    await recordAudit(tx, staff, at, { action: 'treatment.status', memberId, target: id, details });
     return notifyFamilies(tx, [{ memberId, refId: id, happening: { kind: 'treatment', status } }], updatedAt);
   });
   hub.announce(readers.map(memberRoom), ['treatments', 'notifications']);

@@ -10,7 +10,7 @@ import { memberRoom, STAFF_ROOM, tokenRoom, userRoom } from '../platform/hub';
 
 const MINUTE_MS = 60_000;
 
-/** A revocation ends a socket at once. This catches a token that expires while its socket is open. */
+/** A revocation ends a socket at once. This catches a token or a former member's access that runs out. */
 const RECHECK_EVERY_MS = 5 * MINUTE_MS;
 
 const homeRoomOf = (caller: Caller) =>
@@ -18,7 +18,8 @@ const homeRoomOf = (caller: Caller) =>
 
 function recheckToken(context: Context, socket: Socket) {
   const recheck = async () => {
-    if (!(await identify(context, socket.handshake.auth.token))) socket.disconnect(true);
+    const caller = await identify(context, socket.handshake.auth.token);
+    if (!caller || !homeRoomOf(caller)) socket.disconnect(true);
   };
   const timer = setInterval(() => context.background.run(recheck()), RECHECK_EVERY_MS);
   socket.once('disconnect', () => clearInterval(timer));

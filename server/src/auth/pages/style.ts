@@ -24,7 +24,7 @@ form { display: grid; gap: 16px; }
 .mark { width: 48px; height: 48px; margin: 0 0 8px -6px; fill: ${TEAL}; }
 .smile { fill: none; stroke: var(--page); stroke-linecap: round; }
 .eyebrow { ${font('label')} color: var(--brand); }
-h1 { ${font('title')} font-size: min(${TYPE_SCALE.title.size / 16}rem, 13vw); }
+h1 { ${font('title')} font-size: min(${TYPE_SCALE.title.size / 16}rem, 13vw); text-wrap: balance; }
 label { ${font('label')} }
 .muted, .note, footer { color: var(--muted); }
 .note, footer { ${font('label')} font-weight: 400; }
