@@ -149,6 +149,21 @@ test('the same receipt serves another person, with what is left of it; attached 
   await expect(shown(page, new RegExp(`${own.protocol}|${other.protocol}`))).toBeVisible();
 });
 
+test('where the receipt does not say which filling it was, one tap does', async ({ page, apiAs }) => {
+  const holder = await apiAs(LOGINS.holder);
+  const vague = { amount: '400,00', services: ['Limpeza', 'Restauração em resina, dente 27'] };
+  await signInToApp(page);
+  await form.startWithFiles(page, [await receiptFor((await familyOf(holder)).member, vague)]);
+  await button(page, /2 faces/).click();
+  await expect(button(page, /3 faces/)).toHaveCount(0);
+  await form.continueTo(page, 'Review');
+  await form.submitForProtocol(page);
+  expect((await sentRequest(page, holder)).lines).toMatchObject([
+    { procedureCode: '84000198', tooth: null },
+    { procedureCode: '85100200', tooth: 27 },
+  ]);
+});
+
 test.describe(() => {
   test.use({ serviceWorkers: 'block' });
 

@@ -22,13 +22,17 @@ async function readDraft(key: string): Promise<Draft | null> {
   }
 }
 
+/** An empty draft is listed nowhere. It is kept this long for a form that a reload or a kill has interrupted. */
+const EMPTY_DRAFT_LIFE_MS = 86_400_000;
+
 export async function openDrafts(account: string, signal: AbortSignal) {
   await writesSettled();
   const stored = await Promise.all((await keysOf(account)).map(readDraft));
   if (signal.aborted) return;
   const drafts = Object.fromEntries(stored.flatMap((draft) => (draft ? [[draft.id, draft]] : [])));
   useDraftsStore.setState({ ...NO_DRAFTS, account, drafts });
-  for (const draft of stored) if (draft && !draft.isPicking) removeIfEmpty(draft.id);
+  for (const draft of stored)
+    if (draft && Date.now() - draft.updatedAt > EMPTY_DRAFT_LIFE_MS) removeIfEmpty(draft.id);
 }
 
 export const closeDrafts = () => useDraftsStore.setState(NO_DRAFTS);

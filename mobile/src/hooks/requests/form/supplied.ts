@@ -1,3 +1,6 @@
+import { splitTeeth } from '@dental/domain/input/identifiers';
+import { procedureOf } from '@dental/domain/procedures/catalogue';
+import type { Line } from '@dental/domain/rules/lines';
 import type { Answers, DraftFile } from '@/stores/drafts/format';
 import { isSame } from '@/utils/isSame';
 import { answersOf, DENTIST_FIELDS } from './values';
@@ -9,20 +12,18 @@ type Supplied = Partial<Answers>;
 const omit = (answers: Supplied, fields: readonly string[]): Supplied =>
   Object.fromEntries(Object.entries(answers).filter(([field]) => !fields.includes(field)));
 
-/** A cancelled invoice says nothing that holds. */
-export const readingsOf = (files: DraftFile[]) =>
-  files.flatMap(({ isReceipt, reading }) =>
-    isReceipt && reading?.warnings.every(({ kind }) => kind !== 'cancelled') ? reading : [],
+/** A cancelled invoice says nothing that holds, and a shared receipt was read for someone else. */
+const readingsOf = (files: DraftFile[]) =>
+  files.flatMap(({ isReceipt, isShared, reading }) =>
+    isReceipt && !isShared && reading?.warnings.every(({ kind }) => kind !== 'cancelled') ? reading : [],
   );
 
 export const sharedReceiptIn = (files: DraftFile[]) =>
   files.find((file) => file.isShared && file.reading?.amountBRL);
 
-/** What the receipt's pages say, less what they disagree on. A shared one was read for someone else. */
+/** What the receipt's pages say, less what they disagree on. */
 function readAnswers(files: DraftFile[]): Supplied {
-  const said = readingsOf(files.filter((file) => !file.isShared)).flatMap((reading) =>
-    Object.entries(answersOf(reading)),
-  );
+  const said = readingsOf(files).flatMap((reading) => Object.entries(answersOf(reading)));
   return Object.fromEntries(
     said.filter(([field, value]) => said.every(([other, its]) => other !== field || isSame(value, its))),
   );
@@ -51,5 +52,23 @@ export function suppliedAnswers(files: DraftFile[], copied: Supplied) {
     answers: { ...omit(copied, isOtherDentist ? DENTIST_FIELDS : []), ...read },
     readFields: Object.keys(read),
     hasRead: Object.keys(all).length > 0,
+  };
+}
+
+const familyOf = (code: string) => procedureOf(code)?.family ?? code;
+
+/** What the receipt names and no line holds yet: teeth, and procedures among which its words do not decide. */
+export function unplacedCare(files: DraftFile[], lines: Line[], typedTeeth = '') {
+  const readings = readingsOf(files);
+  const codes = new Set(readings.flatMap((reading) => reading.suggestedCodes));
+  const teeth = new Set([
+    ...readings.flatMap((reading) => reading.teeth.map(String)),
+    ...splitTeeth(typedTeeth),
+  ]);
+  return {
+    codes: [...codes].filter((code) =>
+      lines.every((line) => familyOf(line.procedureCode) !== familyOf(code)),
+    ),
+    teeth: [...teeth].filter((named) => lines.every(({ tooth }) => String(tooth) !== named)),
   };
 }

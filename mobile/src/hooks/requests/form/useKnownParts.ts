@@ -10,7 +10,7 @@ import { PART_FIELDS, partsOf, type Part } from './values';
  * between the two only until the member starts typing, so that nothing shifts under a finger.
  */
 export function useKnownParts({ faults, sought }: Filing, prefill: Prefill) {
-  const { values, suppliedFields, typedFields, heldField } = prefill;
+  const { values, suppliedFields, typedFields, heldField, unplaced } = prefill;
   const isAlone = useMembership().beneficiaries.length === 1;
   const { error } = requestSchema(values, useFilingContext()).safeParse(values);
   const unsound = error?.issues.map(({ path }) => path.join('.')) ?? [];
@@ -21,7 +21,10 @@ export function useKnownParts({ faults, sought }: Filing, prefill: Prefill) {
   const parts = partsOf(values.type).filter(
     (part) => part !== 'beneficiary' || !isAlone || isAmong([...unsound, ...faults])(part),
   );
-  const knownNow = parts.filter((part) => isSupplied(part) && !isAmong([...unsound, ...typedFields])(part));
+  const unfinished = unplaced.codes.length || unplaced.teeth.length ? ['lines'] : [];
+  const knownNow = parts.filter(
+    (part) => isSupplied(part) && !isAmong([...unsound, ...unfinished, ...typedFields])(part),
+  );
 
   const [fixed, setFixed] = useState<Part[] | null>(null);
   const [opened, setOpened] = useState<Part[]>([]);

@@ -1,10 +1,9 @@
-import { splitTeeth } from '@dental/domain/input/identifiers';
 import { useEffect, useState } from 'react';
 import { useIsOffline } from '@/stores/connectivity';
 import { useDraft } from '@/stores/drafts/store';
 import { useTransfers } from '@/stores/transfers';
 import { isSame } from '@/utils/isSame';
-import { readingsOf, sharedReceiptIn, suppliedAnswers } from './supplied';
+import { sharedReceiptIn, suppliedAnswers, unplacedCare } from './supplied';
 import { useKnownPayouts } from './useKnownPayouts';
 import type { Filing } from './useRequestForm';
 import { useValues } from './useValues';
@@ -49,28 +48,19 @@ export function usePrefill(filing: Filing) {
   };
 
   useEffect(() => {
-    if (Object.keys(changes).length) form.setValues((values) => ({ ...values, ...changes }));
+    if (Object.keys(changes).length) form.setValues(changes);
   });
 
-  const readings = readingsOf(attachments.files);
-  const namedTeeth = [
-    ...readings.flatMap(({ teeth }) => teeth.map(String)),
-    ...splitTeeth(draft?.lists?.teeth ?? ''),
-  ];
+  const values = { ...current, ...changes };
   return {
-    values: { ...current, ...changes },
+    values,
     state: useReadingState(filing, supplied.hasRead),
     typedFields,
     suppliedFields: untyped.filter((field) => field in supplied.answers) as RequestField[],
     readFields: untyped.filter(
       (field) => supplied.readFields.includes(field) && !(field === heldField && isStale(field)),
     ) as RequestField[],
-    suggested: {
-      codes: readings.flatMap((reading) => [...reading.procedureCodes, ...reading.suggestedCodes]),
-      teeth: [...new Set(namedTeeth)].filter((named) =>
-        current.lines.every(({ tooth }) => String(tooth) !== named),
-      ),
-    },
+    unplaced: unplacedCare(attachments.files, values.lines, draft?.lists?.teeth),
     sharedTotalBRL: sharedReceiptIn(attachments.files)?.reading?.amountBRL,
     heldField,
     hold,

@@ -5,7 +5,7 @@ import { useMembership } from '@/hooks/members';
 import { useToday } from '@/hooks/useToday';
 import { enqueue } from '@/services/outbox/queue';
 import { removeIfEmpty, saveDraft } from '@/stores/drafts/actions';
-import { isEmpty, type Step } from '@/stores/drafts/format';
+import type { Step } from '@/stores/drafts/format';
 import { LAST_PAYOUT, savePayout } from '@/stores/drafts/payouts';
 import { getDraft } from '@/stores/drafts/store';
 import { useAttachments } from '../useAttachments';
@@ -25,6 +25,8 @@ export function useFilingContext(): FilingContext {
   };
 }
 
+type Change = { step?: Step; typedField?: string };
+
 function fileFaults(id: string): SpotName[] {
   const files = getDraft(id)?.files ?? [];
   if (!files.length) return ['receipt'];
@@ -43,17 +45,17 @@ export function useRequestForm(id: string, { values: defaultValues, copied }: Op
   /** What the page should open and scroll to: those faults, or the part whose pencil was pressed. */
   const [sought, setSought] = useState(faults);
 
-  const asDraft = (change?: { step?: Step; typedField?: string }) =>
-    draftOf(id, { values: form.getValues(), step, copied, ...change });
-
-  async function store(draft = asDraft()) {
+  async function store(change?: Change) {
+    const values = form.getValues();
+    const draft = draftOf(id, { values, step, copied, ...change });
     if (draft.stage !== 'editing') return;
-    await Promise.all([saveDraft(draft), savePayout(account, id, splitValues(form.getValues()).payout)]);
+    const saving = saveDraft(draft);
+    void savePayout(account, id, splitValues(values).payout);
+    await saving;
   }
 
-  function storeIfBegun(change: Parameters<typeof asDraft>[0]) {
-    const draft = asDraft(change);
-    if (getDraft(id) || !isEmpty(draft)) void store(draft);
+  function storeIfBegun(change: Change) {
+    if (change.typedField || getDraft(id)) void store(change);
   }
 
   const noteChange = useEffectEvent((typedField?: string) => {

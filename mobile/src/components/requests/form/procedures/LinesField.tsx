@@ -10,20 +10,27 @@ import { RowGroup } from '@/components/ui/Card';
 import { FieldNote } from '@/components/ui/FieldNote';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
+import { usePlanCoverage } from '@/hooks/coverage';
 import {
   useProcedures,
   withOneLess,
   withOneMore,
   without,
+  withTeeth,
   type ChosenProcedure,
 } from '@/hooks/requests/form/lines';
 import type { Prefill } from '@/hooks/requests/form/usePrefill';
 import { useAnswer } from '@/hooks/requests/form/useValues';
 import { FILING_WORDS } from '@/locales/requests/filing';
 import { PROCEDURE_WORDS as words } from '@/locales/requests/procedures';
+import { teethIn } from '@/stores/drafts/facts';
 import { Spot } from '../Spot';
 import { MarkedLabel } from '../PartRow';
+import { ProcedureOption } from './ProcedureList';
 import { ProcedureSheet } from './ProcedureSheet';
+
+/** The picker lists the rest. */
+const MOST_CANDIDATES = 5;
 
 type RowProps = {
   procedure: ChosenProcedure;
@@ -95,7 +102,17 @@ export function LinesField({ prefill }: { prefill: Prefill }) {
     prefill.hold(next && 'lines');
   }
 
-  const { teeth } = prefill.suggested;
+  const { codes, teeth } = prefill.unplaced;
+  const candidates =
+    usePlanCoverage().data?.filter((item) => item.reimbursable && codes.includes(item.procedureCode)) ?? [];
+  function settleOn(code: string) {
+    const added = withOneMore(lines, code);
+    const [only, other] = teethIn(teeth.join());
+    const isToothKnown = isPerTooth(code) && only && !other;
+    onChange(isToothKnown ? withTeeth(added, code, [only]) : added);
+    if (isPerTooth(code) && !isToothKnown) show({ code });
+  }
+
   return (
     <View className="gap-8">
       <MarkedLabel label={FILING_WORDS.parts.procedures} isRead={prefill.readFields.includes('lines')} />
@@ -111,6 +128,16 @@ export function LinesField({ prefill }: { prefill: Prefill }) {
           ))}
         </RowGroup>
       )}
+      {candidates.length > 0 && (
+        <>
+          <FieldNote hint={words.whichOne} />
+          <RowGroup>
+            {candidates.slice(0, MOST_CANDIDATES).map((item) => (
+              <ProcedureOption key={item.procedureCode} item={item} onPick={settleOn} />
+            ))}
+          </RowGroup>
+        </>
+      )}
       <Spot name="lines">
         <Button label={words.add} icon={Plus} variant="soft" onPress={() => show({ code: null })} />
         <FieldNote error={error} hint={teeth.length ? words.looseTeeth(teeth.join(', ')) : undefined} />
@@ -119,7 +146,7 @@ export function LinesField({ prefill }: { prefill: Prefill }) {
         <ProcedureSheet
           lines={lines}
           openingCode={sheet.code}
-          suggested={prefill.suggested}
+          unplaced={prefill.unplaced}
           onChange={onChange}
           onClose={() => show(null)}
         />

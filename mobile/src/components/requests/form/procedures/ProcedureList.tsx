@@ -15,7 +15,7 @@ import { namesOf } from '@/utils/procedureNames';
 
 type PickProps = { onPick: (code: string) => void };
 
-function ProcedureRow({ item, onPick }: PickProps & { item: Coverage }) {
+export function ProcedureOption({ item, onPick }: PickProps & { item: Coverage }) {
   const { title, official } = namesOf(item);
   const { procedureCode, referenceValueBRL } = item;
   if (!item.reimbursable) {
@@ -55,7 +55,7 @@ export function ProcedureList({ choices, onPick }: PickProps & { choices: Proced
               ) : null}
               <RowGroup>
                 {items.map((item) => (
-                  <ProcedureRow key={item.procedureCode} item={item} onPick={onPick} />
+                  <ProcedureOption key={item.procedureCode} item={item} onPick={onPick} />
                 ))}
               </RowGroup>
             </View>

@@ -17,22 +17,22 @@ type ProcedureSheetProps = {
   /** The procedure whose teeth it opens on. With none, it opens on the search. */
   openingCode: string | null;
   /** What the receipt names, and no line holds yet. */
-  suggested: { codes: string[]; teeth: string[] };
+  unplaced: { codes: string[]; teeth: string[] };
   onChange: (lines: Line[]) => void;
   onClose: () => void;
 };
 
 /** A procedure, then its teeth. One sheet throughout, since iOS cannot swap modals at once. */
-export function ProcedureSheet({ lines, openingCode, suggested, onChange, onClose }: ProcedureSheetProps) {
+export function ProcedureSheet({ lines, openingCode, unplaced, onChange, onClose }: ProcedureSheetProps) {
   function openingTeeth(procedureCode: string | null) {
     const own = teethOf(lines, procedureCode);
-    return (own.length ? own : suggested.teeth).join(', ');
+    return (own.length ? own : unplaced.teeth).join(', ');
   }
   const [code, setCode] = useState(openingCode);
   const [typed, setTyped] = useState(openingTeeth(openingCode));
   const [isChecked, setIsChecked] = useState(false);
   const [query, setQuery] = useState('');
-  const choices = useProcedureChoices(query, suggested.codes);
+  const choices = useProcedureChoices(query, unplaced.codes);
   const isSound = splitTeeth(typed).every(parseTooth);
 
   function pick(picked: string) {
