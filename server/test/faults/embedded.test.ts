@@ -3,7 +3,8 @@ import path from 'node:path';
 import { describe, test } from 'vitest';
 import { lockFolder } from '../../src/platform/folderLock';
 import { command } from '../operating/commands';
-import { demoStorage, isPostgres, lastingStorage, runningDemo } from './serverProcess';
+import { newStorage } from '../storage';
+import { demoStorage, isPostgres, runningDemo } from './serverProcess';
 
 function watchDisk({ DATA_DIR }) {
   const SYNC_LOG = path.join(DATA_DIR, 'synced');
@@ -50,7 +51,9 @@ describe.skipIf(isPostgres).concurrent('the embedded database', { timeout: 240_0
   });
 
   test('a folder too deep for the address of a socket is locked all the same', async (context) => {
-    const parent = path.join((await lastingStorage(context)).settings.DATA_DIR, 'deep'.repeat(40));
+    const { settings, remove } = await newStorage();
+    context.onTestFinished(remove);
+    const parent = path.join(settings.DATA_DIR, 'deep'.repeat(40));
     fs.mkdirSync(parent);
     const unlock = await lockFolder(path.join(parent, 'database'), context.expect.unreachable);
     context.expect(fs.statSync(path.join(parent, 'database.socket')).isSocket()).toBe(true);

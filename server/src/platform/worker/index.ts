@@ -39,8 +39,8 @@ function openPool({ megabytes, processes = 1, idleSeconds = 30 }: Limits) {
     maxThreads: processes,
     idleTimeout: idleSeconds * 1000,
   });
-  // A process that ends between jobs is replaced for the next.
-  return pool.on('error', () => undefined);
+  // A process failed with no job in hand. One that waits for it to start would be blamed for running out of time.
+  return pool.on('error', () => pool.cancelPendingTasks());
 }
 
 /** tinypool hands over a task's own error as a plain object. */
