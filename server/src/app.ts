@@ -13,7 +13,7 @@ import { describeRoutes } from './routes/http/openapi';
 import { logRequests } from './routes/http/requestLog';
 import { checkInput, checkOutput } from './routes/http/schemas';
 import { createThrottle } from './routes/http/throttle';
-import { takeWritesInTurns } from './routes/http/turns';
+import { takeCallsInTurns } from './routes/http/turns';
 import { notFound } from './platform/refusal';
 import { ROUTES } from './routes';
 import { acceptSockets } from './sockets/connection';
@@ -44,7 +44,7 @@ export async function buildApp(context: Context): Promise<Api> {
   addSecurityHeaders(api, context.config);
   await allowDevelopmentOrigins(api, context.config);
   guardRoutes(api, context, await createThrottle(api, context.config));
-  takeWritesInTurns(api);
+  takeCallsInTurns(api);
   logRequests(api, context);
   acceptSockets(api, context);
   drainOnClose(api);

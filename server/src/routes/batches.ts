@@ -38,7 +38,7 @@ export const batchRoutes: Routes = (api, context) => {
 
   api.get(
     '/staff/batches/:number/spreadsheet',
-    { schema: { summary: "A batch's payments as an xlsx file", params: batchParams } },
+    { config: { atOnce: 1 }, schema: { summary: "A batch's payments as an xlsx file", params: batchParams } },
     async (request, reply) => {
       const { number } = request.params;
       const { name, bytes } = await batchSpreadsheet(context, staffOf(request), number, languageFor(request));

@@ -120,7 +120,7 @@ export const requestRoutes: Routes = (api, context) => {
 
   api.get(
     '/requests/:id/pdf',
-    { schema: { summary: 'A request and its decision as a PDF', params: uuidParams } },
+    { config: { atOnce: 1 }, schema: { summary: 'A request and its decision as a PDF', params: uuidParams } },
     async (request, reply) => {
       const { name, bytes } = await printRequest(
         context,

@@ -4,17 +4,19 @@ import type { Api } from './api';
 
 declare module 'fastify' {
   interface FastifyContextConfig {
-    /** How many of one account's calls to a writing route are served together. */
+    /** How many of one account's calls to the route are served together. By default a read has no limit. */
     atOnce?: number;
   }
 }
 
-/** Calls that wait here hold no database link and no disk, so one account's stuck writes are its own trouble. */
-export function takeWritesInTurns(api: Api) {
+const WRITES_AT_ONCE = 2;
+
+/** Calls that wait here hold no database link and no disk, so one account's stuck calls are its own trouble. */
+export function takeCallsInTurns(api: Api) {
   api.addHook('onRoute', (route) => {
-    if (route.method === 'GET' || route.method === 'HEAD') return;
-    const { handler, config } = route;
-    const inTurn = createTurns({ atOnce: config?.atOnce ?? 2 });
+    const { method, handler, config } = route;
+    if (!config?.atOnce && (method === 'GET' || method === 'HEAD')) return;
+    const inTurn = createTurns({ atOnce: config?.atOnce ?? WRITES_AT_ONCE });
     route.handler = function (request, reply) {
       if (!request.caller) return handler.call(this, request, reply);
       return inTurn(request.caller.id, async () => {
