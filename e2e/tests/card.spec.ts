@@ -1,8 +1,19 @@
 import { addDays, formatDate } from '@dental/domain/input/dates';
 import { formatCardNumber } from '@dental/domain/input/display';
 import { formatReais } from '@dental/domain/input/money';
-import { cardOf, expectAccessible, openTab, scanQr, shown, swipeLeft, tabTo } from '../support/app';
+import {
+  cardOf,
+  expectAccessible,
+  openTab,
+  scanQr,
+  shown,
+  storedText,
+  swipeLeft,
+  tabTo,
+} from '../support/app';
 import { expect, LOGINS, signInToApp, test } from '../support/fixtures';
+import { importRows } from '../support/imports';
+import { daysFromToday } from '../support/refundForm';
 import { signInToTab, signInToTile } from '../support/screens';
 
 const membershipOf = async (apiAs, cpf = LOGINS.holder) => (await apiAs(cpf)).post('/session/match', { cpf });
@@ -154,12 +165,7 @@ test('coverage says what can be done now, and what comes back', async ({ page, a
 test('a suspension reaches an open card by itself, and so does its end', async ({ page, apiAs }) => {
   const { contract, member } = await membershipOf(apiAs, LOGINS.otherFamily);
   const admin = await apiAs(LOGINS.admin);
-  const setStatus = (status) => {
-    const buffer = Buffer.from(
-      `id,segment,planId,status\n${contract.id},group,${contract.planId},${status}\n`,
-    );
-    return admin.upload({ name: 'contracts.csv', mimeType: 'text/csv', buffer }, '/staff/imports/contracts');
-  };
+  const setStatus = (status) => importRows(admin, 'contracts', [{ ...contract, status }]);
   await signInToApp(page, LOGINS.otherFamily);
   await openTab(page, 'Card');
   await expect(page.getByRole('group', { name: /^Card of/ })).toHaveCount(3);
@@ -169,4 +175,61 @@ test('a suspension reaches an open card by itself, and so does its end', async (
   await expect(cardOf(page, member)).toContainText('Not validThe contract is suspended.');
   await setStatus('active');
   await expect(cardOf(page, member)).not.toContainText('Not valid');
+});
+
+test('the QR code asked for in the very moment of a swipe is the next person’s', async ({ page, apiAs }) => {
+  const [holder, dependent] = (await membershipOf(apiAs)).beneficiaries;
+  await signInToTab(page, 'Card');
+  await expect(cardOf(page, dependent)).toBeAttached();
+  const showQr = await page.getByRole('button', { name: 'Show QR code' }).elementHandle();
+  await showQr.evaluate((button) =>
+    document.addEventListener('touchend', () => setTimeout(() => button.click()), true),
+  );
+  await swipeLeft(page, cardOf(page, holder));
+  await expect(page).toHaveURL(/card-qr/);
+  await expect.poll(() => scanQr(page)).toBe(dependent.cardNumber);
+  await page.getByRole('button', { name: 'Close' }).click();
+  await expect(cardOf(page, dependent)).toBeInViewport({ ratio: 1 });
+});
+
+test.describe(() => {
+  test.use({ timezoneId: 'America/Manaus' });
+
+  test('in Manaus, the card was checked by the clock of Manaus', async ({ page, context }) => {
+    const lateEvening = `${formatDate(daysFromToday(0))} 23:30`;
+    await page.clock.setFixedTime(`${daysFromToday(0)}T23:30:00-04:00`);
+    await signInToTab(page, 'Card');
+    await context.setOffline(true);
+    await expect(shown(page, `Last checked ${lateEvening}`)).toBeVisible();
+    await expect(shown(page, `Offline – last updated ${lateEvening}`).last()).toBeVisible();
+  });
+});
+
+test('three Marias leave the QR code in view, and each card follows its own cover', async ({
+  page,
+  apiAs,
+}) => {
+  const { beneficiaries } = await membershipOf(apiAs, LOGINS.otherFamily);
+  const admin = await apiAs(LOGINS.admin);
+  const marias = ['da Conceição', 'Eduarda', 'Clara'].map((name, at) => ({
+    ...beneficiaries[at],
+    name: `Maria ${name} Assunção Cavalcanti`,
+  }));
+  await page.setViewportSize({ width: 320, height: 640 });
+  await signInToTab(page, 'Card', LOGINS.otherFamily);
+  await importRows(admin, 'members', marias.with(2, { ...marias[2], coverageStart: daysFromToday(1) }));
+  await expect(page.getByRole('radio')).toHaveText(['Maria Conceição', 'Maria Eduarda', 'Maria Clara']);
+  await page.screenshot({ path: '../.cache/marias.png' });
+  await expect(cardOf(page, marias[0]).getByRole('img')).toBeInViewport({ ratio: 1 });
+  await expect(cardOf(page, marias[0])).not.toContainText('Not valid');
+  await expect(cardOf(page, marias[2])).toContainText(
+    `Not validThe cover starts on ${formatDate(daysFromToday(1))}.`,
+  );
+
+  const lastDay = daysFromToday(-1);
+  await importRows(admin, 'members', [{ ...marias[1], endedOn: lastDay }]);
+  await expect(page.getByRole('radio')).toHaveText(['Maria Conceição', 'Maria Clara']);
+  await expect.poll(() => storedText(page)).not.toContain(marias[1].id);
+  await importRows(admin, 'members', [{ ...marias[0], endedOn: lastDay }]);
+  await expect(cardOf(page, marias[0])).toContainText(`Not validThe cover ended on ${formatDate(lastDay)}.`);
 });
