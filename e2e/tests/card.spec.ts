@@ -219,8 +219,7 @@ test('three Marias leave the QR code in view, and each card follows its own cove
   await signInToTab(page, 'Card', LOGINS.otherFamily);
   await importRows(admin, 'members', marias.with(2, { ...marias[2], coverageStart: daysFromToday(1) }));
   await expect(page.getByRole('radio')).toHaveText(['Maria Conceição', 'Maria Eduarda', 'Maria Clara']);
-  await page.screenshot({ path: '../.cache/marias.png' });
-  await expect(cardOf(page, marias[0]).getByRole('img')).toBeInViewport({ ratio: 1 });
+  await expect(cardOf(page, marias[0]).getByRole('img', { name: 'QR code' })).toBeInViewport({ ratio: 1 });
   await expect(cardOf(page, marias[0])).not.toContainText('Not valid');
   await expect(cardOf(page, marias[2])).toContainText(
     `Not validThe cover starts on ${formatDate(daysFromToday(1))}.`,

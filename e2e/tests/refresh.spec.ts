@@ -12,7 +12,6 @@ test('a family of three on the whole TUSS table opens for a few kilobytes', asyn
 }) => {
   await coverWholeTable(await apiAs(LOGINS.admin), await apiAs(LOGINS.otherFamily), 'joao');
   const { firstSignIn, reopening } = await meterOpenings(page, server.port);
-  console.log('TRAFFIC', firstSignIn, reopening);
   expect(firstSignIn.bytes).toBeLessThan(80_000);
   expect(reopening.paths.length).toBeLessThanOrEqual(4);
   expect(reopening.bytes).toBeLessThan(5_000);

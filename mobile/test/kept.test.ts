@@ -26,7 +26,7 @@ function startWorld() {
       ...family().map((memberId) => ['treatments', memberId, [recordOf(memberId)]]),
     ].map(([subject, memberId, data]) => {
       const stamp = JSON.stringify([subject, data]);
-      return { subject, memberId, stamp, data: held.includes(stamp) ? undefined : data };
+      return { subject, memberId, ...(!held.includes(stamp) && { stamp, data }) };
     });
     return { spreadMs: 0, parts: parts.filter(({ subject }) => subjects.includes(subject)) };
   }

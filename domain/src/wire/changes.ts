@@ -34,10 +34,8 @@ export type ChangesQuery = z.infer<typeof changesQuery>;
 const partOf = <Subject extends KeptSubject>(subject: Subject) =>
   z.object({
     subject: z.literal(subject),
-    /** Whose it is, for `treatments` and `usage`. Otherwise the caller. */
-    memberId: z.string(),
-    stamp: z.string(),
-    /** Left out when the caller holds the stamp. */
+    /** Both are left out when the caller holds the stamp. */
+    stamp: z.string().optional(),
     data: z.optional(keptData[subject]),
   });
 
@@ -48,8 +46,8 @@ const part = z.discriminatedUnion('subject', [
   partOf('glossary'),
   partOf('notifications'),
   partOf('requests'),
-  partOf('treatments'),
-  partOf('usage'),
+  partOf('treatments').extend({ memberId: z.string() }),
+  partOf('usage').extend({ memberId: z.string() }),
 ]);
 export type Part = z.infer<typeof part>;
 

@@ -33,7 +33,7 @@ function phoneOf(client, cpf) {
     const { parts } = (await client.call('POST /changes', { subjects, held })).body;
     const before = new Map(kept);
     for (const [name, { subject }] of kept) if (subjects.includes(subject)) kept.delete(name);
-    const nameOf = ({ subject, memberId }) => `${subject} ${memberId}`;
+    const nameOf = ({ subject, memberId }) => (memberId ? `${subject} ${memberId}` : subject);
     for (const part of parts) kept.set(nameOf(part), { ...before.get(nameOf(part)), ...part });
     return parts.filter(({ data }) => data).map(nameOf);
   }
@@ -43,15 +43,15 @@ function phoneOf(client, cpf) {
     const membership = (await client.call('POST /session/match', { cpf })).body;
     const self = membership.member.id;
     const everything = {
-      [`membership ${self}`]: membership,
-      [`insurer ${self}`]: await get('/insurer'),
-      [`coverage ${self}`]: (await get(`/members/${self}/coverage`)).items,
-      [`glossary ${self}`]: (await get('/glossary')).items,
-      [`notifications ${self}`]: await get('/notifications'),
-      [`requests ${self}`]: [],
+      membership: membership,
+      insurer: await get('/insurer'),
+      coverage: (await get(`/members/${self}/coverage`)).items,
+      glossary: (await get('/glossary')).items,
+      notifications: await get('/notifications'),
+      requests: [],
     };
     for (const { id } of membership.beneficiaries) {
-      everything[`requests ${self}`].push({ memberId: id, ...(await get(`/members/${id}/requests`)) });
+      everything.requests.push({ memberId: id, ...(await get(`/members/${id}/requests`)) });
       everything[`treatments ${id}`] = (await get(`/members/${id}/treatments`)).items;
       everything[`usage ${id}`] = (await get(`/members/${id}/usage`)).items;
     }
@@ -77,10 +77,10 @@ test('only what changed is sent', async () => {
   expect(await phone.ask()).toEqual([]);
 
   expect((await review((await holder.file()).body)).status).toBe(200);
-  expect(await phone.ask()).toEqual(['notifications marina', 'requests marina']);
+  expect(await phone.ask()).toEqual(['notifications', 'requests']);
   await run(`update coverage set waiting_days = 7 where procedure_code = '81000030'`);
   expect(await phone.ask(['requests'])).toEqual([]);
-  expect(await phone.ask()).toEqual(['coverage marina']);
+  expect(await phone.ask()).toEqual(['coverage']);
 });
 
 test('a long answer is compressed for a caller who can read that, and a login page never is', async () => {
@@ -216,5 +216,5 @@ test.skipIf(context.database.pool)('a change that comes with the date alone is s
   passDays(1);
   expect(await phone.ask()).toEqual([]);
   passDays(1);
-  expect(await phone.ask()).toEqual(['membership marina', 'requests marina']);
+  expect(await phone.ask()).toEqual(['membership', 'requests']);
 });

@@ -14,8 +14,9 @@ export const keptQueries = (subjects: readonly KeptSubject[] = KEPT_SUBJECTS) =>
     cache.findAll({ queryKey: subject === 'requests' ? KEYS.requests.list() : [subject] }),
   );
 
-function keyOf({ subject, memberId }: Part): QueryKey {
-  if (subject === 'treatments' || subject === 'usage') return KEYS[subject](memberId);
+function keyOf(part: Part): QueryKey {
+  const { subject } = part;
+  if (subject === 'treatments' || subject === 'usage') return KEYS[subject](part.memberId);
   if (subject !== 'requests') return KEYS[subject];
   const family = serverData.getQueryData<Membership>(KEYS.membership)?.beneficiaries ?? [];
   return KEYS.requests.list(...family.map(({ id }) => id));

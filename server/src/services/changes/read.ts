@@ -25,9 +25,9 @@ import { notificationPage } from '../notifications';
 // A stamp is a hash of what the caller would read now. No write has to leave a mark, so none can forget to,
 // and the order of commits, a restore from backup and the turn of a day need no care.
 
-type Stamped = Pick<Part, 'stamp' | 'data'>;
+type Stamped = { stamp: string; data?: Part['data'] };
 
-const STAMP_LENGTH = 16;
+const STAMP_LENGTH = 12;
 
 const stampOf = (...facts: unknown[]) =>
   createHash('sha256').update(JSON.stringify(facts)).digest('base64url').slice(0, STAMP_LENGTH);
@@ -99,8 +99,8 @@ export async function readChanges(
   const parts = [];
   for (const subject of new Set(['membership' as const, ...subjects])) {
     for (const memberId of subject === 'treatments' || subject === 'usage' ? family : [viewer]) {
-      const { stamp, data } = await stampers[subject](memberId);
-      parts.push({ subject, memberId, stamp, data: held.includes(stamp) ? undefined : data } as Part);
+      const stamped = await stampers[subject](memberId);
+      parts.push({ subject, memberId, ...(!held.includes(stamped.stamp) && stamped) } as Part);
     }
   }
   return { parts, spreadMs: hub.spreadMs() };
