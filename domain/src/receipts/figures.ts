@@ -2,10 +2,10 @@ import { parseDate } from '../input/dates';
 import { parseMoney } from '../input/money';
 import { agreed, findAll, labelsOf, type Found, type Sheet } from './layout';
 
-type Figure<Value> = { value: Value; labels: string[] };
+type Figure<Value> = { value: Value; labels: string[]; end: number };
 
 /** Letters and digits alone, since PDFs and OCR both drop and add spaces. `R$` is often read as `RS`. */
-const squeezed = (label: string) => label.replace(/\br[$s5]\$?(?![a-z])|[^a-z0-9]/g, '');
+const squeezed = (label: string) => label.replace(/\bbrl|\br[$s5]\$?(?![a-z])|[^a-z0-9]/g, '');
 
 const ITEM_COLUMN = /\b(?:qtde?|quant|unit|descri|discrimina)/;
 
@@ -20,7 +20,7 @@ function figuresOf<Value>(sheet: Sheet, pattern: RegExp, parse: (found: Found) =
     // Over a list of items, "Valor total" heads each item's price.
     const heading =
       above && !sheet.rows[above.row]?.some(({ plain }) => ITEM_COLUMN.test(plain)) ? above.plain : '';
-    return [{ value, labels: [before, heading].map(squeezed) }];
+    return [{ value, labels: [before, heading].map(squeezed), end: found.end }];
   });
 }
 
@@ -44,18 +44,30 @@ const AMOUNT = new RegExp(
 
 const GROSS =
   /(?:valor|vlr?|total|preco)(?:total|bruto)?(?:d[aeo]s?)?(?:servicos?(?:prestados?)?|operacao(?:servico)?)$|(?:valor|total)bruto(?:da(?:nota(?:fiscal)?|nfs?e?))?$/;
-const INVOICE_TOTAL = /(?:valor|vlr?|tota[li1])(?:da)?(?:nota(?:fiscal)?|nfs?e?[a-z]{0,12})$/;
+const INVOICE_TOTAL = /(?:valor|vlr?|tota[li1])(?:[a-z]{0,5}da)?(?:nota(?:fiscal)?|nfs?e?[a-z]{0,12})$/;
 const PAID =
   /(?:(?:valor|total)(?:pago|recebido|dorecibo|dopagamento)(?:de)?|(?:importancia|quantia)(?:total|supra)?(?:de)?|ovalorde)$/;
 const TOTAL = /(?:^|valor|vlr?)total(?:geral|apagar|de)?$/;
 const ANY_VALUE = /(?:^valor|valorde|^recibo)$/;
 
-/** The gross amount in centavos. An invoice holds many amounts, so there only a label counts. */
+const REDUCTION = /desc(?!ri)|deduc/;
+
+/** An invoice prints its gross amount again as the tax base, unless something was taken off it. */
+function largestRepeated(amounts: Figure<number>[]) {
+  const largest = Math.max(...amounts.map(({ value }) => value));
+  const isRepeated = amounts.filter(({ value }) => value === largest).length > 1;
+  return isRepeated && !bestLabelled(amounts, [REDUCTION]).some((value) => value < largest) ? largest : null;
+}
+
+/** The gross amount in centavos. */
 export function amountOf(sheet: Sheet, isInvoice: boolean) {
   const amounts = figuresOf(sheet, AMOUNT, ({ text }) => parseMoney(text));
-  const isOnlyAmount = agreed(findAll(sheet, /\$\s?[\d.,]*\d/g).map(({ text }) => text.replace(/\D/g, '')));
   const labels = isInvoice ? [GROSS, INVOICE_TOTAL, TOTAL] : [PAID, INVOICE_TOTAL, TOTAL, GROSS, ANY_VALUE];
-  return agreed(bestLabelled(amounts, !isInvoice && isOnlyAmount ? [...labels, /^/] : labels));
+  const labelled = bestLabelled(amounts, labels);
+  if (labelled.length) return agreed(labelled);
+  if (isInvoice) return largestRepeated(amounts);
+  const onlySum = agreed(findAll(sheet, /(?<=r\$\s?)[\d.,]*\d/g).map(({ text }) => parseMoney(text)));
+  return amounts.find(({ value }) => value === onlySum)?.value ?? null;
 }
 
 const DATE =
@@ -66,7 +78,8 @@ const CARE_DAY =
   /(?:datad?[aeo]?s?(?:atendimento|servico|consulta|procedimento|prestacao|realizacao|execucao|sessao)s?(?:dos?servicos?)?|(?:realizad|atendid|prestad)[ao]s?(?:em|nodia)|atendimento(?:em|nodia)?|fatogerador)$/;
 const COMPETENCE_DAY = /competencia(?:danfse)?$/;
 const PAYMENT_DAY = /(?:datad?[eo]?pagamento|pagoem|recebidoem)$/;
-const ISSUE_DAY = /(?:emissao|geracao)(?:da)?(?:nfs?e?|nota(?:fiscal)?|dorecibo)?$|emitid[ao]em$/;
+const ISSUE_DAY = /(?:emissao|geracao)(?:da)?(?:nfs?e?|nota(?:fiscal)?|dorecibo)?$/;
+const ISSUED_ON = /emitid[ao]em$/;
 const ANY_DAY = /^data(?:e?hora|danota|dorecibo)?$/;
 
 /** The day of the care where it is given, and otherwise the day of payment or issue. */
@@ -81,12 +94,17 @@ export function dateOf(sheet: Sheet, isInvoice: boolean) {
     CARE_DAY,
     isInvoice ? COMPETENCE_DAY : PAYMENT_DAY,
     ISSUE_DAY,
+    ISSUED_ON,
     ANY_DAY,
   ]);
-  if (isInvoice || labelled.length) return agreed(labelled);
-  return agreed(
-    dates.filter(({ labels }) => !NOT_OF_THE_CARE.test(labels[1] ?? '')).map(({ value }) => value),
+  if (labelled.length) return agreed(labelled);
+  // Of an invoice's many dates, only that of its issue comes with an hour.
+  const unlabelled = dates.filter(
+    ({ labels, end }) =>
+      !NOT_OF_THE_CARE.test(labels[1] ?? '') &&
+      (!isInvoice || /^[ -]+\d\d:\d\d/.test(sheet.plain.slice(end))),
   );
+  return agreed(unlabelled.map(({ value }) => value));
 }
 
 const SERIAL = /(?<![\w.,/:-])\d[\d.]{0,14}(?:[/-]\d{1,8})?(?![\w,/:-])/g;
@@ -96,10 +114,7 @@ const SERIAL_LABELS = [
 ];
 
 /** The number that the issuer gave the invoice or receipt. */
-export const serialOf = (sheet: Sheet) =>
-  agreed(
-    bestLabelled(
-      figuresOf(sheet, SERIAL, ({ text }) => text.replace(/^[0.]+|\./g, '')),
-      SERIAL_LABELS,
-    ),
-  );
+export function serialOf(sheet: Sheet) {
+  const numbers = figuresOf(sheet, SERIAL, ({ text }) => text.replace(/^[0.]+|\./g, ''));
+  return agreed(bestLabelled(numbers, SERIAL_LABELS));
+}

@@ -79,8 +79,14 @@ const NAME_AFTER_ROLE =
 const NOT_A_NAME =
   /[@:$]|\d{3}|^(?:rua|r\.|av\b|avenida|alameda|praca|rodovia|travessa|dados)|\b(?:recibo|nota fiscal|nfs|prefeitura|secretaria|inscricao|endereco|e-?mail|telefone|municipio|nome|razao|assinatura|cirurgia|cirurgiao|prestador|tomador|cpf|cnpj)\b/;
 const NAME_END = /\s?[,|(]|[\s-]*\b(?:cpf|cnpj|cro|crm|crp|inscr|cirurgia|e-?mail|telefone)|$/;
-const TRADE_OR_TITLE =
-  /^(?:dra?|clinica|consultorio|centro|instituto)\b|odonto|\b(?:ltda|eireli|epp|me|s[/.][as])\b/;
+/** What marks a line as a name, the surest first. */
+const NAME_MARKS = [
+  /\b(?:ltda|eireli|epp|me|s[/.][as])\b/,
+  /^dra?\b/,
+  /^(?:clinica|consultorio|instituto|centro (?:odonto|medico|clinico))/,
+];
+const LETTERS_ALONE = /^[\p{L} .'&]+$/u;
+const SPECIALTY = /dontia|^(?:odontologia|dentista|especialista|clinica geral|responsavel)/;
 
 /** The name that a stretch of a cell starts with, if it is one and was read without doubt. */
 function nameIn(sheet: Sheet, { start, end }: Span) {
@@ -111,10 +117,14 @@ function nameNear(sheet: Sheet, { cell }: Found) {
       .slice(Math.max(0, cell.row - rows), cell.row + 1)
       .flatMap((row) => row.filter(({ left, right }) => left < cell.right && cell.left < right))
       .reverse();
-  const namesIn = (cells: Cell[]) => cells.flatMap((each) => nameIn(sheet, each) ?? []);
+  const namesIn = (cells: Cell[]) =>
+    cells.filter(({ plain }) => !SPECIALTY.test(plain)).flatMap((each) => nameIn(sheet, each) ?? []);
+  const unmarked = (rows: number) => namesIn(inColumn(rows)).filter((name) => LETTERS_ALONE.test(name));
+  const marked = NAME_MARKS.flatMap((mark) =>
+    namesIn(inColumn(LETTERHEAD_ROWS).filter(({ plain }) => mark.test(plain))),
+  );
   const isCapitalised = (name: string) => !/(?:^|\s)\p{Ll}{4}/u.test(name);
-  const titled = inColumn(LETTERHEAD_ROWS).filter(({ plain }) => TRADE_OR_TITLE.test(plain));
-  return [...namesIn(inColumn(0)), ...namesIn(titled), ...namesIn(inColumn(1))].find(isCapitalised) ?? null;
+  return [...unmarked(0), ...marked, ...unmarked(1)].find(isCapitalised) ?? null;
 }
 
 type Clues = {

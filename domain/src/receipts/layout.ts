@@ -1,3 +1,5 @@
+import { isOneSlipApart } from '../procedures/terms';
+
 export type Box = { left: number; top: number; right: number; bottom: number };
 
 /** `isDoubtful` marks a word that OCR may have misread. */
@@ -60,15 +62,30 @@ function rowsOf({ words }: PrintedPage) {
 export const plainOf = (text: string) =>
   text.replace(/[^\0-~]/g, (letter) => letter.normalize('NFD').charAt(0)).toLowerCase();
 
+const LABEL_WORDS = 'valor total nota emissao servico prestador tomador recibo importancia paciente'.split(
+  ' ',
+);
+
+/** A doubtful word that is one letter away from a label is that label. */
+function textOf({ text, isDoubtful }: Word) {
+  const label =
+    isDoubtful && !text.endsWith(':') && LABEL_WORDS.find((word) => isOneSlipApart(word, plainOf(text)));
+  return (
+    label ||
+    text
+      .normalize()
+      .replace(/[\u00ad\u2010-\u2015\u2212\ufffe]/g, '-')
+      .replace(/\p{C}/gu, '')
+  );
+}
+
 export function sheetOf(pages: PrintedPage[]): Sheet {
   let printed = '';
   const cellsByOffset: Cell[] = [];
   const doubts: boolean[] = [];
   const rows = pages.flatMap(rowsOf).map((runs, row) =>
     runs.map(({ words, left, top, right, bottom }, column) => {
-      const texts = words.map((word) =>
-        word.text.normalize().replace(/[\u00ad\u2010-\u2015\u2212\ufffe]/g, '-'),
-      );
+      const texts = words.map(textOf);
       const text = texts.join(' ');
       const start = printed.length;
       const cell = { left, top, right, bottom, row, start, end: start + text.length, plain: plainOf(text) };
@@ -133,7 +150,7 @@ export function cellAbove(sheet: Sheet, cell: Cell) {
   );
 }
 
-const hasWords = (text: string) => /[a-z]{3}/.test(text);
+const hasWords = (text: string) => /\b(?!brl)[a-z]{3}/.test(text);
 const LONGEST_LABEL = 60;
 
 /** What may name a value: the words that lead up to it or, where it stands alone, the cells to its left and above. */

@@ -25,8 +25,9 @@ export const roleWordsOf = (sheet: Sheet) =>
 
 export const CPF_LENGTH = 11;
 
-// OCR turns dots into commas, and drops or adds a space.
-const CNPJ = /(?:\d\d[., ]{0,2}\d{3}[., ]{0,2}\d{3} ?\/? ?\d{4}|\w\w\.\w{3}\.\w{3}\/\w{4})[- ]{0,3}\d\d/;
+// OCR garbles the punctuation, and the check digits tell whether it garbled more.
+const CNPJ =
+  /(?:\d\d[., ]{0,2}\d{3}[., ]{0,2}\d{3}[^\d\t\n]{0,3}\d{4}|\w\w\.\w{3}\.\w{3}\/\w{4})[- ]{0,3}\d\d/;
 const CPF = /[\d*]{3}[., ]{0,2}[\d*]{3}[., ]{0,2}[\d*]{3}[-./ ]{0,3}[\d*]{2}/;
 const TAX_ID = new RegExp(`(?<!\\d|\\d[.a-z])(?:${CNPJ.source}|${CPF.source})(?!\\d)`, 'g');
 

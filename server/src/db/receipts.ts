@@ -33,13 +33,19 @@ export function holdsSameFile(db: Db, urls: string[]) {
   return sql<boolean>`${requests.id} = any(array(${holders}))`;
 }
 
-/** Filters the requests that hold one of these invoices in any form. Issuers restart their numbers, so the day counts too. */
+/**
+ * Filters the requests that hold one of these invoices in any file: the same issuer, day and number or, where
+ * a number is missing, the same amount and patient.
+ */
 export function holdsSameInvoice(db: Db, urls: string[]) {
   const twins = alias(receiptReadings, 'twins');
   const isTwin = and(
     eq(twins.providerTaxId, receiptReadings.providerTaxId),
-    eq(twins.serial, receiptReadings.serial),
     eq(twins.serviceDate, receiptReadings.serviceDate),
+    sql`coalesce(
+      ${twins.serial} = ${receiptReadings.serial},
+      ${twins.amountCentavos} = ${receiptReadings.amountCentavos} and ${twins.memberId} = ${receiptReadings.memberId}
+    )`,
   );
   const holders = db
     .select({ id: attachments.requestId })

@@ -24,9 +24,12 @@ async function evenOut(grey: Grey) {
   const { data, width, height } = grey;
   const small = await greyOf(imageOf(grey).resize(120, 120, { fit: 'inside' }).median(7));
   const paper = await greyOf(imageOf(small).resize(width, height, { fit: 'fill', kernel: 'linear' }));
+  // Brightening a dark desk as much would turn its grain into print.
+  const dimmestPaper = 0.6 * Math.max(1, ...small.data);
   const counts = new Uint32Array(WHITE + 1);
   for (let at = 0; at < data.length; at++) {
-    data[at] = Math.min(WHITE, (WHITE * (data[at]! + 1)) / (paper.data[at]! + 1));
+    const ink = Math.max(0, paper.data[at]! - data[at]!);
+    data[at] = WHITE - (WHITE * ink) / Math.max(paper.data[at]!, dimmestPaper);
     counts[data[at]!]!++;
   }
   let darker = 0;
@@ -78,6 +81,14 @@ function eraseRules({ data, width, height }: Grey) {
   for (let column = 0; column < width; column++) eraseAlong(column, width, height, 1);
 }
 
+/** From afar, words are bars: the shade changes less along them than across. */
+async function liesSideways(grey: Grey) {
+  const { data, width } = await greyOf(imageOf(grey).resize(Math.ceil(grey.width / 12)));
+  const changeOver = (step: number) =>
+    data.reduce((sum, shade, at) => sum + (shade - (data[at + step] ?? shade)) ** 2, 0);
+  return changeOver(1) > changeOver(width);
+}
+
 /** A photo or scan as OCR reads best: black on white, with level lines and no rules. It may be upside down. */
 export async function cleanPicture(image: Sharp) {
   const sized = image
@@ -86,6 +97,5 @@ export async function cleanPicture(image: Sharp) {
   const even = await evenOut(await greyOf(sized));
   const level = await greyOf(imageOf(even).rotate(-tiltOf(even), { background: 'white' }));
   eraseRules(level);
-  const sharpness = lineSharpnessOf(level);
-  return sharpness(90) > sharpness(0) ? greyOf(imageOf(level).rotate(90)) : level;
+  return (await liesSideways(level)) ? greyOf(imageOf(level).rotate(90)) : level;
 }

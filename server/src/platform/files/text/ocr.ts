@@ -8,7 +8,14 @@ import { drawPages } from './pdfium';
 
 /** Tesseract's confidence in a word, from 0 to 100. */
 const SURE_FROM = 85;
+/** The share of words read without doubt. */
 const UPSIDE_DOWN_BELOW = 0.25;
+/** Tesseract's boxes hug the ink, where a PDF's hold the whole line. */
+const LINE_MARGIN = 0.12;
+
+// Dust, and what is left of rules and logos.
+const SPECK = /^[|_.'“”]+$/;
+const DOUBTFUL_SPECK = /^\W*\w?\W*$/;
 
 async function startTesseract() {
   // Left to itself, the library downloads its language and caches it in the working folder.
@@ -34,13 +41,19 @@ async function wordsOn(image: Sharp) {
   const lines = (data.blocks ?? [])
     .flatMap((block) => block.paragraphs)
     .flatMap((paragraph) => paragraph.lines);
-  return lines.flatMap((line) =>
-    line.words.map(({ text, confidence, bbox }) => ({
-      text,
-      isDoubtful: confidence < SURE_FROM,
-      ...{ left: bbox.x0, top: line.bbox.y0, right: bbox.x1, bottom: line.bbox.y1 },
-    })),
-  );
+  return lines.flatMap(({ words, bbox: { y0, y1 } }) => {
+    const margin = (y1 - y0) * LINE_MARGIN;
+    return words
+      .map(({ text, confidence, bbox }) => ({
+        text,
+        isDoubtful: confidence < SURE_FROM,
+        left: bbox.x0,
+        top: y0 - margin,
+        right: bbox.x1,
+        bottom: y1 + margin,
+      }))
+      .filter(({ text, isDoubtful }) => !(isDoubtful ? DOUBTFUL_SPECK : SPECK).test(text));
+  });
 }
 
 function legibleShareOf(words: Word[]) {
