@@ -107,6 +107,36 @@ describe('an invoice', () => {
     expect(read(strangers.replace('TOMADOR', 'T0MAD0R')).providerTaxId).toBeNull();
   });
 
+  test("gives no name rather than the customer's, or half of the issuer's", () => {
+    const smudged = INVOICE.replace('Nome/Razão Social: CLINICA', 'N0me CLINICA').replace(
+      'TOMADOR',
+      'T0MAD0R',
+    );
+    expect(read(smudged).providerName).toBeNull();
+    const letterhead = (name) =>
+      read(`NFS-e\n${name}\nRua dos Exemplos, 500\nCNPJ: 11.222.333/0001-81`).providerName;
+    expect(letterhead('DENTE DE LEAO LTDA')).toBe('DENTE DE LEAO LTDA');
+    expect(letterhead('DENTE DE LEAO SERVIÇOS DE\nSAUDE LTDA')).toBeNull();
+  });
+
+  test('is not dated by the day when it was looked up', () => {
+    expect(read(`${INVOICE}\n  Consulta realizada em 08/01/2027 às 18:39:29.`).serviceDate).toBe(
+      '2027-01-05',
+    );
+  });
+
+  test('is still read when OCR spoils the labels of its total and its day', () => {
+    const spoiled = INVOICE.replace('VALOR TOTAL DO SERVIÇO', 'VAL/R T/ /O').replace(
+      'de Emissão',
+      'de E/ /ão',
+    );
+    expect(read(spoiled)).toMatchObject({ serviceDate: '2027-01-05', amountCentavos: null });
+    const repeated = `${spoiled}\n  Base de cálculo: 1.600,00`;
+    expect(read(repeated).amountCentavos).toBeNull();
+    expect(read(repeated.replace('100,00', '  0,00')).amountCentavos).toBe(160_000);
+    expect(read(INVOICE.replace('TOTAL DO', 'TQTAL¿ DO')).amountCentavos).toBe(160_000);
+  });
+
   test('a figure that OCR doubts counts only if it is printed twice', () => {
     const doubted = INVOICE.replace('1.600,00', '1.600,00¿');
     expect(read(doubted).amountCentavos).toBeNull();

@@ -7,7 +7,7 @@ import type { Sheet } from './layout';
 export type PlanProcedure = { procedureCode: string; name: string };
 
 const DESCRIPTION_STARTS =
-  /discriminacao|descricao|detalhamento|especificacao|referente|relativ[oa]|correspondente a|\bref\.|(?<=[\t\n])(?:tratamento|servico)s?(?: realizados?:?| prestados?:|:)|procedimentos?\b/;
+  /discriminacao|descricao|detalhamento|especificacao|referente|\bitem \d+:|relativ[oa]|correspondente a|\bref\.|(?<=[\t\n])(?:tratamento|servico)s?(?: realizados?:?| prestados?:|:)|procedimentos?\b/;
 // Past these come the law's list of trades and the fine print, which speak of "limpeza" and "consulta" too.
 const DESCRIPTION_ENDS =
   /\n(?:valor|total|subtotal|codigo d[eo]|atividade|informacoes|outras inf|observac|retenc|assinatura|dra?\b|_)|tribut|cnae|autenticidade|cirurgia[o-]|especialista|$/;

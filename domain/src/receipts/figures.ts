@@ -48,7 +48,7 @@ const INVOICE_TOTAL = /(?:valor|vlr?|tota[li1])(?:[a-z]{0,5}da)?(?:nota(?:fiscal
 const PAID =
   /(?:(?:valor|total)(?:pago|recebido|dorecibo|dopagamento)(?:de)?|(?:importancia|quantia)(?:total|supra)?(?:de)?|ovalorde)$/;
 const TOTAL = /(?:^|valor|vlr?)total(?:geral|apagar|de)?$/;
-const ANY_VALUE = /(?:^valor|valorde|^recibo)$/;
+const ANY_VALUE = /(?:^valor|valorde|reais|^recibo)$/;
 
 const REDUCTION = /desc(?!ri)|deduc/;
 
@@ -85,7 +85,9 @@ const ANY_DAY = /^data(?:e?hora|danota|dorecibo)?$/;
 /** The day of the care where it is given, and otherwise the day of payment or issue. */
 export function dateOf(sheet: Sheet, isInvoice: boolean) {
   const dates = figuresOf(sheet, DATE, ({ text }) => parseDate(text.replace(/\s/g, ' '))).filter(
-    ({ value, labels }) =>
+    ({ value, labels, end }) =>
+      // A town's site stamps each look at an invoice: "Consulta realizada em 05/01/2027 às 10:15:00".
+      !(CARE_DAY.test(labels[0] ?? '') && /^ as \d\d:\d\d:/.test(sheet.plain.slice(end))) &&
       !NOT_OF_THE_CARE.test(labels[0]?.slice(-32) ?? '') &&
       // Many towns print the month of competence as its first day.
       !(value.endsWith('-01') && labels.some((label) => COMPETENCE_DAY.test(label))),

@@ -1,6 +1,7 @@
 import { parseCro } from '../input/identifiers';
 import {
   agreed,
+  cellAbove,
   cellBelow,
   cellBeside,
   findAll,
@@ -9,7 +10,7 @@ import {
   type Sheet,
   type Span,
 } from './layout';
-import { CPF_LENGTH, type PrintedId, type RoleWord } from './parties';
+import { CPF_LENGTH, NEAR_ROWS, type PrintedId, type RoleWord } from './parties';
 
 const COUNCIL = /\b(?:cro|crm|crp|crn|crfa|crefito)/;
 
@@ -28,7 +29,8 @@ function issuerSection(sheet: Sheet, roleWords: RoleWord[], ids: PrintedId[]): S
 }
 
 function invoiceIssuerId(sheet: Sheet, section: Span, ids: PrintedId[]) {
-  const isTownHalls = (id: PrintedId) => id.under?.role === 'authority' && rowsApart(id, id.under) <= 2;
+  const isTownHalls = (id: PrintedId) =>
+    id.under?.role === 'authority' && rowsApart(id, id.under) <= NEAR_ROWS;
   const id = ids.find((each) => each.start >= section.start && !isTownHalls(each) && !isCustomer(each.under));
   if (!id || (id.under?.start ?? id.start) >= section.end) return undefined;
   // A second label means that the issuer's own number was illegible, and that this is the next party's.
@@ -46,7 +48,7 @@ function receiptIssuerId(sheet: Sheet, ids: PrintedId[], familyCpfs: string[]) {
     familyCpfs.includes(id.taxId ?? '') ||
     (id.under &&
       isCustomer(id.under) &&
-      (rowsApart(id, id.under) <= 2 || !(isSigned(id) || id.text.includes('/'))));
+      (rowsApart(id, id.under) <= NEAR_ROWS || !(isSigned(id) || id.text.includes('/'))));
   const customers = ids.filter(isCustomers);
   return ids.find(
     (id) =>
@@ -73,11 +75,11 @@ const crosOf = (sheet: Sheet, isDental: boolean) =>
     .filter(({ cro }) => cro);
 
 const NAME_LABEL =
-  /(?:nome ?(?:\/|ou) ?)?(?:razao social|nome empresarial)(?: ?\/ ?nome)?(?: do prestador)? ?:?|\bnome(?: d[oa] \w+| completo)?(?: ?:|(?=[\t\n]))/g;
+  /(?:nome ?(?:\/|ou) ?)?(?:razao(?: social)?|nome empresarial)(?: ?\/ ?nome)?(?: do prestador)? ?:?|\bnome(?: d[oa] \w+| completo)?(?: ?:|(?=[\t\n]))/g;
 const NAME_AFTER_ROLE =
   /(?:prestadora?(?: d[eo]s? servicos?)?|emitente|emitido por|recebedor|profissional|dentista|empresa) ?:|\beu,/g;
 const NOT_A_NAME =
-  /[@:$]|\d{3}|^(?:rua|r\.|av\b|avenida|alameda|praca|rodovia|travessa|dados)|\b(?:recibo|nota fiscal|nfs|prefeitura|secretaria|inscricao|endereco|e-?mail|telefone|municipio|nome|razao|assinatura|cirurgia|cirurgiao|prestador|tomador|cpf|cnpj)\b/;
+  /[@:$]|\d{3}|^(?:rua|r\.|av\b|avenida|alameda|praca|rodovia|travessa|dados)|\b(?:recibo|nota fiscal|nfs|prefeitura|secretaria|inscricao|endereco|e-?mail|telefone|municipio|nome|razao|assinatura|cirurgia|cirurgiao|prestador|tomador|cpf|cnpj)\b|\b(?:d[aeo]s?|e|em)$/;
 const NAME_END = /\s?[,|(]|[\s-]*\b(?:cpf|cnpj|cro|crm|crp|inscr|cirurgia|e-?mail|telefone)|$/;
 /** What marks a line as a name, the surest first. */
 const NAME_MARKS = [
@@ -92,7 +94,7 @@ const SPECIALTY = /dontia|^(?:odontologia|dentista|especialista|clinica geral|re
 function nameIn(sheet: Sheet, { start, end }: Span) {
   const plain = sheet.plain.slice(start, end);
   const length = plain.search(NAME_END);
-  const name = sheet.printed.slice(start, start + length).replace(/^[\s:_-]+|[\s_-]+$/g, '');
+  const name = sheet.printed.slice(start, start + length).replace(/^[\s:_-]+| - \p{Ll}.*|[\s_-]+$/gu, '');
   const isName =
     /^[\p{Lu}\d].*\s.*\p{L}/u.test(name) &&
     name.length <= 120 &&
@@ -110,6 +112,14 @@ function nameLabelledBy(sheet: Sheet, { end, cell, text }: Found) {
 
 const LETTERHEAD_ROWS = 10;
 
+/** A short line under a longer name is the rest of that name. */
+function isSecondLine(sheet: Sheet, cell: Cell) {
+  const above = cellAbove(sheet, cell)?.plain ?? '';
+  return (
+    above.length > cell.plain.length && /[a-z-]$/.test(above) && !NOT_A_NAME.test(`${above} ${cell.plain}`)
+  );
+}
+
 /** The name over or before a number, as a letterhead or a signature has it. */
 function nameNear(sheet: Sheet, { cell }: Found) {
   const inColumn = (rows: number) =>
@@ -121,7 +131,7 @@ function nameNear(sheet: Sheet, { cell }: Found) {
     cells.filter(({ plain }) => !SPECIALTY.test(plain)).flatMap((each) => nameIn(sheet, each) ?? []);
   const unmarked = (rows: number) => namesIn(inColumn(rows)).filter((name) => LETTERS_ALONE.test(name));
   const marked = NAME_MARKS.flatMap((mark) =>
-    namesIn(inColumn(LETTERHEAD_ROWS).filter(({ plain }) => mark.test(plain))),
+    namesIn(inColumn(LETTERHEAD_ROWS).filter((each) => mark.test(each.plain) && !isSecondLine(sheet, each))),
   );
   const isCapitalised = (name: string) => !/(?:^|\s)\p{Ll}{4}/u.test(name);
   return [...unmarked(0), ...marked, ...unmarked(1)].find(isCapitalised) ?? null;
@@ -144,10 +154,17 @@ export function issuerOf(sheet: Sheet, { roleWords, ids, familyCpfs, isInvoice, 
     : receiptIssuerId(sheet, ids, familyCpfs);
   const cros = crosOf(sheet, isDental);
 
-  const isIssuers = ({ start }: Found) =>
+  // OCR may lose the customer's heading, but their name still stands nearer their own number.
+  const isAnothers = (label: Found) =>
+    roleWords.some((word) => isCustomer(word) && !rowsApart(word, label)) ||
+    ids.some(
+      (other) =>
+        other.taxId !== id?.taxId && rowsApart(label, other) < (id ? rowsApart(label, id) : NEAR_ROWS),
+    );
+  const isIssuers = (label: Found) =>
     isInvoice
-      ? start >= section.start && start < section.end
-      : roleWords.filter((word) => word.start <= start).at(-1)?.role === 'issuer';
+      ? label.start >= section.start && label.start < section.end && !isAnothers(label)
+      : roleWords.filter(({ start }) => start <= label.start).at(-1)?.role === 'issuer';
   const [label] = [NAME_LABEL, NAME_AFTER_ROLE].flatMap((pattern) =>
     findAll(sheet, pattern).filter(isIssuers),
   );

@@ -31,6 +31,10 @@ const areLevel = (one: Box, other: Box) =>
   Math.min(one.bottom, other.bottom) - Math.max(one.top, other.top) >
   Math.max(Math.min(heightOf(one), heightOf(other)) / 2, Math.max(heightOf(one), heightOf(other)) / 3);
 
+// No page is wider, and finding a label takes longer the more a row holds.
+const MOST_COLUMNS = 30;
+const MOST_WORDS_IN_CELL = 60;
+
 type Run = Box & { words: Word[]; last: Word };
 
 function runsOf(words: Word[]) {
@@ -38,7 +42,7 @@ function runsOf(words: Word[]) {
   let open: Run[] = [];
   for (const word of [...words].sort((one, other) => one.left - other.left)) {
     open = open.filter(({ last }) => word.left - last.right < heightOf(last) * 0.9);
-    const run = open.find(({ last }) => areLevel(last, word));
+    const run = open.find((each) => areLevel(each.last, word) && each.words.length < MOST_WORDS_IN_CELL);
     if (run) Object.assign(run, { right: word.right, last: word }).words.push(word);
     else {
       const started = { ...word, words: [word], last: word };
@@ -56,7 +60,7 @@ function rowsOf({ words }: PrintedPage) {
     if (row && areLevel(row[0], run)) row.push(run);
     else rows.push([run]);
   }
-  return rows.map((row) => row.sort((one, other) => one.left - other.left));
+  return rows.map((row) => row.sort((one, other) => one.left - other.left).slice(0, MOST_COLUMNS));
 }
 
 export const plainOf = (text: string) =>
@@ -110,9 +114,11 @@ export function sheetOf(pages: PrintedPage[]): Sheet {
 
 export type Found = Span & { text: string; groups: Record<string, string | undefined>; cell: Cell };
 
+const MOST_MATCHES = 500;
+
 /** Each match of a global pattern in the sheet's plain text. */
 export const findAll = (sheet: Sheet, pattern: RegExp): Found[] =>
-  [...sheet.plain.matchAll(pattern)].map(({ 0: text, index: start, groups = {} }) => ({
+  [...sheet.plain.matchAll(pattern)].slice(0, MOST_MATCHES).map(({ 0: text, index: start, groups = {} }) => ({
     text,
     groups,
     start,
@@ -158,10 +164,10 @@ export function labelsOf(sheet: Sheet, { start, cell }: Found): { before: string
   const lead = sheet.plain.slice(Math.max(cell.start, start - LONGEST_LABEL), start);
   if (hasWords(lead)) return { before: lead };
   const above = cellAbove(sheet, cell);
-  const isProse = hasWords(sheet.plain.slice(start, cell.end));
+  const isProse = hasWords(sheet.plain.slice(start, Math.min(cell.end, start + LONGEST_LABEL)));
   const previous = cellBeside(sheet, cell, -1) ?? (isProse ? above : undefined);
-  // A cell that ends in a figure has had its own value.
-  const label = previous && !/\d$/.test(previous.plain) ? previous.plain.slice(-LONGEST_LABEL) : '';
+  // What comes before another figure is that figure's label.
+  const label = previous?.plain.slice(-LONGEST_LABEL).replace(/.*\d/, '') ?? '';
   return { before: `${label} ${lead}`, above };
 }
 

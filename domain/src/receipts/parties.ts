@@ -24,6 +24,8 @@ export const roleWordsOf = (sheet: Sheet) =>
   );
 
 export const CPF_LENGTH = 11;
+/** A party's heading, name and number stand within so many rows of each other. */
+export const NEAR_ROWS = 2;
 
 // OCR garbles the punctuation, and the check digits tell whether it garbled more.
 const CNPJ =
@@ -41,8 +43,6 @@ function roleWordOver(id: Found, roleWords: RoleWord[]) {
   return sideBySide.filter(({ cell }) => cell.left < id.cell.right).at(-1) ?? sideBySide[0];
 }
 
-const MOST_IDS = 50;
-
 /** Every CPF and CNPJ. A role word speaks for the first one after it alone. */
 export function printedIdsOf(sheet: Sheet, roleWords: RoleWord[]): PrintedId[] {
   const isId = (found: Found) => {
@@ -53,7 +53,6 @@ export function printedIdsOf(sheet: Sheet, roleWords: RoleWord[]): PrintedId[] {
   };
   const unclaimed = new Set<RoleWord | undefined>(roleWords);
   return findAll(sheet, TAX_ID)
-    .slice(0, MOST_IDS)
     .filter(isId)
     .map((found) => {
       const roleWord = roleWordOver(found, roleWords);

@@ -1,5 +1,5 @@
 import { cellBelow, plainOf, type Sheet } from './layout';
-import { CPF_LENGTH, type PrintedId, type RoleWord } from './parties';
+import { CPF_LENGTH, NEAR_ROWS, type PrintedId, type RoleWord } from './parties';
 
 export type Relative = { id: string; name: string; cpf: string };
 
@@ -31,7 +31,7 @@ function relativesNamedAt({ printed }: Sheet, start: number, family: Relative[])
  */
 export function patientOf(sheet: Sheet, roleWords: RoleWord[], ids: PrintedId[], family: Relative[]) {
   const cpfUnder = (word: RoleWord) =>
-    ids.find(({ under, cell }) => under === word && cell.row - word.cell.row <= 2)?.taxId;
+    ids.find(({ under, cell }) => under === word && cell.row - word.cell.row <= NEAR_ROWS)?.taxId;
   const relativesUnder = (word: RoleWord) => {
     const starts = [word.end, cellBelow(sheet, word.cell)?.start ?? word.end];
     const named = starts.map((start) => relativesNamedAt(sheet, start, family)).find((found) => found.length);

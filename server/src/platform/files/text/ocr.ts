@@ -13,6 +13,9 @@ const UPSIDE_DOWN_BELOW = 0.25;
 /** Tesseract's boxes hug the ink, where a PDF's hold the whole line. */
 const LINE_MARGIN = 0.12;
 
+/** Tesseract is sure of what remains when it drops a digit. */
+const CLIPPED_DATE = /^\d\/\d\d\//;
+
 // Dust, and what is left of rules and logos.
 const SPECK = /^[|_.'“”]+$/;
 const DOUBTFUL_SPECK = /^\W*\w?\W*$/;
@@ -46,7 +49,7 @@ async function wordsOn(image: Sharp) {
     return words
       .map(({ text, confidence, bbox }) => ({
         text,
-        isDoubtful: confidence < SURE_FROM,
+        isDoubtful: confidence < SURE_FROM || CLIPPED_DATE.test(text),
         left: bbox.x0,
         top: y0 - margin,
         right: bbox.x1,
