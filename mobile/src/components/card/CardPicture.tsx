@@ -12,7 +12,7 @@ import { CardFront } from './MemberCard';
 export function CardPicture({ person, ref }: { person: Member; ref: Ref<View> }) {
   const insurer = useInsurer().data;
   return (
-    <View className="w-full max-w-[400px] self-center overflow-hidden rounded-overlay border border-line">
+    <View className="-mx-8 overflow-hidden rounded-overlay border border-line">
       <View ref={ref} collapsable={false} className="bg-white p-8">
         <View className="mb-4 overflow-hidden rounded-sheet">
           <CardFront person={person} />
