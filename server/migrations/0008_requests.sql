@@ -128,3 +128,5 @@ CREATE INDEX "requests_unbatched" ON "requests" USING btree ("due_date") WHERE p
 CREATE INDEX "requests_reanalysis" ON "requests" USING btree ("reanalysis_of") WHERE reanalysis_of is not null;
 --> statement-breakpoint
 CREATE UNIQUE INDEX "requests_one_live_reanalysis" ON "requests" USING btree ("reanalysis_of") WHERE reanalysis_of is not null and status in ('submitted', 'in_review', 'pending_docs');
+--> statement-breakpoint
+ANALYZE "requests", "payments";

@@ -52,7 +52,7 @@ export const REQUEST_STATUS_TONES: Record<Standing, Tone | 'neutral'> = {
   payment_returned: 'warning',
 };
 
-export const EVENT_KIND_NAMES = localized<Record<EventKind, string>>(
+const EVENT_KIND_NAMES = localized<Record<EventKind, string>>(
   {
     payout_changed: 'Dados de pagamento alterados',
     corrected: 'Valor corrigido',

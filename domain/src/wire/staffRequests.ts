@@ -42,7 +42,9 @@ export const VIEWING_SECONDS = 90;
 /** The name of a colleague who has the request open. */
 const openBy = z.string().nullable();
 
-export const queueItem = reimbursementRequest
+const { dueDate, lines: requestLines, serviceDate, reason } = reimbursementRequest.shape;
+
+const requestSummary = reimbursementRequest
   .pick({
     id: true,
     protocol: true,
@@ -53,10 +55,11 @@ export const queueItem = reimbursementRequest
     approvedBRL: true,
     paymentState: true,
     reanalysisOf: true,
-    dueDate: true,
     createdAt: true,
   })
-  .extend({ memberName: z.string(), waitsForAdmin: z.boolean(), openBy });
+  .extend({ memberName: z.string() });
+
+export const queueItem = requestSummary.extend({ dueDate, waitsForAdmin: z.boolean(), openBy });
 export type QueueItem = z.infer<typeof queueItem>;
 
 const cause = z.enum(CAUSES);
@@ -65,7 +68,7 @@ const centavos = z.number().nullable();
 const estimate = z.object({
   figure: z.object({ centavos: z.number(), limitedBy: cause }).nullable(),
   lines: z.array(
-    reimbursementRequest.shape.lines.element
+    requestLines.element
       .pick({ procedureCode: true, tooth: true, name: true })
       .extend({ referenceCentavos: centavos, ceilingCentavos: centavos, centavos, cause }),
   ),
@@ -86,23 +89,7 @@ const estimate = z.object({
 }) satisfies z.ZodType<Estimate>;
 
 /** Enough of another request to know it by. */
-const requestBrief = reimbursementRequest
-  .pick({
-    id: true,
-    protocol: true,
-    type: true,
-    status: true,
-    providerName: true,
-    lines: true,
-    serviceDate: true,
-    amountBRL: true,
-    approvedBRL: true,
-    reason: true,
-    paymentState: true,
-    reanalysisOf: true,
-    createdAt: true,
-  })
-  .extend({ memberName: z.string() });
+const requestBrief = requestSummary.extend({ lines: requestLines, serviceDate, reason });
 export type RequestBrief = z.infer<typeof requestBrief>;
 
 /** Payout data that was changed after filing, is a CPF key of someone else, or has had a payment returned. */

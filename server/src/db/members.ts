@@ -53,7 +53,7 @@ const familyStatement = prepared((db) => {
 export const listFamily = async (db: Db, viewer: string) =>
   (await familyStatement(db).execute({ viewer })).map(toFile);
 
-/** Makes whoever else would spend this member's cap, or edit them, wait for the transaction's end. */
+/** Makes whoever else would edit this member wait for the transaction's end. */
 export async function lockMember(tx: Db, id: string) {
   return only(await tx.select().from(members).where(eq(members.id, id)).for('no key update'));
 }

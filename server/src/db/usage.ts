@@ -25,7 +25,7 @@ const isApproval = sql`requests.member_id = ${memberId} and requests.approved_ce
 /** A denial frees a prior request, unless it was paid: then its refund was bound to be denied. */
 const usedOn = sql`(
   select refund.service_date from requests refund
-  where refund.prior_request_id = requests.id and case
+  where refund.member_id = requests.member_id and refund.prior_request_id = requests.id and case
     when requests.payment_state is null then refund.status not in ${setOf(DROPPED_STATUSES)}
     else refund.status <> 'cancelled' and refund.lines @> '[{"cause": "prior_paid"}]'
   end

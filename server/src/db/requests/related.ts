@@ -28,7 +28,7 @@ function outsideCaseOf(request: RequestRow) {
     sql`coalesce(${requests.reanalysisOf}, ${requests.id}) not in (
       select coalesce(kin.reanalysis_of, kin.id) from requests own
       join requests kin on kin.id in (own.id, own.prior_request_id) or kin.prior_request_id = own.id
-      where own.id in (${request.id}, ${caseId})
+      where kin.member_id = ${request.memberId} and own.id in (${request.id}, ${caseId})
     )`,
   );
 }

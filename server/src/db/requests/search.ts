@@ -38,6 +38,10 @@ export async function requestMatches(db: Db, typed: string) {
   const digits = /\d{20}/.exec(query)?.[0] ?? digitsOf(query);
   if (digits.length === PROTOCOL_LENGTH) return endsWith(digits);
 
+  const isBeneficiary = await isOfMembersFound(db, requests.memberId, query);
+  // The dentists' index needs three characters in a row.
+  if (!/[\p{L}\d]{3}/u.test(query)) return isBeneficiary;
+
   const isNumber = asNumber(query) === digits;
   const payees = db.select({ id: members.id }).from(members).where(memberMatches(query));
   const isPaidTo = and(
@@ -45,7 +49,7 @@ export async function requestMatches(db: Db, typed: string) {
     sql`${requests.filedBy} = any(array(${payees}))`,
   );
   return or(
-    await isOfMembersFound(db, requests.memberId, query),
+    isBeneficiary,
     await foundIfFew(db, or(namesDentist(query), ...(isNumber ? [endsWith(digits), isPaidTo] : []))),
   );
 }

@@ -18,13 +18,16 @@ import { payByHand } from './payments';
 import { alreadyDecided, forAdministrators, illegalMove, notCorrectable } from './refusals';
 import { readSharedReceipt } from './sharedReceipt';
 
-async function approve(
+async function changesFor(
   tx: Db,
   row: RequestRow,
   decision: Decision,
   staff: Staff,
   at: Date,
 ): Promise<Changes> {
+  if (decision.status === 'paid') return payByHand(tx, row, at);
+  if (decision.status === 'denied') return { reason: decision.reason };
+  if (decision.status !== 'approved') return {};
   const assessment = await assess(tx, row, dayOf(at));
   return {
     ...checkedAward(row, assessment, decision, staff, at),
@@ -33,18 +36,6 @@ async function approve(
     // Its prior request may have been approved only after it was filed.
     priorRequestId: row.reanalysisOf ? null : assessment.estimate.priorRequestId,
   };
-}
-
-async function changesFor(
-  tx: Db,
-  row: RequestRow,
-  decision: Decision,
-  staff: Staff,
-  at: Date,
-): Promise<Changes> {
-  if (decision.status === 'approved') return approve(tx, row, decision, staff, at);
-  if (decision.status === 'paid') return payByHand(tx, row, at);
-  return decision.status === 'denied' ? { reason: decision.reason } : {};
 }
 
 export async function decideRequest(context: Context, staff: Staff, id: string, decision: Decision) {
