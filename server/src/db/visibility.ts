@@ -50,13 +50,16 @@ export const requestListedUnder = (viewer: Id, memberId: Id) =>
 export const EVERYONE = Symbol('everyone');
 export type Scope = string | typeof EVERYONE;
 
+export const inScope = (scope: Scope, memberId: Id) =>
+  scope === EVERYONE ? undefined : seenBy(scope, memberId);
+
 export const requestInScope = (scope: Scope) => (scope === EVERYONE ? undefined : requestSeenBy(scope));
 
 type Preparable<Rows> = {
   prepare: (name: string) => { execute: (values: Record<string, unknown>) => Promise<Rows> };
 };
 
-/** A hot read, prepared once for members and once for staff. It is given their filters for people and for requests. */
+/** A hot read, prepared once for members and once for staff. It is given their `inScope` and `requestInScope`. */
 export function preparedInScope<Rows>(
   name: string,
   build: (
