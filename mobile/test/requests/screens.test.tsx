@@ -3,6 +3,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
 import { startActivityAsync } from 'expo-intent-launcher';
+import { Stack } from 'expo-router';
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import { shareAsync } from 'expo-sharing';
 import { BackHandler, Platform } from 'react-native';
@@ -36,7 +37,7 @@ async function open(initialUrl, plan = membership.plan) {
     </QueryClientProvider>
   );
   const routes = { reimbursement: HubRoute, 'requests/new': NewRoute, 'requests/[id]/index': DetailRoute };
-  renderRouter(routes, { initialUrl, wrapper });
+  renderRouter({ _layout: () => <Stack />, ...routes }, { initialUrl, wrapper });
   jest.setSystemTime(new Date('2027-02-01T15:00:00Z'));
   await rest();
 }
