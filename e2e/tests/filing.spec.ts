@@ -225,7 +225,11 @@ test('Coverage knows everyday words, and says when a used-up procedure is availa
     { procedureCodes: ['81000405'] },
     LOGINS.otherFamily,
   );
-  await decide(await apiAs(LOGINS.agent), filed, { status: 'approved', approvedBRL: 40 });
+  await decide(await apiAs(LOGINS.agent), filed, {
+    status: 'approved',
+    approvedBRL: 40,
+    justification: 'Exceção',
+  });
   await signInToTile(page, 'Coverage', LOGINS.otherFamily);
 
   await page.getByRole('searchbox').fill('raio x');

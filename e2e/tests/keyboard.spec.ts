@@ -60,7 +60,9 @@ test('a request is filed and answered by keyboard alone, and a screen reader is 
     await enter(dialog.getByRole('searchbox'), '8.510.019-6');
     await enter(page.getByRole('checkbox', { name: '16: 1st molar, upper, right' }));
     await expectAccessible(page);
-    await enter(field(page, 'Tooth numbers'), '16 e 27');
+    await tabTo(field(page, 'Tooth numbers'));
+    await page.keyboard.press('End');
+    await enter(field(page, 'Tooth numbers'), ' e 27');
     await expect(button(page, 'Add procedure')).toBeFocused();
     await enter(field(page, 'Amount paid (R$)'), '1.850');
     await expect(page.getByRole('status').last()).toContainText(/Estimated refund.*360,00/);

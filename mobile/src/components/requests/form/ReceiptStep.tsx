@@ -22,14 +22,6 @@ export function ReceiptStep({ filing: { attachments, copied } }: { filing: Filin
   const { procedures } = useDescription(serviceFacts(values));
   return (
     <>
-      {copied.lines && (
-        <Banner
-          tone="brand"
-          icon={History}
-          title={values.priorRequestId ? words.fromPrior : words.fromEarlier}
-          message={`${values.providerName}\n${procedures}`}
-        />
-      )}
       {!values.priorRequestId && (
         <Segments
           {...type}
@@ -55,6 +47,14 @@ export function ReceiptStep({ filing: { attachments, copied } }: { filing: Filin
           listed={attachments.files.filter((file) => file.isReceipt)}
         />
       </Card>
+      {copied.lines && (
+        <Banner
+          tone="brand"
+          icon={History}
+          title={values.priorRequestId ? words.fromPrior : words.fromEarlier}
+          message={`${values.providerName}\n${procedures}`}
+        />
+      )}
     </>
   );
 }

@@ -103,8 +103,10 @@ export function LinesField({ prefill }: { prefill: Prefill }) {
   }
 
   const { codes, teeth } = prefill.unplaced;
-  const candidates =
-    usePlanCoverage().data?.filter((item) => item.reimbursable && codes.includes(item.procedureCode)) ?? [];
+  const plan = usePlanCoverage().data ?? [];
+  const candidates = codes.flatMap((code) =>
+    plan.filter((item) => item.reimbursable && item.procedureCode === code),
+  );
   function settleOn(code: string) {
     const added = withOneMore(lines, code);
     const [only, other] = teethIn(teeth.join());
