@@ -55,11 +55,12 @@ export const test = base.extend<Fixtures, Worker>({
     const pages: Page[] = [];
     await use(async (email) => {
       const viewport = { width: 1280, height: 800 };
-      const page = await browser.newPage({ baseURL: server.url, viewport, hasTouch: false });
+      const context = await browser.newContext({ baseURL: server.url, viewport, hasTouch: false });
+      const page = await context.newPage();
       pages.push(page);
       await signInToConsole(page, email);
       return page;
     });
-    await Promise.all(pages.map((page) => page.close()));
+    await Promise.all(pages.map((page) => page.context().close()));
   },
 });

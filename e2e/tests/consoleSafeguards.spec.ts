@@ -64,7 +64,10 @@ test('a double click on "Next request" decides nothing on the next one', async (
     );
     document.adoptedStyleSheets = [sheet];
   });
-  await doublePress(decisionCard(desk).getByRole('button', { name: 'Next request' }));
+  await doublePress(
+    decisionCard(desk).getByRole('button', { name: 'Next request' }),
+    button(desk, /^Approve/),
+  );
   await expect(desk).toHaveTitle(new RegExp(second.protocol));
   await field(desk, 'Note to the member (optional)').fill('Começamos hoje.');
   await button(desk, 'Only start the review').click();

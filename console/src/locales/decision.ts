@@ -49,7 +49,7 @@ export const DECISION_WORDS = inBrowserLanguage(
       returnQuestion: (amount: string, payee: string) =>
         `O banco devolveu o pagamento de ${amount} a ${payee}?`,
       returnConsequence:
-        'Confirme só se o dinheiro não chegou. O beneficiário é avisado e informa novos dados, e o reembolso entra no próximo lote.',
+        'Confirme só se o dinheiro não chegou: não há como desfazer. O beneficiário é avisado e informa novos dados, e o reembolso entra no próximo lote.',
       returnReason: 'Motivo dado pelo banco',
       returnReasonHint: 'O beneficiário lê este texto.',
       awaitsPayout: 'O banco devolveu o pagamento. Aguardando novos dados do beneficiário.',
@@ -107,7 +107,7 @@ export const DECISION_WORDS = inBrowserLanguage(
       markReturned: 'Mark as returned',
       returnQuestion: (amount, payee) => `Did the bank return ${amount} for ${payee}?`,
       returnConsequence:
-        'Confirm only if the money did not arrive. The member is told and gives new details, and the refund joins the next batch.',
+        'Confirm only if the money did not arrive: this cannot be undone. The member is told and gives new details, and the refund joins the next batch.',
       returnReason: "The bank's reason",
       returnReasonHint: 'The member reads this text.',
       awaitsPayout: 'The bank returned the payment. Waiting for new details from the member.',

@@ -28,7 +28,10 @@ export function OtherRequest({ request, isNamed }: { request: RequestBrief; isNa
         {careOf(request)} ·{' '}
         <b className="font-semibold">{isCut ? REVIEW_WORDS.outOf(formatReais(approvedBRL), asked) : asked}</b>
       </Link>{' '}
-      <RequestStatusChip request={request} />
+      {/* A tint over a banner's tint would be too dark for its text. */}
+      <span className="inline-flex rounded-sheet bg-card align-middle">
+        <RequestStatusChip request={request} />
+      </span>
     </p>
   );
 }

@@ -18,7 +18,7 @@ export const FOLLOW_UP_WORDS = inDeviceLanguage(
       reanalysis: {
         name: 'Reanálise',
         title: 'Pedir reanálise',
-        hint: 'Ela tem protocolo próprio e resposta em até 7 dias úteis. O que já foi aprovado não muda.',
+        hint: 'Ela tem protocolo e prazo próprios. O que já foi aprovado não muda.',
         about: 'Valor em questão',
         statement: 'Por que você discorda?',
         statementHint: 'Conte com as suas palavras. Se tiver um documento novo, anexe abaixo.',
@@ -26,7 +26,7 @@ export const FOLLOW_UP_WORDS = inDeviceLanguage(
         closed: 'Este pedido não pode ir para reanálise agora.',
       },
       payout: {
-        title: 'Onde receber',
+        title: 'Novos dados',
         change: 'Alterar onde receber',
         giveNew: 'Informar novos dados',
         hint: 'A troca fica registrada no andamento do pedido.',
@@ -51,7 +51,7 @@ export const FOLLOW_UP_WORDS = inDeviceLanguage(
       reanalysis: {
         name: 'Reanalysis',
         title: 'Ask for reanalysis',
-        hint: 'It has its own protocol and is answered within 7 business days. What is already approved stays.',
+        hint: 'It has its own protocol and due date. What is already approved stays.',
         about: 'Amount in question',
         statement: 'Why do you disagree?',
         statementHint: 'Use your own words. If you have a new document, attach it below.',
@@ -59,7 +59,7 @@ export const FOLLOW_UP_WORDS = inDeviceLanguage(
         closed: 'This request cannot go to reanalysis now.',
       },
       payout: {
-        title: 'Payout details',
+        title: 'New payout details',
         change: 'Change payout details',
         giveNew: 'Give new details',
         hint: "The change is recorded in the request's timeline.",
