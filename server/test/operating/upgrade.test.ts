@@ -46,6 +46,12 @@ const FIRST_RELEASE_ROWS = [
      '["81000065"]', '[]', 185050, '[]', '[]', '2027-01-31', '2027-01-01')`,
   `insert into coverage (id, plan_id, procedure_code, name, category, waiting_days, reimbursable, reference_centavos)
    values ('V1', 'P1', '85100196', 'Restauração', 'Dentística', 0, true, 18000)`,
+  `insert into treatments (id, member_id, provider_id, procedures, status, history, started_at, updated_at)
+   values ('T1', 'marina', 'D1', '[]', 'cancelled',
+     '[{"status": "authorized", "at": "2026-01-01T03:00:00Z"}, {"status": "cancelled", "at": "2026-02-01T12:00:00Z"}]',
+     '2026-01-01T03:00:00Z', '2026-02-01T12:00:00Z')`,
+  `insert into audit (at, staff_id, staff_name, action, target)
+   values ('2026-02-01T12:00:00Z', 'bia', 'Bia', 'treatment.status', 'T1')`,
   `insert into batches (number, created_at) values (1, '2027-01-06')`,
   `insert into requests (id, fingerprint, protocol, member_id, filed_by, type, status, provider_name, provider_cro,
      procedure_codes, teeth, service_date, amount_centavos, approved_centavos, bank, pix_key, batch_number,
@@ -78,6 +84,9 @@ test("the first release's database and its backup both open in this one", { time
   for (const settings of [upgraded, restored]) {
     const server = await startLive(settings);
     onTestFinished(server.close);
+    expect((await server.context.db.execute(sql`select overruled_status from treatments`)).rows).toEqual([
+      { overruled_status: 'authorized' },
+    ]);
     await createMemberAccount(server.context, { cpf: CPFS.holder, password: PASSWORD });
     const token = await signIn(server.url, CPFS.holder, PASSWORD);
     expect((await server.call('GET /members/marina/requests', token)).body.items).toMatchObject([
