@@ -16,7 +16,8 @@ const MARKS_FOR_EMPTY = [
 
 /** A cell's text without padding or guards, or null for a blank and for what people write in place of one. */
 export function tidyCell(raw: string) {
-  const cell = visibleText(raw.normalize('NFC')).replace(GUARDED, '$1$2').trim();
+  const text = visibleText(raw);
+  const cell = GUARDED.test(text) ? text.replace(GUARDED, '$1$2').trim() : text;
   return MARKS_FOR_EMPTY.some((mark) => mark.test(cell)) ? null : cell;
 }
 

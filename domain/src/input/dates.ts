@@ -49,10 +49,10 @@ const monthNamed = (start: string) => MONTH_NAMES.findIndex((names) => hasWordSt
 /** A real day from `10/03/2027`, `1-3-27`, `10032027`, `2027-03-10` or `10 de março de 2027`; otherwise null. */
 export const parseDate = parser((typed): PlainDate | null => {
   const text = typed.toLowerCase().replace(/ ?([-/]) ?/g, '$1');
-  const parts = SPELLINGS.map((spelling) => spelling.exec(text)?.groups).find(Boolean);
+  const parts = SPELLINGS.find((spelling) => spelling.test(text))?.exec(text)?.groups;
   if (!parts) return null;
   const { year = '', name = '', month = String(monthNamed(name)), day = '' } = parts;
   const date = `${year.padStart(4, '20')}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`;
-  const isReal = date >= '1900' && !Number.isNaN(Date.parse(date)) && addDays(date, 0) === date;
+  const isReal = date >= '1900' && new Date(date).getUTCDate() === Number(day);
   return isReal ? date : null;
 });

@@ -15,6 +15,8 @@ function pick(fields: Fields, isWanted: (value: unknown, field: string) => boole
   return picked;
 }
 
+const differ = (one: unknown, other: unknown) => one !== other && !isDeepStrictEqual(one, other);
+
 /** What a row does to its record. */
 export function changeOf(loader: Loader, pair: Pair, run: Run): Change {
   const { values, stored } = pair;
@@ -22,7 +24,7 @@ export function changeOf(loader: Loader, pair: Pair, run: Run): Change {
   const heeded = pick(values, (value, field) => (value !== null || run.clearBlanks) && !own.includes(field));
   const changes = pick(
     loader.toRecord(heeded, stored, run),
-    (value, field) => value !== undefined && !isDeepStrictEqual(value, stored?.[field]),
+    (value, field) => value !== undefined && (!stored || differ(value, stored[field])),
   );
   return { ...pair, changes };
 }

@@ -11,6 +11,8 @@ import type { Row } from './reading/rows.worker';
 
 export type OnProgress = (progress: ImportProgress) => void;
 
+type ChangingRow = Row & { isNew: boolean };
+
 function tally(report: ImportReport, loader: Loader, change: Change, run: Run) {
   let isUpdate = false;
   for (const [name, fate] of fatesOf(loader, change, run)) {
@@ -46,7 +48,7 @@ export async function check(file: string, run: Run, onProgress: OnProgress) {
     fields: columnsOf(kind).map(({ field }) => ({ field, changed: 0, cleared: 0, blank: 0, own: 0 })),
     ...ignored,
   };
-  const [first, later] = [new Batches<Row>(), new Batches<Row>()];
+  const [first, later] = [new Batches<ChangingRow>(), new Batches<ChangingRow>()];
   let done = 0;
   for await (const batch of rows) {
     if (faults.isFull) break;
@@ -56,7 +58,8 @@ export async function check(file: string, run: Run, onProgress: OnProgress) {
       const { place, values } = pair;
       const change = changeOf(loader, pair, run);
       tally(report, loader, change, run);
-      if (isChange(change)) (loader.goesFirst?.(values) ? first : later).add({ place, values });
+      if (isChange(change))
+        (loader.goesFirst?.(values) ? first : later).add({ place, values, isNew: !pair.stored });
     }
     onProgress({ stage: 'checking', done: (done += batch.length), total: rows.size });
   }
@@ -66,7 +69,7 @@ export async function check(file: string, run: Run, onProgress: OnProgress) {
 }
 
 /** Locks and writes only the rows that `check` found. Gives the ids for the loader's `announce`. */
-export async function save(changing: Batches<Row>[], run: Run, onProgress: OnProgress) {
+export async function save(changing: Batches<ChangingRow>[], run: Run, onProgress: OnProgress) {
   const { db, kind } = run;
   const loader = LOADERS[kind]();
   const total = changing.reduce((sum, { size }) => sum + size, 0);
@@ -74,8 +77,12 @@ export async function save(changing: Batches<Row>[], run: Run, onProgress: OnPro
   let done = 0;
   for (const group of changing) {
     for await (const batch of group) {
+      const storedIds = valuesOf(
+        batch.filter(({ isNew }) => !isNew),
+        'id',
+      );
       // Read again under a lock: a member or an agent may have changed the record since it was compared.
-      const locked = pairUp(batch, await records.lockRecords(db, kind, valuesOf(batch, 'id')));
+      const locked = pairUp(batch, await records.lockRecords(db, kind, storedIds));
       const changes = locked.map((pair) => changeOf(loader, pair, run)).filter(isChange);
       const created = changes.filter(({ stored }) => !stored).map((change) => change.changes);
       const updated = changes.filter(({ stored }) => stored);

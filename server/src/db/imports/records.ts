@@ -1,5 +1,5 @@
 import type { ImportKind } from '@dental/domain/wire/imports';
-import { and, or, sql, type Column } from 'drizzle-orm';
+import { and, getTableColumns, sql, type Column } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import type { Db } from '../database';
@@ -37,15 +37,19 @@ export async function knownIds(db: Db, kind: ImportKind, ids: string[]) {
   return new Set(found.map(({ id }) => id));
 }
 
-const fieldsIn = (records: Fields[]) => [...new Set(records.flatMap(Object.keys))];
+function fieldsIn(records: Fields[]) {
+  const fields = new Set<string>();
+  for (const record of records) for (const field in record) fields.add(field);
+  return [...fields];
+}
 
-/** The records' `fields` as rows of the table's own type, sent as one parameter. */
+/** The records' `fields` as a table named `given`, sent as one parameter. */
 function asRows(kind: ImportKind, fields: string[], records: Fields[]) {
-  const names = fields.map(toSnakeCase);
-  const rows = records.map((record) =>
-    Object.fromEntries(fields.map((field, at) => [names[at], record[field]])),
+  const columns = getTableColumns(tableOf(kind));
+  const typed = fields.map(
+    (field) => sql`${sql.identifier(field)} ${sql.raw(columns[field]?.getSQLType() ?? '')}`,
   );
-  return sql`jsonb_populate_recordset(null::${tableOf(kind)}, ${JSON.stringify(rows)}::text::jsonb)`;
+  return sql`json_to_recordset(${JSON.stringify(records)}::text::json) given(${sql.join(typed, sql`, `)})`;
 }
 
 export async function insertRecords(tx: Db, kind: ImportKind, records: Fields[]) {
@@ -53,7 +57,7 @@ export async function insertRecords(tx: Db, kind: ImportKind, records: Fields[])
   const fields = fieldsIn(records);
   const names = listOfNames(fields.map(toSnakeCase));
   await tx.execute(
-    sql`insert into ${tableOf(kind)} (${names}) select ${names} from ${asRows(kind, fields, records)}`,
+    sql`insert into ${tableOf(kind)} (${names}) select * from ${asRows(kind, fields, records)}`,
   );
 }
 
@@ -66,13 +70,17 @@ export async function updateRecords(
   if (!updates.length) return;
   const table = tableOf(kind);
   const fields = fieldsIn(updates.map(({ changes }) => changes));
-  const records = updates.map(({ stored, changes }) => ({ ...stored, ...changes }));
-  const settings = fields
-    .map((field) => sql.identifier(toSnakeCase(field)))
-    .map((name) => sql`${name} = given.${name}`);
+  const records = updates.map(({ stored, changes }) =>
+    Object.fromEntries(
+      ['id', ...fields].map((field) => [field, field in changes ? changes[field] : stored?.[field]]),
+    ),
+  );
+  const settings = fields.map(
+    (field) => sql`${sql.identifier(toSnakeCase(field))} = given.${sql.identifier(field)}`,
+  );
   await tx.execute(sql`
     update ${table} set ${sql.join(settings, sql`, `)}
-    from ${asRows(kind, ['id', ...fields], records)} given where ${table.id} = given.id`);
+    from ${asRows(kind, ['id', ...fields], records)} where ${table.id} = given.id`);
 }
 
 export const refreshStatistics = (tx: Db, kind: ImportKind) => tx.execute(sql`analyze ${tableOf(kind)}`);
@@ -84,15 +92,6 @@ export async function membersBy(db: Db, field: 'id' | 'cpf' | 'cardNumber' | 'ho
     .select({ id, cpf, cardNumber, role, holderId, contractId, endedOn })
     .from(members)
     .where(isAmong(members[field], wanted));
-}
-
-/** These members, their holders and their dependents. */
-export async function withRelatives(db: Db, ids: string[]) {
-  const found = await db
-    .select({ id: members.id, holderId: members.holderId })
-    .from(members)
-    .where(or(isAmong(members.id, ids), isAmong(members.holderId, ids)));
-  return found.flatMap(({ id, holderId }) => (holderId ? [id, holderId] : id));
 }
 
 export const coverageAmong = (db: Db, planIds: string[], procedureCodes: string[]) =>

@@ -5,7 +5,7 @@ import { formatCpf } from '@dental/domain/input/display';
 import { hasEnded } from '@dental/domain/rules/leaving';
 import { MAX_ROWS_NAMED } from '@dental/domain/wire/imports';
 import { noteContactAddresses } from '../../db/codeAddresses';
-import { membersBy, withRelatives, type Stored } from '../../db/imports/records';
+import { membersBy, type Stored } from '../../db/imports/records';
 import { memberRoom } from '../../platform/hub';
 import { ADDRESS_PARTS, settleAddress } from './address';
 import { checkHolders, checkMoves, type HolderContracts, type MemberPair } from './families';
@@ -91,8 +91,18 @@ export function memberLoader(): LoaderOf<'members'> {
     async afterSave(saved, { db }) {
       const readdressed = saved.filter(({ changes }) => 'email' in changes || 'holderId' in changes);
       await noteContactAddresses(db, valuesOf(readdressed, 'id'));
+      // A dependent's card shows their holder's name.
+      const renamed = saved.filter(
+        ({ stored, changes }) => stored && ('name' in changes || 'socialName' in changes),
+      );
+      const dependents = await membersBy(db, 'holderId', valuesOf(renamed, 'id'));
       const formerHolders = saved.flatMap(({ stored }) => stored?.holderId ?? []);
-      return [...formerHolders, ...(await withRelatives(db, valuesOf(saved, 'id')))];
+      return [
+        valuesOf(saved, 'id'),
+        valuesOf(saved, 'holderId'),
+        formerHolders,
+        dependents.map(({ id }) => id),
+      ].flat();
     },
     announce: ({ hub }, memberIds) => hub.announce(memberIds.map(memberRoom), ['membership']),
   };

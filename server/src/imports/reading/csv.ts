@@ -1,4 +1,4 @@
-import { readFile } from 'node:fs/promises';
+import { open } from 'node:fs/promises';
 import { pipeline } from 'node:stream';
 import { MAX_IMPORT_BYTES } from '@dental/domain/wire/imports';
 import { parse, type Parser } from 'csv-parse';
@@ -9,7 +9,7 @@ import type { Line, Sheet } from './line';
 
 const ENCODINGS = ['utf-8', 'windows-1252', 'utf-16le', 'utf-16be'];
 /** Put first, as the detector takes a title such as "BMG" for the start of a bitmap. */
-const BLANK_LINES = Buffer.from('\n\n\n\n');
+const BLANK_LINES = 4;
 const SEPARATORS = [';', ',', '\t', '|'];
 const MAX_ROW_BYTES = 256 * 1024;
 
@@ -57,11 +57,18 @@ async function* linesOf(text: string, separator: string): AsyncGenerator<Line> {
   }
 }
 
+async function readAfterBlankLines(file: string) {
+  const handle = await open(file);
+  const bytes = Buffer.alloc(BLANK_LINES + (await handle.stat()).size, '\n');
+  await handle.read(bytes, BLANK_LINES).finally(() => handle.close());
+  return bytes;
+}
+
 export async function csvSheets(file: string): Promise<Sheet[]> {
-  const bytes = Buffer.concat([BLANK_LINES, await readFile(file)]);
+  const bytes = await readAfterBlankLines(file);
   const { encoding } = chardet.detect(bytes, { includeEncodings: ENCODINGS, maxBytes: MAX_IMPORT_BYTES });
   if (!encoding) throw notATable();
-  const text = iconv.decode(bytes.subarray(BLANK_LINES.length), encoding);
+  const text = iconv.decode(bytes.subarray(BLANK_LINES), encoding);
   if (/^\s*(?:<|MIME-Version)/i.test(text) && /<(?:\w+:)?(?:html|table)\b/i.test(text)) throw webPage();
   const endsInMidLine = !/[\r\n]/.test(text.slice(-1));
   const tables = SEPARATORS.map((separator) => ({
