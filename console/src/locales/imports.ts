@@ -13,7 +13,7 @@ export const IMPORT_PAGE_WORDS = {
     localized(
       {
         subtitle:
-          'Um arquivo entra inteiro ou não entra. As linhas atualizam pelo id, e células em branco só apagam se você confirmar.',
+          'Um arquivo entra inteiro ou não entra. As linhas atualizam pelo id. Um endereço novo substitui todo o antigo; fora isso, células em branco só apagam se você confirmar.',
         kindLabel: 'O que importar',
         kindHint: 'Na primeira carga, siga a ordem da lista.',
         file: 'Arquivo',
@@ -47,7 +47,7 @@ export const IMPORT_PAGE_WORDS = {
       },
       {
         subtitle:
-          'A file goes in whole or not at all. Rows update by id, and blank cells clear values only if you confirm.',
+          'A file goes in whole or not at all. Rows update by id. A new address replaces all of the old one; otherwise blank cells clear values only if you confirm.',
         kindLabel: 'What to import',
         kindHint: "For a first load, follow the list's order.",
         file: 'File',
