@@ -111,7 +111,7 @@ export function dateOf(sheet: Sheet, isInvoice: boolean) {
 
 const SERIAL = /(?<![\w.,/:-])\d[\d.]{0,14}(?:[/-]\d{1,8})?(?![\w,/:-])/g;
 const SERIAL_LABELS = [
-  /^(?:numero|nro|no?)(?:d[ao])?(?:nota(?:fiscal)?|nfs?e|recibo)$|(?:nota(?:fiscal)?|nfs?e|recibo[a-z]*?)(?:numero|nro|no?)$/,
+  /^(?:numero|nro|no?)(?:d[ao])?(?:nota(?:fiscal)?|nfs?e|recibo)$|(?:nota(?:fiscal)?|nfs?e|recibo|^recibo[a-z]*?)(?:numero|nro|no?)$/,
   /^numeroserie$/,
 ];
 

@@ -8,7 +8,7 @@ import { patientOf, type Relative } from './patient';
 /** What is known of whoever sent the file. */
 export type Sender = { family: Relative[]; plan: PlanProcedure[] };
 
-const INVOICE = /nfs-?e|nota\sfiscal[^]*tomador|tomador d[eo]s? servico/;
+const INVOICE = /nfs-?e|danfe|nota\sfiscal[^]*tomador|tomador d[eo]s? servico/;
 const PROOF_OF_PAYMENT = /recibo|recebi|recebemos|nota\sfiscal|orcamento|receita saude/;
 const DENTAL = /odont|\bdent(?:es?|al|ari[ao]s?|ista)\b|\bcro\b|bucal/;
 

@@ -74,4 +74,6 @@ export async function runServer(mode: Mode) {
   } finally {
     await context.close();
   }
+  // Receipts may still wait for their worker. Each is read when it is next asked for.
+  process.exit();
 }

@@ -1,10 +1,12 @@
 import { eq } from 'drizzle-orm';
 import PDFDocument from 'pdfkit';
 import { buffer } from 'node:stream/consumers';
+import sharp from 'sharp';
 import { expect, test, vi } from 'vitest';
 import { receiptReadings } from '../../src/db/schema/receipts';
 import { uploads } from '../../src/db/schema/uploads';
 import { daysAgo, startDemo } from '../members/demoServer';
+import { pdfOf } from '../platform/files';
 import { INVOICE_READING, invoicePdf, photoOf } from './papers';
 
 const { context, holder, dependent, otherHolder, agent, nobody } = await startDemo();
@@ -81,10 +83,20 @@ test.each([
   expect(receipt).toMatchObject({ faults: [{ kind, url }], disagreements: [] });
 });
 
-test('a file that says nothing gives blanks', async () => {
-  const reading = await read(holder, (await holder.upload()).body.url);
-  expect(Object.values(reading).flat().filter(Boolean)).toEqual([]);
-});
+test(
+  'a blank page and a picture with no print give blanks, and do not defeat the reader',
+  { timeout: 120_000 },
+  async () => {
+    const warn = vi.spyOn(context.log, 'warn');
+    const shades = sharp(Buffer.from([90, 140, 190, 240]), { raw: { width: 2, height: 2, channels: 1 } });
+    for (const bytes of [pdfOf(), shades.png().toBuffer()]) {
+      const reading = await read(holder, await upload(holder, bytes));
+      expect(Object.values(reading).flat().filter(Boolean)).toEqual([]);
+    }
+    expect(warn).not.toHaveBeenCalled();
+    warn.mockRestore();
+  },
+);
 
 test('the agent sees where a request and its receipt disagree, though the app never had it read', async () => {
   const url = await upload(holder, invoicePdf());

@@ -89,6 +89,10 @@ async function liesSideways(grey: Grey) {
   return changeOver(1) > changeOver(width);
 }
 
+/** On a picture with no ink, OCR takes the faintest grain for letters and labours over it. */
+export const isBlank = ({ data }: Grey) =>
+  data.reduce((ink, shade) => ink + Number(shade < INK_BELOW), 0) < data.length / 3000;
+
 /** A photo or scan as OCR reads best: black on white, with level lines and no rules. It may be upside down. */
 export async function cleanPicture(image: Sharp) {
   const sized = image

@@ -3,7 +3,7 @@ import path from 'node:path';
 import type { PrintedPage, Word } from '@dental/domain/receipts/layout';
 import sharp, { type Sharp } from 'sharp';
 import { createWorker, OEM, PSM, type Worker } from 'tesseract.js';
-import { cleanPicture, imageOf, PICTURE_SIDE_PIXELS } from './cleanPicture';
+import { cleanPicture, imageOf, isBlank, PICTURE_SIDE_PIXELS } from './cleanPicture';
 import { drawPages } from './pdfium';
 
 /** Tesseract's confidence in a word, from 0 to 100. */
@@ -66,6 +66,7 @@ function legibleShareOf(words: Word[]) {
 
 async function recognize(image: Sharp): Promise<PrintedPage> {
   const picture = await cleanPicture(image);
+  if (isBlank(picture)) return { words: [], stamps: '' };
   const asItLies = await wordsOn(imageOf(picture));
   const turned =
     legibleShareOf(asItLies) < UPSIDE_DOWN_BELOW ? await wordsOn(imageOf(picture).rotate(180)) : [];
