@@ -50,7 +50,6 @@ describe("a cap of R$ 10.000 that renewed 30 days ago, in João's family", async
     sql`update members set coverage_start = ${start} where id in ('joao', 'livia', 'theo')`,
   );
   const claim = (memberId, amountBRL, changes?) => inReview({ memberId, amountBRL, ...changes }, otherHolder);
-  const outcomeOf = async (call) => (await call).body.code ?? 'saved';
 
   test('counts approved and paid refunds, by beneficiary and by service date', async () => {
     await pay((await approve(await claim('joao', 4000, { serviceDate: renewal }))).body);
