@@ -1,7 +1,7 @@
 import { idParams, pageOf } from '@dental/domain/wire/common';
 import * as wire from '@dental/domain/wire/network';
 import { z } from 'zod';
-import { listSpecialties } from '../db/network';
+import { listSpecialties } from '../db/network/providers';
 import { wholePage } from '../db/paging';
 import type { Routes } from './http/api';
 import { viewerOf } from './http/guard';

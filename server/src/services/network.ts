@@ -1,7 +1,8 @@
 import { localized } from '@dental/domain/text/language';
 import type { NewRating, ProviderDetail, ProviderQuery } from '@dental/domain/wire/network';
 import type { Context } from './context';
-import { findProvider, searchProviders, statesOfCity } from '../db/network';
+import { findProvider } from '../db/network/providers';
+import { searchProviders, statesOfCity } from '../db/network/search';
 import { findRating, saveRating } from '../db/ratings';
 import { hasCompletedTreatment } from '../db/treatments';
 import { found, invalid, refusal } from '../platform/refusal';
