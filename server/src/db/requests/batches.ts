@@ -10,6 +10,7 @@ import { requests } from '../schema/requests';
 import { isLive, openPayments } from './payments';
 
 const MAX_BATCH_SIZE = 5000;
+const ROWS_AT_ONCE = 600;
 
 const isWaiting = eq(requests.paymentState, 'waiting').inlineParams();
 
@@ -107,7 +108,7 @@ export async function markBatchPaid(tx: Db, number: number, paidAt: string) {
 }
 
 /** Banks match legal names. */
-export function listPayments(db: Db, number: number): Promise<Payment[]> {
+function paymentsOf(db: Db, number: number) {
   const payee = alias(members, 'payee');
   return db
     .select({
@@ -124,5 +125,15 @@ export function listPayments(db: Db, number: number): Promise<Payment[]> {
     .innerJoin(members, eq(members.id, requests.memberId))
     .innerJoin(payee, eq(payee.id, payments.payeeId))
     .where(eq(payments.batchNumber, number))
-    .orderBy(requests.protocol);
+    .orderBy(requests.protocol, payments.id);
+}
+
+/** In parts, as decoding a full batch at once would hold up every other call. A batch never gains or loses rows. */
+export async function listPayments(db: Db, number: number) {
+  const all: Payment[] = [];
+  for (;;) {
+    const part = await paymentsOf(db, number).limit(ROWS_AT_ONCE).offset(all.length);
+    all.push(...part);
+    if (part.length < ROWS_AT_ONCE) return all;
+  }
 }
