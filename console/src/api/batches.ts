@@ -6,6 +6,7 @@ export const readBatches = (cursor?: string) => get<BatchPage>('/batches', { cur
 export const readBatch = (number: number) => get<BatchDetail>(batchPath(number));
 export const createBatch = () => post<Batch>('/batches');
 export const readSpreadsheet = (number: number) => getFile(`${batchPath(number)}/spreadsheet`);
+export const readTaxSpreadsheet = (year: number) => getFile(`/tax-statements/${year}`);
 export const payBatch = (number: number) => post<Batch>(`${batchPath(number)}/paid`);
 
 export const leaveOut = (number: number, paymentId: number, reason: string) =>

@@ -3,12 +3,14 @@ import { Banknote, Plus } from 'lucide-react';
 import { useNavigate } from 'react-router';
 import { Page } from '@/components/app/Page';
 import { BatchTable } from '@/components/batches/BatchTable';
+import { TaxSpreadsheet } from '@/components/batches/TaxSpreadsheet';
 import { FailureBanner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Paged } from '@/components/ui/Paged';
 import { EmptyState } from '@/components/ui/States';
 import { useBatches, useNewBatch } from '@/hooks/batches';
+import { useIsAdmin } from '@/hooks/session';
 import { BATCH_WORDS as WORDS } from '@/locales/batches';
 import { COMMON_WORDS } from '@/locales/common';
 import { SECTION_NAMES } from '@/locales/sections';
@@ -17,6 +19,7 @@ import { batchPath } from '@/utils/paths';
 export function BatchesPage() {
   const navigate = useNavigate();
   const pages = useBatches();
+  const isAdmin = useIsAdmin();
   const creation = useNewBatch();
   const waiting = pages.query.data?.pages[0]?.waiting;
   return (
@@ -45,6 +48,7 @@ export function BatchesPage() {
       >
         <BatchTable batches={pages.items} />
       </Paged>
+      {isAdmin && <TaxSpreadsheet />}
     </Page>
   );
 }

@@ -1,6 +1,14 @@
 import type { Payment } from '@dental/domain/wire/staffRequests';
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { createBatch, leaveOut, payBatch, readBatch, readBatches, readSpreadsheet } from '@/api/batches';
+import {
+  createBatch,
+  leaveOut,
+  payBatch,
+  readBatch,
+  readBatches,
+  readSpreadsheet,
+  readTaxSpreadsheet,
+} from '@/api/batches';
 import { KEYS } from '@/api/keys';
 import { actOn } from '@/api/requests';
 import { BATCH_WORDS } from '@/locales/batches';
@@ -19,6 +27,11 @@ export const useNewBatch = () => useMutation({ mutationFn: createBatch, onSettle
 export const useSpreadsheet = (number: number) =>
   useMutation({
     mutationFn: async () => saveFile(await readSpreadsheet(number), BATCH_WORDS.fileName(number)),
+  });
+
+export const useTaxSpreadsheet = () =>
+  useMutation({
+    mutationFn: async (year: number) => saveFile(await readTaxSpreadsheet(year), `reembolsos-${year}.xlsx`),
   });
 
 /** Each reads the batch again, also after a refusal, which a colleague's change may have caused. */

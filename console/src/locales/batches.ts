@@ -11,6 +11,9 @@ export const BATCH_WORDS = inBrowserLanguage(
           : `${count} reembolsos aprovados aguardam um lote`,
       noneWaiting: 'Nenhum reembolso aprovado aguarda um lote',
       create: 'Criar lote',
+      taxYear: 'Reembolsos do ano',
+      taxHint: 'Por pessoa e dentista, o que foi pago e reembolsado. Serve à DMED.',
+      taxDownload: 'Baixar reembolsos do ano',
       batch: 'Lote',
       createdAt: 'Criado em',
       refunds: 'Reembolsos',
@@ -20,7 +23,7 @@ export const BATCH_WORDS = inBrowserLanguage(
       fileName: (number: number) => `lote-${number}.xlsx`,
       payQuestion: (number: number) => `Marcar o lote ${number} como pago?`,
       payConsequence: (total: string) =>
-        `Confirme só depois que o banco transferir ${total}. Cada beneficiário é notificado. Marque antes as linhas que o banco devolveu.`,
+        `Confirme só depois que o banco transferir ${total}. Cada beneficiário vê o pagamento no aplicativo. Marque antes as linhas que o banco devolveu.`,
       count: (count: number) => (count === 1 ? '1 reembolso' : `${count} reembolsos`),
       returnedCount: (count: number) => (count === 1 ? '1 devolvido' : `${count} devolvidos`),
       marked: (count: number) =>
@@ -43,6 +46,9 @@ export const BATCH_WORDS = inBrowserLanguage(
         count === 1 ? '1 approved refund waits for a batch' : `${count} approved refunds wait for a batch`,
       noneWaiting: 'No approved refund waits for a batch',
       create: 'Create batch',
+      taxYear: "A year's refunds",
+      taxHint: 'What was paid and refunded, by person and dentist. It serves the DMED.',
+      taxDownload: "Download the year's refunds",
       batch: 'Batch',
       createdAt: 'Created',
       refunds: 'Refunds',
@@ -52,7 +58,7 @@ export const BATCH_WORDS = inBrowserLanguage(
       fileName: (number) => `batch-${number}.xlsx`,
       payQuestion: (number) => `Mark batch ${number} as paid?`,
       payConsequence: (total) =>
-        `Confirm only once the bank has transferred ${total}. Each member is notified. First mark the rows that the bank returned.`,
+        `Confirm only once the bank has transferred ${total}. Each member sees the payment in the app. First mark the rows that the bank returned.`,
       count: (count) => (count === 1 ? '1 refund' : `${count} refunds`),
       returnedCount: (count) => `${count} returned`,
       marked: (count) =>

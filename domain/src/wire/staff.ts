@@ -84,6 +84,7 @@ export const AUDIT_ACTIONS = [
   'file.view',
   'batch.create',
   'batch.download',
+  'tax_statement.download',
   'batch.pay',
   'treatment.view',
   'treatment.status',

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { CAUSES } from '../rules/causes';
 import type { Estimate } from '../rules/estimate';
 import { MAX_MESSAGE_LENGTH, MAX_PENDING_DOCUMENTS } from '../rules/limits';
+import { MAIL_STATES } from '../rules/mail';
 import { REQUEST_STATUSES } from '../rules/requestStatus';
 import { pageOf, plainDate, searchQuery, timestamp } from './common';
 import * as field from './fields';
@@ -138,6 +139,8 @@ export const review = z.object({
   /** The files of the last round of documents, or those added for a reanalysis. */
   newAttachmentUrls: z.array(z.string()),
   staffNotes: z.array(staffNote),
+  /** The filer's last mail, and the version of the request that it tells of. */
+  mail: z.object({ state: z.enum(MAIL_STATES), version: z.number() }).nullable(),
   agentLimitBRL: z.number(),
   /** A reanalysis, a request estimated above an agent's limit, or one that an agent referred. */
   waitsForAdmin: z.boolean(),

@@ -48,8 +48,12 @@ export const keepUploaded = async (url: string, uri: string) =>
 
 export const openPdf = async (file: StoredFile) => showPdf(await localUriOf(file), nameOf(file));
 
-export async function saveRequestPdf({ id, protocol }: { id: string; protocol: string }) {
-  const name = `${protocol}.pdf`;
-  await fetchOnto(`${requestPath(id)}/pdf`, name);
+async function savePdf(path: string, name: string) {
+  await fetchOnto(path, name);
   await sharePdf(await uriOn('viewed', name), name);
 }
+
+export const saveRequestPdf = ({ id, protocol }: { id: string; protocol: string }) =>
+  savePdf(`${requestPath(id)}/pdf`, `${protocol}.pdf`);
+
+export const saveTaxStatement = (year: number) => savePdf(`/tax-statements/${year}`, `informe-${year}.pdf`);

@@ -5,10 +5,9 @@ import { batchPageAt, createBatch, leaveOut, payBatch, readBatch } from '../serv
 import { batchSpreadsheet } from '../services/requests/spreadsheet';
 import type { Routes } from './http/api';
 import { languageFor } from './http/failures';
-import { asDownload } from './http/files';
+import { asDownload, XLSX_TYPE } from './http/files';
 import { staffOf } from './http/guard';
 
-const XLSX_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
 const batchParams = z.object({ number: z.coerce.number().pipe(z.int32()) });
 
 export const batchRoutes: Routes = (api, context) => {

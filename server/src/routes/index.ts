@@ -15,6 +15,7 @@ import { signInRoutes } from './signIn';
 import { siteRoutes } from './sites';
 import { staffAccessRoutes } from './staffAccess';
 import { staffRequestRoutes } from './staffRequests';
+import { taxStatementRoutes } from './taxStatements';
 import { treatmentRoutes } from './treatments';
 import { uploadRoutes } from './uploads';
 
@@ -31,6 +32,7 @@ export const ROUTES: Routes[] = [
   requestRoutes,
   staffRequestRoutes,
   batchRoutes,
+  taxStatementRoutes,
   treatmentRoutes,
   uploadRoutes,
   receiptRoutes,

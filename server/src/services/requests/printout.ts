@@ -1,7 +1,7 @@
 import { formatDate, formatInstant } from '@dental/domain/input/dates';
 import { formatCardNumber, formatPhone, formatTaxId } from '@dental/domain/input/display';
 import { formatReais } from '@dental/domain/input/money';
-import { displayName, DISQUE_ANS_PHONE } from '@dental/domain/rules/card';
+import { displayName } from '@dental/domain/rules/card';
 import { withheldCentavos } from '@dental/domain/rules/requestActions';
 import { DECIDED_STATUSES, standingOf, whoActsNext } from '@dental/domain/rules/requestStatus';
 import { toldHistory } from '@dental/domain/text/history';
@@ -19,6 +19,7 @@ import { findMemberFile } from '../../db/members';
 import { findRequest, toRequest } from '../../db/requests/read';
 import { EVERYONE } from '../../db/visibility';
 import { found } from '../../platform/refusal';
+import { letterheadOf } from './letterhead';
 import { PRINTOUT_WORDS } from './printoutText';
 import { renderPdf, type Section } from '../../platform/files/documents';
 
@@ -40,12 +41,9 @@ function lineRow(line: RequestLine, language: Language): Section['rows'][number]
 }
 
 /** A request and its decision in writing. It is made to be handed on, so it holds no payout data. */
-export async function printRequest(
-  { db, config: { insurer }, now }: Context,
-  viewer: string,
-  id: string,
-  language: Language,
-) {
+export async function printRequest(context: Context, viewer: string, id: string, language: Language) {
+  const { db } = context;
+  const { insurer } = context.config;
   const row = found(await findRequest(db, viewer, id));
   const { member } = found(await findMemberFile(db, EVERYONE, row.memberId));
   const contested = row.reanalysisOf && (await findRequest(db, viewer, row.reanalysisOf));
@@ -90,8 +88,7 @@ export async function printRequest(
 
   const protocol = `${words.protocol} ${request.protocol}`;
   const bytes = await renderPdf(viewer, {
-    language,
-    eyebrow: joined([insurer.name, `ANS ${insurer.ansRegistration}`, insurer.isDemo && words.demo]),
+    ...letterheadOf(context, protocol, language),
     title: requestKindName(request, language),
     subtitle: protocol,
     status: { name: statusNames[standing], tone: REQUEST_STATUS_TONES[standing] },
@@ -101,8 +98,6 @@ export async function printRequest(
       { heading: words.request, rows: details },
       { heading: words.history, rows: history },
     ],
-    footer: `${protocol} · ${words.issued} ${formatInstant(now())}
-      ${words.service} ${formatPhone(insurer.servicePhone)} · Disque ANS ${formatPhone(DISQUE_ANS_PHONE)}`,
   });
   return { name: `${request.protocol}.pdf`, bytes };
 }

@@ -19,6 +19,7 @@ import { routeOfForm } from '@/utils/routes';
 import { FilingBarred } from '../FilingBarred';
 import { SupportButton } from '../SupportButton';
 import { DraftRow, RequestRow } from './rows';
+import { TaxStatementButton } from './TaxStatementButton';
 
 const TABS: RequestType[] = ['refund', 'prior'];
 
@@ -69,6 +70,7 @@ export function RequestHub() {
       ) : (
         <Button label={HUB_WORDS.create} icon={Plus} onPress={create} />
       )}
+      {requests.length > 0 && <TaxStatementButton />}
       <Segments
         isTabs
         label={HUB_WORDS.kinds}

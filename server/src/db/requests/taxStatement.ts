@@ -1,0 +1,58 @@
+import { and, eq, sql } from 'drizzle-orm';
+import type { Db } from '../database';
+import { members } from '../schema/members';
+import { payments } from '../schema/payments';
+import { requests } from '../schema/requests';
+import { requestInScope, type Scope } from '../visibility';
+
+/**
+ * For each person and dentist, in centavos: what was paid for the year's refunded care, and what was refunded in the
+ * year, for that care and for earlier care. A reanalysis adds to the refund of the request that it contests.
+ */
+export function listYearTotals(db: Db, scope: Scope, year: number) {
+  const paidIn = sql`extract(year from ${payments.settledAt} at time zone interval '-03:00')`;
+  const refundId = sql`coalesce(${requests.reanalysisOf}, ${requests.id})`;
+  const refunds = db
+    .select({
+      id: refundId.as('refund_id'),
+      firstYear: sql`min(${paidIn})`.as('first_year'),
+      inYear: sql`sum(${payments.centavos}) filter (where ${paidIn} = ${year})`.as('in_year'),
+    })
+    .from(payments)
+    .innerJoin(requests, eq(requests.id, payments.requestId))
+    .where(and(eq(payments.state, 'paid'), ofFamily(scope), requestInScope(scope)))
+    .groupBy(refundId)
+    .as('refunds');
+  // A prior request that was paid has no service date.
+  const isOfYear = sql`coalesce(extract(year from ${requests.serviceDate}), ${refunds.firstYear}) = ${year}`;
+  const total = (centavos: unknown, which: unknown) =>
+    sql`coalesce(sum(${centavos}) filter (where ${which}), 0)`.mapWith(Number);
+  const providerName = sql<string>`max(${requests.providerName})`;
+  return db
+    .select({
+      name: members.name,
+      cpf: members.cpf,
+      providerName,
+      providerCro: sql<string>`string_agg(distinct ${requests.providerCro}, ', ')`,
+      providerTaxId: sql<string | null>`max(${requests.providerTaxId})`,
+      paid: total(requests.amountCentavos, isOfYear),
+      refunded: total(refunds.inYear, isOfYear),
+      refundedForEarlier: total(refunds.inYear, sql`not ${isOfYear}`),
+    })
+    .from(refunds)
+    .innerJoin(requests, sql`${requests.id} = ${refunds.id}`)
+    .innerJoin(members, eq(members.id, requests.memberId))
+    .where(sql`${isOfYear} or ${refunds.inYear} > 0`)
+    .groupBy(members.id, sql`coalesce(${requests.providerTaxId}, ${requests.providerCro})`)
+    .orderBy(members.searchName, members.id, providerName);
+}
+
+/** Narrows a member's search by indexes, which the rule of who sees what cannot use. */
+const ofFamily = (scope: Scope) =>
+  typeof scope === 'string'
+    ? sql`${requests.memberId} = any(array(
+        select id from members where id = ${scope} or holder_id = ${scope}
+        union select member_id from requests where filed_by = ${scope} and filed_by <> member_id))`
+    : undefined;
+
+export type YearTotal = Awaited<ReturnType<typeof listYearTotals>>[number];

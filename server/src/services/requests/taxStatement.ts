@@ -1,0 +1,73 @@
+import { formatCpf, formatTaxId } from '@dental/domain/input/display';
+import { formatMoney, toReais } from '@dental/domain/input/money';
+import type { Language } from '@dental/domain/text/language';
+import { recordAudit } from '../../db/audit';
+import { listYearTotals, type YearTotal } from '../../db/requests/taxStatement';
+import { EVERYONE } from '../../db/visibility';
+import type { Staff } from '../../platform/callers';
+import { renderPdf, renderWorkbook, type Section } from '../../platform/files/documents';
+import type { Context } from '../context';
+import { letterheadOf } from './letterhead';
+import { TAX_STATEMENT_WORDS } from './taxStatementText';
+
+const AMOUNTS = ['paid', 'refunded', 'refundedForEarlier'] as const;
+
+function sectionOf(total: YearTotal, language: Language): Section {
+  const words = TAX_STATEMENT_WORDS[language];
+  return {
+    heading: `${total.name} · CPF ${formatCpf(total.cpf)}`,
+    rows: [
+      [words.dentist, `${total.providerName} · ${total.providerCro}`],
+      [words.taxId, total.providerTaxId ? formatTaxId(total.providerTaxId) : words.noTaxId],
+      [words.paid, total.paid > 0 && formatMoney(total.paid)],
+      [words.refunded, total.paid > 0 && formatMoney(total.refunded)],
+      [words.refundedForEarlier, total.refundedForEarlier > 0 && formatMoney(total.refundedForEarlier)],
+    ],
+  };
+}
+
+/** The year's refunds of everyone whose requests the member sees. */
+export async function printTaxStatement(context: Context, viewer: string, year: number, language: Language) {
+  const words = TAX_STATEMENT_WORDS[language];
+  const totals = await listYearTotals(context.db, viewer, year);
+  const bytes = await renderPdf(viewer, {
+    ...letterheadOf(context, words.title(year), language),
+    title: words.title(year),
+    subtitle: words.subtitle,
+    sections: [
+      ...totals.map((total) => sectionOf(total, language)),
+      { heading: words.notes, rows: [[String(year), totals.length ? words.scope : words.none]] },
+    ],
+  });
+  return { name: `informe-${year}.pdf`, bytes };
+}
+
+/** The same rows, for every member. */
+export async function taxSpreadsheet(context: Context, staff: Staff, year: number, language: Language) {
+  const words = TAX_STATEMENT_WORDS[language];
+  await recordAudit(context.db, staff, context.now(), {
+    action: 'tax_statement.download',
+    target: String(year),
+  });
+  const totals = await context.database.runLong(async (db) => listYearTotals(db, EVERYONE, year));
+  const bytes = await renderWorkbook(staff.id, {
+    name: String(year),
+    columns: [
+      { title: words.beneficiary, width: 40 },
+      { title: 'CPF', width: 16 },
+      { title: words.dentist, width: 40 },
+      { title: 'CRO', width: 18 },
+      { title: words.taxId, width: 20 },
+      ...AMOUNTS.map((amount) => ({ title: words[amount], width: 26, numberFormat: '#,##0.00' })),
+    ],
+    rows: totals.map((total) => [
+      total.name,
+      formatCpf(total.cpf),
+      total.providerName,
+      total.providerCro,
+      total.providerTaxId && formatTaxId(total.providerTaxId),
+      ...AMOUNTS.map((amount) => toReais(total[amount])),
+    ]),
+  });
+  return { name: `reembolsos-${year}.xlsx`, bytes };
+}
