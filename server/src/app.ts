@@ -16,6 +16,7 @@ import { createThrottle } from './routes/http/throttle';
 import { takeCallsInTurns } from './routes/http/turns';
 import { notFound } from './platform/refusal';
 import { ROUTES } from './routes';
+import { openOutbox } from './services/mail';
 import { acceptSockets } from './sockets/connection';
 
 const MAX_JSON_BYTES = 64 * 1024;
@@ -48,6 +49,7 @@ export async function buildApp(context: Context): Promise<Api> {
   logRequests(api, context);
   acceptSockets(api, context);
   drainOnClose(api);
+  api.addHook('preClose', openOutbox(context));
 
   await api.register(multipart);
   await compressAnswers(api);

@@ -12,13 +12,14 @@ import { decisionDrafts } from '@/stores/work';
 
 const reviewQuery = (id: string) => ({ queryKey: KEYS.review(id), queryFn: () => readReview(id), gcTime: 0 });
 
-const READING_POLL_MS = 3000;
+const POLL_MS = 3000;
 
-/** Read when it is opened, after each action and while its files are being read. A decision answers the version on screen. */
+/** Read when it is opened, after each action and while a reading or a mail is under way. A decision answers the version on screen. */
 export const useReview = (id: string) =>
   useQuery({
     ...reviewQuery(id),
-    refetchInterval: ({ state }) => state.data?.receipt.isReading && READING_POLL_MS,
+    refetchInterval: ({ state: { data } }) =>
+      (data?.receipt.isReading || data?.mail?.state === 'waiting') && POLL_MS,
   });
 
 export const needsOpening = ({ status }: ReimbursementRequest) => canMove(status, 'in_review', 'agent');

@@ -16,6 +16,12 @@ export const canCorrect = ({ status, paymentState }: Of<'paymentState'>) =>
 export const canChangePayout = (request: Of<'filedBy' | 'paymentState'>, viewer: string) =>
   request.filedBy === viewer && (OPEN_STATUSES.includes(request.status) || canCorrect(request));
 
+/** Anyone who sees a request may add its documents. New payout data is its filer's to give. */
+export const needsMember = (
+  { status, paymentState, filedBy }: Of<'filedBy' | 'paymentState'>,
+  viewer: string,
+) => status === 'pending_docs' || (paymentState === 'returned' && filedBy === viewer);
+
 type Contested = Of<'amountBRL' | 'approvedBRL' | 'reanalyses'>;
 
 /** What was asked and is still not given, by the request or its reanalyses. */

@@ -3,7 +3,7 @@ import { KEPT_SUBJECTS, type KeptSubject } from '../rules/refresh';
 import { pageOf } from './common';
 import { coverage, usage } from './coverage';
 import { glossaryTerm } from './glossary';
-import { notificationPage } from './notifications';
+import { latestNotificationPage } from './notifications';
 import { reimbursementRequest } from './requests';
 import { insurer, membership } from './session';
 import { treatment } from './treatments';
@@ -17,7 +17,7 @@ export const keptData = {
   insurer,
   coverage: z.array(coverage),
   glossary: z.array(glossaryTerm),
-  notifications: notificationPage,
+  notifications: latestNotificationPage,
   requests: z.array(pageOf(reimbursementRequest).extend({ memberId: z.string() })),
   treatments: z.array(treatment),
   usage: z.array(usage),

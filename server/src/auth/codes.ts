@@ -2,8 +2,10 @@ import { randomInt } from 'node:crypto';
 import { localized } from '@dental/domain/text/language';
 import type { AccessCode } from '@dental/domain/wire/staff';
 import { deleteLiveCode, storeCode, type CodeSource } from '../db/auth/accessCodes';
+import type { Mail } from '../platform/mail';
 import { invalid } from '../platform/refusal';
 import type { Context } from '../services/context';
+import { queueMail, sendDueMail } from '../services/mail';
 import { keyedHash } from './hashes';
 import { CODE_DIGITS, CODE_LIFE_MINUTES } from './text';
 
@@ -32,6 +34,25 @@ export async function issueCode(
   const expiresAt = codeExpiry(context);
   await storeCode(context.db, { cpf, source, hash, expiresAt });
   return { code, expiresAt };
+}
+
+/** The first of its terms is the address that it goes to. The member is waiting, so it leaves at once. */
+export async function mailCode(
+  context: Context,
+  cpf: string,
+  source: CodeSource,
+  terms: [to: string, ...Terms],
+  wordsOf: (insurer: string, code: string) => Omit<Mail, 'to'>,
+) {
+  await context.db.transaction(async (db) => {
+    const { code, expiresAt } = await issueCode({ ...context, db }, cpf, source, terms);
+    await queueMail(
+      { ...context, db },
+      { to: terms[0], ...wordsOf(context.config.insurer.name, code) },
+      expiresAt,
+    );
+  });
+  sendDueMail(context);
 }
 
 /** Uses up a live code that was issued on any of these terms. */

@@ -2,12 +2,11 @@ import type { Language } from '@dental/domain/text/language';
 import type { CodeAddress } from '@dental/domain/wire/session';
 import { findCodeAddress, lockContactAddress } from '../db/codeAddresses';
 import type { Account } from '../platform/callers';
-import { sendMail } from '../services/mail';
 import { refusal } from '../platform/refusal';
-import { moveCodeAddress, warnFormerAddress } from '../services/codeAddress';
+import { moveCodeAddress } from '../services/codeAddress';
 import type { Context } from '../services/context';
 import { countAttempt, forgiveAttempt, type Attempt } from './attempts';
-import { issueCode, spendCode, wrongCode } from './codes';
+import { mailCode, spendCode, wrongCode } from './codes';
 import { MAIL_WORDS } from './mailText';
 import { checkMemberPassword, type AuthContext, type Credentials } from './session';
 import { sealTicket, type Ticket } from './tickets';
@@ -33,8 +32,7 @@ export async function askToConfirm(context: AuthContext, credentials: Credential
   if (!email) throw noAddress();
   await countAttempt(context, { kind: 'confirmation', account: cpf, address });
   const ticket = await sealTicket(context, { cpf, email });
-  const { code } = await issueCode(context, cpf, 'confirmation', [email, ticket]);
-  sendMail(context, { to: email, ...MAIL_WORDS[language].confirmation(context.config.insurer.name, code) });
+  await mailCode(context, cpf, 'confirmation', [email, ticket], MAIL_WORDS[language].confirmation);
   return ticket;
 }
 
@@ -46,13 +44,11 @@ export async function confirmAddress(
   if (!ticket) throw wrongCode();
   const attempt: Attempt = { kind: 'code', account: ticket.cpf, address };
   await countAttempt(context, attempt);
-  const former = await context.db.transaction(async (db) => {
+  await context.db.transaction(async (db) => {
     const member = await lockContactAddress(db, ticket.cpf);
     if (!member?.email) throw wrongCode();
     await spendCode({ ...context, db }, ticket.cpf, code, [[member.email, ticket.sealed]]);
-    const trusted = await moveCodeAddress(db, member, member.email);
-    return trusted === member.email ? null : trusted;
+    await moveCodeAddress({ ...context, db }, member, member.email, language);
   });
-  warnFormerAddress(context, former, language);
   await forgiveAttempt(context, attempt);
 }

@@ -2,25 +2,22 @@ import type { Language } from '@dental/domain/text/language';
 import { hashPassword } from 'better-auth/crypto';
 import { deleteCodes } from '../db/auth/accessCodes';
 import { findCodeAddress } from '../db/codeAddresses';
-import { sendMail } from '../services/mail';
 import type { Context } from '../services/context';
 import { storeMemberAccount } from './accounts';
 import { clearAttempts, countAttempt, forgiveAttempt, type Attempt } from './attempts';
-import { issueCode, spendCode } from './codes';
+import { mailCode, spendCode } from './codes';
 import { endSignInsWith } from './identity';
 import { MAIL_WORDS } from './mailText';
 
-async function mailCode(context: Context, cpf: string, language: Language) {
+async function mailAccessCode(context: Context, cpf: string, language: Language) {
   const to = await findCodeAddress(context.db, cpf);
-  if (!to) return;
-  const { code } = await issueCode(context, cpf, 'mail', [to]);
-  sendMail(context, { to, ...MAIL_WORDS[language].accessCode(context.config.insurer.name, code) });
+  if (to) await mailCode(context, cpf, 'mail', [to], MAIL_WORDS[language].accessCode);
 }
 
 /** Answers before it looks for the member, so that not even its speed tells a customer from a stranger. */
 export async function askForCode(context: Context, cpf: string, address: string, language: Language) {
   await countAttempt(context, { kind: 'mail', account: cpf, address });
-  context.background.run(mailCode(context, cpf, language));
+  context.background.run(mailAccessCode(context, cpf, language));
 }
 
 /** First access and reset alike. It ends every sign-in, and lifts a lock-out. */

@@ -6,7 +6,7 @@ import { findMemberLogin } from '../db/auth/accounts';
 import { lockMember } from '../db/members';
 import type { Staff } from '../platform/callers';
 import { found } from '../platform/refusal';
-import { moveCodeAddress, warnFormerAddress } from '../services/codeAddress';
+import { moveCodeAddress } from '../services/codeAddress';
 import type { Context } from '../services/context';
 import { clearAttempts } from './attempts';
 import { issueCode } from './codes';
@@ -38,12 +38,10 @@ export async function correctCodeAddress(
   language: Language,
 ): Promise<CodeAddress> {
   found(await findMemberLogin(context.db, memberId));
-  const former = await context.db.transaction(async (tx) => {
-    const from = await moveCodeAddress(tx, await lockMember(tx, memberId), to);
+  await context.db.transaction(async (tx) => {
+    const from = await moveCodeAddress({ ...context, db: tx }, await lockMember(tx, memberId), to, language);
     const details = { fields: [{ name: 'codeEmail', from, to }] };
     await recordAudit(tx, staff, context.now(), { action: 'member.code_address', memberId, details });
-    return from;
   });
-  if (former !== to) warnFormerAddress(context, former, language);
   return { codeEmail: to };
 }

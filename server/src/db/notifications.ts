@@ -1,8 +1,27 @@
-import { and, count, desc, eq, lt, not, sql, type Placeholder, type SQL, type SQLWrapper } from 'drizzle-orm';
+import {
+  and,
+  count,
+  desc,
+  eq,
+  getTableColumns,
+  lt,
+  lte,
+  max,
+  not,
+  or,
+  sql,
+  type Placeholder,
+  type SQL,
+  type SQLWrapper,
+} from 'drizzle-orm';
 import { only, prepared, type Db } from './database';
 import { PAGE_LIMIT, readCursor, serialKey } from './paging';
+import { members } from './schema/members';
+import { providers } from './schema/network';
 import { notifications, type Happening } from './schema/notifications';
-import { holderOf } from './visibility';
+import { requests } from './schema/requests';
+import { treatments } from './schema/treatments';
+import { holderOf, requestSeenBy, seenBy } from './visibility';
 
 export type News = { memberId: string; refId: string; happening: Happening };
 export type NotificationRow = typeof notifications.$inferSelect;
@@ -74,20 +93,66 @@ const unreadStatement = prepared((db) =>
 export const countUnread = async (db: Db, viewer: string) =>
   only(await unreadStatement(db).execute({ viewer })).unread;
 
-export async function markRead(db: Db, viewer: string, id: number) {
-  const rows = await db
+const latestStatement = prepared((db) => {
+  const kind = sql`${notifications.happening} ->> 'kind'`;
+  const latestIds = db
+    .select({ id: max(notifications.id) })
+    .from(notifications)
+    .where(ownedBy(sql.placeholder('viewer')))
+    .groupBy(notifications.refId, kind);
+  const { type, reanalysisOf, status, paymentState, amountCentavos, approvedCentavos, filedBy } = requests;
+  return db
+    .select({
+      ...getTableColumns(notifications),
+      request: { type, reanalysisOf, status, paymentState, amountCentavos, approvedCentavos, filedBy },
+      treatmentStatus: treatments.status,
+      person: { name: members.name, socialName: members.socialName },
+      providerName: sql<string | null>`coalesce(${requests.providerName}, ${providers.name})`,
+    })
+    .from(notifications)
+    .leftJoin(
+      requests,
+      sql`${requests.id} = case when ${kind} = 'request' then ${notifications.refId}::uuid end`,
+    )
+    .leftJoin(treatments, sql`${treatments.id} = ${notifications.refId} and ${kind} = 'treatment'`)
+    .leftJoin(providers, eq(providers.id, treatments.providerId))
+    .leftJoin(members, sql`${members.id} = coalesce(${requests.memberId}, ${treatments.memberId})`)
+    .where(
+      and(
+        sql`${notifications.id} = any(array${latestIds})`,
+        or(
+          sql`${kind} = 'chat'`,
+          requestSeenBy(sql.placeholder('viewer')),
+          seenBy(sql.placeholder('viewer'), treatments.memberId),
+        ),
+      ),
+    )
+    .prepare('latest_notifications');
+});
+
+/** One for each request, treatment and chat that the viewer still sees, in no order. */
+export const listLatestNotifications = (db: Db, viewer: string) => latestStatement(db).execute({ viewer });
+export type LatestRow = Awaited<ReturnType<typeof listLatestNotifications>>[number];
+
+export const findNotification = async (db: Db, viewer: string, id: number) =>
+  (
+    await db
+      .select()
+      .from(notifications)
+      .where(and(ownedBy(viewer), eq(notifications.id, id)))
+  )[0];
+
+/** Those about one thing, those up to an id, or both. Gives whether any was unread. */
+export async function markRead(db: Db, viewer: string, { refId, upTo }: { refId?: string; upTo?: number }) {
+  const which = and(
+    unreadBy(viewer),
+    refId === undefined ? undefined : eq(notifications.refId, refId),
+    upTo === undefined ? undefined : lte(notifications.id, upTo),
+  );
+  const marked = await db
     .update(notifications)
     .set({ read: true })
-    .where(and(ownedBy(viewer), eq(notifications.id, id)))
-    .returning();
-  return rows[0];
-}
-
-/** Whether any was unread. */
-export async function markAllReadAbout(db: Db, viewer: string, refId: string) {
-  const about = and(unreadBy(viewer), eq(notifications.refId, refId));
-  return (
-    (await db.update(notifications).set({ read: true }).where(about).returning({ id: notifications.id }))
-      .length > 0
-  );
+    .where(which)
+    .returning({ id: notifications.id });
+  return marked.length > 0;
 }

@@ -1,4 +1,5 @@
 import { createTransport } from 'nodemailer';
+import type { SMTPError } from 'nodemailer/lib/smtp-connection';
 import { isLoopbackName } from './addresses';
 import type { Config } from './config';
 
@@ -32,13 +33,14 @@ async function faultOf(attempt: Promise<unknown>): Promise<MailFault | undefined
   try {
     await attempt;
   } catch (error) {
-    const { code, message, responseCode = 0 } = error as Error & { code?: string; responseCode?: number };
+    const { code, command, message, responseCode = 0 } = error as SMTPError;
     return {
       code,
       smtpStatus: responseCode || undefined,
       // Node's own words, such as "self-signed certificate".
       reason: code === 'ESOCKET' ? message : undefined,
-      isPermanent: responseCode >= 500,
+      // A refused login or sender is the operator's to mend, and the mail can wait for that.
+      isPermanent: responseCode >= 500 && (command === 'RCPT TO' || command === 'DATA'),
     };
   }
 }

@@ -4,7 +4,12 @@ import { z } from 'zod';
 import type { Routes } from './http/api';
 import { languageFor } from './http/failures';
 import { viewerOf } from './http/guard';
-import { notificationPage, readNotification } from '../services/notifications';
+import {
+  latestNotificationPage,
+  notificationPage,
+  readAllNotifications,
+  readNotification,
+} from '../services/notifications';
 
 export const notificationRoutes: Routes = (api, context) => {
   api.get(
@@ -19,12 +24,35 @@ export const notificationRoutes: Routes = (api, context) => {
     (request) => notificationPage(context, viewerOf(request), request.query.cursor, languageFor(request)),
   );
 
+  api.get(
+    '/notifications/latest',
+    {
+      schema: {
+        summary:
+          'The latest notification of each request, treatment and chat; what needs the caller comes first',
+        querystring: pageQuery,
+        response: { 200: wire.latestNotificationPage },
+      },
+    },
+    (request) =>
+      latestNotificationPage(context, viewerOf(request), request.query.cursor, languageFor(request)),
+  );
+
+  api.post(
+    '/notifications/read',
+    { schema: { summary: 'Mark all notifications read', body: wire.readingAll } },
+    async (request, reply) => {
+      await readAllNotifications(context, viewerOf(request), request.body.upTo);
+      return reply.status(204).send();
+    },
+  );
+
   api.post(
     '/notifications/:id/read',
     {
       schema: {
-        summary: 'Mark a notification read',
-        params: z.object({ id: z.coerce.number().int() }),
+        summary: 'Mark a notification read, with the earlier ones about the same thing',
+        params: z.object({ id: wire.notificationId }),
         response: { 200: wire.notification },
       },
     },

@@ -7,7 +7,7 @@ import type { Context } from './context';
 import { recordAudit, recordLook } from '../db/audit';
 import { findMessage, insertMessage, listChats, listMessages, markChatRead } from '../db/chat';
 import { findMemberFile } from '../db/members';
-import { markAllReadAbout, notifyMember } from '../db/notifications';
+import { markRead, notifyMember } from '../db/notifications';
 import { ownUploads, uploaderOf } from '../db/uploads';
 import { EVERYONE } from '../db/visibility';
 import { found, invalid } from '../platform/refusal';
@@ -76,7 +76,7 @@ export async function sendMessage(
 /** A member who has read the chat has also read the notifications about it. */
 export async function readChat({ db, hub }: Context, { memberId, sender }: Participant) {
   await markChatRead(db, memberId, sender);
-  if (sender === 'member' && (await markAllReadAbout(db, memberId, channelOf(memberId)))) {
+  if (sender === 'member' && (await markRead(db, memberId, { refId: channelOf(memberId) }))) {
     hub.announce([memberRoom(memberId)], ['notifications']);
   }
 }

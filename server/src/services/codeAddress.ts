@@ -2,8 +2,7 @@ import { formatPhone } from '@dental/domain/input/display';
 import { localized, type Language } from '@dental/domain/text/language';
 import type { Insurer } from '@dental/domain/wire/session';
 import { findCodeAddress, setCodeAddress } from '../db/codeAddresses';
-import type { Db } from '../db/database';
-import { sendMail } from './mail';
+import { queueMail } from './mail';
 import type { Context } from './context';
 
 const EMAIL_CHANGED = localized(
@@ -18,13 +17,19 @@ const EMAIL_CHANGED = localized(
 );
 
 /** Sends a locked member's codes to `email`, or nowhere. Gives where they went until now. */
-export async function moveCodeAddress(tx: Db, member: { id: string; cpf: string }, email: string | null) {
-  const former = await findCodeAddress(tx, member.cpf);
-  await setCodeAddress(tx, member.id, email);
+export async function moveCodeAddress(
+  context: Context,
+  member: { id: string; cpf: string },
+  email: string | null,
+  language: Language,
+) {
+  const former = await findCodeAddress(context.db, member.cpf);
+  await setCodeAddress(context.db, member.id, email);
+  if (former !== email) await warnFormerAddress(context, former, language);
   return former;
 }
 
-/** Whoever got the codes must hear that they stop, in case it was not their doing. */
-export function warnFormerAddress(context: Context, to: string | null, language: Language) {
-  if (to) sendMail(context, { to, ...EMAIL_CHANGED[language](context.config.insurer) });
+/** Whoever got the codes must hear that they stop, in case it was not their doing. Call in the transaction. */
+export async function warnFormerAddress(context: Context, to: string | null, language: Language) {
+  if (to) await queueMail(context, { to, ...EMAIL_CHANGED[language](context.config.insurer) });
 }

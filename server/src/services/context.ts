@@ -1,4 +1,5 @@
 import path from 'node:path';
+import pLimit, { type LimitFunction } from 'p-limit';
 import type { Logger } from 'pino';
 import { createBackground, type Background } from '../platform/background';
 import type { Config } from '../platform/config';
@@ -15,6 +16,7 @@ export type Context = {
   hub: Hub;
   log: Logger;
   background: Background;
+  outbox: { isOpen: boolean; oneAtATime: LimitFunction };
   filesDir: string;
   now: () => Date;
 };
@@ -41,6 +43,7 @@ export async function openContext(config: Config, now = () => new Date()): Promi
     hub,
     log,
     background,
+    outbox: { isOpen: false, oneAtATime: pLimit(1) },
     filesDir: filesDirOf(config),
     now,
     close,

@@ -9,7 +9,6 @@ import { EVERYONE } from '../db/visibility';
 import type { Staff } from '../platform/callers';
 import { memberRoom } from '../platform/hub';
 import { found } from '../platform/refusal';
-import { warnFormerAddress } from './codeAddress';
 import type { Context } from './context';
 import { saveProfile } from './members';
 
@@ -39,12 +38,10 @@ export async function correctContact(
   language: Language,
 ) {
   const { member } = found(await findMemberFile(context.db, EVERYONE, memberId));
-  const former = await context.db.transaction(async (tx) => {
-    const { fields, formerAddress } = await saveProfile(tx, memberId, correction);
+  await context.db.transaction(async (tx) => {
+    const fields = await saveProfile({ ...context, db: tx }, memberId, correction, language);
     await recordAudit(tx, staff, context.now(), { action: 'member.contact', memberId, details: { fields } });
-    return formerAddress;
   });
-  warnFormerAddress(context, former, language);
   context.hub.announce([memberRoom(memberId)], ['membership']);
   return { ...member, ...correction };
 }

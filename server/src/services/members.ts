@@ -5,7 +5,6 @@ import type { Account } from '../platform/callers';
 import { warnFormerAddress } from './codeAddress';
 import type { Context } from './context';
 import { findCodeAddress, noteContactAddresses, setCodeAddress } from '../db/codeAddresses';
-import type { Db } from '../db/database';
 import {
   findMemberFile,
   listFamily,
@@ -16,7 +15,6 @@ import {
 } from '../db/members';
 import { found, notFound, refusal } from '../platform/refusal';
 import { memberRoom } from '../platform/hub';
-import { sendMail } from './mail';
 
 const planNotFound = refusal(404, 'plan_not_found', 'Plano não encontrado', 'Plan not found');
 
@@ -28,8 +26,9 @@ export async function matchMembership({ db }: Context, account: Account, cpf: st
   return { ...family[0], beneficiaries: family.map(({ member }) => member) };
 }
 
-/** Gives the contact fields that changed, and the address that gets sign-in codes no more, if there is one. */
-export async function saveProfile(tx: Db, id: string, change: MemberChange) {
+/** Call in a transaction. Gives the contact fields that changed. */
+export async function saveProfile(context: Context, id: string, change: MemberChange, language: Language) {
+  const tx = context.db;
   const member = await lockMember(tx, id);
   const fields = CONTACT_FIELDS.filter((name) => change[name] !== undefined)
     .map((name) => ({ name, from: member[name] || null, to: change[name] || null }))
@@ -37,12 +36,13 @@ export async function saveProfile(tx: Db, id: string, change: MemberChange) {
   const edited = fields.map(({ name }) => name);
   const trusted = await findCodeAddress(tx, member.cpf);
   await updateProfile(tx, id, change, [...new Set([...member.editedFields, ...edited])]);
-  if (!edited.includes('email') || change.email === trusted) return { fields, formerAddress: null };
+  if (!edited.includes('email') || change.email === trusted) return fields;
 
   // Anyone with the phone for a minute can type an address, and the one it replaces may be lost: neither gets codes.
   await setCodeAddress(tx, id, null);
   await noteContactAddresses(tx, [id]);
-  return { fields, formerAddress: trusted };
+  await warnFormerAddress(context, trusted, language);
+  return fields;
 }
 
 export async function changeProfile(
@@ -55,8 +55,7 @@ export async function changeProfile(
   if (id !== viewer) throw notFound();
   // An app may send its push token at every opening, which must not wait for a row that an import holds.
   if (await wouldChange(context.db, id, change)) {
-    const { formerAddress } = await context.db.transaction((tx) => saveProfile(tx, id, change));
-    warnFormerAddress(context, formerAddress, language);
+    await context.db.transaction((db) => saveProfile({ ...context, db }, id, change, language));
     context.hub.announce([memberRoom(id)], ['membership']);
   }
   return found(await findMemberFile(context.db, viewer, id)).member;

@@ -1,10 +1,27 @@
+import { toReais } from '@dental/domain/input/money';
+import { displayName } from '@dental/domain/rules/card';
+import { needsMember } from '@dental/domain/rules/requestActions';
 import { localized, type Language } from '@dental/domain/text/language';
 import { eventName } from '@dental/domain/text/requests';
 import { TREATMENT_STATUS_NAMES } from '@dental/domain/text/treatments';
-import type { Notification, NotificationPage } from '@dental/domain/wire/notifications';
+import type {
+  LatestNotification,
+  LatestNotificationPage,
+  Notification,
+  NotificationPage,
+} from '@dental/domain/wire/notifications';
+import { reaisOrNull } from '../db/members';
 import type { Context } from './context';
-import { countUnread, listNotifications, markRead, type NotificationRow } from '../db/notifications';
-import { toPage } from '../db/paging';
+import {
+  countUnread,
+  findNotification,
+  listLatestNotifications,
+  listNotifications,
+  markRead,
+  type LatestRow,
+  type NotificationRow,
+} from '../db/notifications';
+import { readCursor, serialKey, toPage } from '../db/paging';
 import type { Happening } from '../db/schema/notifications';
 import { found } from '../platform/refusal';
 
@@ -73,5 +90,45 @@ export async function notificationPage(
   };
 }
 
-export const readNotification = async ({ db }: Context, viewer: string, id: number, language: Language) =>
-  toNotification(found(await markRead(db, viewer, id)), language);
+function toLatest(row: LatestRow, viewer: string, language: Language): LatestNotification {
+  const { request, treatmentStatus, person, providerName, ...notification } = row;
+  return {
+    ...toNotification(notification, language),
+    needsYou: request !== null && needsMember(request, viewer),
+    person: person ? displayName(person) : undefined,
+    providerName: providerName ?? undefined,
+    treatmentStatus: treatmentStatus ?? undefined,
+    request: request
+      ? {
+          ...request,
+          amountBRL: toReais(request.amountCentavos),
+          approvedBRL: reaisOrNull(request.approvedCentavos),
+        }
+      : undefined,
+  };
+}
+
+/** Higher stands first. No id comes near the bonus. */
+const rankOf = ({ id, needsYou }: LatestNotification) => Number(id) + (needsYou ? 2 ** 50 : 0);
+
+export async function latestNotificationPage(
+  { db }: Context,
+  viewer: string,
+  cursor: string | undefined,
+  language: Language,
+): Promise<LatestNotificationPage> {
+  const below = readCursor(cursor, serialKey) ?? Infinity;
+  const all = (await listLatestNotifications(db, viewer)).map((row) => toLatest(row, viewer, language));
+  const rest = all.filter((item) => rankOf(item) < below).sort((a, b) => rankOf(b) - rankOf(a));
+  return { ...toPage(rest, rankOf, (item) => item), unreadCount: all.filter(({ read }) => !read).length };
+}
+
+export async function readNotification({ db }: Context, viewer: string, id: number, language: Language) {
+  const row = found(await findNotification(db, viewer, id));
+  await markRead(db, viewer, { refId: row.refId, upTo: id });
+  return toNotification({ ...row, read: true }, language);
+}
+
+export async function readAllNotifications({ db }: Context, viewer: string, upTo: number) {
+  await markRead(db, viewer, { upTo });
+}

@@ -1,7 +1,7 @@
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
 import { addFamily, makeStorage, PASSWORD, startLive } from './install';
 import { cpfOf, importPeople, signInAs } from './people';
-import { startMailServer } from './surroundings';
+import { flushMail, startMailServer } from './surroundings';
 import { follow, signInNewStaff, visit } from './visitors';
 
 const smtp = await startMailServer();
@@ -17,7 +17,7 @@ const load = (people) => importPeople(server, admin, people);
 const at = (mailbox) => `${mailbox}@example.test`;
 
 async function newMail() {
-  await server.context.background.finish();
+  await flushMail(server.context);
   return smtp.inbox.splice(0);
 }
 

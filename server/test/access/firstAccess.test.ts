@@ -3,7 +3,7 @@ import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
 import { signIn } from '../../src/cli/signIn';
 import { checkMailServer } from '../../src/services/mail';
 import { addFamily, CPFS, makeStorage, PASSWORD, startLive } from './install';
-import { startMailServer } from './surroundings';
+import { flushMail, startMailServer } from './surroundings';
 import { APP_REQUEST, connect, follow, nextEvent, signInNewStaff, VERIFIER, visit } from './visitors';
 
 const NOT_ON_FILE = /your plan may not be on file[^]*tel:08001234567[^]*tel:1130001000/;
@@ -25,7 +25,7 @@ afterAll(async () => {
 
 async function askForCode(cpf) {
   const page = await visit(server, 'first-access', { cpf });
-  await server.context.background.finish();
+  await flushMail(server.context);
   return { ...page, mail: inbox.pop() };
 }
 const setPassword = (cpf, code, password = PASSWORD) => visit(server, 'password', { cpf, code, password });
@@ -66,7 +66,7 @@ test('reloading the code page mails nothing, and its address does not show the C
   expect(asked.headers.get('location')).not.toContain(CPFS.holder);
   await follow(server, asked);
   await follow(server, asked);
-  await server.context.background.finish();
+  await flushMail(server.context);
   expect(inbox).toEqual([]);
   expect((await setPassword(CPFS.holder, asked.mail.code)).status).toBe(303);
 });

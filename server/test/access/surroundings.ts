@@ -5,6 +5,7 @@ import path from 'node:path';
 import { text } from 'node:stream/consumers';
 import { base32 } from '@better-auth/utils/base32';
 import { SMTPServer } from 'smtp-server';
+import { sendDueMail } from '../../src/services/mail';
 
 // What a live server needs around it, and the demo does without.
 
@@ -26,9 +27,17 @@ export function selfSignedCertificate(folder) {
   return { TLS_CERT_FILE, TLS_KEY_FILE };
 }
 
-/** `inbox` gets each message, with its code if it has one. `refusals` takes SMTP statuses, one for each of the next messages. */
-export async function startMailServer() {
-  const [inbox, refusals] = [[], []];
+const decodeQuotedPrintable = (raw) =>
+  raw
+    .replace(/=\r\n/g, '')
+    .replace(/(?:=[0-9A-F]{2})+/g, (hex) => Buffer.from(hex.replaceAll('=', ''), 'hex'));
+
+/**
+ * `inbox` gets each message's address and code, and `texts` its words.
+ * `refusals` takes SMTP statuses, one for each of the next messages.
+ */
+export async function startMailServer(port = 0) {
+  const [inbox, texts, refusals] = [[], [], []];
   const smtp = new SMTPServer({
     authOptional: true,
     disabledCommands: ['STARTTLS'],
@@ -38,18 +47,27 @@ export async function startMailServer() {
       done(responseCode && Object.assign(new Error(`Not for ${address}`), { responseCode }));
     },
     async onData(message, { envelope }, done) {
+      const words = decodeQuotedPrintable(await text(message));
+      texts.push(words);
       inbox.push({
         to: envelope.rcptTo[0].address,
-        code: /Your code is (\d+)/.exec(await text(message))?.[1],
+        code: /Your code is (\d+)/.exec(words)?.[1],
       });
       done();
     },
   });
-  await once(smtp.listen(0, '127.0.0.1'), 'listening');
+  await once(smtp.listen(port, '127.0.0.1'), 'listening');
   return {
     url: `smtp://127.0.0.1:${smtp.server.address().port}`,
     inbox,
+    texts,
     refusals,
     close: () => smtp.close(),
   };
+}
+
+/** Waits for the mail that is due, without waiting for the outbox's next look. */
+export async function flushMail(context) {
+  sendDueMail(context);
+  await context.background.finish();
 }

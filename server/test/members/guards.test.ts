@@ -54,7 +54,7 @@ test.each(routes.filter(({ access }) => access !== 'public'))(
 );
 
 const personal = routes.filter(
-  ({ access, path }) => access === 'member' && /^\/(?!providers).*\{/.test(path),
+  ({ access, path }) => access === 'member' && /^\/(?!providers|tax-statements).*\{/.test(path),
 );
 
 test.each(personal)(

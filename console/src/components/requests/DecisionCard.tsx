@@ -13,6 +13,7 @@ import { DECISION_WORDS as WORDS } from '@/locales/decision';
 import { LANGUAGE } from '@/locales/language';
 import { DecisionForm, wordsOf } from './DecisionForm';
 import { EstimateSummary } from './EstimateSummary';
+import { MailStatus } from './MailStatus';
 import { Standing } from './Standing';
 
 const Overtaken = ({ events }: { events: RequestEvent[] }) => (
@@ -52,6 +53,7 @@ export function DecisionCard({ review, next }: { review: Review; next: ButtonPro
           </Banner>
         )}
       </div>
+      <MailStatus review={review} />
       {canDecide && !isReferred && (
         <>
           <EstimateSummary review={review} />

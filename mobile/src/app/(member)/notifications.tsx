@@ -1,12 +1,16 @@
 import Bell from 'lucide-react-native/icons/bell';
+import CheckCheck from 'lucide-react-native/icons/check-check';
 import { ListPage } from '@/components/app/ListPage';
 import { NotificationRow } from '@/components/notifications/NotificationRow';
+import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/States';
-import { useNotifications } from '@/hooks/notifications';
+import { useNotifications, useUnreadCount } from '@/hooks/notifications';
 import { NOTIFICATION_WORDS } from '@/locales/notifications';
+import { markAllRead } from '@/services/notifications/inbox';
 
 export default function NotificationsScreen() {
   const query = useNotifications();
+  const hasUnread = useUnreadCount() > 0;
   return (
     <ListPage
       eyebrow={NOTIFICATION_WORDS.eyebrow}
@@ -24,6 +28,15 @@ export default function NotificationsScreen() {
           message={NOTIFICATION_WORDS.emptyHint}
         />
       }
-    />
+    >
+      {hasUnread && (
+        <Button
+          label={NOTIFICATION_WORDS.markAllRead}
+          icon={CheckCheck}
+          variant="soft"
+          onPress={markAllRead}
+        />
+      )}
+    </ListPage>
   );
 }

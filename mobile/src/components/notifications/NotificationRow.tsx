@@ -1,39 +1,53 @@
-import type { Notification } from '@dental/domain/wire/notifications';
-import MessageCircle from 'lucide-react-native/icons/message-circle';
-import ReceiptText from 'lucide-react-native/icons/receipt-text';
-import Stethoscope from 'lucide-react-native/icons/stethoscope';
+import { formatReais } from '@dental/domain/input/money';
+import { standingOf } from '@dental/domain/rules/requestStatus';
+import { requestKindName } from '@dental/domain/text/requests';
+import type { LatestNotification } from '@dental/domain/wire/notifications';
 import { View } from 'react-native';
+import { lookOfStatus } from '@/components/requests/statusLooks';
+import { statusLook } from '@/components/treatments/statusLook';
 import { RowGroup } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { StatusChip } from '@/components/ui/StatusChip';
 import { Text } from '@/components/ui/Text';
-import { useRequests } from '@/hooks/requests/queries';
-import { NOTIFICATION_WORDS } from '@/locales/notifications';
+import { LANGUAGE } from '@/locales/language';
+import { NOTIFICATION_WORDS as WORDS } from '@/locales/notifications';
+import { TREATMENT_WORDS } from '@/locales/treatments';
 import { openNotification } from '@/services/notifications/inbox';
 import { formatInstant } from '@/utils/instants';
 
-const ICONS = { request: ReceiptText, treatment: Stethoscope, chat: MessageCircle };
+/** A push may be read by anyone, so its words say little. Here there is room for whose it is, and how much. */
+function summaryOf({ title, body, person, providerName, request, treatmentStatus }: LatestNotification) {
+  const detail = `${person} · ${providerName}`;
+  if (treatmentStatus) return { title: TREATMENT_WORDS.treatment, detail, look: statusLook(treatmentStatus) };
+  if (!request) return { title, detail: body };
+  const amount = formatReais(request.approvedBRL ?? request.amountBRL);
+  return {
+    title: `${requestKindName(request, LANGUAGE)} · ${amount}`,
+    detail,
+    look: lookOfStatus(standingOf(request)),
+  };
+}
 
-export function NotificationRow({ notification }: { notification: Notification }) {
-  const { kind, refId, title, body, read, createdAt } = notification;
-  // A push may be read by anyone, so it gives only the protocol number. Here the dentist says more.
-  const request = useRequests().data?.find(({ id }) => id === refId);
+export function NotificationRow({ notification }: { notification: LatestNotification }) {
+  const { read, needsYou, createdAt } = notification;
+  const { title, detail, look } = summaryOf(notification);
+  const marks = [needsYou && WORDS.needsYou, !read && WORDS.unread].filter(Boolean);
   return (
     <RowGroup>
       <ListRow
-        icon={ICONS[kind]}
-        tone={read ? 'neutral' : 'brand'}
         title={title}
-        detail={request?.providerName ?? body}
-        trailing={false}
+        detail={detail}
+        trailing={!read && <View className="size-12 rounded-pill bg-brand" />}
         onPress={() => openNotification(notification)}
       >
-        <View className="flex-row flex-wrap items-center gap-8 pt-4">
-          {!read && <StatusChip label={NOTIFICATION_WORDS.unread} tone="brand" />}
-          <Text variant="caption" tone="muted">
-            {formatInstant(createdAt)}
-          </Text>
-        </View>
+        {look && (
+          <View className="py-4">
+            <StatusChip {...look} />
+          </View>
+        )}
+        <Text variant="caption" tone="muted">
+          {[...marks, formatInstant(createdAt)].join(' · ')}
+        </Text>
       </ListRow>
     </RowGroup>
   );

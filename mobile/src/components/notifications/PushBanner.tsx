@@ -5,11 +5,14 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
+import { LiveRegion } from '@/components/ui/LiveRegion';
 import { NOTIFICATION_WORDS } from '@/locales/notifications';
 import { openNotification } from '@/services/notifications/inbox';
 import { useIsChatOpen, usePushBanner } from '@/stores/notifications';
 
-const SHOWN_MS = 15_000;
+const SHOWN_MS = 8_000;
+/** Above the tabs, or a screen's main button. */
+const CLEARANCE_PT = 88;
 
 const dismiss = () => usePushBanner.setState(null, true);
 
@@ -28,12 +31,12 @@ export function PushBanner() {
 
   if (!notification) return null;
   return (
-    <View
+    <LiveRegion
       role="alert"
       aria-label={NOTIFICATION_WORDS.title}
       pointerEvents="box-none"
       className="absolute inset-x-0 items-center px-8"
-      style={{ top: insets.top + 8 }}
+      style={{ bottom: insets.bottom + CLEARANCE_PT }}
     >
       <View
         className="w-full max-w-[480px] flex-row items-center overflow-hidden rounded-overlay border border-brand bg-card"
@@ -51,6 +54,6 @@ export function PushBanner() {
         />
         <IconButton icon={X} tone="muted" label={NOTIFICATION_WORDS.dismiss} onPress={dismiss} />
       </View>
-    </View>
+    </LiveRegion>
   );
 }

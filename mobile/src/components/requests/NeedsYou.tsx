@@ -1,3 +1,4 @@
+import { needsMember } from '@dental/domain/rules/requestActions';
 import { REQUEST_STATUS_NAMES, requestKindName } from '@dental/domain/text/requests';
 import { router } from 'expo-router';
 import FileClock from 'lucide-react-native/icons/file-clock';
@@ -21,9 +22,7 @@ export function NeedsYou() {
     draft.kind === 'documents' && (draft.refusal || draft.stage !== 'editing') ? draft.requestId : [],
   );
   const pending = (useRequests().data ?? []).filter(
-    ({ id, status, paymentState, filedBy }) =>
-      (status === 'pending_docs' && !answeredIds.includes(id)) ||
-      (paymentState === 'returned' && filedBy === viewer),
+    (request) => needsMember(request, viewer) && !answeredIds.includes(request.id),
   );
   if (!stopped.length && !pending.length) return null;
 

@@ -46,7 +46,8 @@ export const systemNotices: SystemNotices = {
       }),
     });
     await scheduleNotificationAsync({
-      identifier: id,
+      // News of a request takes the place of its last.
+      identifier: refId,
       content: { title, body, data: { id, kind, refId } satisfies NoticeTarget },
       trigger: Platform.OS === 'android' ? { channelId: CHANNEL_ID } : null,
     });

@@ -1,4 +1,4 @@
-import type { Notification } from '@dental/domain/wire/notifications';
+import type { LatestNotification } from '@dental/domain/wire/notifications';
 import { InfiniteQueryObserver } from '@tanstack/react-query';
 import { newId } from '@/device/ids';
 import { keyValue } from '@/device/keyValue';
@@ -11,7 +11,7 @@ export interface PushGateway {
   /** This device's token, or null when the member has denied notifications. */
   register(): Promise<string | null>;
   /** Returns a function that stops the delivery. */
-  onReceive(handler: (notification: Notification) => void): () => void;
+  onReceive(handler: (notification: LatestNotification) => void): () => void;
 }
 
 const TOKEN_KEY = 'push.token.v1';
@@ -36,11 +36,11 @@ async function readSeen(): Promise<string[] | null> {
   }
 }
 
-function onReceive(handler: (notification: Notification) => void) {
+function onReceive(handler: (notification: LatestNotification) => void) {
   let isOn = true;
   let seen = readSeen();
 
-  function deliver(items: Notification[], before: string[] | null) {
+  function deliver(items: LatestNotification[], before: string[] | null) {
     const fresh = items.filter(({ id }) => !before?.includes(id));
     if (!isOn || (before && !fresh.length)) return before;
     const news = before ? fresh.filter(({ read }) => !read) : [];

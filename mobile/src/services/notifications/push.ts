@@ -1,4 +1,4 @@
-import type { Notification } from '@dental/domain/wire/notifications';
+import type { LatestNotification } from '@dental/domain/wire/notifications';
 import type { Membership } from '@dental/domain/wire/session';
 import { KEYS } from '@/api/keys';
 import { savePushToken } from '@/api/notifications';
@@ -7,10 +7,19 @@ import { systemNotices } from '@/device/notifications/systemNotices';
 import { useIsChatOpen, usePushBanner } from '@/stores/notifications';
 import { serverData } from '../serverData';
 import { localPushGateway, type PushGateway } from './gateway';
-import { openNotification } from './inbox';
+import { isLatest, openNotification } from './inbox';
 
 /** The token that the server has, so that an opening does not send it again. */
 const SAVED_KEY = 'push.saved.v1';
+
+/** A decision passes through review just before it is made, and the two are one piece of news. */
+const DECISION_FOLLOWS_WITHIN_MS = 3_000;
+
+async function isOvertaken({ id, request }: LatestNotification) {
+  if (request?.status !== 'in_review') return false;
+  await new Promise((resolve) => setTimeout(resolve, DECISION_FOLLOWS_WITHIN_MS));
+  return !isLatest(id);
+}
 
 const wantsPush = () => serverData.getQueryData<Membership>(KEYS.membership)?.member.notifyEnabled === true;
 
@@ -28,8 +37,9 @@ export function startPush(account: string, signal: AbortSignal, gateway: PushGat
     return token;
   }
 
-  async function announce(notification: Notification) {
+  async function announce(notification: LatestNotification) {
     if (notification.kind === 'chat' && useIsChatOpen.getState()) return;
+    if (await isOvertaken(notification)) return;
     // Asked each time, since either switch may have moved since the start.
     if (!(await register()) || signal.aborted) return;
     if (!(await systemNotices.show(notification))) usePushBanner.setState(notification, true);

@@ -2,6 +2,7 @@ import { eq, sql } from 'drizzle-orm';
 import { only, type Db } from '../database';
 import { notifyFamilies } from '../notifications';
 import { attachments, requests, type StoredEvent } from '../schema/requests';
+import { mailFilers } from './mail';
 import { REQUEST_COLUMNS } from './read';
 
 export type Changes = Partial<Omit<typeof requests.$inferSelect, 'status' | 'version' | 'history'>>;
@@ -13,7 +14,7 @@ export type Occurrence = {
   changes?: Changes;
 };
 
-/** The one place where something happens to a request: with it go the status, history, version and notifications. */
+/** The one place where something happens to a request: with it go the status, history, version, notices and mail. */
 export async function recordEvent(tx: Db, ids: string[], { event, actingMember, changes }: Occurrence) {
   const rows = await tx
     .update(requests)
@@ -25,6 +26,7 @@ export async function recordEvent(tx: Db, ids: string[], { event, actingMember, 
     })
     .where(sql`${requests.id} = any(${sql.param(ids)}::uuid[])`)
     .returning(REQUEST_COLUMNS);
+  await mailFilers(tx, rows, event);
   const news = rows.map(({ id, memberId, protocol, status }) => ({
     memberId,
     refId: id,

@@ -20,7 +20,7 @@ import { listUsage } from '../../db/usage';
 import type { Account } from '../../platform/callers';
 import type { Context } from '../context';
 import { matchMembership } from '../members';
-import { notificationPage } from '../notifications';
+import { latestNotificationPage } from '../notifications';
 
 // A stamp is a hash of what the caller would read now. No write has to leave a mark, so none can forget to,
 // and the order of commits, a restore from backup and the turn of a day need no care.
@@ -90,7 +90,7 @@ export async function readChanges(
     glossary: () =>
       stampTable('glossary', held, { checksum: () => glossaryChecksum(db), list: () => listGlossary(db) }),
     notifications: async (id) =>
-      stampAnswer('notifications', id, await notificationPage(context, id, undefined, language)),
+      stampAnswer('notifications', id, await latestNotificationPage(context, id, undefined, language)),
     requests: async (id) => stampAnswer('requests', id, await firstPages()),
     treatments: async (id) => stampAnswer('treatments', id, await wholeHistory(db, viewer, id)),
     usage: async (id) => stampAnswer('usage', id, await listUsage(db, viewer, id)),

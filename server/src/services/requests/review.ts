@@ -13,6 +13,7 @@ import { EVERYONE } from '../../db/visibility';
 import type { Staff } from '../../platform/callers';
 import { found } from '../../platform/refusal';
 import type { Context } from '../context';
+import { lastMailOf } from '../mail';
 import { checkReceipts } from '../receipts/forAgent';
 import { assess, type Assessment } from './assessing';
 import { onlookerOf } from './queue';
@@ -66,6 +67,7 @@ export async function reviewRequest(context: Context, staff: Staff, id: string):
     sameTeeth,
     sameReceipt,
     receipt,
+    mail: await lastMailOf(context, id),
     newAttachmentUrls: row.history.findLast(({ roundUrls }) => roundUrls)?.roundUrls ?? [],
     staffNotes: row.staffNotes,
     agentLimitBRL: toReais(config.agentLimitCentavos),

@@ -6,12 +6,14 @@ import { TreatmentDetails } from '@/components/treatments/TreatmentDetails';
 import { Button } from '@/components/ui/Button';
 import { EmptyState, Loaded } from '@/components/ui/States';
 import { useMembership } from '@/hooks/members';
+import { useReadNotificationsAbout } from '@/hooks/notifications';
 import { useTreatment } from '@/hooks/treatments';
 import { TREATMENT_WORDS as WORDS } from '@/locales/treatments';
 
 export default function TreatmentScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useTreatment(id);
+  useReadNotificationsAbout(id);
   const patient = useMembership().beneficiaries.find((person) => person.id === query.data?.memberId);
 
   return (

@@ -6,6 +6,7 @@ import { Page } from '@/components/app/Page';
 import { ThumbnailGrid } from '@/components/attachments/ThumbnailGrid';
 import { Card, Section } from '@/components/ui/Card';
 import { useMembership } from '@/hooks/members';
+import { useReadNotificationsAbout } from '@/hooks/notifications';
 import { useBeneficiaryName } from '@/hooks/requests/names';
 import { LANGUAGE } from '@/locales/language';
 import { FILING_WORDS } from '@/locales/requests/filing';
@@ -25,6 +26,7 @@ export function RequestDetail({ request, query }: { request: ReimbursementReques
   const name = useBeneficiaryName(request.memberId);
   const viewer = useMembership().member.id;
   const mainAction = useMainAction(request);
+  useReadNotificationsAbout(request.id);
   return (
     <Page
       eyebrow={name}
