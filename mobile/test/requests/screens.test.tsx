@@ -9,6 +9,8 @@ import { shareAsync } from 'expo-sharing';
 import { BackHandler, Platform } from 'react-native';
 import HubRoute from '@/app/(member)/(tabs)/reimbursement';
 import DetailRoute from '@/app/(member)/requests/[id]/index';
+import PayoutRoute from '@/app/(member)/requests/[id]/payout';
+import ReanalysisRoute from '@/app/(member)/requests/[id]/reanalysis';
 import NewRoute from '@/app/(member)/requests/new';
 import { dateMask } from '@/components/requests/form/dateMask';
 import { keyValue } from '@/device/keyValue';
@@ -36,7 +38,13 @@ async function open(initialUrl, plan = membership.plan) {
       <MembershipContext value={{ ...membership, plan }}>{children}</MembershipContext>
     </QueryClientProvider>
   );
-  const routes = { reimbursement: HubRoute, 'requests/new': NewRoute, 'requests/[id]/index': DetailRoute };
+  const routes = {
+    reimbursement: HubRoute,
+    'requests/new': NewRoute,
+    'requests/[id]/index': DetailRoute,
+    'requests/[id]/payout': PayoutRoute,
+    'requests/[id]/reanalysis': ReanalysisRoute,
+  };
   renderRouter({ _layout: () => <Stack />, ...routes }, { initialUrl, wrapper });
   jest.setSystemTime(new Date('2027-02-01T15:00:00Z'));
   await rest();
@@ -139,6 +147,32 @@ test('the detail lists what is missing, and hands its PDF to the share sheet', a
     expect.stringMatching(`^file:.*/${REQUEST.protocol}.pdf$`),
     expect.objectContaining({ mimeType: 'application/pdf' }),
   );
+});
+
+test('a returned payment gets new payout data, and its cut is contested', async () => {
+  let request = { ...REQUEST, status: 'approved', approvedBRL: 80, paymentState: 'returned' };
+  const callsTo = scriptServer({
+    'GET /requests/request': () => [200, request],
+    'POST /requests/request/payout': () => [
+      200,
+      (request = { ...request, version: 2, paymentState: 'waiting' }),
+    ],
+    'POST /requests/request/reanalysis': ({ id }) => [201, { ...REQUEST, id }],
+  });
+  await open('/requests/request');
+  await press('Give new details');
+  fireEvent.press(screen.getByRole('radio', { name: 'Pix to my CPF' }));
+  await press('Save new details');
+  expect(callsTo('POST /requests/request/payout')).toMatchObject([{ body: { pixKeyType: 'cpf' } }]);
+  expect(screen.getByText('Partly approved')).toBeOnTheScreen();
+
+  await press('Ask for reanalysis');
+  type('Why do you disagree?', 'Foram duas faces.');
+  await press('Send for reanalysis');
+  expect(await screen.findByText('Reanalysis requested')).toBeOnTheScreen();
+  expect(callsTo('POST /requests/request/reanalysis')).toMatchObject([
+    { body: { statement: 'Foram duas faces.' } },
+  ]);
 });
 
 test("an attached PDF opens in Android's reader, or in the share sheet where there is none", async () => {
