@@ -6,6 +6,7 @@ export function ProgressBar({ label, share }: { label: string; share: number }) 
   return (
     <View
       role="progressbar"
+      accessible
       aria-label={label}
       aria-valuemin={0}
       aria-valuemax={100}

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { RowGroup } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
+import { LiveRegion } from '@/components/ui/LiveRegion';
 import { Loaded } from '@/components/ui/States';
 import { StatusChip } from '@/components/ui/StatusChip';
 import { Text } from '@/components/ui/Text';
@@ -61,9 +62,9 @@ export function ProcedureList({ choices, onPick }: PickProps & { choices: Proced
             </View>
           ))}
           {(hasMore || !sections.length) && (
-            <Text tone="muted" role="status">
-              {hasMore ? words.more : words.noMatch}
-            </Text>
+            <LiveRegion>
+              <Text tone="muted">{hasMore ? words.more : words.noMatch}</Text>
+            </LiveRegion>
           )}
         </View>
       )}
