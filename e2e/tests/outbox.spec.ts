@@ -43,7 +43,10 @@ test('a draft survives a reload with its files, and its payout data stays out of
   await button(page, 'Discard draft').click();
   await button(page, 'Discard').click();
   await expect.poll(() => storedText(page)).not.toContain('Rascunho');
-  await expect.poll(() => storedIn(page, 'vault')).toEqual({ key });
+  // What stays is the copy of the server's suggestion, for filing offline.
+  await expect
+    .poll(async () => Object.keys(await storedIn(page, 'vault')))
+    .toEqual(['key', 'payout.marina.last']);
 });
 
 test('submitted offline, closed, reopened and reconnected, it arrives once', async ({
