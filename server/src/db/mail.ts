@@ -35,11 +35,18 @@ export type MailRow = Awaited<ReturnType<typeof selectMails>>[number];
 export const isWaiting = sql`${mails.state} = 'waiting'`;
 export const isReminder = sql`${mails.content} ->> 'news' = 'reminder'`;
 
+/** A request's mails keep their order, so that a delayed "paid" never arrives after "returned". */
+const isNextOfItsRequest = sql`not exists (
+  select from mails earlier
+  where earlier.request_id = mails.request_id and earlier.id < mails.id and earlier.state = 'waiting'
+    and earlier.recipient is not distinct from mails.recipient and earlier.content ->> 'news' <> 'reminder'
+)`;
+
 /** A sign-in code never waits behind a batch's mails. */
 export const findDueMail = async (db: Db, at: string) =>
   (
     await selectMails(db)
-      .where(and(isWaiting, lte(mails.dueAt, at)))
+      .where(and(isWaiting, lte(mails.dueAt, at), isNextOfItsRequest))
       .orderBy(isNotNull(mails.requestId), mails.attempts, mails.id)
       .limit(1)
   )[0];

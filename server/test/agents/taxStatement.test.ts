@@ -18,13 +18,13 @@ async function refund(request, approvedBRL, servedOn, paidAt) {
   return paid;
 }
 
-const filling = (tooth, amountBRL, memberId = 'marina') =>
-  inReview({ ...CLINIC, ...care(FILLING, tooth), amountBRL, memberId });
+const filling = (tooth, amountBRL, changes?) =>
+  inReview({ ...CLINIC, ...care(FILLING, tooth), amountBRL, ...changes });
 
 const cut = await refund(await filling(11, 250), 100, '2020-03-01', '2020-03-20T12:00Z');
 await refund(await start((await contest(cut)).body), 50, '2020-03-01', '2020-04-20T12:00Z');
-await refund(await filling(12, 200.5), 180, '2020-12-01', '2021-01-01T02:00Z');
-await refund(await filling(13, 120, 'rafael'), 110, '2020-12-20', '2021-01-10T12:00Z');
+await refund(await filling(12, 200.5, { providerTaxId: null }), 180, '2020-12-01', '2021-01-01T02:00Z');
+await refund(await filling(13, 120, { memberId: 'rafael' }), 110, '2020-12-20', '2021-01-10T12:00Z');
 await filling(14, 999);
 await bounce(await refund(await filling(15, 170), 170, '2020-05-01', '2020-05-20T12:00Z'));
 

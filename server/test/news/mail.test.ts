@@ -96,6 +96,16 @@ test('a mail outlasts hours of outage, and goes once', async () => {
   expect([await newMail(10), await newMail(11)]).toEqual([[saying(request.protocol)], []]);
 });
 
+test('a delayed mail that says paid does not arrive after the one that says returned', async () => {
+  const request = await approved({ ...another(9), pixKey: 'quarta@example.test' });
+  await newMail();
+  smtp.refusals.push(421);
+  const { body: paid } = await pay(request);
+  await flushMail(context);
+  await bounce(paid);
+  expect(await newMail(1)).toEqual(['Enviamos', 'devolveu'].map(saying));
+});
+
 async function deny({ holder, agent }) {
   const { id } = (await holder.file()).body;
   await agent.call(`POST /staff/requests/${id}/status`, { version: 1, status: 'in_review' });

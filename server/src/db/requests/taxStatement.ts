@@ -5,6 +5,14 @@ import { payments } from '../schema/payments';
 import { requests } from '../schema/requests';
 import { requestInScope, type Scope } from '../visibility';
 
+/** A request that lacks it takes the one on this person's other requests with that name and CRO, if they agree. */
+const providerTaxId = sql`coalesce(requests.provider_tax_id, (
+  select max(known.provider_tax_id) from requests known
+  where (known.member_id, known.provider_cro, known.provider_name)
+    = (requests.member_id, requests.provider_cro, requests.provider_name)
+  having count(distinct known.provider_tax_id) = 1
+))`;
+
 /**
  * For each person and dentist, in centavos: what was paid for the year's refunded care, and what was refunded in the
  * year, for that care and for earlier care. A reanalysis adds to the refund of the request that it contests.
@@ -34,7 +42,7 @@ export function listYearTotals(db: Db, scope: Scope, year: number) {
       cpf: members.cpf,
       providerName,
       providerCro: sql<string>`string_agg(distinct ${requests.providerCro}, ', ')`,
-      providerTaxId: sql<string | null>`max(${requests.providerTaxId})`,
+      providerTaxId: sql<string | null>`max(${providerTaxId})`,
       paid: total(requests.amountCentavos, isOfYear),
       refunded: total(refunds.inYear, isOfYear),
       refundedForEarlier: total(refunds.inYear, sql`not ${isOfYear}`),
@@ -43,7 +51,7 @@ export function listYearTotals(db: Db, scope: Scope, year: number) {
     .innerJoin(requests, sql`${requests.id} = ${refunds.id}`)
     .innerJoin(members, eq(members.id, requests.memberId))
     .where(sql`${isOfYear} or ${refunds.inYear} > 0`)
-    .groupBy(members.id, sql`coalesce(${requests.providerTaxId}, ${requests.providerCro})`)
+    .groupBy(members.id, sql`coalesce(${providerTaxId}, ${requests.providerCro})`)
     .orderBy(members.searchName, members.id, providerName);
 }
 
