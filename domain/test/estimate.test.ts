@@ -102,6 +102,7 @@ test('however care is split into instalments, it gets what it would get at once'
 test.each([
   ['A:16', 'A:16', { date: addDays(date, 365) }, 0],
   ['A:16', 'A:16', { date: addDays(date, -365), providerCro: 'CRO-SP N00123' }, 0],
+  ['A:16', 'A:16', { providerCro: 'CRO-SP 123PV' }, 0],
   ['A:16', 'A:16', { date: addDays(date, 366) }, 100],
   ['A:16', 'A:16', { providerCro: 'CRO-RJ 123' }, 100],
   ['A:16', 'A:26 A:26', {}, 100],
@@ -124,7 +125,10 @@ test("the cap is that of the service date's plan year", () => {
 
 test('a procedure with no reference value is to be assessed, until a prior request gives it one', () => {
   expect(estimate(claimOf('A X', 500), PLAN, unlimited).figure).toBeNull();
-  const prior = approval(claimOf('X', 300, { prior: { id: 'p', isPaid: false, usedOn: null } }), 250);
+  const prior = approval(
+    claimOf('X', 300, { prior: { id: 'p', caseIds: ['p'], isPaid: false, refund: null } }),
+    250,
+  );
   expect(estimate(claimOf('A X', 500), PLAN, after(prior))).toMatchObject({
     figure: { centavos: 350_00, limitedBy: 'prior' },
     priorRequestId: 'p',

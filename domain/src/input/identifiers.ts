@@ -63,6 +63,17 @@ export const parseCro = parser((typed) => {
   return isUsable ? `CRO-${state} ${number}` : null;
 });
 
+function registrationOf(cro: string) {
+  const words = cro
+    .toUpperCase()
+    .replace(/CRO|\./g, '')
+    .match(/[A-Z]+/g);
+  return [words?.find(parseState), Number(digitsOf(cro))].join();
+}
+
+/** The same state and number, whatever zeros, letters or words stand around them. */
+export const isSameCro = (one: string, other: string) => registrationOf(one) === registrationOf(other);
+
 /** An FDI tooth number: 11-48 for permanent teeth, 51-85 for milk teeth. */
 export const parseTooth = parser((typed) =>
   /^(?:[1-4][1-8]|[5-8][1-5])$/.test(typed) ? Number(typed) : null,

@@ -54,14 +54,11 @@ function coverFault({ coverageStart, coverageEnd }: Benefits, date: PlainDate) {
 /** What was approved before for each line's care: by refunds, and by paid and unpaid prior requests. */
 function approvedBefore(claim: Claim, { usage }: Benefits) {
   const refunded = refundedCare(claim, usage);
-  // To another prior request, one that has its refund counts through that refund.
-  const priors = usage
-    .filter(({ prior }) => prior && !(claim.type === 'prior' && prior.usedOn))
-    .map((use) => ({ isPaid: use.prior?.isPaid, foreseen: foreseenBy(use, claim) }));
+  const priors = usage.map((use) => ({ isPaid: use.prior?.isPaid, foreseen: foreseenBy(use, claim) }));
   return (at: number) => ({
     refunded: toCentavos(refunded[at]?.approvedBRL ?? 0),
     promised: priors.flatMap(({ foreseen }) => foreseen[at]?.approvedBRL ?? []).map(toCentavos),
-    isPriorPaid: priors.some(({ isPaid, foreseen }) => isPaid && foreseen[at]),
+    isPriorPaid: priors.some(({ isPaid, foreseen }) => isPaid && foreseen[at]?.approvedBRL),
   });
 }
 
@@ -78,7 +75,8 @@ function valueLeft(
     ? Math.min(sumOf(promised), Math.max(reference ?? Infinity, ...promised))
     : reference;
   if (value === null) return [null, 'unassessed'];
-  const taken = refunded + (isPromised ? 0 : sumOf(promised));
+  // Refunds are made out of what was promised, so to another prior request the two count once.
+  const taken = isPromised ? refunded : Math.max(refunded, sumOf(promised));
   return taken ? [Math.max(0, value - taken), 'same_care'] : [value, isPromised ? 'prior' : 'reference'];
 }
 
@@ -104,7 +102,7 @@ function ceilingsOf(claim: Claim, terms: ProcedureTerms[], benefits: Benefits) {
       // What the plan counts by the year, such as bite-wing X-rays, may be done several times in one visit.
       const isCounted = yearlyLimit !== null && !toothOf(care);
       if (!isCounted && asked.slice(0, at).some((other) => isSameCare(care, other))) return 'same_care';
-      if (refunded) return null;
+      if (refunded || isPriorPaid) return null;
       newCodes.push(procedureCode);
       const times = timesUsed + newCodes.filter((code) => code === procedureCode).length;
       if (yearlyLimit === null || times <= yearlyLimit) return null;

@@ -24,10 +24,12 @@ export const needsMember = (
 
 type Contested = Of<'amountBRL' | 'approvedBRL' | 'reanalyses'>;
 
-/** What was asked and is still not given, by the request or its reanalyses. */
-export const withheldCentavos = (request: Contested) =>
-  toCentavos(request.amountBRL) -
+/** What a request and its reanalyses were given together. */
+export const awardedCentavos = (request: Of<'approvedBRL' | 'reanalyses'>) =>
   sumOf([request, ...request.reanalyses].map(({ approvedBRL }) => toCentavos(approvedBRL ?? 0)));
+
+export const withheldCentavos = (request: Contested) =>
+  toCentavos(request.amountBRL) - awardedCentavos(request);
 
 export const liveReanalysis = ({ reanalyses }: Of<'reanalyses'>) =>
   reanalyses.find(({ status }) => OPEN_STATUSES.includes(status));

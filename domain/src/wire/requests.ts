@@ -40,33 +40,40 @@ export const requestFields = {
   attachmentUrls: field.attachmentsOf(field.uploadUrl),
 };
 
+const givenRequest = z.object({
+  ...requestFields,
+  lines: optional(requestFields.lines),
+  procedureCodes: optional(requestFields.procedureCodes),
+});
+
+function checkedClaim(request: z.output<typeof givenRequest>, context: z.RefinementCtx) {
+  const { type, lines } = request;
+  const procedureCodes = lines?.map((line) => line.procedureCode) ?? request.procedureCodes;
+  if (!procedureCodes) return refuse(context, 'procedureCodes', 'procedures.required');
+  if (type === 'refund' && !request.serviceDate)
+    return refuse(context, 'serviceDate', 'serviceDate.required');
+  if (type === 'prior' && request.priorRequestId) return refuse(context, 'priorRequestId', 'prior.unusable');
+  return {
+    ...request,
+    procedureCodes,
+    teeth: lines?.flatMap((line) => line.tooth ?? []) ?? request.teeth,
+    serviceDate: type === 'refund' ? request.serviceDate : undefined,
+  };
+}
+
 /**
  * `POST /requests`, with `lines` or with `procedureCodes` and `teeth`. The rules that need the day or the plan are
  * in `rules/filing`.
  */
-export const newRequest = z
-  .object({
-    ...requestFields,
-    lines: optional(requestFields.lines),
-    procedureCodes: optional(requestFields.procedureCodes),
-  })
-  .transform((request, context) => {
-    const { type, lines } = request;
-    const procedureCodes = lines?.map((line) => line.procedureCode) ?? request.procedureCodes;
-    if (!procedureCodes) return refuse(context, 'procedureCodes', 'procedures.required');
-    if (type === 'refund' && !request.serviceDate)
-      return refuse(context, 'serviceDate', 'serviceDate.required');
-    if (type === 'prior' && request.priorRequestId)
-      return refuse(context, 'priorRequestId', 'prior.unusable');
-    return {
-      ...request,
-      procedureCodes,
-      teeth: lines?.flatMap((line) => line.tooth ?? []) ?? request.teeth,
-      serviceDate: type === 'refund' ? request.serviceDate : undefined,
-      ...checkedPayout(request, context),
-    };
-  });
+export const newRequest = givenRequest
+  .transform(checkedClaim)
+  .transform((request, context) => ({ ...request, ...checkedPayout(request, context) }));
 export type NewRequest = z.output<typeof newRequest>;
+
+/** The same with its CRO and payout data left as sent, since a resend may be older than today's parsers. */
+export const resentRequest = givenRequest
+  .extend({ providerCro: z.string(), bank: optional(payout.shape.bank.unwrap()) })
+  .transform(checkedClaim);
 
 /** Files that may be none. */
 const anyAttachments = z

@@ -15,7 +15,7 @@ const { optional } = field;
 
 /**
  * `GET /staff/requests`, earliest due date first. `status` is a comma-separated list, and all statuses when absent.
- * `q` is a protocol or its last digits, or the CPF or name of a beneficiary, payee or dentist, or a CRO.
+ * `q` is a protocol or its last digits, a beneficiary's name or CPF, a payee's CPF, or a dentist's name, CRO or tax id.
  * `waitsFor=admin` keeps to what an administrator is to decide.
  */
 export const queueQuery = searchQuery.extend({
@@ -132,7 +132,7 @@ export const review = z.object({
   /** The prior request that foresaw this care, and the request that a reanalysis contests. */
   prior: requestBrief.nullable(),
   contested: requestBrief.nullable(),
-  /** This person's other requests on the same teeth, and the filer's for other people on the same receipt. */
+  /** This person's other requests that may be on the same teeth, and the filer's for other people on the same receipt. */
   sameTeeth: z.array(requestBrief),
   sameReceipt: z.array(requestBrief),
   receipt: receiptCheck,

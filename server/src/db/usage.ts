@@ -5,7 +5,7 @@ import { usageOf } from '@dental/domain/rules/sameCare';
 import type { Usage } from '@dental/domain/wire/coverage';
 import { sql } from 'drizzle-orm';
 import { only, prepared, type Db } from './database';
-import { setOf, type StoredLine } from './schema/requests';
+import { CASE_IDS, setOf, type StoredLine } from './schema/requests';
 import type { StoredProcedure } from './schema/treatments';
 import { requestSeenBy } from './visibility';
 
@@ -23,12 +23,12 @@ const memberId = sql.placeholder('memberId');
 const isApproval = sql`requests.member_id = ${memberId} and requests.approved_centavos > 0`;
 
 /** A denial frees a prior request, unless it was paid: then its refund was bound to be denied. */
-const usedOn = sql`(
-  select refund.service_date from requests refund
-  where refund.member_id = requests.member_id and refund.prior_request_id = requests.id and case
-    when requests.payment_state is null then refund.status not in ${setOf(DROPPED_STATUSES)}
-    else refund.status <> 'cancelled' and refund.lines @> '[{"cause": "prior_paid"}]'
-  end
+const refundOfPrior = sql`(
+  select json_build_object('date', refund.service_date, 'lines', refund.lines) from requests refund
+  where refund.member_id = requests.member_id and refund.prior_request_id = any(${CASE_IDS}) and (
+    refund.status not in ${setOf(DROPPED_STATUSES)}
+    or refund.status = 'denied' and requests.payment_state is not null and refund.lines @> '[{"cause": "prior_paid"}]'
+  )
   order by refund.protocol limit 1
 )`;
 
@@ -38,7 +38,7 @@ export const USE_COLUMNS = {
     select json_agg(json_build_object(
       'id', id, 'date', coalesce(service_date, approved_on), 'providerCro', provider_cro, 'lines', lines,
       'prior', case when type = 'prior' then json_build_object(
-        'id', id, 'isPaid', payment_state is not null, 'usedOn', ${usedOn}
+        'id', id, 'caseIds', ${CASE_IDS}, 'isPaid', payment_state is not null, 'refund', ${refundOfPrior}
       ) end
     ) order by coalesce(service_date, approved_on), protocol)
     from requests where ${isApproval}

@@ -7,10 +7,11 @@ import { languageFor } from './http/failures';
 import { asDownload } from './http/files';
 import { viewerOf } from './http/guard';
 import { addDocuments, cancelRequest, changePayout, refuseIfAnswered } from '../services/requests/answering';
-import { fileRequest, refuseIfFiled } from '../services/requests/filing';
+import { fileRequest } from '../services/requests/filing';
 import { printRequest } from '../services/requests/printout';
 import { readKnownPayouts, readRequest, requestPage } from '../services/requests/reading';
 import { askReanalysis } from '../services/requests/reanalysis';
+import { findFirstSent } from '../services/requests/resends';
 
 export const requestRoutes: Routes = (api, context) => {
   const newOrResent = { 200: reimbursementRequest, 201: reimbursementRequest };
@@ -28,9 +29,9 @@ export const requestRoutes: Routes = (api, context) => {
     },
     async (request, reply) => {
       if (request.validationError) {
-        const named = uuidParams.safeParse(request.body);
-        if (named.success) await refuseIfFiled(context, named.data.id);
-        throw request.validationError;
+        const first = await findFirstSent(context, viewerOf(request), request.body);
+        if (!first) throw request.validationError;
+        return first;
       }
       const filed = await fileRequest(context, viewerOf(request), request.body);
       return reply.status(filed.isNew ? 201 : 200).send(filed.request);

@@ -110,6 +110,13 @@ describe('the same care counts once', () => {
       expect((await holder.file({ ...instalment, ...other })).body.estimatedBRL).toBe(600);
   });
 
+  test('leaving the tooth out does not hide it from the agent', async () => {
+    const file = async (...teeth) => (await holder.file(care('85200166', ...teeth))).body;
+    const [named, other, unnamed] = [await file(13), await file(23), await file()];
+    const shownWith = async (request) => (await reviewOf(request)).sameTeeth.map(({ id }) => id);
+    expect([await shownWith(named), await shownWith(unnamed)]).toEqual([[unnamed.id], [other.id, named.id]]);
+  });
+
   test('instalments use a yearly limit once', async () => {
     const instalment = { memberId: 'rafael', ...care(CROWN, 11), ...newDentist(), amountBRL: 400 };
     for (const days of [30, 20]) await approved({ ...instalment, serviceDate: daysAgo(days) });
@@ -131,6 +138,20 @@ test('one receipt of R$ 390 for two people is linked, not suspect, and pays R$ 3
     { centavos: 160_00, limitedBy: 'receipt' },
   ]);
   expect(await outcomeOf(approve(second, 160))).toBe('saved');
+});
+
+test('a receipt also holds when two of a family each file it, and both are approved at once', async () => {
+  const [receipt, cancelled] = [await invoicePdf(), await invoicePdf({ stamp: 'CANCELADA' })];
+  async function file(memberId, filer) {
+    const uploads = await Promise.all([receipt, cancelled].map((bytes) => filer.upload(bytes)));
+    const attachmentUrls = uploads.map(({ body }) => body.url);
+    return inReview(
+      { memberId, ...care(ROOT_CANAL, 17), ...newDentist(), amountBRL: 390, attachmentUrls },
+      filer,
+    );
+  }
+  const both = [await file('marina', holder), await file('rafael', dependent)];
+  expect(await statuses(both.map((request) => approve(request)))).toEqual([200, 422]);
 });
 
 test("a dependent who files the holder's receipt again is flagged", async () => {
@@ -228,6 +249,47 @@ describe('a prior request and its refund', () => {
     expect(await faultsOf(approve(await inReview({ ...claim, teeth: [], serviceDate: daysAgo(9) })))).toEqual(
       ['approvedBRL'],
     );
+  });
+
+  test('a paid one that names no tooth stands against later instalments, and against a second one', async () => {
+    const claim = treatment();
+    await pay(await priorFor({ ...claim, teeth: [] }));
+    await deny(await inReview(claim));
+    const later = async (changes?) =>
+      estimatesOf(await inReview({ ...claim, serviceDate: daysAgo(1), ...changes }));
+    expect([await later(), await later({ type: 'prior' }), await later({ teeth: [28] })]).toEqual([
+      [[0, 'prior_paid']],
+      [[0, 'same_care']],
+      [[700, 'amount']],
+    ]);
+  });
+
+  test('a line that the agent struck from it is not estimated again in its refund', async () => {
+    const claim = { ...care(FILLING, 31, 32), ...newDentist(), amountBRL: 400 };
+    const lines = [{ approvedBRL: 180 }, { approvedBRL: 0, reason: 'Estética.' }];
+    await move(await inReview({ ...claim, type: 'prior' }), { status: 'approved', approvedBRL: 180, lines });
+    expect(estimatesOf(await inReview(claim))).toEqual([
+      [180, 'prior'],
+      [0, 'prior'],
+    ]);
+  });
+
+  test('raised by a reanalysis, it is one promise, which one refund uses up', async () => {
+    const claim = { ...newDentist(), amountBRL: 200 };
+    const { body: prior } = await approve(await inReview({ ...claim, type: 'prior' }), 90);
+    const { body: raise } = await approve(await start((await desk.contest(prior)).body), 40);
+    const refund = await inReview({
+      ...claim,
+      ...newDentist(),
+      serviceDate: daysAgo(15),
+      priorRequestId: prior.id,
+    });
+    expect(estimatesOf(refund)).toEqual([[130, 'prior']]);
+    expect((await reread(raise)).linkedRefundId).toBe(refund.id);
+    for (const again of [pay(raise), holder.file({ ...claim, priorRequestId: raise.id })])
+      expect(await outcomeOf(again)).toBe('prior_linked');
+    const next = await inReview({ ...claim, serviceDate: daysAgo(8) });
+    expect(next).toMatchObject({ estimatedBRL: 150, priorRequestId: null });
   });
 
   test('a paid prior request for one consultation does not stand against the next', async () => {

@@ -57,6 +57,19 @@ describe('payout data', () => {
     expect(await outcomeOf(setPayout(request, newKey()))).toBe('payout_closed');
   });
 
+  test('an account that only gained its type, or another spelling, is not flagged as changed', async () => {
+    const to = (bank) => ({
+      memberId: 'rafael',
+      pixKey: null,
+      bank: { code: '104', branch: '0123', ...bank },
+    });
+    await approved(to({ account: '01300012345-6' }), dependent);
+    const isFlagged = async (bank) =>
+      (await flagsOf((await dependent.file(to(bank))).body)).includes('payout_changed');
+    expect(await isFlagged({ branch: '123', account: '013 00012345-6', accountType: 'savings' })).toBe(false);
+    expect(await isFlagged({ account: '01300012345-7' })).toBe(true);
+  });
+
   test("changing it leaves the list of missing documents, and a CPF key that is not the filer's is flagged", async () => {
     const { body } = await move(await inReview(), { status: 'pending_docs', pendingDocuments: ['Laudo'] });
     const payTo = (pixKey) => setPayout(body, { pixKey, pixKeyType: 'cpf' });
@@ -204,6 +217,14 @@ describe('a reanalysis', () => {
     const { body } = await move(await inReview(), { status: 'denied', reason: 'Sem recibo.' });
     expect(await faultsOf(contest(body, { statement: '' }))).toEqual(['statement']);
     expect((await contest(body)).body.amountBRL).toBe(19.99);
+  });
+
+  test('is estimated at no more than a correction has left of the difference', async () => {
+    const claim = { ...care(FILLING, 24), ...newDentist(), amountBRL: 100 };
+    const { body: original } = await approve(await inReview(claim), 40);
+    const { body: reanalysis } = await contest(original);
+    await correct(original, 90);
+    expect((await reviewOf(reanalysis)).estimate.figure.centavos).toBe(10_00);
   });
 
   test('and a correction together never give more than was asked', async () => {

@@ -1,3 +1,5 @@
+import { toReais } from '@dental/domain/input/money';
+import { awardedCentavos } from '@dental/domain/rules/requestActions';
 import type { ReimbursementRequest } from '@dental/domain/wire/requests';
 import { skipToken, useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
 import { KEYS } from '@/api/keys';
@@ -21,6 +23,13 @@ export function useRequest(id: string | undefined) {
   const isListNewer = listed && listed.version > (detail.data?.version ?? 0);
   const { data, dataUpdatedAt } = isListNewer ? { data: listed, dataUpdatedAt: list.dataUpdatedAt } : detail;
   return { data, dataUpdatedAt, error: detail.error, isFetching: detail.isFetching, refetch: detail.refetch };
+}
+
+/** What a prior request promises, with its reanalyses or the request that it contests. Null until it is read. */
+export function usePromisedBRL(priorId: string | null | undefined) {
+  const prior = useRequest(priorId ?? undefined).data;
+  const original = useRequest(prior?.reanalysisOf ?? undefined).data ?? prior;
+  return original ? toReais(awardedCentavos(original)) : null;
 }
 
 /** A change that is made at once or not at all, and so waits in no queue. */

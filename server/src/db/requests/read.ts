@@ -7,12 +7,12 @@ import { z } from 'zod';
 import { prepared, type Db } from '../database';
 import { reaisOrNull } from '../members';
 import { END_OF_TIME, instantKey, PAGE_LIMIT, readCursor, toPage } from '../paging';
-import { requests, setOf, type StoredLine } from '../schema/requests';
+import { CASE_IDS, requests, setOf, type StoredLine } from '../schema/requests';
 import { EVERYONE, preparedInScope, requestInScope, requestListedUnder, type Scope } from '../visibility';
 
 const linkedRefundId = sql<string | null>`case when requests.type = 'prior' then (
   select refund.id from requests refund
-  where refund.prior_request_id = requests.id and refund.status not in ${setOf(DROPPED_STATUSES)}
+  where refund.prior_request_id = any(${CASE_IDS}) and refund.status not in ${setOf(DROPPED_STATUSES)} limit 1
 ) end`;
 
 const reanalyses = sql<ReimbursementRequest['reanalyses'] | null>`case
@@ -66,14 +66,14 @@ export const findRequest = async (db: Db, scope: Scope, id: string): Promise<Req
   (await selectRequest(db, scope, { id }))[0];
 
 /**
- * Whoever acts on any request of one beneficiary or filer takes a turn, so each sees what the last did to the cap,
+ * Whoever acts on any request of one family or filer takes a turn, so each sees what the last did to the cap,
  * the prior request, the receipt and the reanalyses. The row's own lock keeps a batch away. The request is read
  * after both, by a statement that sees what was committed while they waited.
  */
 export async function lockRequest(tx: Db, scope: Scope, id: string) {
   const wanted = and(eq(requests.id, id), requestInScope(scope));
   await tx.execute(sql`select pg_advisory_xact_lock(hashtext('requests of a person'), turn) from (
-    select distinct hashtext(unnest(array[member_id, filed_by])) as turn from requests where ${wanted} order by 1
+    select distinct hashtext(unnest(array[member_id, filed_by, holder_id])) as turn from requests where ${wanted} order by 1
   ) turns`);
   await tx.select({ id: requests.id }).from(requests).where(wanted).for('no key update');
   return findRequest(tx, scope, id);

@@ -1,6 +1,7 @@
-import { isSamePayout } from '@dental/domain/rules/payout';
+import { isPerTooth } from '@dental/domain/rules/lines';
+import { isSameDestination } from '@dental/domain/rules/payout';
 import { DROPPED_STATUSES } from '@dental/domain/rules/requestStatus';
-import { and, desc, eq, gt, lt, ne, not, notInArray, or, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, lt, ne, not, notInArray, or, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { Db } from '../database';
 import { shownName } from '../members';
@@ -79,22 +80,26 @@ const holdsSamePaper = (db: Db, urls: string[]) => or(holdsSameFile(db, urls), h
 export const withSameReceipt = (db: Db, request: RequestRow) =>
   listBriefs(db, and(holdsSamePaper(db, request.attachmentUrls), isNotWithdrawn, isForRelativeOf(request)));
 
-/** The filer's other refunds, for whomever, that were approved on one of these receipts. */
-export const listApprovalsOn = (db: Db, { id, filedBy }: RequestRow, urls: string[]) =>
+const isLiveRefund = and(eq(requests.type, 'refund'), notInArray(requests.status, DROPPED_STATUSES));
+
+/** The family's other refunds on one of these receipts, whoever filed them. */
+export const listRefundsOn = (db: Db, { id, memberId, filedBy, holderId }: RequestRow, urls: string[]) =>
   db
     .select({
       memberId: requests.memberId,
-      centavos: requests.approvedCentavos,
-      urls: requests.attachmentUrls,
+      approvedCentavos: requests.approvedCentavos,
+      attachmentUrls: requests.attachmentUrls,
     })
     .from(requests)
     .where(
       and(
         holdsSamePaper(db, urls),
-        eq(requests.filedBy, filedBy),
+        or(
+          eq(requests.filedBy, filedBy),
+          eq(sql`coalesce(${requests.holderId}, ${requests.memberId})`, holderId ?? memberId),
+        ),
         ne(requests.id, id),
-        eq(requests.type, 'refund'),
-        gt(requests.approvedCentavos, 0),
+        isLiveRefund,
       ),
     );
 
@@ -108,9 +113,18 @@ export async function withSameService(db: Db, request: RequestRow) {
   return listBriefs(db, and(sameVisit, sameProcedure, outsideCaseOf(request)));
 }
 
+/** Where either names no tooth for a procedure that takes one, it may be the same. */
 export async function withSameTeeth(db: Db, request: RequestRow) {
-  if (!request.teeth.length) return [];
-  const sameTooth = sql`${requests.teeth} @> any(${sql.param(request.teeth.map(String))}::text[]::jsonb[])`;
+  const alike = request.lines
+    .filter(({ procedureCode }) => isPerTooth(procedureCode))
+    .map(({ procedureCode, tooth }) =>
+      JSON.stringify([tooth ? { procedureCode, tooth: null } : { procedureCode }]),
+    );
+  if (!request.teeth.length && !alike.length) return [];
+  const sameTooth = or(
+    sql`${requests.teeth} @> any(${sql.param(request.teeth.map(String))}::text[]::jsonb[])`,
+    sql`${requests.lines} @> any(${sql.param(alike)}::text[]::jsonb[])`,
+  );
   return listBriefs(db, and(eq(requests.memberId, request.memberId), sameTooth, outsideCaseOf(request)));
 }
 
@@ -119,7 +133,7 @@ export async function withOtherPayout(db: Db, request: RequestRow) {
   const earlier = and(isFiledBy(request.filedBy), lt(requests.createdAt, request.createdAt), isNotWithdrawn);
   const lastApproved = sql`case when ${requests.approvedOn} is not null then ${requests.createdAt} end desc nulls last`;
   const previous = await listBriefs(db, earlier, [lastApproved, sql`${requests.createdAt}`], 1);
-  return previous.filter((other) => !isSamePayout(other, request));
+  return previous.filter((other) => !isSameDestination(other, request));
 }
 
 /** A person's refunds that are or may yet be approved. A reanalysis stands on the prior request of its original. */
@@ -134,11 +148,5 @@ export function listLiveRefunds(db: Db, memberId: string) {
     })
     .from(requests)
     .leftJoin(original, eq(original.id, requests.reanalysisOf))
-    .where(
-      and(
-        eq(requests.memberId, memberId),
-        eq(requests.type, 'refund'),
-        notInArray(requests.status, DROPPED_STATUSES),
-      ),
-    );
+    .where(and(eq(requests.memberId, memberId), isLiveRefund));
 }

@@ -61,6 +61,11 @@ export const payoutColumns = () => ({
 /** The dentist's name, CRO and CPF or CNPJ, as searched. */
 export const DENTIST_WORDS = sql`public.fold(provider_name || ' ' || provider_cro || coalesce(' ' || provider_tax_id, ''))`;
 
+/** A case is a request with its reanalyses. These are the ids in that of the statement's own `requests` row. */
+export const CASE_IDS = sql`coalesce(requests.reanalysis_of, requests.id) || array(
+  select later.id from requests later where later.reanalysis_of = coalesce(requests.reanalysis_of, requests.id)
+)`;
+
 export const requests = pgTable(
   'requests',
   {

@@ -1,4 +1,5 @@
 import { formatCpf } from '@dental/domain/input/display';
+import { isSameCro } from '@dental/domain/input/identifiers';
 import { toReais } from '@dental/domain/input/money';
 import { agreed } from '@dental/domain/receipts/layout';
 import type { ReceiptCheck } from '@dental/domain/wire/receipts';
@@ -15,11 +16,12 @@ type Disagreement = ReceiptCheck['disagreements'][number];
 
 /** A request may hold several receipts, so a field disagrees only when none of those that give it agrees. */
 function otherValues(request: RequestRow, readings: Reading[]) {
-  return (['serviceDate', 'providerTaxId', 'providerCro'] as const).flatMap((field): Disagreement[] =>
-    request[field] && !readings.some((reading) => reading[field] === request[field])
-      ? readings.flatMap(({ url, [field]: read }) => (read ? [{ field, url, read }] : []))
-      : [],
-  );
+  return (['serviceDate', 'providerTaxId', 'providerCro'] as const).flatMap((field): Disagreement[] => {
+    const declared = request[field];
+    const agrees = field === 'providerCro' ? isSameCro : Object.is;
+    const said = readings.flatMap(({ url, [field]: read }) => (read ? [{ field, url, read }] : []));
+    return declared && !said.some(({ read }) => agrees(read, declared)) ? said : [];
+  });
 }
 
 function otherAmounts({ amountCentavos: asked }: RequestRow, readings: Reading[]): Disagreement[] {

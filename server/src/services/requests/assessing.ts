@@ -1,6 +1,7 @@
 import { toReais } from '@dental/domain/input/money';
 import { coverageEndOf } from '@dental/domain/rules/benefits';
 import { estimate, type Claim, type Estimate } from '@dental/domain/rules/estimate';
+import { withheldCentavos } from '@dental/domain/rules/requestActions';
 import type { Db } from '../../db/database';
 import { findMemberFile } from '../../db/members';
 import { findRequest, toRequest, type RequestRow } from '../../db/requests/read';
@@ -16,10 +17,12 @@ import { receiptLeft } from './sharedReceipt';
  */
 export async function assess(db: Db, row: RequestRow, today: string) {
   const file = found(await findMemberFile(db, EVERYONE, row.memberId));
-  const original = row.reanalysisOf ? found(await findRequest(db, EVERYONE, row.reanalysisOf)) : row;
+  const contested = row.reanalysisOf && (await findRequest(db, EVERYONE, row.reanalysisOf));
+  const original = toRequest(contested || row, EVERYONE);
+  const leftByItsCase = withheldCentavos(original) + (row.approvedCentavos ?? 0);
   const claim: Claim = {
     ...row,
-    amountBRL: toReais(row.amountCentavos),
+    amountBRL: toReais(Math.min(row.amountCentavos, leftByItsCase)),
     date: row.serviceDate ?? row.approvedOn ?? today,
     priorRequestId: original.priorRequestId,
     receiptLeftCentavos: await receiptLeft(db, row),
@@ -32,7 +35,7 @@ export async function assess(db: Db, row: RequestRow, today: string) {
     usage,
     request: toRequest(row, EVERYONE),
     /** The request that a reanalysis contests, or else the request itself. */
-    original: toRequest(original, EVERYONE),
+    original,
     estimate: estimate(claim, row.terms.procedures, benefits),
   };
 }

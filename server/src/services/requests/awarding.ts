@@ -1,6 +1,5 @@
 import { toCentavos } from '@dental/domain/input/money';
 import { awardedLines, awardProblems, reasonOf, type Award } from '@dental/domain/rules/decision';
-import { withheldCentavos } from '@dental/domain/rules/requestActions';
 import { foreseenBy } from '@dental/domain/rules/sameCare';
 import type { Db } from '../../db/database';
 import type { Changes } from '../../db/requests/events';
@@ -15,9 +14,9 @@ import { overLimit, priorAlreadyLinked } from './refusals';
 // What an approval, its correction and the payment of a prior request must all respect.
 
 /** No justification passes these. */
-export function requireWithinLimits({ request, original, estimate, claim }: Assessment, centavos: number) {
+export function requireWithinLimits({ estimate, claim }: Assessment, centavos: number) {
   const limits = [
-    ['difference', withheldCentavos(original) + toCentavos(request.approvedBRL ?? 0)],
+    ['difference', toCentavos(claim.amountBRL)],
     ['cap', estimate.capLeftCentavos],
     ['receipt', claim.receiptLeftCentavos],
   ] as const;
@@ -25,13 +24,14 @@ export function requireWithinLimits({ request, original, estimate, claim }: Asse
 }
 
 /** A prior request and a refund for its care are never both paid, linked or not. */
-export async function requireNoRefund(tx: Db, { request, claim }: Assessment) {
+export async function requireNoRefund(tx: Db, { request, original, claim }: Assessment) {
+  const caseIds = [original, ...original.reanalyses].map(({ id }) => id);
   const use = {
     ...claim,
     procedureCodes: [],
     reimbursedBRL: 0,
     lines: request.lines.map((line) => ({ ...line, approvedBRL: line.approvedBRL ?? 0 })),
-    prior: { id: request.id, isPaid: true, usedOn: null },
+    prior: { id: request.id, caseIds, isPaid: true, refund: null },
   };
   const refunds = await listLiveRefunds(tx, request.memberId);
   if (request.linkedRefundId || refunds.some((refund) => foreseenBy(use, refund).some(Boolean)))

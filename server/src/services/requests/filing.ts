@@ -1,16 +1,13 @@
-import { isDeepStrictEqual } from 'node:util';
 import { addDays, dayOf } from '@dental/domain/input/dates';
-import { toCentavos } from '@dental/domain/input/money';
 import { coverageEndOf } from '@dental/domain/rules/benefits';
 import { estimate } from '@dental/domain/rules/estimate';
 import { filingBar, proceduresProblem, serviceDateProblem } from '@dental/domain/rules/filing';
-import { linesOf } from '@dental/domain/rules/lines';
 import { canBecomeRefund } from '@dental/domain/rules/requestStatus';
 import type { NewRequest } from '@dental/domain/wire/requests';
 import type { Db } from '../../db/database';
 import { reaisOrNull } from '../../db/members';
 import { findFilingFacts, insertRequest, type FiledRequest } from '../../db/requests/filing';
-import { findRequest, lockRequest, toRequest } from '../../db/requests/read';
+import { lockRequest, toRequest } from '../../db/requests/read';
 import { toUsage } from '../../db/usage';
 import { EVERYONE } from '../../db/visibility';
 import type { Config } from '../../platform/config';
@@ -19,37 +16,11 @@ import type { Context } from '../context';
 import { requireOwnUploads } from '../uploads';
 import { announceRequests } from './announce';
 import { keptEstimate } from './assessing';
-import { hashOf } from './changing';
 import { FILING_BARS, idReused, priorAlreadyLinked } from './refusals';
+import { contentOf, findFirstSent } from './resends';
 
 export const protocolPrefix = ({ insurer }: Config, today: string) =>
   insurer.ansRegistration + today.replaceAll('-', '');
-
-/** Its hash is stored, so it must never change: the order is fixed here, and an absent field hashes as null. */
-function contentOf(viewer: string, request: NewRequest) {
-  const content = {
-    memberId: request.memberId,
-    filedBy: viewer,
-    type: request.type,
-    providerName: request.providerName,
-    providerCro: request.providerCro,
-    providerTaxId: request.providerTaxId ?? null,
-    procedureCodes: request.procedureCodes,
-    teeth: request.teeth ?? [],
-    serviceDate: request.serviceDate ?? null,
-    amountCentavos: toCentavos(request.amountBRL),
-    bank: request.bank ?? null,
-    pixKey: request.pixKey ?? null,
-    pixKeyType: request.pixKeyType ?? null,
-    attachmentUrls: request.attachmentUrls,
-    priorRequestId: request.priorRequestId ?? null,
-  };
-  const paired = linesOf(content.procedureCodes, content.teeth);
-  const lines = request.lines?.map(({ procedureCode, tooth = null }) => ({ procedureCode, tooth })) ?? paired;
-  // Lines count only where they say more than the two lists, so either spelling of a request is its resend.
-  const fingerprint = hashOf(isDeepStrictEqual(lines, paired) ? content : { ...content, lines });
-  return { ...content, lines, fingerprint };
-}
 
 async function checkedFacts(db: Db, viewer: string, request: NewRequest, today: string) {
   const facts = found(await findFilingFacts(db, viewer, request));
@@ -127,14 +98,8 @@ export async function fileRequest(context: Context, viewer: string, request: New
     announceRequests(context, readers);
     return { isNew: true, request: toRequest(row, viewer) };
   } catch (error) {
-    const first = error instanceof Refusal && (await findRequest(context.db, EVERYONE, request.id));
+    const first = error instanceof Refusal && (await findFirstSent(context, viewer, request));
     if (!first) throw error;
-    if (first.fingerprint !== content.fingerprint) throw idReused();
-    return { isNew: false, request: toRequest(first, viewer) };
+    return { isNew: false, request: first };
   }
-}
-
-/** Content that cannot even be read is not what was filed under this id. */
-export async function refuseIfFiled({ db }: Context, id: string) {
-  if (await findRequest(db, EVERYONE, id)) throw idReused();
 }

@@ -1,9 +1,9 @@
 import { setTimeout } from 'node:timers/promises';
 import { sumOf } from '@dental/domain/input/money';
 import type { Db } from '../../db/database';
-import { listReadings } from '../../db/receipts';
+import { listReadings, type Reading } from '../../db/receipts';
 import { findRequest, type RequestRow } from '../../db/requests/read';
-import { listApprovalsOn } from '../../db/requests/related';
+import { listRefundsOn } from '../../db/requests/related';
 import { EVERYONE } from '../../db/visibility';
 import { found } from '../../platform/refusal';
 import type { Context } from '../context';
@@ -15,36 +15,47 @@ const READING_WAIT_MS = 8000;
 const READING_POLL_MS = 250;
 
 const receiptsAmong = async (db: Db, urls: string[]) =>
-  (await listReadings(db, urls)).filter(({ amountCentavos }) => amountCentavos);
+  (await listReadings(db, urls)).filter(({ amountCentavos, isCancelled }) => amountCentavos && !isCancelled);
 
-/** The filer's other approvals on these files, if any of them is for another person. */
+const filesOf = (holders: Pick<RequestRow, 'attachmentUrls'>[]) => [
+  ...new Set(holders.flatMap(({ attachmentUrls }) => attachmentUrls)),
+];
+
+/** The family's other refunds on these files, if any of them is for another person. */
 async function sharersOf(db: Db, row: RequestRow, urls: string[]) {
-  const others = row.type === 'refund' && urls.length ? await listApprovalsOn(db, row, urls) : [];
-  if (others.every(({ memberId }) => memberId === row.memberId)) return null;
-  return {
-    centavos: sumOf(others.map(({ centavos }) => centavos ?? 0)),
-    allUrls: [...new Set([...row.attachmentUrls, ...others.flatMap((other) => other.urls)])],
-  };
+  const others = row.type === 'refund' && urls.length ? await listRefundsOn(db, row, urls) : [];
+  return others.some(({ memberId }) => memberId !== row.memberId) ? others : [];
 }
 
-/** Null where no receipt is shared, or its amount could not be read. */
+const distinct = <Value>(values: (Value | null)[]) => [...new Set(values.filter((value) => value !== null))];
+
+/** Files of one amount, such as an invoice and its photo, count once unless their numbers or people differ. */
+const totalOn = (receipts: Reading[]) =>
+  sumOf(
+    distinct(receipts.map(({ amountCentavos }) => amountCentavos)).map((centavos) => {
+      const alike = receipts.filter(({ amountCentavos }) => amountCentavos === centavos);
+      const countBy = (field: 'serial' | 'memberId') =>
+        distinct(alike.map((receipt) => receipt[field])).length;
+      return centavos * Math.max(1, countBy('serial'), countBy('memberId'));
+    }),
+  );
+
+/** Null where nothing was approved on a shared receipt, or its amount could not be read. */
 export async function receiptLeft(db: Db, row: RequestRow) {
   const ownUrls = (await receiptsAmong(db, row.attachmentUrls)).map(({ url }) => url);
-  const sharers = await sharersOf(db, row, ownUrls);
-  if (!sharers) return null;
-  // A request may hold further receipts of its own, and one receipt may be in two files.
-  const amounts = new Map<string, number>();
-  for (const { amountCentavos, serial, memberId } of await receiptsAmong(db, sharers.allUrls))
-    amounts.set([amountCentavos, serial ?? memberId].join(), amountCentavos ?? 0);
-  return Math.max(0, sumOf([...amounts.values()]) - sharers.centavos);
+  const approved = (await sharersOf(db, row, ownUrls)).filter(({ approvedCentavos }) => approvedCentavos);
+  if (!approved.length) return null;
+  // A request may hold further receipts of its own.
+  const total = totalOn(await receiptsAmong(db, filesOf([row, ...approved])));
+  return Math.max(0, total - sumOf(approved.map(({ approvedCentavos }) => approvedCentavos ?? 0)));
 }
 
-/** Files are read when someone looks at them, and an approval through the API may come first. */
+/** Files are read when someone looks at them, and approvals through the API may come first, even two at once. */
 export async function readSharedReceipt(context: Context, id: string) {
   const row = found(await findRequest(context.db, EVERYONE, id));
   const sharers = await sharersOf(context.db, row, row.attachmentUrls);
-  if (!sharers) return;
+  if (!sharers.length) return;
   const patience = AbortSignal.timeout(READING_WAIT_MS);
-  while ((await readingsOf(context, row.filedBy, sharers.allUrls)).isReading && !patience.aborted)
+  while ((await readingsOf(context, row.filedBy, filesOf([row, ...sharers]))).isReading && !patience.aborted)
     await setTimeout(READING_POLL_MS);
 }

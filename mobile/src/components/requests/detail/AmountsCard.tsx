@@ -1,5 +1,5 @@
-import { formatMoney, formatReais, toCentavos } from '@dental/domain/input/money';
-import { withheldCentavos } from '@dental/domain/rules/requestActions';
+import { formatMoney, formatReais } from '@dental/domain/input/money';
+import { awardedCentavos } from '@dental/domain/rules/requestActions';
 import type { ReimbursementRequest } from '@dental/domain/wire/requests';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -34,7 +34,7 @@ export function AmountsCard({ request, children }: { request: ReimbursementReque
       </View>
       {reanalyses.some((each) => each.approvedBRL) && (
         <Text variant="label" tone="success">
-          {WORDS.withReanalysis(formatMoney(toCentavos(amountBRL) - withheldCentavos(request)))}
+          {WORDS.withReanalysis(formatMoney(awardedCentavos(request)))}
         </Text>
       )}
       <Lines request={request} />

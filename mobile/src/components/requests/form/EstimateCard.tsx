@@ -6,7 +6,7 @@ import { Banner } from '@/components/ui/Banner';
 import { LiveRegion } from '@/components/ui/LiveRegion';
 import { Text } from '@/components/ui/Text';
 import { useEstimate } from '@/hooks/requests/form/useEstimate';
-import { useRequests } from '@/hooks/requests/queries';
+import { usePromisedBRL } from '@/hooks/requests/queries';
 import { LANGUAGE } from '@/locales/language';
 import { FILING_WORDS } from '@/locales/requests/filing';
 import { PROCEDURE_WORDS } from '@/locales/requests/procedures';
@@ -59,7 +59,7 @@ export function EstimateTotal({ files }: { files: DraftFile[] }) {
 /** What should come back, line by line. A cause that all lines share is said once. */
 export function EstimateCard({ files }: { files: DraftFile[] }) {
   const estimate = useEstimate(files);
-  const prior = useRequests().data?.find(({ id }) => id === estimate?.priorRequestId);
+  const promisedBRL = usePromisedBRL(estimate?.priorRequestId);
   if (estimate === undefined) return null;
   if (!estimate) return <Banner tone="neutral" message={FILING_WORDS.noEstimate} />;
 
@@ -89,7 +89,7 @@ export function EstimateCard({ files }: { files: DraftFile[] }) {
         )}
         <Text variant="caption">{notes.filter(Boolean).join(' ')}</Text>
       </LiveRegion>
-      {prior && <Banner message={FILING_WORDS.matchedPrior(formatReais(prior.approvedBRL ?? 0))} />}
+      {promisedBRL !== null && <Banner message={FILING_WORDS.matchedPrior(formatReais(promisedBRL))} />}
       {alerts.length > 0 && <Banner tone="warning" message={alerts.join('\n')} />}
     </View>
   );

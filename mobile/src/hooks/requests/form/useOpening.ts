@@ -3,7 +3,7 @@ import type { ReimbursementRequest } from '@dental/domain/wire/requests';
 import { useBeneficiary } from '@/hooks/members';
 import type { Answers } from '@/stores/drafts/format';
 import { useDraft } from '@/stores/drafts/store';
-import { useRequest, useStoredPayout } from '../queries';
+import { usePromisedBRL, useRequest, useStoredPayout } from '../queries';
 import { answersIn } from './draft';
 import { answersOf, blankAnswers, payoutOf, type RequestValues } from './values';
 
@@ -11,8 +11,8 @@ import { answersOf, blankAnswers, payoutOf, type RequestValues } from './values'
 export type Origin = { type: RequestType; priorId?: string; repeatedId?: string };
 export type Opening = { values: RequestValues; copied: Partial<Answers> };
 
-const refundOf = (prior: ReimbursementRequest): Partial<Answers> => ({
-  ...answersOf({ ...prior, amountBRL: prior.approvedBRL }),
+const refundOf = (prior: ReimbursementRequest, amountBRL: number | null): Partial<Answers> => ({
+  ...answersOf({ ...prior, amountBRL }),
   type: 'refund',
   priorRequestId: prior.id,
 });
@@ -28,11 +28,12 @@ export function useOpening(id: string, { type, priorId, repeatedId }: Origin): O
   const draft = useDraft(id);
   const payout = useStoredPayout(id);
   const { data: earlier, isFetching } = useRequest(priorId ?? repeatedId);
+  const promisedBRL = usePromisedBRL(priorId);
   if (payout === undefined) return undefined;
   if (draft?.kind === 'request') {
     return { values: { ...answersIn(draft), ...(payout ?? payoutOf()) }, copied: draft.copied };
   }
   if (!earlier && isFetching) return undefined;
-  const copied = earlier ? (priorId ? refundOf : repeatOf)(earlier) : {};
+  const copied = earlier ? (priorId ? refundOf(earlier, promisedBRL) : repeatOf(earlier)) : {};
   return { values: { ...blankAnswers(type, beneficiary.id), ...copied, ...payoutOf() }, copied };
 }

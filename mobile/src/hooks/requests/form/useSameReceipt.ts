@@ -1,4 +1,5 @@
 import { sumOf } from '@dental/domain/input/money';
+import { DROPPED_STATUSES } from '@dental/domain/rules/requestStatus';
 import type { ReimbursementRequest } from '@dental/domain/wire/requests';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
@@ -16,8 +17,7 @@ import { answersOf, blankAnswers, payoutOf } from './values';
 /** The live requests that hold a file. */
 export const requestsOn = ({ url }: DraftFile, requests: ReimbursementRequest[]) =>
   requests.filter(
-    ({ status, attachmentUrls }) =>
-      url && attachmentUrls.includes(url) && status !== 'cancelled' && status !== 'denied',
+    ({ status, attachmentUrls }) => url && attachmentUrls.includes(url) && !DROPPED_STATUSES.includes(status),
   );
 
 /** Begins a request for another person on the receipt of one that has just arrived. Null when nobody is left. */
