@@ -25,7 +25,7 @@ test.each([
   '1850 reais',
 ])('%j is R$ 1.850,00', (typed) => expect(parseMoney(typed)).toBe(185_000));
 
-test.each(['', 'R$', 'abc', '-10', '1,850', '1.85.0', '10,999', '1e3', '0.850', '9'.repeat(30)])(
+test.each(['', 'R$', 'abc', '-10', '1,850', '18 50', '1.85.0', '10,999', '1e3', '0.850', '9'.repeat(30)])(
   '%j is no amount, or is ambiguous',
   (typed) => expect(parseMoney(typed)).toBeNull(),
 );

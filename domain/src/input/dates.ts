@@ -33,7 +33,7 @@ const SPELLINGS = [
   /^(?<day>\d{1,2})[-/. ](?<month>\d{1,2})[-/. ](?<year>\d{4}|[0-4]\d)$/,
   /^(?<year>\d{4})(?<month>0\d|1[0-2])(?<day>\d{2})$/,
   /^(?<day>\d{2})(?<month>\d{2})(?<year>\d{4})$/,
-  /^(?<day>\d{1,2})[º°]?(?: de |[-/. ])(?<name>[a-zç]{3,9})\.?(?: de |[-/. ])(?<year>\d{4}|[0-4]\d)$/,
+  /^(?<day>\d{1,2})[º°]?(?: de |[-/. ])?(?<name>[a-zç]{3,9})\.?(?: de |[-/. ])?(?<year>\d{4}|[0-4]\d)$/,
   /^(?<name>[a-zç]{3,9})\.? (?<day>\d{1,2}),? (?<year>\d{4})$/,
 ];
 
@@ -48,7 +48,7 @@ const monthNamed = (start: string) => MONTH_NAMES.findIndex((names) => hasWordSt
 
 /** A real day from `10/03/2027`, `1-3-27`, `10032027`, `2027-03-10` or `10 de março de 2027`; otherwise null. */
 export const parseDate = parser((typed): PlainDate | null => {
-  const text = typed.toLowerCase().replace(/ ?([-/]) ?/g, '$1');
+  const text = typed.toLowerCase().replace(/ ?([-/.]) ?(?=\d)| ?([-/]) ?/g, '$1$2');
   const parts = SPELLINGS.find((spelling) => spelling.test(text))?.exec(text)?.groups;
   if (!parts) return null;
   const { year = '', name = '', month = String(monthNamed(name)), day = '' } = parts;

@@ -14,9 +14,13 @@ const SPELLINGS = [
   /^([1-9]\d{0,2}(?:,\d{3})+)\.(\d{1,2})$/,
 ];
 
+const CURRENCY = /^(?:R ?\$?|BRL)|(?:R\$|BRL|reais)$/gi;
+/** Between digits a space only groups thousands: `18 50` may be 18,50. */
+const NEEDLESS_SPACE = /(?<!\d) | (?!\d)| (?=\d{3}\b)/g;
+
 /** Centavos from an amount as people type or paste it, or null when it is no amount or is ambiguous. */
 export const parseMoney = parser((typed) => {
-  const text = typed.replace(/^(?:R\$?|BRL)|(?:R\$|BRL|reais)$| /gi, '');
+  const text = typed.replace(CURRENCY, '').replace(NEEDLESS_SPACE, '');
   const match = SPELLINGS.map((spelling) => spelling.exec(text)).find(Boolean);
   if (!match) return null;
   const [, whole = '', fraction = ''] = match;

@@ -1,7 +1,7 @@
 // Contacts, chats and web pages add direction marks, soft hyphens and joiners that nobody sees. An emoji keeps its own.
 const INVISIBLE =
-  /[\0\u00ad\u061c\u180e\u200b\u200c\u200e\u200f\u202a-\u202e\u2060-\u206f\ufeff]|(?<![^ -~])(?:\u200d|\ufe0f)/g;
-const DASHES = /[\u2010-\u2015\u2043\u2212\ufe58\ufe63]/g;
+  /\0|\p{Default_Ignorable_Code_Point}(?<![\p{Extended_Pictographic}\p{Emoji_Modifier}]\ufe0f?.)/gu;
+const DASHES = /[\p{Dash}\u02d7\u2043\u2500]/gu;
 const FULL_WIDTH = /[\uff01-\uff5e]/g;
 
 /** Most text has none of this, and an import cleans millions of cells. */
@@ -14,13 +14,22 @@ export const visibleText = (text: string) =>
 /** Pasted text as a keyboard would have typed it. */
 export function asTyped(pasted: string) {
   if (!UNUSUAL.test(pasted)) return pasted;
-  return visibleText(pasted)
+  return visibleText(pasted.replace(/\p{Cc}/gu, ' '))
     .replace(DASHES, '-')
     .replace(FULL_WIDTH, (character) => character.normalize('NFKC'));
 }
 
-/** A parser gives the stored form of what was typed or pasted, or null. `parse` sees it as typed. */
-export const parser =
-  <Value>(parse: (typed: string) => Value | null | undefined) =>
-  (text: string) =>
-    parse(asTyped(text)) ?? null;
+/** A value copied from a sentence brings its quotes or its stop. */
+const QUOTES_AND_STOP = /^["“]|["”]?[.,;]?$/g;
+
+/**
+ * A parser gives the stored form of what was typed or pasted, or null. `parse` sees it as typed, and without a `label`
+ * that was copied along, as in `CPF nº: 000.000.101-54`.
+ */
+export function parser<Value>(parse: (typed: string) => Value | null | undefined, label?: RegExp) {
+  const lead = label && new RegExp(`^(?:${label.source})[. ]*(?:n\\.?[º°o]?\\.?)?[: ]*`, 'i');
+  return (text: string) => {
+    const typed = asTyped(text).replace(QUOTES_AND_STOP, '');
+    return parse(lead ? typed.replace(lead, '') : typed) ?? null;
+  };
+}

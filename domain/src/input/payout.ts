@@ -32,7 +32,11 @@ export const formatPixKey = (type: PixKeyType, key: string) =>
 export const possiblePixKeyTypes = (typed: string) =>
   PIX_KEY_TYPES.filter((type) => parsePixKey(type, typed));
 
-export const parseBankCode = parser((typed) => /^(?!0+$)\d{1,3}$/.exec(typed)?.[0].padStart(3, '0'));
+/** Lists of banks write `341 - Itaú`. */
+export const parseBankCode = parser(
+  (typed) => /^0*([1-9]\d{0,2})(?:[ -]+[a-z].*)?$/i.exec(typed)?.[1]?.padStart(3, '0'),
+  /banco/,
+);
 
 /** Digits, then perhaps a dash and the check. Whatever sets a last character apart marks it as the check. */
 const withDashedCheck = (typed: string) =>
@@ -47,13 +51,15 @@ const ACCOUNT = /^(?!0+\b)(?:\d{1,20}(?:-[\dXP])?|\d{5,20}-\d\d)$/;
 
 export const parseBranch = parser(
   (typed) => BRANCH.exec(withDashedCheck(typed.replace(/^(\d{4})[ .](\d\d)$/, '$1-$2')))?.[0],
+  /ag(?:[eê]ncia)?/,
 );
 
-/** Caixa writes the kind of account, its operation, before the number. */
-const OPERATION = /^(?:op\D{0,8})?(\d{3,4})(?: ?[-/] ?(?=[\d.]{3})|[ .](?=\d{5})|,? conta:? )/i;
+/** Caixa and Santander write the kind of account before the number. Only Caixa's kinds are known without a dash. */
+const OPERATION =
+  /^(?:op\D{0,8})?(\d{2,4})(?: ?[-/] ?(?=[\d.]{4}|\d{3}\D)|(?<=\b0\d{2,3}|(?:12[89]|370)\d)[ .](?=\d{5})|,? conta:? )/i;
 
 export const parseAccount = parser((typed) => {
   const [start = '', operation] = OPERATION.exec(typed) ?? [];
   const account = ACCOUNT.exec(withDashedCheck(typed.slice(start.length)))?.[0];
   return account && operation ? `${operation}-${account}` : account;
-});
+}, /conta(?: corrente)?|c[./]?c/);

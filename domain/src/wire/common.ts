@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { asTyped } from '../input/pasted';
 import { optional, recordId, text } from './fields';
 
 export const errorBody = z.object({
@@ -14,7 +15,7 @@ export const pageOf = <Item extends z.ZodType>(item: Item) =>
 export type Page<Item> = { items: Item[]; nextCursor: string | null };
 
 export const pageQuery = z.object({ cursor: optional(text(1000)) });
-export const searchQuery = pageQuery.extend({ q: optional(text(100)) });
+export const searchQuery = pageQuery.extend({ q: optional(text(100).overwrite(asTyped)) });
 
 export const idParams = z.object({ id: recordId });
 export const uuidParams = z.object({ id: z.guid() });

@@ -45,7 +45,10 @@ test.each([
   ],
   ['a JPEG followed by a video', async () => followedBy(await photo(), 'ftypmp42'.repeat(9000))],
   ['a PNG without its last chunk', async () => (await picture(90, 90).png().toBuffer()).subarray(0, -12)],
-  ['a PDF followed by a page of HTML', () => followedBy(pdfOf(), '<p>1 objeto do contrato</p>'.repeat(900))],
+  [
+    'a PDF followed by a page of HTML',
+    () => followedBy(pdfOf(), '<p>1 objeto do contrato, 2 obj.</p>'.repeat(900)),
+  ],
   ['a PDF that ends in %%E', () => pdfOf().subarray(0, -3)],
   ['a PDF padded with zeros', () => followedBy(pdfOf(), '\0'.repeat(9000))],
   ['a PDF after blank lines', () => followedBy(Buffer.from('\ufeff\r\n'), pdfOf())],

@@ -1,6 +1,5 @@
 import { digitsOf } from '@dental/domain/input/display';
 import { parseCro, parseTaxId } from '@dental/domain/input/identifiers';
-import { asTyped } from '@dental/domain/input/pasted';
 import { and, inArray, ne, or, sql, type SQL } from 'drizzle-orm';
 import type { Db } from '../database';
 import { isOfMembersFound, memberMatches } from '../memberSearch';
@@ -34,7 +33,7 @@ async function foundIfFew(db: Db, filter: SQL | undefined) {
 
 /** Filters requests, joined to their beneficiaries, by what an agent typed or pasted. */
 export async function requestMatches(db: Db, typed: string) {
-  const query = asTyped(typed).replace(LABELS, '') || typed;
+  const query = typed.replace(LABELS, '') || typed;
   const digits = /\d{20}/.exec(query)?.[0] ?? digitsOf(query);
   if (digits.length === PROTOCOL_LENGTH) return endsWith(digits);
 

@@ -88,7 +88,7 @@ async function opensAsPdf(bytes: Buffer) {
 async function wholePdf(bytes: Buffer): Promise<AcceptedFile> {
   // A signed or linearized PDF has several indexes, and opens without the objects that follow the last one left.
   const lastIndex = Math.max(bytes.lastIndexOf('startxref'), bytes.lastIndexOf('trailer'), 0);
-  const isCutShort = /\d\sobj\b/.test(bytes.toString('latin1', lastIndex));
+  const isCutShort = /\d\s+\d{1,5}\s+obj\b/.test(bytes.toString('latin1', lastIndex));
   if (isCutShort || !(await opensAsPdf(bytes))) throw brokenFile();
   return { extension: 'pdf', bytes };
 }
