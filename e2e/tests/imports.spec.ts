@@ -50,4 +50,21 @@ test('an administrator fills in a template, mends it, checks it and imports it',
     await page.reload();
     await expect(last).toContainText(/planos\.csv.*File imported.*Created1/);
   });
+
+  await test.step('a new address clears the rest of the old one only after a yes', async () => {
+    const importAt = async (address) => {
+      const buffer = Buffer.from(`id;type;name;street;city;complement\nNOVA;clinic;Sé;${address}\n`);
+      await page.getByLabel('File', { exact: true }).setInputFiles({ ...fileOf(''), buffer });
+      await press('Import');
+    };
+    const last = page.getByRole('region', { name: 'Last import' });
+    await page.getByLabel('What to import').selectOption('providers');
+    await importAt('Rua Velha;Santos;sala 2');
+    await expect(last).toContainText(/Providers.*Created1/);
+    await importAt('Rua Nova;Recife;');
+    await expect(last).toContainText('would clear these values: complement (1)');
+    await press('Import and clear');
+    await page.getByRole('dialog').getByRole('button', { name: 'Import and clear' }).click();
+    await expect(last).toContainText(/File imported.*Updated1/);
+  });
 });

@@ -19,3 +19,7 @@ UPDATE "treatments" SET "overruled_status" = (
   ORDER BY position DESC LIMIT 1)
 FROM (SELECT target, array_agg(at) AS instants FROM audit WHERE action = 'treatment.status' GROUP BY target) edits
 WHERE edits.target = treatments.id AND treatments.updated_at = ANY(edits.instants);
+--> statement-breakpoint
+DROP INDEX "members_card";
+--> statement-breakpoint
+CREATE INDEX "members_card_key" ON "members" USING btree (ltrim(upper(translate(card_number, ' ./-', '')), '0'));

@@ -1,5 +1,6 @@
 import {
   IMPORT_EVENTS_TYPE,
+  type ImportChoices,
   type ImportEvent,
   type ImportKind,
   type ImportProgress,
@@ -10,7 +11,7 @@ import {
 import { COMMON_WORDS } from '@/locales/common';
 import { get, staffApi } from './client';
 
-export type ImportOrder = { kind: ImportKind; file: File; dryRun?: boolean; clearBlanks?: boolean };
+export type ImportOrder = ImportChoices & { kind: ImportKind; file: File };
 export type ImportOutcome = { report: ImportReport } | { refusal: ImportRefusal };
 export type ImportStep = ImportProgress | { stage: 'sending'; done: number; total?: number };
 

@@ -1,7 +1,7 @@
-import { IMPORT_KINDS, type ImportKind, type ImportReport } from '@dental/domain/wire/imports';
+import { IMPORT_KINDS, type ImportKind } from '@dental/domain/wire/imports';
 import { ListChecks, Upload } from 'lucide-react';
 import { Page } from '@/components/app/Page';
-import { ClearBlanksButton } from '@/components/imports/ClearBlanksButton';
+import { ClearButton } from '@/components/imports/ClearButton';
 import { ImportColumns } from '@/components/imports/ImportColumns';
 import { ImportFaults } from '@/components/imports/ImportFaults';
 import { ImportProgressBar } from '@/components/imports/ImportProgressBar';
@@ -20,9 +20,6 @@ export function ImportsPage() {
   const { kind, chooseKind, chooseFile, fileError, start, step, run, last, isRecorded } = useImportForm();
   const isDryRun = run.variables?.dryRun ?? false;
   const answer = isRecorded ? undefined : run.data;
-  const clearButton = (report: ImportReport) => (
-    <ClearBlanksButton kind={kind} report={report} onConfirm={() => start({ clearBlanks: true })} />
-  );
   return (
     <Page eyebrow={COMMON_WORDS.administration} title={SECTION_NAMES.imports} subtitle={WORDS.subtitle}>
       <Card>
@@ -66,7 +63,7 @@ export function ImportsPage() {
             label={WORDS.import}
             icon={Upload}
             isBusy={run.isPending && !isDryRun}
-            onClick={() => start()}
+            onClick={() => start({ neverClear: true })}
           />
         </div>
         {step && <ImportProgressBar step={step} />}
@@ -75,12 +72,12 @@ export function ImportsPage() {
       {answer && 'refusal' in answer && <ImportFaults kind={kind} refusal={answer.refusal} />}
       {answer && 'report' in answer && (
         <ImportResult kind={kind} report={answer.report} isDryRun={isDryRun}>
-          {clearButton(answer.report)}
+          <ClearButton kind={kind} outcome={answer} onConfirm={start} />
         </ImportResult>
       )}
       {last && !run.isPending && (run.isIdle || isRecorded || last.isRunning) && (
         <LastImportSection last={last}>
-          {isRecorded && last.report && clearButton(last.report)}
+          {isRecorded && <ClearButton kind={kind} outcome={last} onConfirm={start} />}
         </LastImportSection>
       )}
       <ImportColumns kind={kind} />

@@ -1,4 +1,4 @@
-import { MAX_IMPORT_BYTES, type ImportKind } from '@dental/domain/wire/imports';
+import { MAX_IMPORT_BYTES, type ImportChoices, type ImportKind } from '@dental/domain/wire/imports';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { getLastImport, sendImport, type ImportOrder, type ImportStep } from '@/api/imports';
@@ -59,7 +59,7 @@ export function useImportForm() {
       setFileError(undefined);
       run.reset();
     },
-    start(choices: Pick<ImportOrder, 'dryRun' | 'clearBlanks'> = {}) {
+    start(choices: ImportChoices) {
       if (!file) setFileError(WORDS.fileNeeded);
       else if (file.size > MAX_IMPORT_BYTES) setFileError(WORDS.fileTooBig);
       else if (!run.isPending) run.mutate({ kind, file, ...choices });

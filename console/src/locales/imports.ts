@@ -13,7 +13,7 @@ export const IMPORT_PAGE_WORDS = {
     localized(
       {
         subtitle:
-          'Um arquivo entra inteiro ou não entra. As linhas atualizam pelo id. Um endereço novo substitui todo o antigo; fora isso, células em branco só apagam se você confirmar.',
+          'Um arquivo entra inteiro ou não entra. As linhas atualizam pelo id. Um valor só é apagado se você confirmar.',
         kindLabel: 'O que importar',
         kindHint: 'Na primeira carga, siga a ordem da lista.',
         file: 'Arquivo',
@@ -35,6 +35,9 @@ export const IMPORT_PAGE_WORDS = {
         clearQuestion: 'Apagar o que está em branco no arquivo?',
         clearConsequence: (columns: string) =>
           `Estes valores saem do cadastro: ${columns}. Só voltam se forem importados de novo.`,
+        replaceQuestion: 'Apagar o que o arquivo substitui?',
+        replaceConsequence:
+          'Um endereço novo substitui todo o antigo, e quem volta a estar ativo perde a data de exclusão.',
         faults: 'Problemas no arquivo',
         column: 'Coluna',
         problem: 'Problema',
@@ -47,7 +50,7 @@ export const IMPORT_PAGE_WORDS = {
       },
       {
         subtitle:
-          'A file goes in whole or not at all. Rows update by id. A new address replaces all of the old one; otherwise blank cells clear values only if you confirm.',
+          'A file goes in whole or not at all. Rows update by id. A value is cleared only if you confirm.',
         kindLabel: 'What to import',
         kindHint: "For a first load, follow the list's order.",
         file: 'File',
@@ -69,6 +72,9 @@ export const IMPORT_PAGE_WORDS = {
         clearQuestion: 'Clear what is blank in the file?',
         clearConsequence: (columns) =>
           `These values leave the records: ${columns}. They come back only if imported again.`,
+        replaceQuestion: 'Clear what the file replaces?',
+        replaceConsequence:
+          'A new address replaces all of the old one, and whoever is active again loses their last day.',
         faults: 'Problems in the file',
         column: 'Column',
         problem: 'Problem',

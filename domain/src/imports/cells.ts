@@ -49,6 +49,12 @@ export const lastDay = day.transform((date) => (date < '2900' ? date : null));
 /** A lookup formula gives 0 for a blank. */
 export const personName = text(200).regex(/[^\d .,]/, importProblem('name.invalid'));
 
+/** Some systems' column of this name only says whether there is one. */
+export const socialName = personName.refine(
+  (name) => name.length > 1 && spelling.parseYesNo(name) === null,
+  importProblem('name.invalid'),
+);
+
 const degreesWithin = (min: number, max: number) =>
   readBy(spelling.parseDegrees, 'degrees.invalid').refine(
     (degrees) => degrees >= min && degrees <= max,

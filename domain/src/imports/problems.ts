@@ -23,6 +23,10 @@ const PROBLEMS = {
     'O texto tem caracteres corrompidos. Exporte de novo, em UTF-8.',
     'The text has garbled characters. Export again, as UTF-8.',
   ),
+  'cell.cutShort': localized(
+    'O arquivo termina com só o começo do valor cadastrado, e parece cortado. Exporte-o de novo ou, se o valor está certo, termine-o com uma quebra de linha.',
+    'The file ends with only the start of the stored value, and looks cut short. Export it again or, if the value is right, end it with a line break.',
+  ),
   'date.serial': localized(
     'Parece o número de dia de uma planilha. Formate a coluna como data.',
     "This looks like a spreadsheet's day number. Format the column as a date.",
@@ -37,7 +41,7 @@ const PROBLEMS = {
     'Esta data é anterior ao nascimento. Para quem continua no plano, deixe em branco.',
     'This date is before the birth date. For someone who stays in the plan, leave it blank.',
   ),
-  'name.invalid': localized('Isto é um número, e não um nome.', 'This is a number, not a name.'),
+  'name.invalid': localized('Isto não é um nome.', 'This is not a name.'),
   'active.invalid': localized(
     'Use ativo ou cancelado, ou sim ou não.',
     'Use active or cancelled, or yes or no.',
@@ -46,8 +50,8 @@ const PROBLEMS = {
   'count.invalid': localized('Use um número inteiro, como 180.', 'Use a whole number, like 180.'),
   'cns.invalid': localized('O CNS tem 15 dígitos.', 'A CNS has 15 digits.'),
   'card.invalid': localized(
-    'Use de 1 a 40 letras ou dígitos, com ou sem pontos e traços.',
-    'Use 1 to 40 letters or digits, with or without dots and dashes.',
+    'Use de 1 a 40 letras ou dígitos, não só zeros, com ou sem pontos e traços.',
+    'Use 1 to 40 letters or digits, not all zeros, with or without dots and dashes.',
   ),
   'segment.invalid': localized('Use coletivo ou individual.', 'Use group or individual.'),
   'contractStatus.invalid': localized(

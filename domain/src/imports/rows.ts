@@ -83,7 +83,7 @@ const members = z
     cardNumber: cell.cardNumber,
     validUntil: cell.day,
     coverageStart: cell.day.nullish(),
-    socialName: cell.personName.nullish(),
+    socialName: cell.socialName.nullish(),
     cns: cell.cns.nullish(),
     ...address,
     email: email.nullish(),

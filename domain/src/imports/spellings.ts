@@ -1,4 +1,5 @@
 import { dayOf, parseDate } from '../input/dates';
+import { digitsOf } from '../input/display';
 import { parseCep, parseCpf, parsePhone } from '../input/identifiers';
 import { parseMoney } from '../input/money';
 import { asTyped, parser } from '../input/pasted';
@@ -32,8 +33,9 @@ export function parseYesNo(typed: string) {
   return answer && answer === 'yes';
 }
 
+/** A reason may follow, as in `cancelado a pedido`. */
 const ENDED =
-  /^(?:cancel+ed|ended|removed|inactive|(?:cancelad|excluid|desligad|encerrad|inativ|falecid|descredenciad|naocobert)[ao])$/;
+  /^(?:cancel+ed|ended|removed|inactive|terminated|obito|(?:cancelad|excluid|desligad|demitid|rescindid|baixad|encerrad|inativ|falecid|descredenciad|naocobert)[ao])/;
 
 /** Whether a member, a provider or a plan's procedure still stands. */
 export function parseIsActive(typed: string) {
@@ -42,9 +44,10 @@ export function parseIsActive(typed: string) {
   return /^(?:active|ativa|vigente|cobert[ao])$/.test(word) || parseYesNo(typed);
 }
 
+/** `30.000` is refused: a database means 30 by it. */
 export function parseCount(typed: string) {
   const digits = withoutZeroFraction(typed.replace(/ ?(?:dias?|days?)$/i, ''));
-  return /^(?:\d{1,6}|[1-9]\d{0,2}[. ]\d{3})$/.test(digits) ? Number(digits.replace(/\D/, '')) : null;
+  return /^(?:\d{1,6}|[1-9]\d{0,2}(?!\.000)[. ]\d{3})$/.test(digits) ? Number(digitsOf(digits)) : null;
 }
 
 const MAX_STORED_CENTAVOS = 2 ** 31 - 1;
@@ -84,7 +87,8 @@ export const parseCns = parser(
 );
 
 export const parseCardNumber = parser(
-  (typed) => /^[a-z0-9][a-z0-9./-]{0,39}$/i.exec(typed.replace(/ /g, ''))?.[0],
+  (typed) =>
+    /^(?![0./-]+$)[a-z0-9][a-z0-9./-]{0,39}$/i.exec(withoutZeroFraction(typed).replace(/ /g, ''))?.[0],
 );
 
 /** `81.000.030` and `120.0` are codes that a spreadsheet showed as numbers. Other text stays as it is. */
@@ -103,12 +107,12 @@ export function parseBusinessPhone(typed: string) {
 }
 
 const DAY_AND_TIME =
-  /^(.+?)(?:(?:T|,? )(\d\d?):(\d\d)(?::(\d\d)(?:[.,](\d+))?)? ?(Z|UTC|[+-]\d\d(?::?\d\d)?)?)?$/;
+  /^(.+?)(?:(?:[T:]|,? | - | às )(\d\d?)[:h](\d\d)(?::(\d\d)(?:[.,](\d+))?)? ?(Z|UTC|GMT|[+-]\d\d(?::?\d\d)?)?)?$/;
 
 /** A time without a zone is São Paulo's, and a day alone is its start. */
 export function parseMoment(typed: string) {
   const [, date = '', hour = '0', minute = '00', second = '00', fraction = '0', zone = '-03'] =
-    DAY_AND_TIME.exec(typed) ?? [];
+    DAY_AND_TIME.exec(withoutZeroFraction(typed)) ?? [];
   const day = parseDate(date);
   const offset = /\d/.test(zone) ? `${zone.slice(0, 3)}:${zone.length > 3 ? zone.slice(-2) : '00'}` : 'Z';
   const at = Date.parse(`${day}T${hour.padStart(2, '0')}:${minute}:${second}.${fraction}${offset}`);
@@ -121,9 +125,9 @@ export function parseMoment(typed: string) {
  */
 export function parseDay(typed: string) {
   const [, date = '', hour, , , , zone = ''] = DAY_AND_TIME.exec(typed) ?? [];
-  if (!hour) return parseDate(date);
+  if (!hour) return parseDate(withoutZeroFraction(date));
   const moment = parseMoment(typed);
   if (!moment) return null;
-  const isShifted = /^(?:Z|UTC|\+[0:]+)$/.test(zone) && !/T0[02]:00:00/.test(moment);
+  const isShifted = /^(?:Z|UTC|GMT|\+[0:]+)$/.test(zone) && !/T0[02]:00:00/.test(moment);
   return isShifted ? dayOf(moment) : parseDate(date);
 }

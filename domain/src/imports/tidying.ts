@@ -4,14 +4,17 @@ import type { ImportProblem } from './problems';
 // What holds for a cell of any column.
 
 /** `="000451"` and `'000451` keep a spreadsheet from dropping zeros. */
-const GUARDED = /^= ?"([^"]*)"$|^['‘’]([\d(+-][^']*)'?$/;
+const GUARDED = /^= ?["“]([^"”]*)["”]$|^['‘’`´]([\d(+-][^']*)'?$/;
 
 const MARKS_FOR_EMPTY = [
   // Dashes, and a mask with nothing typed in it.
-  /^[ ()*./?_\u2010-\u2015\u2212-]*$|^(?:""|'')$/,
-  /^(?:NA|ND|NaN|nan|NaT|\\N|0000-00-00(?: 00:00:00)?|00\/00\/0000)$/,
-  /^[(<[]?(?:null|nulo|none|undefined|vazio|em branco|blank|empty|n[./] ?[adi]\.?|nenhuma?)[)>\]]?$|^<NA>$/i,
-  /^(?:n[ãa]o (?:informad[oa]|possui|tem|consta|se aplica)|sem (?:informação|e-?mail|telefone|celular|complemento))$/i,
+  /^[ ()*,./?_•\p{Dash}]*$|^(?:""|'')$/u,
+  // A CEP, a phone or a date of zeros, and a row of crosses.
+  /^(?:[ ()/:T-]*0){8,}$|^[xX]{3,}$/,
+  /^(?:N[ADI]|NaN|nan|NaT|nil|\\N|&nbsp;|<NA>)$/,
+  /^[(<[]?(?:null|nulo|none|undefined|vazio|em branco|blank|empty|n[./] ?[acdi]|nenhuma?|inexistente|ignorad[oa]|desconhecid[oa])[.)>\]]?$/i,
+  /^n[ãa]o (?:(?:inform|cadastr|declar)ad[oa]|possui|tem|h[áa]|consta|se aplica|aplic[áa]vel)(?: e-?mail)?\.?$/i,
+  /^sem (?:informa[çc][ãa]o|dados|nome social|e-?mail|telefone|celular|complemento)\.?$/i,
 ];
 
 /** A cell's text without padding or guards, or null for a blank and for what people write in place of one. */
@@ -21,20 +24,30 @@ export function tidyCell(raw: string) {
   return MARKS_FOR_EMPTY.some((mark) => mark.test(cell)) ? null : cell;
 }
 
+/** What accents become when another encoding is read as Windows-1252. */
+const GARBLED = [
+  /[\ufffd\p{Cc}](?<![\s\0])/u,
+  // UTF-8's are pairs: `SÃ£o`, `nÂº`.
+  /Ã[¡-º¼‚ƒ‡‰Ššœ]|Ã[“”•][A-Z]|Â[ª°º\u00a0]|â€/,
+  // DOS's and old Macs' are signs in words: `Jos‚`, `GOIµS`, `n§`.
+  /[a-z][‚ƒ„†‡ˆ‰‹›¡¢£¤¦¶€µ]|[ƒ†‡‰¶€][a-z]|[a-z][“”™§][a-z]|µ[a-z]{3}|(?:\bn|\d)[§¦]/i,
+  // Or letters that Portuguese lacks, of the wrong case: `SÆo`, `MšLLER`.
+  /[a-z][ŽÆ]|[A-Z][ŽÆŸ][a-z]|[A-Z][åæîïòš][A-Z]|[A-Z]{2}[àâ][A-Z]/,
+  // Or letters where no word has them: `Simäes`, `SÇO`, `INÒS`, `LUÖS`.
+  /[a-z]äes\b|[A-Z][ÌŽ]O\b|[ÇÌŽÍ]ES\b|(?:[BDGHMSTV]|JO)ÇO|Ò[A-Za-z]|[AU]Ö|Ö[CL]I[AOU]/,
+  // DOS's `á` is a no-break space: `M rcia`, `Ot vio`, `Goi s`.
+  /^[B-DF-HJ-NP-TV-Z][lr]?\u00a0[a-z]{3}|[A-Z][a-z]{0,4}\u00a0(?:s|[b-df-hj-np-tv-z]{1,2}i[ao])(?: |$)/,
+];
+
 const DAMAGE: [RegExp, ImportProblem][] = [
   [/^\d(?:[.,]\d+)?E\+\d+$|^\d[.,]\d+E\d+$/i, 'cell.scientific'],
   [/^#(?:N\/[AD]|[A-ZÚ/0]+[!?]|#+)$|^Err:\d+$/, 'cell.formulaError'],
-  [/^=[A-Z$+(]/i, 'cell.noResult'],
-  // The last two are UTF-8 that was once read as Windows-1252 and saved so: `SÃ£o`, `nÂº`.
-  [/[\ufffd\p{Cc}]|Ã[¡¢£§©ª³´µº‡‰]|Â[ª°º]/u, 'cell.garbled'],
-  // DOS and old Mac accents, read as Windows-1252, are signs inside words or letters out of place: `Jos‚`, `SÆo`.
-  [/[a-z][‚ƒ„†‡ˆ‰‹›¡¢£¤¦¶€]|[ƒ‡¶€][a-z]|[a-z][“™§][a-z]|µ[a-z]{3}|[a-z]äes\b/i, 'cell.garbled'],
-  [/[a-z][ŽÆ]|[A-Z]Æ[a-z]|[A-Z]ÌO|[A-Z]{2}[àâå][A-Z]|(?:[BDGHMSTV]|JO)ÇO/, 'cell.garbled'],
+  [/^=(?:[A-Z$+('"[_]|\d+$)/i, 'cell.noResult'],
 ];
 
-/** DOS's `á` turns into a no-break space, which tidying would hide: `M rcia`. */
-const LOST_ACCENT = /^[B-DF-HJ-NP-TV-Z][lr]?\u00a0[a-z]{3}/;
+/** Takes text before tidying, which would hide some of the signs. */
+export const isGarbled = (raw: string) => /[^ -~]/.test(raw) && GARBLED.some((sign) => sign.test(raw));
 
 /** What a spreadsheet or an old code page did to a cell, which no column can undo. */
-export const damageTo = (cell: string, raw = cell) =>
-  LOST_ACCENT.test(raw) ? 'cell.garbled' : DAMAGE.find(([sign]) => sign.test(cell))?.[1];
+export const damageTo = (cell: string, raw: string) =>
+  isGarbled(raw) ? 'cell.garbled' : DAMAGE.find(([sign]) => sign.test(cell))?.[1];

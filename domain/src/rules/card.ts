@@ -16,6 +16,9 @@ export function cardFault(
   return member.coverageStart && member.coverageStart > today ? 'notStarted' : null;
 }
 
+/** A card's number as it is compared. A clinic types it without punctuation, and a spreadsheet drops its first zeros. */
+export const cardKey = (cardNumber: string) => cardNumber.toUpperCase().replace(/^[0 ./-]+|[ ./-]/g, '');
+
 export const displayName = (member: Pick<Member, 'name' | 'socialName'>) => member.socialName ?? member.name;
 
 /** The regulator's own service line, which every card carries. */

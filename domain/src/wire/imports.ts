@@ -24,7 +24,13 @@ export const importQuery = z.strictObject({
   dryRun: z.stringbool().default(false),
   /** Lets a blank cell clear the stored value. */
   clearBlanks: z.stringbool().default(false),
+  /** Refuses a file that would clear any value, as a new address or a member's return does. */
+  neverClear: z.stringbool().default(false),
 });
+export type ImportChoices = Partial<z.output<typeof importQuery>>;
+
+/** The code of that refusal. */
+export const WOULD_CLEAR = 'would_clear';
 
 /** For one column, the stored records whose value... */
 const fieldCounts = z.object({

@@ -1,8 +1,9 @@
-import { and, eq, or, sql, type Column } from 'drizzle-orm';
+import { and, eq, or, sql } from 'drizzle-orm';
 import { only, prepared, type Db } from './database';
 import { glossary } from './schema/glossary';
 import { members } from './schema/members';
 import { contracts, coverage } from './schema/plans';
+import { isAmong } from './search';
 
 /** A sum of the hashes of whole rows, so that neither their order nor a new column needs a thought. */
 const checksumOf = (table: typeof coverage | typeof glossary) => ({
@@ -28,18 +29,20 @@ export const glossaryChecksum = async (db: Db) => only(await glossaryStatement(d
 
 export type Audience = { contractIds?: string[]; planIds?: string[] };
 
-const isAnyOf = (column: Column, values: string[] = []) => sql`${column} = any(${sql.param(values)}::text[])`;
-
 /** Those of `memberIds` who are on one of the contracts or plans. */
-export async function listInAudience(db: Db, memberIds: string[], { contractIds, planIds }: Audience) {
+export async function listInAudience(
+  db: Db,
+  memberIds: string[],
+  { contractIds = [], planIds = [] }: Audience,
+) {
   const rows = await db
     .select({ id: members.id })
     .from(members)
     .innerJoin(contracts, eq(contracts.id, members.contractId))
     .where(
       and(
-        isAnyOf(members.id, memberIds),
-        or(isAnyOf(contracts.id, contractIds), isAnyOf(contracts.planId, planIds)),
+        isAmong(members.id, memberIds),
+        or(isAmong(contracts.id, contractIds), isAmong(contracts.planId, planIds)),
       ),
     );
   return rows.map(({ id }) => id);

@@ -2,6 +2,7 @@ import { eq, sql, type SQL } from 'drizzle-orm';
 import type { Db } from './database';
 import { addressUses, codeAddresses } from './schema/access';
 import { members } from './schema/members';
+import { isAmong } from './search';
 
 // Which mailbox gets a member's sign-in codes. Whoever reads that mailbox can take the account.
 
@@ -19,12 +20,7 @@ async function noteUses(tx: Db, which: SQL, email: SQL, isTyped: SQL) {
 
 /** Call in the transaction that saves members' e-mail or family. An address that was not noted gets no code. */
 export const noteContactAddresses = (tx: Db, memberIds: string[]) =>
-  noteUses(
-    tx,
-    sql`members.id = any(${sql.param(memberIds)}::text[])`,
-    sql`members.email`,
-    sql`'email' = any(members.edited_fields)`,
-  );
+  noteUses(tx, isAmong(members.id, memberIds), sql`members.email`, sql`'email' = any(members.edited_fields)`);
 
 /** From now on codes go to `email` whatever is imported, and nowhere when it is null. */
 export async function setCodeAddress(tx: Db, memberId: string, email: string | null) {

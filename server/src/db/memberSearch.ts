@@ -1,16 +1,18 @@
+import { parseCpf } from '@dental/domain/input/identifiers';
+import { cardKey } from '@dental/domain/rules/card';
 import { and, desc, eq, inArray, not, or, sql, type Column, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Db } from './database';
 import { PAGE_LIMIT, readCursor, textKey, toPage, wholePage } from './paging';
-import { members } from './schema/members';
+import { cardKeyOf, members } from './schema/members';
 import { asNumber, holdsWords, startsWithFirstWord } from './search';
 
 /** By CPF, card number or part of a name. */
 export function memberMatches(query: string) {
-  const number = asNumber(query);
+  const number = parseCpf(query) ?? asNumber(query);
   return number === undefined
     ? holdsWords(members.searchName, query)
-    : or(eq(members.cpf, number), inArray(members.cardNumber, [number, query]));
+    : or(eq(members.cpf, number), eq(cardKeyOf(members.cardNumber), cardKey(number)));
 }
 
 const { id, socialName, role, birthDate, searchName } = members;

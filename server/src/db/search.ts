@@ -14,3 +14,7 @@ export const startsWithFirstWord = (column: SQLWrapper, query: string) =>
 
 /** A CPF, card number or protocol without its punctuation; undefined for a query that holds no digit. */
 export const asNumber = (query: string) => (/\d/.test(query) ? query.replace(/[\s./-]/g, '') : undefined);
+
+/** One parameter, however many values. */
+export const isAmong = (text: SQLWrapper, values: string[]) =>
+  sql`${text} = any(${sql.param(values)}::text[])`;

@@ -4,10 +4,12 @@ import type { ImportProgress, ImportReport } from '@dental/domain/wire/imports';
 import * as records from '../db/imports/records';
 import { BATCH_ROWS, Batches } from './batches';
 import { changeOf, fatesOf, isChange, pairUp } from './changes';
+import type { Faults } from './faults';
 import { LOADERS } from './loaders';
-import { valuesOf, type Change, type Loader, type Run } from './loaders/loader';
+import { valuesOf, type Change, type Loader, type Pair, type Run } from './loaders/loader';
 import { readFile } from './reading';
 import type { Row } from './reading/rows.worker';
+import { wouldClear } from './refusals';
 
 export type OnProgress = (progress: ImportProgress) => void;
 
@@ -25,6 +27,14 @@ function tally(report: ImportReport, loader: Loader, change: Change, run: Run) {
   report[!change.stored ? 'created' : isUpdate ? 'updated' : 'unchanged'] += 1;
   if (change.stored) report.omitted -= 1;
   loader.tally?.(change, report);
+}
+
+/** A file cut inside its last cell looks whole, unless the record holds the rest. */
+function checkEnd({ place, values, stored, openField }: Pair, faults: Faults) {
+  if (!openField) return;
+  const [given, whole] = [values[openField], stored?.[openField]];
+  if (typeof given === 'string' && typeof whole === 'string' && whole !== given && whole.startsWith(given))
+    faults.add(place, openField, 'cell.cutShort', given);
 }
 
 /**
@@ -49,22 +59,31 @@ export async function check(file: string, run: Run, onProgress: OnProgress) {
     ...ignored,
   };
   const [first, later] = [new Batches<ChangingRow>(), new Batches<ChangingRow>()];
+  const withRecords = async (batch: Row[]) =>
+    pairUp(batch, await records.listRecords(db, kind, valuesOf(batch, 'id')));
+  function plan(pair: Pair) {
+    const { place, values } = pair;
+    const change = changeOf(loader, pair, run);
+    tally(report, loader, change, run);
+    if (isChange(change))
+      (loader.goesFirst?.(values) ? first : later).add({ place, values, isNew: !pair.stored });
+    return change;
+  }
+
   let done = 0;
   for await (const batch of rows) {
     if (faults.isFull) break;
-    const pairs = pairUp(batch, await records.listRecords(db, kind, valuesOf(batch, 'id')));
+    const pairs = await withRecords(batch);
+    for (const pair of pairs) checkEnd(pair, faults);
     await loader.check?.(pairs, { ...run, faults });
-    for (const pair of faults.found.length ? [] : pairs) {
-      const { place, values } = pair;
-      const change = changeOf(loader, pair, run);
-      tally(report, loader, change, run);
-      if (isChange(change))
-        (loader.goesFirst?.(values) ? first : later).add({ place, values, isNew: !pair.stored });
-    }
+    const changes = faults.found.length ? [] : pairs.map(plan);
+    const implied = await loader.impliedRows?.(changes, run);
+    if (implied?.length) (await withRecords(implied)).forEach(plan);
     onProgress({ stage: 'checking', done: (done += batch.length), total: rows.size });
   }
   faults.refuseIfAny();
   report.fields = report.fields.filter((counts) => FIELD_FATES.some((fate) => counts[fate]));
+  if (run.neverClear && report.fields.some(({ cleared }) => cleared)) throw wouldClear(kind, report);
   return { report, changing: [first, later] };
 }
 

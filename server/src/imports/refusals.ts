@@ -1,5 +1,13 @@
-import { MAX_IMPORT_MB, MAX_IMPORT_ROWS } from '@dental/domain/wire/imports';
-import { refusal } from '../platform/refusal';
+import { columnsWith } from '@dental/domain/text/imports';
+import { localized } from '@dental/domain/text/language';
+import {
+  MAX_IMPORT_MB,
+  MAX_IMPORT_ROWS,
+  WOULD_CLEAR,
+  type ImportKind,
+  type ImportReport,
+} from '@dental/domain/wire/imports';
+import { refusal, Refusal } from '../platform/refusal';
 
 // What is wrong with a file as a whole. Its rows' problems are faults.
 
@@ -39,3 +47,13 @@ export const importRunning = refusal(
   'Outra importação está em andamento. Espere que termine.',
   'Another import is running. Wait for it to end.',
 );
+
+export const wouldClear = (kind: ImportKind, report: ImportReport) =>
+  new Refusal(
+    409,
+    WOULD_CLEAR,
+    localized(
+      `Nada foi importado, pois o arquivo apagaria estes valores: ${columnsWith('cleared', kind, report, 'pt')}.`,
+      `Nothing was imported, since the file would clear these values: ${columnsWith('cleared', kind, report, 'en')}.`,
+    ),
+  );

@@ -29,13 +29,14 @@ export type ImportOrder = {
   fileName: string;
   dryRun: boolean;
   clearBlanks: boolean;
+  neverClear?: boolean;
   by: Author;
   onProgress?: OnProgress;
 };
 
-function runOf({ db, now }: Context, { kind, clearBlanks }: ImportOrder): Run {
+function runOf({ db, now }: Context, { kind, clearBlanks, neverClear }: ImportOrder): Run {
   const at = now();
-  return { db, kind, clearBlanks, now: at.toISOString(), today: dayOf(at) };
+  return { db, kind, clearBlanks, neverClear, now: at.toISOString(), today: dayOf(at) };
 }
 
 /** `longLink` is free of the bounds that an ordinary statement and transaction have. */

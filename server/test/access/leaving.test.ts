@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { afterAll, expect, test } from 'vitest';
+import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
+import { signIn } from '../../src/cli/signIn';
 import { daysAgo } from '../members/demoServer';
-import { addFamily, makeStorage, startLive } from './install';
+import { addFamily, makeStorage, PASSWORD, startLive } from './install';
 import { cpfOf, importPeople, signInAs } from './people';
-import { signInNewStaff } from './visitors';
+import { connect, nextEvent, signInNewStaff } from './visitors';
 
 const storage = await makeStorage();
 const server = await startLive(storage.settings);
@@ -122,4 +123,19 @@ test('a former member keeps the app for 365 days, and then no plan is found', as
 
   await load({ iris: { endedOn: daysAgo(-30) } });
   expect(await listed(member, 'iris')).toEqual([request.id]);
+});
+
+test("a former member's open socket is closed once the 365 days are over", async () => {
+  await join({ joana: { endedOn: daysAgo(365) } });
+  const token = await signIn(server.url, cpfOf('joana'), PASSWORD);
+  vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
+  onTestFinished(() => void vi.useRealTimers());
+  const closed = nextEvent(await connect(server, token), 'disconnect');
+
+  server.pass(24 * 60);
+  vi.runOnlyPendingTimers();
+
+  expect(await closed).toBe('io server disconnect');
+  await expect(connect(server, token)).rejects.toThrow('unauthorized');
+  expect((await server.call('POST /session/match', token, { cpf: cpfOf('joana') })).status).toBe(404);
 });

@@ -115,6 +115,15 @@ describe('text', () => {
         name,
       ).toMatchObject([fault(2, 'name', /garbled/)]);
   });
+
+  test.each([
+    ['DOS', (file) => iconv.encode(file, 'cp850')],
+    ['UTF-8 read as Windows-1252', (file) => iconv.decode(Buffer.from(file), 'windows-1252')],
+  ])('one accent is enough to tell %s', async (_, garble) => {
+    const names = ['Luís', 'Otávio', 'Tomás', 'INÊS', 'GUIMARÃES', 'MÜLLER', 'Ênio', 'ANTÔNIO', 'Loja nº 2'];
+    const { rows } = await send('members', garble(csvOf(...names.map((name) => person({ name })))));
+    expect(rows).toMatchObject(names.map((_name, at) => fault(at + 2, 'name', /garbled/)));
+  });
 });
 
 describe('cells', () => {
@@ -124,20 +133,28 @@ describe('cells', () => {
       ['-', '—', '---', 'N/A', 'n/d', 'NULL', '(null)', '\\N', 'nan', 'Não informado', '.'],
       null,
     ],
+    ['socialName', ['Sem nome social', 'XXX', 'N/C', 'NAO DECLARADO', 'não há', 'sem informacao'], null],
     ['email', ['-', 'sem e-mail', 'não possui'], null],
-    ['mobile', ['(  )     -    '], null],
+    ['cep', ['00000-000', '00000000'], null],
+    ['cardNumber', ['731483.0'], '731483'],
+    ['mobile', ['(  )     -    ', '(00) 00000-0000'], null],
     ['endedOn', ['0000-00-00', '  /  /    ', '31/12/9999'], null],
     ['socialName', ['Nan'], 'Nan'],
     ['complement', ['desça à loja Kjær 👩‍🔧'], 'desça à loja Kjær 👩‍🔧'],
     ['name', ['JOÃO D’ÁVILA “JÔ” GONÇALVES MÜLLER'], 'JOÃO D’ÁVILA “JÔ” GONÇALVES MÜLLER'],
+    ['name', ['JOSé KÖHLER NICOLÒ Öztürk'], 'JOSé KÖHLER NICOLÒ Öztürk'],
+    ['name', ['IRMÃ\u00a0Ana\u00a0da\u00a0Silva\u00a0'], 'IRMÃ Ana da Silva'],
     ['number', ['S/N'], 'S/N'],
-    ['number', ['="000451"', '"=""000451"""', "'000451", '\t000451'], '000451'],
+    ['number', ['="000451"', '"=""000451"""', "'000451", '´000451', '=“000451”', '\t000451'], '000451'],
     ['mobile', ['+55 011 98765-4321', "'+55 11 98765–4321"], '11987654321'],
     [
       'birthDate',
       [
         '19901231',
+        '19901231.0',
         '31121990',
+        '31DEC1990:00:00:00',
+        '1990-12-31 02:00:00 GMT',
         '1990-12-31T02:00:00.000Z',
         '1990-12-31 02:00:00+00',
         '1990-12-31T00:00:00-02:00',
@@ -160,7 +177,10 @@ describe('cells', () => {
     ['endedOn', '1900-01-01', /before the birth/],
     ['status', 'suspenso', /active or cancelled/],
     ['socialName', '0', /not a name/],
+    ['socialName', 'Não', /not a name/],
+    ['cardNumber', '0', /not all zeros/],
     ['city', '=I2', /formula/],
+    ['city', "='Plan 1'!I2", /formula/],
     ['email', 'joao..silva@example.test', /e-mail/],
     ['name', '-', /Fill in/],
   ])('%s written as %j is refused', async (field, cell, cause) => {
@@ -177,6 +197,9 @@ describe('cells', () => {
     for (const amount of ['1.290,50', '1290.5000', '1290,500', '1.290,5000', '1290.4999999999998'])
       expect(await sendAs('81.000.030', amount), amount).toMatchObject(counts(0, 0, 1));
     expect((await sendAs('81000030', '1290.5049')).status).toBe(422);
+    expect(
+      (await send('coverage', [header, 'V1;P1;81000030;Consulta;Geral;30.000;sim;1'])).rows,
+    ).toMatchObject([fault(2, 'waitingDays', /whole number/)]);
 
     const sendPlan = (number) =>
       send('plans', ['id;nome;reembolso;teto;registro ANS', `P1;Pleno;sim;1850.0000;${number}`]);

@@ -46,6 +46,8 @@ describe('faults', () => {
     ['cpf', /belongs to the record/, person({ cpf: holder.cpf })],
     ['cardNumber', /already on row 2/, person({ cardNumber: newcomer.cardNumber.replace('0', ' 0') })],
     ['cardNumber', /belongs to the record/, person({ cardNumber: holder.cardNumber })],
+    ['cardNumber', /already on row 2/, person({ cardNumber: `00.${newcomer.cardNumber}` })],
+    ['cardNumber', /belongs to the record/, person({ cardNumber: holder.cardNumber.replace('0', '-0') })],
     ['contractId', /dependents/, { ...holder, contractId: 'C2' }],
     ['holderId', /another contract/, { ...dependent, contractId: 'C2' }],
     ['holderId', /No holder/, dependentOf(dependent)],
@@ -109,6 +111,28 @@ test('blank cells clear values only when asked to, and absent columns never do',
   });
 });
 
+test('with neverClear, neither a new address nor a return clears a value', async () => {
+  const one = person();
+  await load({ ...one, ...HOME, endedOn: '2026-01-31' });
+  for (const [cells, cleared] of [
+    [NEW_HOME, /complement \(1\)/],
+    [{ status: 'ativo' }, /endedOn \(1\)/],
+  ])
+    expect(await send('members', csvOf({ ...one, ...cells }), '?neverClear=true')).toMatchObject({
+      status: 409,
+      message: expect.stringMatching(cleared),
+    });
+  expect(await stored(one)).toMatchObject({ ...HOME, endedOn: '2026-01-31' });
+});
+
+test('a file cut inside its last cell is refused, and the same value is taken when its line ends', async () => {
+  const file = csvOf(person({ email: 'ana@example.com.br' }));
+  await send('members', file);
+  const cut = file.slice(0, -'.br'.length);
+  expect((await send('members', cut)).rows).toMatchObject([fault(2, 'email', /cut short/)]);
+  expect(await send('members', `${cut}\n(1 row affected)`)).toMatchObject(counts(0, 1, 0));
+});
+
 describe('an address is one value', () => {
   test('one that the member edited stays whole', async () => {
     const one = person();
@@ -163,6 +187,40 @@ describe('leaving and moving', () => {
     expect(await load(row(dated, '', 'excluído'), row(cancelled, '', ''))).toMatchObject(counts(0, 0, 2));
     await load(row(cancelled, '', 'ativo'));
     expect((await stored(cancelled)).endedOn).toBeNull();
+  });
+
+  test('"cancelado" ends someone whose stored last day is still to come', async () => {
+    const one = person();
+    await load({ ...one, endedOn: '2098-01-01' });
+    await load({ ...one, status: 'Cancelado a pedido' });
+    expect((await stored(one)).endedOn).toBe(yesterday());
+  });
+
+  test("on a group contract, dependents who are left out follow their holder's last day", async () => {
+    const holder = person();
+    const [child, student, gone, staying] = ['', '2098-01-01', '2025-01-31', ''].map((endedOn) =>
+      dependentOf(holder, { endedOn }),
+    );
+    const lastDays = () =>
+      Promise.all([child, student, gone, staying].map(async (one) => (await stored(one)).endedOn));
+    await load({ ...holder, endedOn: '' }, child, student, gone, staying);
+
+    const report = await load({ ...holder, endedOn: '2026-06-30' }, staying);
+    expect(report).toMatchObject({ ...counts(0, 3, 1), ended: 3 });
+    expect(report.ending.map(({ id }) => id).sort()).toEqual([holder.id, child.id, student.id].sort());
+    expect(await lastDays()).toEqual(['2026-06-30', '2026-06-30', '2025-01-31', null]);
+
+    await load({ ...holder, endedOn: '2026-07-31' });
+    expect(await lastDays()).toEqual(['2026-07-31', '2026-07-31', '2025-01-31', null]);
+    await load({ ...holder, status: 'ativo' });
+    expect(await lastDays()).toEqual([null, null, '2025-01-31', null]);
+  });
+
+  test('on an individual contract, dependents outlast their holder', async () => {
+    await send('contracts', ['id,segment,planId,status', 'C3,individual,P1,active']);
+    const holder = person({ contractId: 'C3' });
+    await load(holder, dependentOf(holder, { contractId: 'C3' }));
+    expect(await load({ ...holder, status: 'óbito' })).toMatchObject({ ...counts(0, 1, 0), ended: 1 });
   });
 
   test("a dependent moves to another family, then heads their own, and leaves each holder's sight", async () => {

@@ -25,6 +25,7 @@ const filed = people.map(({ id }, n) => ({
   ...model,
   id: crypto.randomUUID(),
   memberId: id,
+  reanalysisOf: null,
   protocol: String(n).padStart(20, '0'),
   status: STATUSES[n % STATUSES.length],
   dueDate: day(n),
@@ -89,4 +90,17 @@ test('the inbox lists the longest wait first, then answered chats from the newes
   ];
   const memberIds = (list) => list.map(({ memberId }) => memberId);
   expect(memberIds(await allPages('/staff/chats'))).toEqual(memberIds(expected));
+});
+
+test.each(['\u202a000.000.101\u201354\u202c', 'CPF: 000.000.101-54', '\u200eMarina Albuquerque'])(
+  'a member is found by %j, as it was pasted',
+  async (pasted) => {
+    const { body } = await agent.call(`GET /staff/members?q=${encodeURIComponent(pasted)}`);
+    expect(body.items).toMatchObject([{ id: 'marina' }]);
+  },
+);
+
+test('a card is found whatever its punctuation', async () => {
+  await db.update(members).set({ cardNumber: '0042.AB17-3' }).where(eq(members.id, people[0].id));
+  expect((await agent.call('GET /staff/members?q=42ab173')).body.items).toMatchObject([{ id: people[0].id }]);
 });

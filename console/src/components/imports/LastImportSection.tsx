@@ -31,6 +31,7 @@ export function LastImportSection({
         </ImportResult>
       )}
       {refusal && <ImportFaults kind={kind} refusal={refusal} />}
+      {refusal && children}
       {!isRunning && !report && !refusal && <Banner tone="alert">{WORDS.interrupted}</Banner>}
     </section>
   );

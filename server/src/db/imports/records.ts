@@ -1,13 +1,14 @@
 import type { ImportKind } from '@dental/domain/wire/imports';
-import { and, getTableColumns, sql, type Column } from 'drizzle-orm';
+import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import type { Db } from '../database';
 import { glossary } from '../schema/glossary';
-import { members } from '../schema/members';
+import { cardKeyOf, members } from '../schema/members';
 import { providers } from '../schema/network';
 import { contracts, coverage, plans } from '../schema/plans';
 import { treatments } from '../schema/treatments';
+import { isAmong } from '../search';
 import { listOfNames } from '../tables';
 
 const TABLES = { plans, coverage, contracts, members, providers, treatments, glossary };
@@ -16,9 +17,6 @@ export type Stored<Kind extends ImportKind> = (typeof TABLES)[Kind]['$inferSelec
 export type Fields = Record<string, unknown>;
 
 const tableOf = (kind: ImportKind): PgTable & { id: PgColumn } => TABLES[kind];
-
-/** One parameter, however many values. */
-const isAmong = (column: Column, values: string[]) => sql`${column} = any(${sql.param(values)}::text[])`;
 
 export const listRecords = (db: Db, kind: ImportKind, ids: string[]) =>
   db
@@ -85,13 +83,25 @@ export async function updateRecords(
 
 export const refreshStatistics = (tx: Db, kind: ImportKind) => tx.execute(sql`analyze ${tableOf(kind)}`);
 
-export async function membersBy(db: Db, field: 'id' | 'cpf' | 'cardNumber' | 'holderId', wanted: string[]) {
+const MEMBER_KEYS = {
+  id: members.id,
+  cpf: members.cpf,
+  holderId: members.holderId,
+  cardKey: cardKeyOf(members.cardNumber),
+};
+
+export async function membersBy(db: Db, key: keyof typeof MEMBER_KEYS, wanted: string[]) {
   if (!wanted.length) return [];
-  const { id, cpf, cardNumber, role, holderId, contractId, endedOn } = members;
+  const { id, cpf, name, cardNumber, role, holderId, contractId, endedOn } = members;
   return db
-    .select({ id, cpf, cardNumber, role, holderId, contractId, endedOn })
+    .select({ id, cpf, name, cardNumber, role, holderId, contractId, endedOn })
     .from(members)
-    .where(isAmong(members[field], wanted));
+    .where(isAmong(MEMBER_KEYS[key], wanted));
+}
+
+export async function groupContractsAmong(db: Db, ids: string[]) {
+  const isWanted = and(isAmong(contracts.id, ids), eq(contracts.segment, 'group'));
+  return (await db.select({ id: contracts.id }).from(contracts).where(isWanted)).map(({ id }) => id);
 }
 
 export const coverageAmong = (db: Db, planIds: string[], procedureCodes: string[]) =>

@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { sql, type SQLWrapper } from 'drizzle-orm';
 import { boolean, date, index, pgTable, text, type AnyPgColumn } from 'drizzle-orm/pg-core';
 import { contracts } from './plans';
 
@@ -11,6 +11,10 @@ export const addressColumns = () => ({
   city: text(),
   uf: text(),
 });
+
+/** As the domain's `cardKey`. */
+export const cardKeyOf = (cardNumber: SQLWrapper) =>
+  sql`ltrim(upper(translate(${cardNumber}, ' ./-', '')), '0')`;
 
 export const members = pgTable(
   'members',
@@ -42,7 +46,7 @@ export const members = pgTable(
   (table) => [
     index('members_holder').on(table.holderId),
     index('members_contract').on(table.contractId),
-    index('members_card').on(table.cardNumber),
+    index('members_card_key').on(cardKeyOf(sql`card_number`)),
     index('members_name').on(sql`search_name collate "C"`, table.id),
     index('members_search').using('gin', table.searchName.op('gin_trgm_ops')),
   ],

@@ -1,7 +1,7 @@
 import type { ImportRow } from '@dental/domain/imports/rows';
 import { hasEnded } from '@dental/domain/rules/leaving';
-import { membersBy, type Stored } from '../../db/imports/records';
-import { valuesOf, type Checking, type Pair } from './loader';
+import { groupContractsAmong, membersBy, type Stored } from '../../db/imports/records';
+import { valuesOf, type Change, type Checking, type Pair, type Run } from './loader';
 
 export type MemberPair = Pair<Partial<ImportRow<'members'>>, Stored<'members'>>;
 
@@ -47,4 +47,26 @@ export async function checkMoves(
     if (!leftBehind.some(({ holderId }) => holderId === values.id)) continue;
     faults.add(place, values.role === 'dependent' ? 'role' : 'contractId', 'holder.leavesDependents');
   }
+}
+
+/**
+ * On a group contract, dependents are covered through their holder. Those whom the file leaves out end no later than
+ * the holder, and follow when a last day that they shared is corrected or taken back.
+ */
+export async function followingHolders(
+  changes: Change<ImportRow<'members'>, Stored<'members'>>[],
+  { db }: Run,
+  inFile: HolderContracts,
+) {
+  const redated = changes.filter((change) => change.stored && 'endedOn' in change.changes);
+  const dependents = await membersBy(db, 'holderId', valuesOf(redated, 'id'));
+  if (!dependents.length) return [];
+  const groups = await groupContractsAmong(db, valuesOf(redated, 'contractId'));
+  const leftOut = dependents.filter(({ id, contractId }) => !inFile.has(id) && groups.includes(contractId));
+  return redated.flatMap(({ place, values, stored, changes: { endedOn = null } }) =>
+    leftOut
+      .filter(({ holderId }) => holderId === values.id)
+      .filter((own) => own.endedOn === stored?.endedOn || (endedOn && own.endedOn && own.endedOn > endedOn))
+      .map((dependent) => ({ place, values: { ...dependent, endedOn, isActive: !endedOn } })),
+  );
 }

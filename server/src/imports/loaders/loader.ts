@@ -15,7 +15,14 @@ export type Pair<Values = Fields, Record = Fields> = Row<Values> & { stored?: Re
 export type Change<Values = Fields, Record = Fields> = Pair<Values, Record> & { changes: Partial<Record> };
 
 /** One import, as a loader sees it. While it saves, `db` is its transaction. */
-export type Run = { kind: ImportKind; db: Db; now: string; today: PlainDate; clearBlanks: boolean };
+export type Run = {
+  kind: ImportKind;
+  db: Db;
+  now: string;
+  today: PlainDate;
+  clearBlanks: boolean;
+  neverClear?: boolean;
+};
 export type Checking = Run & { faults: Faults };
 
 /** How one kind of row becomes a record. */
@@ -28,6 +35,8 @@ export type Loader<Values = Fields, Record = Fields> = {
   ownFields?(stored: Record): string[];
   /** The fields to store; an undefined one stays as it is. A blank arrives as null only where it may clear a value. */
   toRecord(values: Values, stored: Record | undefined, run: Run): Partial<Record>;
+  /** Rows for the records that the file leaves out, and that change along with these. */
+  impliedRows?(changes: Change<Values, Record>[], run: Run): Promise<Row<Partial<Values>>[]>;
   /** The column behind each stored field that has another name. */
   columnOf?: { [field: string]: string };
   /** Rows that others refer to, and that must be saved before them. */

@@ -2,13 +2,20 @@ import type { ImportRow } from '@dental/domain/imports/rows';
 import { withoutNumberFormat } from '@dental/domain/imports/spellings';
 import { addDays, type PlainDate } from '@dental/domain/input/dates';
 import { formatCpf } from '@dental/domain/input/display';
+import { cardKey } from '@dental/domain/rules/card';
 import { hasEnded } from '@dental/domain/rules/leaving';
 import { MAX_ROWS_NAMED } from '@dental/domain/wire/imports';
 import { noteContactAddresses } from '../../db/codeAddresses';
 import { membersBy, type Stored } from '../../db/imports/records';
 import { memberRoom } from '../../platform/hub';
 import { ADDRESS_PARTS, settleAddress } from './address';
-import { checkHolders, checkMoves, type HolderContracts, type MemberPair } from './families';
+import {
+  checkHolders,
+  checkMoves,
+  followingHolders,
+  type HolderContracts,
+  type MemberPair,
+} from './families';
 import { checkReferences, valuesOf, type Checking, type LoaderOf } from './loader';
 import { uniqueKey } from './unique';
 
@@ -25,29 +32,33 @@ function lastDayOf(
   today: PlainDate,
 ) {
   if (endedOn) return endedOn;
-  if (isActive === false) return stored?.endedOn ?? addDays(today, -1);
-  return isActive && stored && hasEnded(stored, today) ? null : endedOn;
+  const hasLeft = stored && hasEnded(stored, today);
+  if (isActive === false) return hasLeft ? stored.endedOn : addDays(today, -1);
+  return isActive && hasLeft ? null : endedOn;
 }
 
 /** A CPF opens an account, and a card's QR code holds nothing but its number, so each is one person's. */
 function identityCheck(inFile: HolderContracts) {
   const [claimCpf, claimCard] = [uniqueKey('cpf'), uniqueKey('cardNumber')];
   return async (pairs: MemberPair[], { db, faults }: Checking) => {
-    const storedOwners = async (field: 'cpf' | 'cardNumber') => {
-      const changed = pairs.filter(({ values, stored }) => values[field] !== stored?.[field]);
-      // Someone in the file claims a card in their own row, so two members can swap theirs.
-      const owners = (await membersBy(db, field, valuesOf(changed, field))).filter(
-        ({ id }) => field === 'cpf' || !inFile.has(id),
+    const changed = (field: 'cpf' | 'cardNumber') =>
+      valuesOf(
+        pairs.filter(({ values, stored }) => values[field] !== stored?.[field]),
+        field,
       );
-      return new Map(owners.map((owner) => [owner[field], owner.id]));
-    };
-    const [cpfOwners, cardOwners] = [await storedOwners('cpf'), await storedOwners('cardNumber')];
+    const cpfOwners = new Map((await membersBy(db, 'cpf', changed('cpf'))).map(({ cpf, id }) => [cpf, id]));
+    // Someone in the file claims a card in their own row, so two members can swap theirs.
+    const cardOwners = new Map(
+      (await membersBy(db, 'cardKey', changed('cardNumber').map(cardKey)))
+        .filter(({ id }) => !inFile.has(id))
+        .map(({ cardNumber, id }) => [cardKey(cardNumber), id]),
+    );
     for (const { place, values, stored } of pairs) {
       const { id, cpf, cardNumber } = values;
       if (cpf && stored && stored.cpf !== cpf) faults.add(place, 'cpf', 'cpf.changed', formatCpf(cpf));
       else if (cpf) claimCpf(faults, { place, id, key: cpf, shown: formatCpf(cpf) }, cpfOwners.get(cpf));
-      const card = cardNumber && cardOf(cardNumber, stored);
-      if (card) claimCard(faults, { place, id, key: card }, cardOwners.get(card));
+      const key = cardNumber && cardKey(cardNumber);
+      if (key) claimCard(faults, { place, id, key, shown: cardNumber }, cardOwners.get(key));
     }
   };
 }
@@ -82,6 +93,7 @@ export function memberLoader(): LoaderOf<'members'> {
         endedOn: lastDayOf(values, stored, today),
       };
     },
+    impliedRows: (changes, run) => followingHolders(changes, run, inFile),
     goesFirst: ({ role }) => role === 'holder',
     tally({ values: { id, name }, changes: { endedOn } }, report) {
       if (!endedOn) return;

@@ -70,10 +70,9 @@ export async function csvSheets(file: string): Promise<Sheet[]> {
   if (!encoding) throw notATable();
   const text = iconv.decode(bytes.subarray(BLANK_LINES), encoding);
   if (/^\s*(?:<|MIME-Version)/i.test(text) && /<(?:\w+:)?(?:html|table)\b/i.test(text)) throw webPage();
-  const endsInMidLine = !/[\r\n]/.test(text.slice(-1));
   const tables = SEPARATORS.map((separator) => ({
     lines: () => linesOf(text, separator),
-    text: { separator, endsInMidLine },
+    text: { separator, lastCharacter: text.slice(-1) },
   }));
   return [{ name: '', tables }];
 }

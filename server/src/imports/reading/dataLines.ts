@@ -43,8 +43,10 @@ export async function* dataLines(table: HeadedTable): AsyncGenerator<Line> {
   const isShort = ({ cells }: Line) => cells.length <= titles.findLastIndex(Boolean);
   let last: Line | undefined;
   let hasShortRows = false;
+  let rowsInFile = 0;
 
   for await (const line of table.lines()) {
+    rowsInFile = line.row;
     if (line.row <= table.row || (!line.problem && isNoRecord(line, table))) continue;
     if (last) {
       hasShortRows ||= isShort(last);
@@ -52,8 +54,14 @@ export async function* dataLines(table: HeadedTable): AsyncGenerator<Line> {
     }
     last = { ...line, problem: line.problem ?? shapeProblem(line, table) };
   }
+  if (!last) return;
 
+  const endsInMidLine = text && last.row === rowsInFile && !/[\r\n]/.test(text.lastCharacter);
   // Some writers leave out a row's last empty cells, but they do so all along, and end their last line.
-  const isCut = text && last && isShort(last) && (text.endsInMidLine || !hasShortRows);
-  if (last) yield { ...last, problem: last.problem ?? (isCut ? 'row.cutShort' : undefined) };
+  const isCut = text && isShort(last) && (endsInMidLine || !hasShortRows);
+  yield {
+    ...last,
+    problem: last.problem ?? (isCut ? 'row.cutShort' : undefined),
+    isOpenEnded: endsInMidLine && text.lastCharacter !== '"',
+  };
 }

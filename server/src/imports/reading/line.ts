@@ -8,12 +8,14 @@ export type Line = {
   flaws?: Record<number, ImportProblem>;
   /** Why the row could not be split into cells. */
   problem?: ImportProblem;
+  /** Nothing closes its last cell: no quote and no line break. */
+  isOpenEnded?: boolean;
 };
 
 /** One way to read a sheet. Text has one for each separator that it might use. */
 export type Table = {
   lines: () => AsyncGenerator<Line>;
-  text?: { separator: string; endsInMidLine: boolean };
+  text?: { separator: string; lastCharacter: string };
 };
 
 /** A text file is one sheet with no name. A hidden sheet has no tables. */
