@@ -57,7 +57,7 @@ const config: ExpoConfig = {
     './plugins/withPrivateIos',
     // Built with the iOS 27 SDK, an app without the scene life cycle stops at launch.
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
-    'expo-router',
+    ['expo-router', { asyncRoutes: { web: true } }],
     ['expo-localization', { supportedLocales: ['pt-BR', 'en'] }],
     ['expo-notifications', { icon: `${images}/icon-foreground.png`, color: ICON_GROUND }],
     ['expo-secure-store', { faceIDPermission: false }],

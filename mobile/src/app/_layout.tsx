@@ -39,11 +39,11 @@ export default function RootLayout() {
   return <AppProviders>{!isRestoring && <Screens />}</AppProviders>;
 }
 
-export function ErrorBoundary({ retry }: ErrorBoundaryProps) {
+export function ErrorBoundary(props: ErrorBoundaryProps) {
   return (
     <AppProviders>
       <View role="main" className="flex-1">
-        <CrashNotice retry={retry} />
+        <CrashNotice {...props} />
       </View>
     </AppProviders>
   );

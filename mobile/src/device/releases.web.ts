@@ -1,12 +1,18 @@
 import { onForeground } from './foreground';
 
-/** Where a reload interrupts nothing. On any other screen, a new release waits for the next opening. */
+/** Where a reload interrupts nothing. */
 const AT_REST = /^\/app\/?(card)?$/;
 
 async function lookForRelease(workers: ServiceWorkerContainer) {
   // With no slash, so that the bare `/app` opens offline too.
   const registration = await workers.register('/app/sw.js', { scope: '/app' });
   await registration.update();
+}
+
+function moveToNewRelease() {
+  if (AT_REST.test(location.pathname)) return location.reload();
+  // This release's files are gone, so the next screen that it has not yet fetched opens in the new one.
+  addEventListener('error', ({ target }) => target instanceof HTMLScriptElement && location.reload(), true);
 }
 
 /** Keeps the web build's files for offline use, and moves to a new release by itself. */
@@ -16,7 +22,7 @@ export function followReleases() {
 
   let hasRelease = Boolean(workers.controller);
   workers.addEventListener('controllerchange', () => {
-    if (hasRelease && AT_REST.test(location.pathname)) location.reload();
+    if (hasRelease) moveToNewRelease();
     hasRelease = true;
   });
 

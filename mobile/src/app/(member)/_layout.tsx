@@ -8,10 +8,10 @@ import { useSession } from '@/stores/session';
 import { STACK_OPTIONS } from '@/theme/navigation';
 
 /** One screen's crash leaves the tabs and the back arrow, and so the way to the card. */
-function CrashedScreen({ retry }: ErrorBoundaryProps) {
+function CrashedScreen(props: ErrorBoundaryProps) {
   return (
     <PageFrame>
-      <CrashNotice retry={retry} />
+      <CrashNotice {...props} />
     </PageFrame>
   );
 }

@@ -1,3 +1,4 @@
+import { reloadAppAsync } from 'expo';
 import type { ErrorBoundaryProps } from 'expo-router';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { ScrollView } from 'react-native';
@@ -10,9 +11,11 @@ import { useIsOffline } from '@/stores/connectivity';
 import { useSession } from '@/stores/session';
 
 /** Signing in again drops stored data that a screen cannot draw, and keeps unsent work. Offline it would cost the card. */
-export function CrashNotice({ retry }: Pick<ErrorBoundaryProps, 'retry'>) {
+export function CrashNotice({ error, retry }: ErrorBoundaryProps) {
   const isSignedIn = useSession(({ status }) => status === 'signedIn');
   const isOffline = useIsOffline();
+  // A browser that failed to fetch a screen tries again only on a reload.
+  const wasNotFetched = error.name === 'AsyncRequireError';
   function signInAgain() {
     endSession();
     void retry();
@@ -24,9 +27,9 @@ export function CrashNotice({ retry }: Pick<ErrorBoundaryProps, 'retry'>) {
         tone="alert"
         level={1}
         title={COMMON_WORDS.crashed}
-        message={COMMON_WORDS.crashedHint}
+        message={wasNotFetched ? COMMON_WORDS.unreachable : COMMON_WORDS.crashedHint}
       >
-        <Button label={COMMON_WORDS.retry} onPress={() => retry()} />
+        <Button label={COMMON_WORDS.retry} onPress={() => (wasNotFetched ? reloadAppAsync() : retry())} />
         {isSignedIn && !isOffline && (
           <Button label={SESSION_WORDS.signInAgain} variant="ghost" onPress={signInAgain} />
         )}
