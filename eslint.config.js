@@ -97,6 +97,37 @@ export default defineConfig([
       ],
     },
   },
+  {
+    files: ['mobile/src/**'],
+    ignores: ['mobile/src/components/ui/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          name: 'react-native',
+          importNames: ['Pressable', 'ActivityIndicator', 'Switch', 'Animated'],
+          message: "Use the kit's.",
+        },
+        {
+          name: 'react-native-reanimated',
+          message: 'Motion stands in components/ui/motion, which the card never loads.',
+        },
+        {
+          name: '@dental/domain/input/dates',
+          importNames: ['formatInstant', 'formatTime'],
+          message: "Those of @/utils/instants use the device's zone.",
+        },
+      ],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'JSXOpeningElement[name.name=/^(View|Text)$/] > JSXAttribute:matches([name.name="aria-live"], [name.name="role"][value.value=/^(status|alert)$/])',
+          message: 'Only a LiveRegion is read aloud on a phone.',
+        },
+      ],
+    },
+  },
   { files: ['mobile/test/**'], languageOptions: { globals: globals.jest } },
   {
     // Playwright's fixtures call a function named `use`, and the server's settings are no Expo variables.
