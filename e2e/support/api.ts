@@ -1,6 +1,5 @@
 import { expect, request, type APIResponse } from '@playwright/test';
-import { signIn } from '../../server/src/cli/signIn';
-import { PASSWORD } from './logins';
+import { tokenOf } from './keptSignIns';
 
 export type SentFile = { name: string; mimeType: string; buffer: Buffer };
 
@@ -12,7 +11,7 @@ async function bodyOf(call: Promise<APIResponse>) {
 
 /** The API as one login. Its calls give the JSON answer and fail on a refusal; `raw` gives any response. */
 export async function openApi(url: string, login: string) {
-  const token = await signIn(url, login, PASSWORD);
+  const token = await tokenOf(url, login);
   const raw = await request.newContext({
     baseURL: url,
     extraHTTPHeaders: { authorization: `Bearer ${token}`, 'accept-language': 'en' },

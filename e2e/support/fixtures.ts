@@ -8,6 +8,7 @@ import { freePort } from '../../scripts/lib/freePort.mjs';
 import { signInToConsole } from './signIn';
 
 export { expect } from '@playwright/test';
+export { openSignedIn } from './keptSignIns';
 export { LOGINS, PASSWORD } from './logins';
 export { signInToApp, signInToConsole } from './signIn';
 

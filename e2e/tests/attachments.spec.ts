@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import sharp from 'sharp';
 import { expectAccessible, shown } from '../support/app';
 import { receiptPhoto, smallPdf } from '../support/files';
-import { expect, LOGINS, signInToApp, test } from '../support/fixtures';
+import { expect, LOGINS, openSignedIn, test } from '../support/fixtures';
 import { requestsFor } from '../support/refundApi';
 import * as form from '../support/refundForm';
 
@@ -28,7 +28,7 @@ test('a 14 MB photo is shrunk and set upright, a WebP and a large clear PNG beco
   };
   const pdf = { ...smallPdf('report'), mimeType: '' };
 
-  await signInToApp(page);
+  await openSignedIn(page);
   await form.fillRefund(page, 'Clínica dos Formatos', { files: [huge, pdf, webp, png] });
   await form.submitForProtocol(page);
 
@@ -66,7 +66,7 @@ test('a 14 MB photo is shrunk and set upright, a WebP and a large clear PNG beco
 
 test('each file that cannot be sent says why, and the good ones stay', async ({ page }) => {
   const bytes = (name, mimeType, size) => ({ name, mimeType, buffer: Buffer.alloc(size, 'x') });
-  await signInToApp(page);
+  await openSignedIn(page);
   await form.startRequest(page);
   await button(page, 'Fill in by hand').click();
   await form.fillCare(page, 'Clínica dos Enganos');
@@ -108,7 +108,7 @@ test.describe(() => {
   test.use({ serviceWorkers: 'block' });
 
   test('a failed upload keeps its file, and offers a retry', async ({ page }) => {
-    await signInToApp(page);
+    await openSignedIn(page);
     await form.startRequest(page);
     await page.route(
       '**/uploads',

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { openTab, ownAnswer, shown, storedText } from '../support/app';
 import { smallPdf } from '../support/files';
-import { expect, LOGINS, signInToApp, test } from '../support/fixtures';
+import { expect, LOGINS, openSignedIn, test } from '../support/fixtures';
 import { expectSentOnce, signOut } from '../support/outbox';
 import { decide, fileRequest, requestsFor } from '../support/refundApi';
 import * as form from '../support/refundForm';
@@ -21,7 +21,7 @@ test('a reply lost after the commit closes the item to edits, and doubles nothin
   page,
   apiAs,
 }) => {
-  await signInToApp(page);
+  await openSignedIn(page);
   await form.fillRefund(page, 'Clínica Sem Resposta');
   const aboutRequests = (url) => /^\/(requests|changes)/.test(url.pathname);
   await page.route(aboutRequests, loseReply);
@@ -39,7 +39,7 @@ test('a reply lost after the commit closes the item to edits, and doubles nothin
 });
 
 test('an upload that the server has cleared away is sent again', async ({ page, apiAs }) => {
-  await signInToApp(page);
+  await openSignedIn(page);
   const cleared = `/uploads/${randomUUID()}.jpg`;
   await page.route('**/uploads', (route) => route.fulfill(ownAnswer(201, { url: cleared })), {
     times: 1,
@@ -55,7 +55,7 @@ test('a 401 in mid-queue pauses it for that member, whoever signs in between', a
   server,
   apiAs,
 }) => {
-  await signInToApp(page);
+  await openSignedIn(page);
   let isBusy = true;
   await page.route(filing, async (route) => {
     if (isBusy) return route.fulfill(ownAnswer(429, { code: 'too_often', message: 'Too often' }));
@@ -74,7 +74,7 @@ test('a 401 in mid-queue pauses it for that member, whoever signs in between', a
   await expect(button(page, 'Sign in')).toBeVisible({ timeout: 90_000 });
   await page.unrouteAll({ behavior: 'wait' });
 
-  await signInToApp(page, LOGINS.otherFamily);
+  await openSignedIn(page, LOGINS.otherFamily);
   await openTab(page, 'Reimbursement');
   await expect(button(page, 'New')).toBeVisible();
   await expect(shown(page, /Clínica (Primeira|Segunda)/)).toHaveCount(0);
@@ -82,7 +82,7 @@ test('a 401 in mid-queue pauses it for that member, whoever signs in between', a
   const holder = await apiAs(LOGINS.holder);
   expect((await Promise.all(dentists.map((dentist) => requestsFor(holder, dentist)))).flat()).toHaveLength(1);
 
-  await signInToApp(page);
+  await openSignedIn(page);
   await openTab(page, 'Reimbursement');
   for (const dentist of dentists) await expectSentOnce(page, holder, dentist);
 });
@@ -95,7 +95,7 @@ test('documents whose reply was lost are added once', async ({ page, apiAs }) =>
     await fileRequest(holder, 'Clínica do Laudo'),
     missing,
   );
-  await signInToApp(page);
+  await openSignedIn(page);
   await page.goto(`/app/requests/${id}`);
   await button(page, 'Add document').click();
   await form.attach(page, [smallPdf('report.pdf')]);

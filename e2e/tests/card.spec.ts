@@ -11,7 +11,7 @@ import {
   swipeLeft,
   tabTo,
 } from '../support/app';
-import { expect, LOGINS, signInToApp, test } from '../support/fixtures';
+import { expect, LOGINS, openSignedIn, test } from '../support/fixtures';
 import { importRows } from '../support/imports';
 import { daysFromToday } from '../support/refundForm';
 import { signInToTab, signInToTile } from '../support/screens';
@@ -23,7 +23,7 @@ const chipOf = (page, person) =>
 test('acceptance check 1: a holder with one dependent gets two swipeable cards', async ({ page, apiAs }) => {
   const { plan, beneficiaries } = await membershipOf(apiAs);
   const [holder, dependent] = beneficiaries;
-  await signInToApp(page);
+  await openSignedIn(page);
   await page.getByRole('button', { name: 'Open the card' }).click();
 
   await expect(page.getByRole('group', { name: /^Card of/ })).toHaveCount(2);
@@ -58,7 +58,7 @@ for (const colorScheme of ['light', 'dark'] as const) {
     await page.goto('/app/');
     await expect(page.getByRole('button', { name: 'Sign in' })).toBeInViewport();
     await expectAccessible(page);
-    await signInToApp(page);
+    await openSignedIn(page);
     await expectAccessible(page);
 
     await openTab(page, 'Card');
@@ -116,7 +116,7 @@ test('the keyboard alone switches the card, shows its QR code, copies its number
     await page.keyboard.press('Enter');
   };
   await context.grantPermissions(['clipboard-read', 'clipboard-write']);
-  await signInToApp(page);
+  await openSignedIn(page);
   await press('Open the card');
   await expect(cardOf(page, dependent)).toBeVisible();
   await tabTo(chipOf(page, dependent));
@@ -166,7 +166,7 @@ test('a suspension reaches an open card by itself, and so does its end', async (
   const { contract, member } = await membershipOf(apiAs, LOGINS.otherFamily);
   const admin = await apiAs(LOGINS.admin);
   const setStatus = (status) => importRows(admin, 'contracts', [{ ...contract, status }]);
-  await signInToApp(page, LOGINS.otherFamily);
+  await openSignedIn(page, LOGINS.otherFamily);
   await openTab(page, 'Card');
   await expect(page.getByRole('group', { name: /^Card of/ })).toHaveCount(3);
   await expect(cardOf(page, member)).not.toContainText('Not valid');

@@ -3,7 +3,7 @@ import { formatDate } from '@dental/domain/input/dates';
 import { formatCpf } from '@dental/domain/input/display';
 import sharp from 'sharp';
 import { qrIn, waitUntilStored } from '../support/app';
-import { expect, LOGINS, signInToApp, test } from '../support/fixtures';
+import { expect, LOGINS, openSignedIn, test } from '../support/fixtures';
 import { familyOf } from '../support/refundApi';
 import { button } from '../support/refundForm';
 import { radio, signInToTab } from '../support/screens';
@@ -29,7 +29,7 @@ test("offline, a dependent's card goes to the share sheet as a picture that scan
       window.shared = { type: file.type, bytes: new Uint8Array(await file.arrayBuffer()) };
     };
   });
-  await signInToApp(page);
+  await openSignedIn(page);
   await waitUntilStored(page, 2);
   await context.setOffline(true);
   await page.goto('/app/card');

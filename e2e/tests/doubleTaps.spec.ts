@@ -1,7 +1,7 @@
 import { test } from '../support/console';
 import { doublePress } from '../support/doublePress';
 import { receiptPhoto } from '../support/files';
-import { expect, signInToApp } from '../support/fixtures';
+import { expect, openSignedIn } from '../support/fixtures';
 import { decide, fileRequest, requestsFor } from '../support/refundApi';
 import * as form from '../support/refundForm';
 
@@ -9,7 +9,7 @@ const { button } = form;
 
 test('a double tap neither skips the review nor dismisses the protocol', async ({ page, holder }) => {
   const DENTIST = 'Clínica do Dedo Ligeiro';
-  await signInToApp(page);
+  await openSignedIn(page);
   await form.startWithFiles(page);
   await form.fillCare(page, DENTIST);
   await form.fillPixKey(page);
@@ -31,7 +31,7 @@ test('a double tap neither deletes two files nor sends half a round of documents
 }) => {
   const pending = { status: 'pending_docs', pendingDocuments: ['Laudo', 'Radiografia', 'Comprovante'] };
   const { id } = await decide(agent, await fileRequest(holder, 'Clínica dos Papéis'), pending);
-  await signInToApp(page);
+  await openSignedIn(page);
   await page.goto(`/app/requests/${id}`);
   await button(page, 'Add document').click();
   await form.attach(page, await Promise.all(['a.jpg', 'b.jpg', 'c.jpg'].map((name) => receiptPhoto(name))));

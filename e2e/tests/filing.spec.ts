@@ -2,7 +2,7 @@ import { addDays, formatDate } from '@dental/domain/input/dates';
 import { planYear } from '@dental/domain/rules/benefits';
 import { expectAccessible, openTab, shown, storedText } from '../support/app';
 import { receiptPhoto } from '../support/files';
-import { expect, LOGINS, signInToApp, test } from '../support/fixtures';
+import { expect, LOGINS, openSignedIn, test } from '../support/fixtures';
 import { decide, familyOf, fileRequest, requestsFor } from '../support/refundApi';
 import * as form from '../support/refundForm';
 import { heading, radio, signInToTile } from '../support/screens';
@@ -11,7 +11,7 @@ const { button, field } = form;
 const estimateOf = (page) => page.getByRole('status').filter({ hasText: 'Estimated refund' });
 
 test('acceptance check 2: a plan without reimbursement says so, and has no "New"', async ({ page }) => {
-  await signInToApp(page, LOGINS.noReimbursement);
+  await openSignedIn(page, LOGINS.noReimbursement);
   await openTab(page, 'Reimbursement');
   await expect(shown(page, 'Your plan does not include reimbursement')).toBeVisible();
   await expect(button(page, 'Contact support')).toBeVisible();
@@ -25,7 +25,7 @@ test('acceptance check 2: a plan without reimbursement says so, and has no "New"
 test('acceptance check 3: a future service date is refused, and nothing is queued or sent', async ({
   page,
 }) => {
-  await signInToApp(page);
+  await openSignedIn(page);
   const posts: string[] = [];
   page.on(
     'request',
@@ -57,7 +57,7 @@ test('acceptance check 4: a refund with 2 photos appears as submitted, with 2 at
   page,
   apiAs,
 }) => {
-  await signInToApp(page);
+  await openSignedIn(page);
   await form.startWithFiles(
     page,
     [await receiptPhoto('front.jpg'), await receiptPhoto('back.jpg')],
@@ -97,7 +97,7 @@ test('the picker knows everyday words, and the estimate goes line by line withou
   apiAs,
 }) => {
   // This family's cover began 100 days ago.
-  await signInToApp(page, LOGINS.otherFamily);
+  await openSignedIn(page, LOGINS.otherFamily);
   await form.startWithFiles(page);
   const sheet = page.getByRole('dialog');
   await button(page, 'Add procedure').click();
@@ -146,7 +146,7 @@ test('a refund begun with "New" is told of the prior request that it matches', a
     type: 'prior',
   });
   await decide(await apiAs(LOGINS.agent), prior, { status: 'approved', approvedBRL: 800, reason: 'Tabela' });
-  await signInToApp(page);
+  await openSignedIn(page);
   await form.startWithFiles(page);
   await form.fillCare(page, 'Clínica da Coroa', { procedure: '85400114', teeth: [11], amount: '1500' });
   await radio(page, 'Today').click();
@@ -169,7 +169,7 @@ test('a key that the bank returned is neither offered nor taken again', async ({
   const { version } = await decide(admin, approved, { status: 'paid' });
   await admin.post(`/staff/requests/${filed.id}/returned`, { version, reason: 'Chave inexistente' });
 
-  await signInToApp(page, LOGINS.dependent);
+  await openSignedIn(page, LOGINS.dependent);
   await form.startWithFiles(page);
   await field(page, 'CRO').click();
   await form.fillPixKey(page, LOGINS.dependent);
@@ -190,7 +190,7 @@ test('on a small phone each error scrolls into view, and a form that was only lo
   page,
 }) => {
   await page.setViewportSize({ width: 320, height: 568 });
-  await signInToApp(page);
+  await openSignedIn(page);
   await form.startRequest(page);
   await radio(page, 'Prior request').click();
   await radio(page, 'Refund').click();

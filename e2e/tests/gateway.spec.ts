@@ -1,5 +1,5 @@
 import { cardOf, OFFLINE_BANNER, ownAnswer, shown } from '../support/app';
-import { expect, LOGINS, signInToApp, test } from '../support/fixtures';
+import { expect, LOGINS, openSignedIn, test } from '../support/fixtures';
 import { expectSentOnce } from '../support/outbox';
 import { familyOf } from '../support/refundApi';
 import { button, fillRefund, rowOf, submitToQueue } from '../support/refundForm';
@@ -33,7 +33,7 @@ const storedQueries = (page) =>
 
 test("nothing but our server's own word replaces the card or ends the sign-in", async ({ page, apiAs }) => {
   const { member } = await familyOf(await apiAs(LOGINS.holder));
-  await signInToApp(page);
+  await openSignedIn(page);
   await expect.poll(() => storedQueries(page)).toHaveLength(10);
   const before = await storedQueries(page);
   const checkedOn = await page.evaluate(() => new Date().toLocaleDateString('pt-BR'));
@@ -54,7 +54,7 @@ test("nothing but our server's own word replaces the card or ends the sign-in", 
 });
 
 test('a queued request names why it waits, and no gateway loses or refuses it', async ({ page, apiAs }) => {
-  await signInToApp(page);
+  await openSignedIn(page);
   await fillRefund(page, 'Clínica da Espera');
   await answerAllWith(page, NOT_OUR_WORD['a maintenance notice in JSON']);
   await submitToQueue(page);

@@ -1,6 +1,6 @@
 import { expectAccessible, openTab, shown } from '../support/app';
 import * as staff from '../support/console';
-import { expect, LOGINS, signInToApp } from '../support/fixtures';
+import { expect, LOGINS, openSignedIn } from '../support/fixtures';
 import { requestsFor } from '../support/refundApi';
 import { button, field, fillRefund, rowOf, submitForProtocol } from '../support/refundForm';
 import { heading, pastSteps, radio } from '../support/screens';
@@ -24,7 +24,7 @@ test('three fillings are cut on one line, contested, raised, batched, returned, 
   const rowWith = (text, screen = desk) => tableRows(screen).filter({ hasText: text });
 
   const protocol = await test.step('the member files three lines', async () => {
-    await signInToApp(page);
+    await openSignedIn(page);
     await fillRefund(page, DENTIST, {
       procedure: '85100196',
       teeth: [16, 26, 36],

@@ -1,7 +1,7 @@
 import { formatDate } from '@dental/domain/input/dates';
 import { expectAccessible, shown, tabTo } from '../support/app';
 import { receiptPhoto, smallPdf } from '../support/files';
-import { expect, LOGINS, signInToApp, test } from '../support/fixtures';
+import { expect, LOGINS, openSignedIn, test } from '../support/fixtures';
 import { decide, familyOf, requestsFor } from '../support/refundApi';
 import { button, daysFromToday, field } from '../support/refundForm';
 import { radio } from '../support/screens';
@@ -31,7 +31,7 @@ test('a request is filed and answered by keyboard alone, and a screen reader is 
   const { enter, attach } = keyboardOf(page);
   const dialog = page.getByRole('dialog');
   const expectStep = (name) => expect(page.getByRole('group', { name })).toBeFocused();
-  await signInToApp(page);
+  await openSignedIn(page);
 
   await test.step('each step takes the focus under its name, and an error takes it to its field', async () => {
     await enter(page.getByRole('tab', { name: 'Reimbursement' }));

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { formatDate } from '@dental/domain/input/dates';
 import { expectAccessible, openTab, shown } from '../support/app';
 import { receiptPhoto } from '../support/files';
-import { expect, LOGINS, signInToApp, test } from '../support/fixtures';
+import { expect, LOGINS, openSignedIn, test } from '../support/fixtures';
 import { expectSentOnce, goOffline } from '../support/outbox';
 import { familyOf, requestsFor } from '../support/refundApi';
 import * as form from '../support/refundForm';
@@ -36,7 +36,7 @@ test('drafts of version 1 reopen whole, and a queued one is sent with the body t
 }) => {
   const holder = await apiAs(LOGINS.holder);
   const { member } = await familyOf(holder);
-  await signInToApp(page);
+  await openSignedIn(page);
   await form.startWithFiles(page);
   const bank = { code: '341', branch: '0042', account: '00123-4' };
   const serviceDate = form.daysFromToday(-70);
@@ -108,7 +108,7 @@ test.describe(() => {
     apiAs,
   }) => {
     const holder = await apiAs(LOGINS.holder);
-    await signInToApp(page);
+    await openSignedIn(page);
     await form.fillRefund(page, 'Clínica Atrasada', { amount: '100' });
     let lateBody;
     let isEdited = false;
@@ -147,7 +147,7 @@ test.describe(() => {
 
 test('a queued request for a dependent who has left says so', async ({ page, context, apiAs }) => {
   const [, dependent] = (await familyOf(await apiAs(LOGINS.holder))).beneficiaries;
-  await signInToApp(page);
+  await openSignedIn(page);
   await goOffline(page);
   await form.fillRefund(page, 'Clínica de Quem Saiu');
   await button(page, 'Edit: Beneficiary').click();

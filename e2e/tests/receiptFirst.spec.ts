@@ -1,7 +1,7 @@
 import { formatDate } from '@dental/domain/input/dates';
 import { expectAccessible, openTab, shown } from '../support/app';
 import { countEffort } from '../support/effort';
-import { expect, LOGINS, signInToApp, test } from '../support/fixtures';
+import { expect, LOGINS, openSignedIn, test } from '../support/fixtures';
 import { expectSentOnce, goOffline } from '../support/outbox';
 import { receiptPdf } from '../support/receipts';
 import { familyOf, fileRequest, requestsFor } from '../support/refundApi';
@@ -31,7 +31,7 @@ test('from a PDF that names everything, a first refund takes 7 taps and nothing 
 }) => {
   const filer = await apiAs(LOGINS.dependent);
   const { member } = await familyOf(filer, LOGINS.dependent);
-  await signInToApp(page, LOGINS.dependent);
+  await openSignedIn(page, LOGINS.dependent);
   const effort = await countEffort(page);
 
   await form.startWithFiles(page, [await receiptFor(member)]);
@@ -64,7 +64,7 @@ test('a repeat of a cancelled request takes 7 taps, and keeps the tooth that the
   const earlier = await fileRequest(holder, 'Clínica das Parcelas', { providerCro: 'SP 45678', lines });
   await holder.post(`/requests/${earlier.id}/cancel`, {});
   const instalment = { amount: '600,00', services: ['Tratamento endodôntico multirradicular, parcela 2'] };
-  await signInToApp(page);
+  await openSignedIn(page);
   const effort = await countEffort(page);
 
   await openTab(page, 'Reimbursement');
@@ -90,7 +90,7 @@ test('by hand and offline, a first refund takes 13 taps and 31 characters', asyn
   context,
   apiAs,
 }) => {
-  await signInToApp(page);
+  await openSignedIn(page);
   await goOffline(page);
   const effort = await countEffort(page);
   async function type(name, text) {
@@ -126,7 +126,7 @@ test('the same receipt serves another person, with what is left of it; attached 
   const clinic = 'Clínica da Família Ltda';
   const shared = { clinic, date: daysFromToday(-4), amount: '260,00', services: ['Consulta odontológica'] };
   const receipt = await receiptFor(beneficiaries[1], shared);
-  await signInToApp(page);
+  await openSignedIn(page);
   await form.startWithFiles(page, [receipt]);
   await button(page, 'Edit: Amount').click();
   await field(page, 'Amount paid (R$)').fill('140');
@@ -152,7 +152,7 @@ test('the same receipt serves another person, with what is left of it; attached 
 test('where the receipt does not say which filling it was, one tap does', async ({ page, apiAs }) => {
   const holder = await apiAs(LOGINS.holder);
   const vague = { amount: '400,00', services: ['Limpeza', 'Restauração em resina, dente 27'] };
-  await signInToApp(page);
+  await openSignedIn(page);
   await form.startWithFiles(page, [await receiptFor((await familyOf(holder)).member, vague)]);
   await button(page, /2 faces/).click();
   await expect(button(page, /3 faces/)).toHaveCount(0);
@@ -172,7 +172,7 @@ test.describe(() => {
     apiAs,
   }) => {
     const { member } = await familyOf(await apiAs(LOGINS.holder));
-    await signInToApp(page);
+    await openSignedIn(page);
     let release;
     const held = new Promise((resolve) => (release = resolve));
     await page.route('**/reading', (route) => held.then(() => route.continue()));

@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { openTab, shown, waitUntilStored } from '../support/app';
 import { receiptPhoto } from '../support/files';
-import { expect, LOGINS, signInToApp, test } from '../support/fixtures';
+import { expect, LOGINS, openSignedIn, test } from '../support/fixtures';
 import { decide, familyOf, fileRequest, requestsFor } from '../support/refundApi';
 import * as form from '../support/refundForm';
 import { signInToRequest } from '../support/screens';
@@ -115,7 +115,7 @@ test("a dependent sees only their own requests, and can neither cancel the holde
   const [, dependent] = (await familyOf(holder)).beneficiaries;
   const holders = await fileRequest(holder, 'Clínica da Titular');
   await fileRequest(holder, 'Clínica do Dependente', { memberId: dependent.id });
-  await signInToApp(page, LOGINS.dependent);
+  await openSignedIn(page, LOGINS.dependent);
   await openTab(page, 'Reimbursement');
   await expect(rowOf(page, 'Clínica do Dependente')).toBeVisible();
   await expect(rowOf(page, 'Clínica da Titular')).toHaveCount(0);
@@ -140,7 +140,7 @@ test('under a suspended contract, a request past its due date can still be answe
   await admin.upload({ name: 'contracts.csv', mimeType: 'text/csv', buffer }, '/staff/imports/contracts');
 
   await page.clock.install({ time: Date.now() + 32 * DAY_MS });
-  await signInToApp(page);
+  await openSignedIn(page);
   await openTab(page, 'Reimbursement');
   await expect(shown(page, 'New requests are blocked')).toBeVisible();
   await expect(button(page, 'New')).toHaveCount(0);
