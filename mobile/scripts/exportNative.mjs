@@ -1,11 +1,10 @@
 import { runExpo } from './expo.mjs';
+import { EXPORTED } from './nativeBundles.mjs';
 
-// Hermes' compiler has no build for Linux on Arm.
-const bytecode = process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : [];
+// A release is not minified either, since Hermes' compiler does that.
+const options = '-p ios -p android --no-bytecode --no-minify --max-workers 2'.split(' ');
 
-const options = '-p ios -p android --output-dir dist/native --max-workers 2'.split(' ');
-
-// These bundles prove that the phones' code builds. Nobody installs them, so any address will do.
-runExpo(['export', ...options, ...bytecode, ...process.argv.slice(2)], {
+// Nobody installs these bundles, so any address will do.
+runExpo(['export', ...options, '--output-dir', EXPORTED, ...process.argv.slice(2)], {
   EXPO_PUBLIC_SERVER_URL: 'https://server.invalid',
 });

@@ -14,7 +14,10 @@ const CHECKS = {
   server: { command: `npm test -w server -- --maxWorkers=${HALF}` },
   postgres: { command: `node scripts/testOnPostgres.mjs --maxWorkers=${HALF}` },
   // Two runs of Metro would write over each other's styles.
-  native: { command: 'npm run -s export:native -w mobile', needsSites: true },
+  native: {
+    command: 'npm run -s export:native -w mobile && npm run -s test:native -w e2e',
+    needsSites: true,
+  },
   mobile: { command: 'npm test -w mobile -- --maxWorkers=1' },
   package: { command: 'node scripts/testPackage.mjs', needsSites: true },
   lint: { command: 'npm run -s lint' },
