@@ -56,3 +56,17 @@ test("a member's PDF has the same rows, for those whose requests they see", asyn
   expect(await textOf(dependent, 2021)).toContain('Refund for an earlier year R$ 110,00');
   expect(await textOf(otherHolder, 2020)).toContain('No refund was paid');
 });
+
+test('a dentist with no CPF or CNPJ is one row, however the CRO was written', async () => {
+  for (const [tooth, providerCro] of [
+    [21, 'MG 70'],
+    [22, 'MG 0070-PV'],
+  ])
+    await refund(
+      await filling(tooth, 100, { providerCro, providerTaxId: null }),
+      90,
+      '2019-03-01',
+      '2019-03-20T12:00Z',
+    );
+  expect((await rowsOf(2019)).map((row) => row.slice(-4))).toEqual([[null, 200, 180, 0]]);
+});

@@ -13,6 +13,9 @@ const providerTaxId = sql`coalesce(requests.provider_tax_id, (
   having count(distinct known.provider_tax_id) = 1
 ))`;
 
+/** The state and number alone, as `isSameCro` compares them. */
+const registration = sql`regexp_replace(requests.provider_cro, ' [A-Z]*0*([0-9]+).*', '\\1')`;
+
 /**
  * For each person and dentist, in centavos: what was paid for the year's refunded care, and what was refunded in the
  * year, for that care and for earlier care. A reanalysis adds to the refund of the request that it contests.
@@ -51,7 +54,7 @@ export function listYearTotals(db: Db, scope: Scope, year: number) {
     .innerJoin(requests, sql`${requests.id} = ${refunds.id}`)
     .innerJoin(members, eq(members.id, requests.memberId))
     .where(sql`${isOfYear} or ${refunds.inYear} > 0`)
-    .groupBy(members.id, sql`coalesce(${providerTaxId}, ${requests.providerCro})`)
+    .groupBy(members.id, sql`coalesce(${providerTaxId}, ${registration})`)
     .orderBy(members.searchName, members.id, providerName);
 }
 
