@@ -47,7 +47,7 @@ function phoneOf(client, cpf) {
       insurer: await get('/insurer'),
       coverage: (await get(`/members/${self}/coverage`)).items,
       glossary: (await get('/glossary')).items,
-      notifications: await get('/notifications'),
+      notifications: await get('/notifications/latest'),
       requests: [],
     };
     for (const { id } of membership.beneficiaries) {

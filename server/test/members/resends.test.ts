@@ -17,7 +17,11 @@ test.each([
   [bank({ account: '013 00012345-6' }), bank({ account: '01300012345-6' }), bank({ account: '12345-6' })],
   [bank({ branch: '0123.4' }), bank({ branch: '01234' }), bank({ branch: '01234', accountType: 'savings' })],
   [bank({ code: '0', branch: '0000' }), bank({ code: '000', branch: '0000' }), bank({})],
-  [pix('Ana..Lima@example.test'), pix('ana..lima@example.test', 'email'), pix('ana.lima@example.test')],
+  [
+    { ...cro('Dr SP 9'), ...pix('Ana@example.test') },
+    { ...cro('CRO-SP DR9'), ...pix('ana@example.test', 'email') },
+    { ...cro('Dr SP 9'), ...pix('a.na@example.test') },
+  ],
   [pix('11987654374', 'phone'), pix('+5511987654374', 'phone'), pix('11987654374', 'cpf')],
 ])('%j, which version 0.1 stored as %j, is still a resend, and %j is not', async (typed, stored, other) => {
   const refund = await holder.refund({ providerCro: 'CRO-SP 1', pixKey: null, bank: BANK });

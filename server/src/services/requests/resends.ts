@@ -43,7 +43,7 @@ export function contentOf(viewer: string, request: NewRequest) {
 /** The hash is of stored forms, and an earlier release may have stored the same text in another. */
 function spelledAs({ providerCro, bank, pixKey, pixKeyType }: RequestRow, sent: NewRequest): NewRequest {
   const keyType = sent.pixKeyType ?? pixKeyType;
-  const sentKey = sent.pixKey && keyType && (parsePixKey(keyType, sent.pixKey) ?? sent.pixKey.toLowerCase());
+  const sentKey = sent.pixKey && keyType && parsePixKey(keyType, sent.pixKey);
   const payout = {
     bank: bank ?? undefined,
     pixKey: pixKey ?? undefined,
