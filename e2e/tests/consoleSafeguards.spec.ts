@@ -212,6 +212,24 @@ test('an administrator corrects an amount until it is in a batch, and after it i
   expect(await stored(holder, request)).toMatchObject({ approvedBRL: 0, paymentState: null });
 });
 
+test('an administrator puts right a return that was marked by mistake', async ({
+  holder,
+  agent,
+  openConsole,
+}) => {
+  const filed = await fileRequest(holder, 'Clínica do Extrato', fillings(24));
+  const approved = await decide(agent, filed, { status: 'approved', approvedBRL: 40 });
+  const { id, version } = await decide(agent, approved, { status: 'paid' });
+  await agent.post(`/staff/requests/${id}/returned`, { version, reason: 'Conta encerrada' });
+
+  const admin = await openConsole(LOGINS.admin);
+  await openRequest(admin, filed.protocol);
+  await button(admin, 'The money arrived').click();
+  await field(admin, 'Justification').fill('Consta no extrato.');
+  await confirm(admin, 'Mark as paid');
+  await expectSaved(admin, 'Paid');
+});
+
 test('the review holds a request against its receipt, and tells a reused invoice from a shared one', async ({
   desk,
   holder,

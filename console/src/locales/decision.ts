@@ -56,10 +56,13 @@ export const DECISION_WORDS = inBrowserLanguage(
       returnQuestion: (amount: string, payee: string) =>
         `O banco devolveu o pagamento de ${amount} a ${payee}?`,
       returnConsequence:
-        'Confirme só se o dinheiro não chegou: não há como desfazer. O beneficiário é avisado e informa novos dados, e o reembolso entra no próximo lote.',
+        'Confirme só se o dinheiro não chegou, ou ele pode ser pago duas vezes. O beneficiário é avisado e informa novos dados, e o reembolso entra no próximo lote.',
       returnReason: 'Motivo dado pelo banco',
       returnReasonHint: 'O beneficiário lê este texto.',
       awaitsPayout: 'O banco devolveu o pagamento. Aguardando novos dados do beneficiário.',
+      arrived: 'O dinheiro chegou',
+      arrivedConsequence:
+        'Use se a devolução foi marcada por engano, ou se você refez a transferência com os mesmos dados.',
       paidWithBatch: (number: number) => `Pago com o lote ${number}.`,
       inBatch: (number: number) => `Será pago com o lote ${number}.`,
       awaitsBatch: 'Entra no próximo lote de pagamento.',
@@ -121,10 +124,13 @@ export const DECISION_WORDS = inBrowserLanguage(
       markReturned: 'Mark as returned',
       returnQuestion: (amount, payee) => `Did the bank return ${amount} for ${payee}?`,
       returnConsequence:
-        'Confirm only if the money did not arrive: this cannot be undone. The member is told and gives new details, and the refund joins the next batch.',
+        'Confirm only if the money did not arrive, or it may be paid twice. The member is told and gives new details, and the refund joins the next batch.',
       returnReason: "The bank's reason",
       returnReasonHint: 'The member reads this text.',
       awaitsPayout: 'The bank returned the payment. Waiting for new details from the member.',
+      arrived: 'The money arrived',
+      arrivedConsequence:
+        'Use this if the return was marked by mistake, or you made the transfer again with the same details.',
       paidWithBatch: (number) => `Paid with batch ${number}.`,
       inBatch: (number) => `It will be paid with batch ${number}.`,
       awaitsBatch: 'It goes into the next payment batch.',

@@ -151,7 +151,7 @@ export const review = z.object({
 export type Review = z.infer<typeof review>;
 
 const words = optional(field.text(MAX_MESSAGE_LENGTH));
-const requiredWords = field.requiredText(MAX_MESSAGE_LENGTH);
+export const requiredWords = field.requiredText(MAX_MESSAGE_LENGTH);
 
 /** With an `id`, a resend whose first reply was lost gives 200 and the request, in place of 409. */
 const staffAction = z.object({ version: z.int32(), id: optional(field.clientId) });

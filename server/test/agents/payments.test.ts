@@ -133,6 +133,21 @@ describe('a payment', () => {
     expect(await outcomeOf(leaveOut(batch, await rowOf(batch, kept)))).toBe('payment_settled');
   });
 
+  test('returned by mistake, an administrator marks it paid again, and it is not paid twice', async () => {
+    const key = newKey();
+    const { body: request } = await bounce((await pay(await approved(key))).body);
+    const arrived = { status: 'paid', justification: 'Consta no extrato.' };
+    const unvouched = [move(request, arrived), move(request, { status: 'paid' }, admin)];
+    expect(await statuses(unvouched)).toEqual([409, 409]);
+    await move(request, arrived, admin);
+    expect(await reviewOf(request)).toMatchObject({
+      request: { status: 'paid', paymentState: 'paid' },
+      staffNotes: [{}, { text: arrived.justification }],
+    });
+    expect(await outcomeOf(setPayout(request, newKey()))).toBe('payout_closed');
+    expect((await holder.call('GET /payouts')).body.suggested).toMatchObject(key);
+  });
+
   test('a prior request that was paid by hand and returned joins a batch too', async () => {
     const prior = await approved({ type: 'prior', ...care(FILLING, 45), ...newDentist(), ...newKey() });
     await bounce((await pay(prior)).body);

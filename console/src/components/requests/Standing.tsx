@@ -1,7 +1,7 @@
 import { formatReais } from '@dental/domain/input/money';
 import { canCorrect } from '@dental/domain/rules/requestActions';
 import { isLivePayment } from '@dental/domain/rules/requestStatus';
-import type { Review } from '@dental/domain/wire/staffRequests';
+import { requiredWords, type Review } from '@dental/domain/wire/staffRequests';
 import { Link } from 'react-router';
 import { ConfirmButton } from '@/components/ui/ConfirmButton';
 import type { Acting } from '@/hooks/review';
@@ -16,10 +16,32 @@ import { ReturnButton } from './ReturnButton';
 
 type StandingProps = { review: Review; acting: Acting };
 
+function Returned({ amountBRL, acting }: { amountBRL: number; acting: Acting }) {
+  const isAdmin = useIsAdmin();
+  return (
+    <>
+      <p className="text-muted">{WORDS.awaitsPayout}</p>
+      {isAdmin && (
+        <ConfirmButton
+          label={WORDS.arrived}
+          confirmLabel={WORDS.pay}
+          variant="outline"
+          question={WORDS.payQuestion(formatReais(amountBRL))}
+          consequence={WORDS.arrivedConsequence}
+          prompt={{ label: WORDS.justification, schema: requiredWords }}
+          onConfirm={(justification) =>
+            acting.mutateAsync({ route: 'status', body: { status: 'paid', justification } })
+          }
+        />
+      )}
+    </>
+  );
+}
+
 function Payment({ review: { request, filer, batchNumber }, acting }: StandingProps) {
   const { approvedBRL, paymentState, linkedRefundId } = request;
   if (!approvedBRL) return <p className="text-muted">{WORDS.closed}</p>;
-  if (paymentState === 'returned') return <p className="text-muted">{WORDS.awaitsPayout}</p>;
+  if (paymentState === 'returned') return <Returned amountBRL={approvedBRL} acting={acting} />;
   if (isLivePayment(paymentState)) {
     return (
       <>

@@ -25,7 +25,7 @@ async function changesFor(
   staff: Staff,
   at: Date,
 ): Promise<Changes> {
-  if (decision.status === 'paid') return payByHand(tx, row, at);
+  if (decision.status === 'paid') return payByHand(tx, row, decision, staff, at);
   if (decision.status === 'denied') return { reason: decision.reason };
   if (decision.status !== 'approved') return {};
   const assessment = await assess(tx, row, dayOf(at));

@@ -1,7 +1,7 @@
 import { dayOf } from '@dental/domain/input/dates';
 import { toReais } from '@dental/domain/input/money';
 import { isLivePayment } from '@dental/domain/rules/requestStatus';
-import type { PaymentReturn } from '@dental/domain/wire/staffRequests';
+import type { Decision, PaymentReturn } from '@dental/domain/wire/staffRequests';
 import type { Db } from '../../db/database';
 import type { Changes } from '../../db/requests/events';
 import { findPaymentFacts, openPayments, settlePayment } from '../../db/requests/payments';
@@ -10,13 +10,20 @@ import type { Staff } from '../../platform/callers';
 import type { Context } from '../context';
 import { assess } from './assessing';
 import { requireNoRefund, requireWithinLimits } from './awarding';
-import { changeAsStaff } from './changing';
+import { changeAsStaff, withNote } from './changing';
 import { noPaymentToReturn, nothingToPay, paidWithBatch, payoutNeeded } from './refusals';
 
-export async function payByHand(tx: Db, row: RequestRow, at: Date): Promise<Changes> {
+/** A returned payment needs an administrator's written word that the money has arrived after all. */
+export async function payByHand(
+  tx: Db,
+  row: RequestRow,
+  { justification }: Decision,
+  staff: Staff,
+  at: Date,
+): Promise<Changes> {
   const { batchNumber } = await findPaymentFacts(tx, row.id);
   if (batchNumber !== null) throw paidWithBatch(batchNumber);
-  if (row.paymentState === 'returned') throw payoutNeeded();
+  if (row.paymentState === 'returned' && !(staff.role === 'admin' && justification)) throw payoutNeeded();
   if (!row.approvedCentavos) throw nothingToPay();
   if (row.type === 'prior') {
     const assessment = await assess(tx, row, dayOf(at));
@@ -25,7 +32,7 @@ export async function payByHand(tx: Db, row: RequestRow, at: Date): Promise<Chan
     requireWithinLimits(assessment, row.approvedCentavos);
   }
   await openPayments(tx, [row.id], null, at.toISOString());
-  return { paymentState: 'paid' };
+  return { paymentState: 'paid', staffNotes: withNote(row, staff, at, 'justification', justification) };
 }
 
 /** This is no move out of `paid`: it takes back a mark that the bank has shown to be untrue. */

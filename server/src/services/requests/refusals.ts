@@ -105,8 +105,8 @@ export const payoutClosed = refusal(
 export const payoutNeeded = refusal(
   409,
   'payout_needed',
-  'O banco devolveu este pagamento. Ele só pode ser refeito com novos dados de quem fez o pedido.',
-  'The bank returned this payment. It can be made again only with new details from its filer.',
+  'O banco devolveu este pagamento. Ele aguarda novos dados de quem fez o pedido. Se o dinheiro chegou, um administrador o marca como pago, com justificativa.',
+  'The bank returned this payment. It waits for new details from its filer. If the money did arrive, an administrator marks it paid, with a justification.',
 );
 
 export const nothingToPay = refusal(
