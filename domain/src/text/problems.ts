@@ -121,6 +121,7 @@ const PROBLEMS = {
   'reason.denial': ['Explique ao beneficiário o motivo da negativa.', 'Tell the member why it is denied.'],
   'pendingDocuments.required': ['Liste todos os documentos que faltam.', 'List every missing document.'],
   'position.incomplete': ['Informe lat e lng juntos.', 'Give lat and lng together.'],
+  'status.invalid': ['Escolha um dos status.', 'Choose one of the statuses.'],
   'stars.invalid': ['Escolha de 1 a 5 estrelas.', 'Choose 1 to 5 stars.'],
   'message.empty': ['Escreva uma mensagem ou anexe um arquivo.', 'Write a message or attach a file.'],
 } satisfies Record<string, [string, string]>;

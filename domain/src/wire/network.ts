@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { MAX_COMMENT_LENGTH } from '../rules/limits';
-import { searchQuery, timestamp } from './common';
+import { pageOf, searchQuery, timestamp } from './common';
 import * as field from './fields';
 import { address } from './members';
 
@@ -9,8 +9,8 @@ const { optional, problem } = field;
 const degrees = (limit: number) => optional(z.coerce.number().min(-limit).max(limit));
 
 /**
- * `GET /providers`. A position keeps what lies within the search radius, nearest first unless `sort` is `name`.
- * A CEP keeps the providers that share its longest prefix. `GET /specialties` lists the names in use.
+ * `GET /providers`. A position keeps what lies within the search radius, and a CEP what lies in its state. Either lists
+ * the closest first, unless `sort` is `name`. `GET /specialties` lists the names in use.
  */
 export const providerQuery = searchQuery
   .extend({
@@ -46,6 +46,12 @@ export const provider = address.extend({
 });
 export type Provider = z.infer<typeof provider>;
 
+export const providerPage = pageOf(provider).extend({
+  /** What a `city` that the network lacks may stand for. When there is just one, the items are that city's. */
+  cities: z.array(z.object({ city: z.string(), uf: z.string().nullable() })).optional(),
+});
+export type ProviderPage = z.infer<typeof providerPage>;
+
 /** `POST /ratings` makes or replaces the caller's one rating of a provider, and gives it. */
 export const newRating = z.object({
   providerId: field.recordId,
@@ -65,5 +71,11 @@ export const rating = z.object({
 export type Rating = z.infer<typeof rating>;
 
 /** `GET /providers/:id`. */
-export const providerDetail = provider.extend({ canRate: z.boolean(), myRating: rating.nullable() });
+export const providerDetail = provider.extend({
+  canRate: z.boolean(),
+  /** The name of a dependent of the caller who has completed a treatment here, which only they can rate. */
+  treatedDependent: z.string().nullable(),
+  /** It counts in the mean only while `canRate` holds. */
+  myRating: rating.nullable(),
+});
 export type ProviderDetail = z.infer<typeof providerDetail>;

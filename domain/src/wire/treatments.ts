@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { TREATMENT_STATUSES } from '../rules/treatmentStatus';
 import { timestamp } from './common';
-import { optional, text } from './fields';
+import { optional, problem, text } from './fields';
 
 const status = z.enum(TREATMENT_STATUSES);
 
@@ -19,9 +19,16 @@ export const treatment = z.object({
   history: z.array(z.object({ status, at: timestamp, note: z.string().nullable() })),
   startedAt: timestamp,
   updatedAt: timestamp,
+  /** Rises with each change of status. */
+  version: z.number(),
 });
 export type Treatment = z.infer<typeof treatment>;
 
 /** `POST /staff/treatments/:id/status` gives the treatment. Staff list them at `/staff/members/:id/treatments`. */
-export const treatmentChange = z.object({ status, note: optional(text(500)) });
+export const treatmentChange = z.object({
+  status: z.enum(TREATMENT_STATUSES, problem('status.invalid')),
+  note: optional(text(500)),
+  /** The version that the caller saw. With it, a treatment that has changed since gives 409. */
+  version: optional(z.int32()),
+});
 export type TreatmentChange = z.output<typeof treatmentChange>;

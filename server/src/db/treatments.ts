@@ -1,13 +1,14 @@
 import type { Treatment } from '@dental/domain/wire/treatments';
-import { and, desc, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, or, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Db } from './database';
+import { shownName } from './members';
 import { END_OF_TIME, instantKey, PAGE_LIMIT, readCursor, textKey, toPage } from './paging';
 import { members } from './schema/members';
 import { providers } from './schema/network';
 import { contracts } from './schema/plans';
 import { treatments } from './schema/treatments';
-import { inScope, preparedInScope, type Scope } from './visibility';
+import { inScope, preparedInScope, seenBy, type Scope } from './visibility';
 
 const procedureNames = sql<Record<string, string> | null>`(
   select jsonb_object_agg(procedure_code, coverage.name) from coverage
@@ -26,10 +27,14 @@ const selectTreatments = (db: Db, filter: SQL | undefined) =>
     .orderBy(desc(treatments.startedAt), desc(treatments.id))
     .limit(PAGE_LIMIT);
 
+/** Every change of status adds a step, whether an agent or an import makes it. */
+export const versionOf = ({ history }: Pick<Treatment, 'history'>) => history.length;
+
 function toTreatment(row: Awaited<ReturnType<typeof selectTreatments>>[number]): Treatment {
   const names = new Map(Object.entries(row.procedureNames ?? {}));
   return {
     ...row,
+    version: versionOf(row),
     procedures: row.procedures.map((done) => ({ ...done, name: names.get(done.code) ?? null })),
   };
 }
@@ -65,11 +70,18 @@ export async function updateTreatment(tx: Db, id: string, changes: Partial<typeo
   await tx.update(treatments).set(changes).where(eq(treatments.id, id));
 }
 
-export async function hasCompletedTreatment(db: Db, memberId: string, providerId: string) {
-  const completed = and(
-    eq(treatments.memberId, memberId),
-    eq(treatments.providerId, providerId),
-    eq(treatments.status, 'completed'),
-  );
-  return (await db.$count(treatments, completed)) > 0;
-}
+/** The patient of each treatment completed with a provider, among those whom the viewer sees. */
+export const familyTreatedBy = (db: Db, viewer: string, providerId: string) =>
+  db
+    .select({ id: members.id, name: shownName(members) })
+    .from(members)
+    .innerJoin(treatments, eq(treatments.memberId, members.id))
+    .where(
+      and(
+        or(eq(members.id, viewer), eq(members.holderId, viewer)),
+        seenBy(viewer, members.id),
+        eq(treatments.providerId, providerId),
+        eq(treatments.status, 'completed'),
+      ),
+    )
+    .orderBy(desc(treatments.updatedAt));

@@ -1,25 +1,19 @@
 import { idParams, pageOf } from '@dental/domain/wire/common';
 import * as wire from '@dental/domain/wire/network';
 import { z } from 'zod';
-import { listSpecialties } from '../db/network/providers';
-import { wholePage } from '../db/paging';
 import type { Routes } from './http/api';
 import { viewerOf } from './http/guard';
-import { providerDetail, rateProvider, searchNetwork } from '../services/network';
-
-/** The list takes a scan of every provider, and changes only with an import. */
-const SPECIALTIES_FRESH_MS = 60_000;
+import { searchNetwork, specialtiesPage } from '../services/network';
+import { providerDetail, rateProvider } from '../services/ratings';
 
 export const networkRoutes: Routes = (api, context) => {
-  let specialties = { names: [] as string[], readAt: -Infinity };
-
   api.get(
     '/providers',
     {
       schema: {
         summary: 'Search the accredited network',
         querystring: wire.providerQuery,
-        response: { 200: pageOf(wire.provider) },
+        response: { 200: wire.providerPage },
       },
     },
     (request) => searchNetwork(context, request.query),
@@ -40,12 +34,7 @@ export const networkRoutes: Routes = (api, context) => {
   api.get(
     '/specialties',
     { schema: { summary: "The network's specialties", response: { 200: pageOf(z.string()) } } },
-    async () => {
-      if (Date.now() - specialties.readAt > SPECIALTIES_FRESH_MS) {
-        specialties = { names: await listSpecialties(context.db), readAt: Date.now() };
-      }
-      return wholePage(specialties.names);
-    },
+    () => specialtiesPage(context),
   );
 
   api.post(

@@ -12,6 +12,25 @@ const building = { type: 'clinic', name: 'Edifício', specialties: [], lat: -23.
 await context.db
   .insert(providers)
   .values(Array.from({ length: 520 }, (_, room) => ({ ...building, id: `room-${room}` })));
+// Many share a CEP, so that ties cross pages on both sides of a search.
+const inParana = Array.from({ length: 170 }, (_, n) => ({
+  id: `pr-${n}`,
+  cep: String(80_000_000 + (n % 5) * 10_000),
+  uf: n % 2 ? 'PR' : null,
+}));
+const unplaced = [
+  ...inParana,
+  { id: 'paulista-1', name: 'Paulista', cep: '01310900', city: 'São Paulo', uf: 'SP' },
+  { id: 'paulista-2', name: 'Paulista', cep: '01311000', city: 'São Paulo', uf: 'SP' },
+  { id: 'luziania', cep: '72800000' },
+  { id: 'sobradinho', cep: '73010000', uf: 'DF' },
+  { id: 'mistyped', cep: '29010000', uf: 'RJ' },
+  { id: 'ruth', name: 'Dra. Ruth Prado', city: 'Rio Branco', uf: 'AC' },
+  { id: 'sorriso', name: 'Doutor Sorriso', city: 'Rio Branco do Sul', uf: 'PR' },
+];
+await context.db
+  .insert(providers)
+  .values(unplaced.map((own) => ({ ...building, lat: null, lng: null, ...own })));
 const everyProvider = await context.db.select().from(providers);
 
 async function searchAllPages(query) {
@@ -42,11 +61,80 @@ test('search across pages equals a brute-force haversine', async () => {
   await fc.assert(property, { seed: 7, numRuns: 15 });
 });
 
-test('case and accents never matter, a wildcard is text, and a CEP takes its longest prefix', async () => {
+test('case and accents never matter, and a wildcard is text', async () => {
   const inCity = everyProvider.filter(({ active, city }) => active && city === 'São Paulo');
   expect(await searchAllPages({ city: 'SAO  paulo' })).toHaveLength(inCity.length);
   expect(await searchAllPages({ q: '%' })).toEqual([]);
-  expect((await searchAllPages({ cep: '04022-020' })).map(({ cep }) => cep)).toEqual(['04022000']);
+});
+
+const cepsNear = async (cep, more?) =>
+  (await searchAllPages({ cep, ...more })).map((provider) => provider.cep);
+
+test('a CEP lists the closest first, then their neighbours, and its own city before the next', async () => {
+  const found = await searchAllPages({ cep: '04022-020' });
+  expect(found.slice(0, 6).map(({ cep }) => cep.slice(0, 5))).toEqual([
+    '04022',
+    '04024',
+    '04020',
+    '04026',
+    '04028',
+    '04018',
+  ]);
+  expect(found.map(({ city }) => city)).toEqual([
+    ...Array(129).fill('São Paulo'),
+    ...Array(29).fill('Campinas'),
+  ]);
+  expect((await cepsNear('01310-000')).slice(0, 3)).toEqual(['01310900', '01311000', '04000000']);
+  expect(await cepsNear('04022-020', { q: 'paulista' })).toEqual(['01311000', '01310900']);
+});
+
+test('a CEP never lists another state', async () => {
+  for (const sort of ['', 'name']) expect(await cepsNear('29010-000', { sort })).toEqual([]);
+  expect(await cepsNear('00000-000')).toEqual([]);
+  expect(await cepsNear('72799-000')).toEqual(['73010000']);
+});
+
+test.each(['80000000', '80020000', '80020500', '87999999'])(
+  'pages from the CEP %s skip and repeat nobody',
+  async (cep) => {
+    const shared = (other) => [...`${cep}.`].findIndex((digit, place) => digit !== other[place]);
+    const remoteness = (provider) => (8 - shared(provider.cep)) * 1e8 + Math.abs(provider.cep - Number(cep));
+    const found = await searchAllPages({ cep });
+    expect(found.map(({ id }) => id).sort()).toEqual(inParana.map(({ id }) => id).sort());
+    expect(found.map(remoteness)).toEqual(inParana.map(remoteness).sort((a, b) => a - b));
+  },
+);
+
+test.each([
+  ['Dra. Débora Falcão', 'Débora Falcão'],
+  ['dra.debora falcao', 'Débora Falcão'],
+  ['Dr.ª Débora F.', 'Débora Falcão'],
+  ['Drª Falcão, Débora', 'Débora Falcão'],
+  ['Dr Caio', 'Caio'],
+  ['DOUTOR Caio', 'Caio'],
+  ['Dr(a). Caio', 'Caio'],
+  ['Doutora Ruth', 'Dra. Ruth Prado'],
+  ['Doutor', 'Doutor Sorriso'],
+])('%s finds %s', async (q, name) => {
+  const expected = everyProvider.filter((provider) => provider.active && provider.name.includes(name));
+  expect(expected).not.toEqual([]);
+  expect((await searchAllPages({ q })).map(({ id }) => id).sort()).toEqual(
+    expected.map(({ id }) => id).sort(),
+  );
+});
+
+test.each([
+  [{ city: 'Campi' }, ['Campinas'], ['Campinas']],
+  [{ city: 'S. Paulo' }, ['São Paulo'], ['São Paulo']],
+  [{ city: 'Rio' }, ['Rio de Janeiro', 'Rio Branco', 'Rio Branco do Sul'], []],
+  [{ city: 'Rio', uf: 'RJ' }, ['Rio de Janeiro'], ['Rio de Janeiro']],
+  [{ city: 'Rio Branco' }, undefined, ['Rio Branco']],
+  [{ city: 'Rio Branco', q: 'Sorriso' }, undefined, []],
+  [{ city: 'ampinas' }, [], []],
+])('%j suggests %j and lists %j', async (query, suggested, listed) => {
+  const { items, cities } = (await holder.call(`GET /providers?${new URLSearchParams(query)}`)).body;
+  expect(cities?.map(({ city }) => city)).toEqual(suggested);
+  expect([...new Set(items.map(({ city }) => city))]).toEqual(listed);
 });
 
 test.each(["Olho-d'Água", 'olho d’agua', 'OLHO D´ÁGUA', 'Olho–dAgua'])(

@@ -1,6 +1,6 @@
 import { distanceKm, type Position } from '@dental/domain/rules/distance';
 import type { Provider } from '@dental/domain/wire/network';
-import { eq, getTableColumns, sql } from 'drizzle-orm';
+import { and, count, desc, eq, getTableColumns, isNotNull, sql } from 'drizzle-orm';
 import geohash from 'ngeohash';
 import type { Db } from '../database';
 import { providers } from '../schema/network';
@@ -31,3 +31,16 @@ export async function listSpecialties(db: Db) {
     .orderBy(sql`public.fold(name)`);
   return rows.map(({ name }) => name);
 }
+
+/** One spelling of each city that has an active provider, those with the most first. */
+export const listCities = (db: Db) =>
+  db
+    .select({
+      city: sql<string>`max(city collate "C")`,
+      uf: providers.uf,
+      folded: sql<string>`${searchCity}`,
+    })
+    .from(providers)
+    .where(and(isActive, isNotNull(searchCity)))
+    .groupBy(searchCity, providers.uf)
+    .orderBy(desc(count()), searchCity, providers.uf);

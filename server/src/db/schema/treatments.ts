@@ -18,6 +18,8 @@ export const treatments = pgTable(
       .notNull()
       .references(() => providers.id),
     procedures: jsonb().$type<StoredProcedure[]>().notNull(),
+    /** The places in `procedures` that keep their status whatever the treatment's becomes. */
+    ownOutcomes: jsonb().$type<number[]>().notNull().default([]),
     status: text().$type<TreatmentStatus>().notNull(),
     /** The imported status that an agent has since replaced. A file that merely repeats it undoes nothing. */
     overruledStatus: text().$type<TreatmentStatus>(),

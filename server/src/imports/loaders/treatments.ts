@@ -2,10 +2,11 @@ import { isDeepStrictEqual } from 'node:util';
 import type { ImportRow } from '@dental/domain/imports/rows';
 import { parseMoment } from '@dental/domain/imports/spellings';
 import { dayOf } from '@dental/domain/input/dates';
-import { movedWithTreatment } from '@dental/domain/rules/treatmentStatus';
+import { movedTo, ownOutcomesOf } from '@dental/domain/rules/treatmentStatus';
 import { membersBy, type Stored } from '../../db/imports/records';
 import { notifyFamilies, type News } from '../../db/notifications';
 import { memberRoom } from '../../platform/hub';
+import { recountAfter } from '../../services/ratings';
 import { checkReferences, valuesOf, type LoaderOf, type Run } from './loader';
 
 type Values = ImportRow<'treatments'>;
@@ -23,21 +24,30 @@ function isOutdated(values: Values, stored: Treatment) {
   return at ? at < stored.updatedAt : values.status === stored.overruledStatus;
 }
 
+/** A procedure that the row lists as it is stored keeps what is known of its outcome. */
+function ownOutcomesIn(values: Values, stored: Treatment | undefined) {
+  const known =
+    stored &&
+    ownOutcomesOf(stored).filter((place) =>
+      isDeepStrictEqual(stored.procedures[place], values.procedures[place]),
+    );
+  return ownOutcomesOf({ ...values, ownOutcomes: known });
+}
+
 function toRecord(values: Values, stored: Treatment | undefined, { now }: Run): Partial<Treatment> {
   const { updatedAt: givenAt, ...facts } = values;
+  const ownOutcomes = ownOutcomesIn(values, stored);
   const stepAt = (at: string) => ({ status: values.status, at, note: null });
   if (!stored) {
     const updatedAt = givenAt ?? (values.startedAt < now ? values.startedAt : now);
-    return { ...facts, updatedAt, history: [stepAt(updatedAt)] };
+    return { ...facts, ownOutcomes, updatedAt, history: [stepAt(updatedAt)] };
   }
   const at = writtenAt(values, stored);
   if (isOutdated(values, stored))
-    return at
-      ? {}
-      : { ...facts, status: stored.status, procedures: movedWithTreatment(values, stored.status) };
+    return at ? {} : { ...facts, ...movedTo({ ...values, ownOutcomes }, stored.status) };
   const updatedAt = at ?? (isDeepStrictEqual({ ...stored, ...facts }, stored) ? stored.updatedAt : now);
   const history = stored.status === values.status ? stored.history : [...stored.history, stepAt(updatedAt)];
-  return { ...facts, updatedAt, history, overruledStatus: null };
+  return { ...facts, ownOutcomes, updatedAt, history, overruledStatus: null };
 }
 
 export const treatmentLoader = (): LoaderOf<'treatments'> => ({
@@ -63,6 +73,13 @@ export const treatmentLoader = (): LoaderOf<'treatments'> => ({
         : [],
     );
     await notifyFamilies(db, news, now);
+    await recountAfter(
+      db,
+      saved.map(({ values, stored, changes }) => ({
+        before: stored,
+        after: { ...(stored ?? values), ...changes },
+      })),
+    );
     const patients = await membersBy(db, 'id', valuesOf(saved, 'memberId'));
     return patients.flatMap(({ id, holderId }) => [id, holderId ?? id]);
   },
