@@ -27,6 +27,25 @@ async function expectResults(page: Page, api: ApiClient, query: object) {
   return items as [Provider, ...Provider[]];
 }
 
+// It comes first, since the server keeps its list of cities for a minute.
+test('an unfinished city is found, or its candidates are offered', async ({ page, apiAs }) => {
+  const buffer = Buffer.from('id;type;name;city;uf\nacre;clinic;Clínica do Acre;Rio Branco;AC\n');
+  await (
+    await apiAs(LOGINS.admin)
+  ).upload({ name: 'rede.csv', mimeType: 'text/csv', buffer }, '/staff/imports/providers');
+  const place = searchBox(page, 'City or CEP');
+  await signInToTab(page, 'Network');
+  await place.fill('Campi');
+  await expect(shown(page, 'Showing results for Campinas, SP.')).toBeVisible();
+  await expect(cards(page).first()).toContainText('Campinas, SP');
+
+  await place.fill('Rio');
+  await expect(button(page, /^Rio /)).toHaveText(['Rio de Janeiro, RJ', 'Rio Branco, AC']);
+  await button(page, 'Rio de Janeiro, RJ').click();
+  await expect(place).toHaveValue('Rio de Janeiro, RJ');
+  await expect(cards(page).first()).toContainText('Rio de Janeiro, RJ');
+});
+
 test('acceptance check 6: with location denied, the search uses the profile city', async ({
   page,
   apiAs,
@@ -123,6 +142,23 @@ test('city, CEP, name and specialty each narrow the search, whatever the accents
   await expect(shown(page, 'No accredited provider found')).toBeVisible();
   await button(page, 'Clear name and specialty').click();
   await expectResults(page, api, saoPaulo);
+});
+
+test('a CEP keeps to its state and points out another city', async ({ page }) => {
+  const place = searchBox(page, 'City or CEP');
+  const notice = shown(page, /^The closest CEP with a result is in Campinas, SP\./);
+  await signInToTab(page, 'Network');
+  await place.fill('11010-000');
+  await expect(notice).toBeVisible();
+  await place.fill('29010-000');
+  await expect(shown(page, 'No accredited provider found')).toBeVisible();
+
+  await searchBox(page, 'Dentist or clinic name').fill('Dr Caio');
+  await place.fill('13038-100');
+  await expect(cards(page).first()).toHaveText(/^Caio.*Campinas, SPNo ratings$/);
+  await expect(cards(page).last()).toHaveText(/^Caio.*São Paulo, SP.*Another city$/);
+  await expect(notice).toBeHidden();
+  await expectAccessible(page);
 });
 
 test('scrolling brings the next page, and a failed search can be tried again', async ({ page, apiAs }) => {

@@ -80,3 +80,25 @@ test('a rating that fails to send keeps its comment, also after going back', asy
   await button(page, 'Rate').click();
   await expect(field(page, 'Comment (optional)')).toHaveValue('a'.repeat(500));
 });
+
+test("a parent reads why they cannot rate a child's dentist, and that a cancelled treatment's rating does not count", async ({
+  page,
+  apiAs,
+}) => {
+  const agent = await apiAs(LOGINS.agent);
+  async function move(memberId: string, status: string) {
+    const [{ id, providerId }] = (await agent.get(`/staff/members/${memberId}/treatments`)).items;
+    await agent.post(`/staff/treatments/${id}/status`, { status });
+    await page.goto(`/app/providers/${providerId}`);
+    await expect(button(page, 'Rate')).toBeDisabled();
+  }
+  await signInToApp(page, LOGINS.otherFamily);
+  await move('livia', 'completed');
+  await expect(
+    shown(page, /^The treatment completed here was for Lívia.* Only the patient can rate/),
+  ).toBeVisible();
+
+  await move('joao', 'cancelled');
+  await expect(shown(page, 'No ratings')).toBeVisible();
+  await expect(shown(page, /^Your rating does not count in the average/)).toBeVisible();
+});

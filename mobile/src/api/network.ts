@@ -1,8 +1,13 @@
-import type { Page } from '@dental/domain/wire/common';
-import type { NewRating, Provider, ProviderDetail, ProviderQuery, Rating } from '@dental/domain/wire/network';
+import type {
+  NewRating,
+  ProviderDetail,
+  ProviderPage,
+  ProviderQuery,
+  Rating,
+} from '@dental/domain/wire/network';
 import { read, readItems, server } from './client';
 
-export const searchProviders = (query: ProviderQuery) => read<Page<Provider>>('/providers', query);
+export const searchProviders = (query: ProviderQuery) => read<ProviderPage>('/providers', query);
 
 export const getProvider = (id: string) => read<ProviderDetail>(`/providers/${encodeURIComponent(id)}`);
 

@@ -22,6 +22,11 @@ export const NETWORK_WORDS = inDeviceLanguage(
       },
       usingHome: (city: string) => `Mostrando a cidade do seu perfil: ${city}.`,
       noHome: 'Seu perfil não tem cidade, então mostramos toda a rede.',
+      showingCity: (city: string) => `Mostrando resultados de ${city}.`,
+      closestIn: (city: string) =>
+        `O CEP mais próximo com resultado fica em ${city}. Confira se é a cidade que você procura.`,
+      otherCity: 'Outra cidade',
+      whichCity: 'Qual cidade você procura?',
       specialty: 'Especialidade',
       anySpecialty: 'Todas as especialidades',
       sort: { distance: 'Distância', name: 'Nome' },
@@ -51,6 +56,11 @@ export const NETWORK_WORDS = inDeviceLanguage(
       },
       usingHome: (city) => `Showing your profile's city: ${city}.`,
       noHome: 'Your profile has no city, so this is the whole network.',
+      showingCity: (city) => `Showing results for ${city}.`,
+      closestIn: (city) =>
+        `The closest CEP with a result is in ${city}. Check that this is the city you want.`,
+      otherCity: 'Another city',
+      whichCity: 'Which city do you mean?',
       specialty: 'Specialty',
       anySpecialty: 'All specialties',
       sort: { distance: 'Distance', name: 'Name' },
@@ -79,6 +89,10 @@ export const RATING_WORDS = inDeviceLanguage(
       rate: 'Avaliar',
       editHint: 'Avaliar de novo substitui a sua nota.',
       notYet: 'Você poderá avaliar depois de concluir um tratamento aqui.',
+      patientOnly: (name: string) =>
+        `O tratamento concluído aqui é de ${name}. Só o próprio paciente avalia, entrando com o CPF dele.`,
+      notCounted:
+        'Sua avaliação não conta na média, porque seu tratamento aqui não consta mais como concluído.',
       question: 'Como foi o atendimento?',
       pickStars: 'Toque em uma estrela.',
       comment: 'Comentário (opcional)',
@@ -95,6 +109,10 @@ export const RATING_WORDS = inDeviceLanguage(
       rate: 'Rate',
       editHint: 'Rating again replaces your rating.',
       notYet: 'You can rate once you have completed a treatment here.',
+      patientOnly: (name) =>
+        `The treatment completed here was for ${name}. Only the patient can rate, signed in with their own CPF.`,
+      notCounted:
+        'Your rating does not count in the average, as your treatment here is no longer listed as completed.',
       question: 'How was your visit?',
       pickStars: 'Tap a star.',
       comment: 'Comment (optional)',

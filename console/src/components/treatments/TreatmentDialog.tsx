@@ -1,5 +1,7 @@
+import { formatInstant } from '@dental/domain/input/dates';
 import { TREATMENT_STATUS_NAMES } from '@dental/domain/text/treatments';
 import type { Treatment } from '@dental/domain/wire/treatments';
+import { Banner } from '@/components/ui/Banner';
 import { Dialog, DialogActions } from '@/components/ui/Dialog';
 import { Select, TextArea } from '@/components/ui/Field';
 import { fieldOf } from '@/hooks/forms';
@@ -11,7 +13,8 @@ import { TREATMENT_WORDS as WORDS } from '@/locales/treatments';
 const STATUS_NAMES = TREATMENT_STATUS_NAMES[LANGUAGE];
 
 export function TreatmentDialog({ treatment, onClose }: { treatment: Treatment; onClose: () => void }) {
-  const { form, choices, action, submit } = useTreatmentForm(treatment, onClose);
+  const { form, choices, action, isOvertaken, submit } = useTreatmentForm(treatment, onClose);
+  const lastStep = treatment.history.at(-1);
   return (
     <Dialog title={WORDS.change} onClose={onClose}>
       <p className="-mt-12 text-muted">
@@ -19,6 +22,9 @@ export function TreatmentDialog({ treatment, onClose }: { treatment: Treatment; 
       </p>
       <form noValidate className="contents" onSubmit={submit}>
         <Select label={WORDS.newStatus} hint={WORDS.notified} {...fieldOf(form, 'status')}>
+          <option value="" disabled>
+            {WORDS.choose}
+          </option>
           {choices.map((status) => (
             <option key={status} value={status}>
               {STATUS_NAMES[status]}
@@ -26,6 +32,14 @@ export function TreatmentDialog({ treatment, onClose }: { treatment: Treatment; 
           ))}
         </Select>
         <TextArea label={DECISION_WORDS.note} {...fieldOf(form, 'note')} />
+        {isOvertaken && lastStep && (
+          <Banner
+            tone="warning"
+            title={WORDS.since(STATUS_NAMES[lastStep.status], formatInstant(lastStep.at))}
+          >
+            {lastStep.note}
+          </Banner>
+        )}
         <DialogActions label={WORDS.save} action={action} onClose={onClose} />
       </form>
     </Dialog>

@@ -36,7 +36,8 @@ const proceduresOf = ({ procedures }: Treatment) => (
 
 export function Treatments({ memberId }: { memberId: string }) {
   const pages = useTreatments(memberId);
-  const [changing, setChanging] = useState<Treatment>();
+  const [changingId, setChangingId] = useState<string>();
+  const changing = pages.items.find(({ id }) => id === changingId);
   return (
     <>
       <h2 className="mt-8 text-heading font-semibold">{WORDS.treatments}</h2>
@@ -61,14 +62,14 @@ export function Treatments({ memberId }: { memberId: string }) {
                   label={WORDS.change}
                   variant="ghost"
                   className="lg:whitespace-nowrap"
-                  onClick={() => setChanging(treatment)}
+                  onClick={() => setChangingId(treatment.id)}
                 />
               ),
             },
           ]}
         />
       </Paged>
-      {changing && <TreatmentDialog treatment={changing} onClose={() => setChanging(undefined)} />}
+      {changing && <TreatmentDialog treatment={changing} onClose={() => setChangingId(undefined)} />}
     </>
   );
 }

@@ -9,7 +9,7 @@ import { NETWORK_WORDS as WORDS } from '@/locales/network';
 import { areaLine } from '@/utils/places';
 import { RatingSummary } from './RatingSummary';
 
-export function ProviderCard({ provider }: { provider: Provider }) {
+export function ProviderCard({ provider, isElsewhere }: { provider: Provider; isElsewhere: boolean }) {
   const { id, name, type, specialties, distanceKm } = provider;
   return (
     <Card testID="provider" onPress={() => router.push({ pathname: '/providers/[id]', params: { id } })}>
@@ -22,6 +22,7 @@ export function ProviderCard({ provider }: { provider: Provider }) {
       </View>
       <View className="flex-row flex-wrap items-center justify-between gap-8">
         <RatingSummary provider={provider} />
+        {isElsewhere && <StatusChip icon={MapPin} tone="warning" label={WORDS.otherCity} />}
         {distanceKm !== undefined && (
           <StatusChip icon={MapPin} tone="brand" label={WORDS.distance(distanceKm)} />
         )}

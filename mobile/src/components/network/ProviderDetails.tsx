@@ -8,11 +8,12 @@ import { FieldNote } from '@/components/ui/FieldNote';
 import { ValueRow } from '@/components/ui/ValueRow';
 import { NETWORK_WORDS, RATING_WORDS } from '@/locales/network';
 import { addressLines } from '@/utils/places';
+import { ratingHint } from './ratingHint';
 import { RatingSummary } from './RatingSummary';
 
 export function ProviderDetails({ provider }: { provider: ProviderDetail }) {
   const { id, phone, canRate, myRating } = provider;
-  const hint = canRate ? (myRating ? RATING_WORDS.editHint : undefined) : RATING_WORDS.notYet;
+  const hint = ratingHint(provider);
   return (
     <>
       {!provider.active && <Banner tone="warning" message={NETWORK_WORDS.inactive} />}

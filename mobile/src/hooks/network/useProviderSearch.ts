@@ -1,10 +1,14 @@
+import { mayBeOtherCity } from '@dental/domain/rules/cep';
 import { problemText } from '@dental/domain/text/problems';
+import { fold } from '@dental/domain/text/search';
+import type { Provider } from '@dental/domain/wire/network';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { ServerFailure } from '@/api/failure';
 import { KEYS } from '@/api/keys';
 import { searchProviders } from '@/api/network';
 import { LANGUAGE } from '@/locales/language';
+import { NETWORK_WORDS as WORDS } from '@/locales/network';
 import { cityLine, parsePlace } from '@/utils/places';
 import { useMembership } from '../members';
 import { useSettled } from '../useSettled';
@@ -17,6 +21,13 @@ type Filters = {
   place?: string;
   sort: 'distance' | 'name';
 };
+
+/** Names the city that the list starts in, when that may not be the one the member meant. */
+function cityNotice(cep: string | undefined, first: Provider | undefined, [city, another]: string[]) {
+  if (city && !another) return WORDS.showingCity(city);
+  if (cep && first?.cep && first.city && mayBeOtherCity(cep, first.cep))
+    return WORDS.closestIn(cityLine(first));
+}
 
 export function useProviderSearch() {
   const { member } = useMembership();
@@ -43,8 +54,16 @@ export function useProviderSearch() {
     enabled: canSearch,
   });
   const providers = results.data?.pages.flatMap(({ items }) => items) ?? [];
+  const [first] = providers;
+  const cities = results.data?.pages[0]?.cities?.map(cityLine) ?? [];
+  const cep = coordinates ? undefined : place?.cep;
   const whichState =
     !position && results.error instanceof ServerFailure ? results.error.fields.uf : undefined;
+
+  function chooseCity(city: string) {
+    forget();
+    setFilters({ ...filters, place: city });
+  }
 
   return {
     filters: { ...filters, place: typedPlace },
@@ -53,9 +72,9 @@ export function useProviderSearch() {
     /** Drops the name and the specialty first, and the place only once it is the last filter left. */
     widen() {
       if (q || filters.specialty) return setFilters({ ...filters, name: '', specialty: undefined });
-      forget();
-      setFilters({ ...filters, place: '' });
+      chooseCity('');
     },
+    chooseCity,
     isNarrowed: Boolean(q || filters.specialty),
     isNearMe: position !== null,
     hasPosition: coordinates !== null,
@@ -64,6 +83,12 @@ export function useProviderSearch() {
     placeError: where ? whichState : problemText('cep.invalid', LANGUAGE),
     results,
     providers,
+    /** What an unfinished city may stand for. */
+    cities,
+    notice: cityNotice(cep, first, cities),
+    /** A list by CEP runs on past its first city. */
+    isElsewhere: ({ city }: Provider) =>
+      Boolean(cep && city && first?.city && fold(city) !== fold(first.city)),
   };
 }
 

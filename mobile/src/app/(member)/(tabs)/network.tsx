@@ -1,10 +1,9 @@
-import SearchX from 'lucide-react-native/icons/search-x';
 import { ListPage } from '@/components/app/ListPage';
 import { whenOpened } from '@/components/app/whenOpened';
+import { NoProviders } from '@/components/network/NoProviders';
 import { ProviderCard } from '@/components/network/ProviderCard';
 import { SearchFilters } from '@/components/network/SearchFilters';
-import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/States';
+import { Banner } from '@/components/ui/Banner';
 import { useProviderSearch } from '@/hooks/network/useProviderSearch';
 import { NETWORK_WORDS as WORDS } from '@/locales/network';
 
@@ -20,22 +19,13 @@ function NetworkScreen() {
       query={placeError ? { ...results, data: null } : results}
       items={search.providers}
       keyOf={({ id }) => id}
-      renderItem={(provider) => <ProviderCard provider={provider} />}
-      empty={
-        <>
-          {!placeError && (
-            <EmptyState icon={SearchX} title={WORDS.empty} message={WORDS.emptyHint}>
-              <Button
-                label={search.isNarrowed ? WORDS.clearFilters : WORDS.searchEverywhere}
-                variant="soft"
-                onPress={search.widen}
-              />
-            </EmptyState>
-          )}
-        </>
-      }
+      renderItem={(provider) => (
+        <ProviderCard provider={provider} isElsewhere={search.isElsewhere(provider)} />
+      )}
+      empty={<NoProviders search={search} />}
     >
       <SearchFilters search={search} />
+      {search.notice && <Banner message={search.notice} />}
     </ListPage>
   );
 }

@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { Page } from '@/components/app/Page';
 import { RatingForm } from '@/components/network/RatingForm';
+import { ratingHint } from '@/components/network/ratingHint';
 import { Banner } from '@/components/ui/Banner';
 import { Loaded } from '@/components/ui/States';
 import { useProvider } from '@/hooks/network/providers';
@@ -12,7 +13,7 @@ export default function RateScreen() {
   if (query.data?.canRate) return <RatingForm provider={query.data} />;
   return (
     <Page title={WORDS.title} hint={query.data?.name}>
-      <Loaded query={query}>{() => <Banner message={WORDS.notYet} />}</Loaded>
+      <Loaded query={query}>{(provider) => <Banner message={ratingHint(provider)} />}</Loaded>
     </Page>
   );
 }
