@@ -39,7 +39,8 @@ test('a sent message shows once, under it the reply', async () => {
   expect(sendButton()).toBeDisabled();
   fireEvent.changeText(screen.getByLabelText('Message'), 'Oi');
   fireEvent.press(sendButton());
-  await screen.findByDisplayValue('');
+  await screen.findByText('Eco: Oi');
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue('');
   expect(screen.getAllByText(/Oi$/).map(({ props }) => props.children)).toEqual(['Eco: Oi', 'Oi']);
 });
 

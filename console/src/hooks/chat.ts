@@ -1,9 +1,12 @@
-import { channelOf, TYPING_LASTS_MS } from '@dental/domain/rules/chat';
+import { channelOf, showsNewest, TYPING_LASTS_MS } from '@dental/domain/rules/chat';
+import type { ChatMessage } from '@dental/domain/wire/chat';
 import type { ChatSignal } from '@dental/domain/wire/socket';
 import { useEffect, useState, useSyncExternalStore } from 'react';
 import { readInbox, readMessages } from '@/api/chat';
 import { KEYS } from '@/api/keys';
+import { dropOutgoing } from '@/services/replies';
 import { socket, useConnection } from '@/services/socket';
+import { useOutgoing } from '@/stores/replies';
 import { usePages } from './usePages';
 
 export const useInbox = () => usePages(KEYS.inbox, readInbox);
@@ -35,17 +38,43 @@ function useIsTyping(channelId: string) {
   return isTyping;
 }
 
-/** A member's messages, newest first. They count as read only while this tab is in view. */
+/** A member's messages count as read only while the newest is in sight, in a tab that is in view. */
+function useReading(memberId: string, messages: ChatMessage[]) {
+  const isConnected = useConnection() === 'open';
+  const isInView = useSyncExternalStore(onVisibilityChange, () => !document.hidden);
+  const [isAtNewest, setIsAtNewest] = useState(true);
+  const unreadId = messages.find(({ sender, read }) => sender === 'member' && !read)?.id;
+  const [seenId, setSeenId] = useState(unreadId);
+  if (isAtNewest && seenId !== unreadId) setSeenId(unreadId);
+
+  useEffect(() => {
+    if (unreadId && isConnected && isInView && isAtNewest) socket.emit('read', { memberId });
+  }, [unreadId, isConnected, isInView, isAtNewest, memberId]);
+
+  return {
+    hasUnseen: unreadId !== undefined && unreadId !== seenId,
+    noteScroll: (scrolledBack: number) => setIsAtNewest(showsNewest(scrolledBack)),
+  };
+}
+
+/** A member's messages, newest first, and the agent's that are not among them yet. */
 export function useThread(memberId: string) {
   const channelId = channelOf(memberId);
   const pages = usePages(KEYS.thread(channelId), (cursor) => readMessages(memberId, cursor), { gcTime: 0 });
-  const isConnected = useConnection() === 'open';
-  const isInView = useSyncExternalStore(onVisibilityChange, () => !document.hidden);
-  const unreadId = pages.items.find(({ sender, read }) => sender === 'member' && !read)?.id;
 
+  // The thread also confirms a message whose answer was lost.
+  const outgoing = useOutgoing(memberId);
+  const isStored = ({ id }: { id: string }) => pages.items.some((message) => message.id === id);
+  const confirmed = outgoing.find(isStored);
   useEffect(() => {
-    if (unreadId && isConnected && isInView) socket.emit('read', { memberId });
-  }, [unreadId, isConnected, isInView, memberId]);
+    if (confirmed) dropOutgoing(memberId, confirmed);
+  }, [confirmed, memberId]);
 
-  return { pages, isTyping: useIsTyping(channelId) };
+  return {
+    pages,
+    addressee: pages.query.data?.pages[0],
+    outgoing: outgoing.filter((message) => !isStored(message)),
+    isTyping: useIsTyping(channelId),
+    ...useReading(memberId, pages.items),
+  };
 }

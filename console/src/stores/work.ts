@@ -1,5 +1,6 @@
 import type { RequestStatus } from '@dental/domain/rules/requestStatus';
 import { create } from 'zustand';
+import { forgetReplies } from './replies';
 import { useSession } from './session';
 
 // What an agent has typed or chosen, kept through a look at another page or an expired sign-in.
@@ -23,7 +24,6 @@ export type DecisionDraft = AwardDraft & {
 };
 
 export const decisionDrafts = new Map<string, DecisionDraft>();
-export const replyDrafts = new Map<string, string>();
 
 export type QueueView = RequestStatus | 'toDecide' | 'forAdmin' | 'all';
 
@@ -38,6 +38,6 @@ useSession.subscribe(({ grant, hasExpired }) => {
   if (grant?.account.id === authorId) return;
   authorId = grant?.account.id;
   decisionDrafts.clear();
-  replyDrafts.clear();
+  forgetReplies();
   useSearches.setState(useSearches.getInitialState());
 });

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { MAX_MESSAGE_LENGTH } from '../rules/limits';
-import { timestamp } from './common';
+import { pageOf, timestamp } from './common';
 import * as field from './fields';
 
 const sender = z.enum(['member', 'agent']);
@@ -17,6 +17,13 @@ export const chatMessage = z.object({
   read: z.boolean(),
 });
 export type ChatMessage = z.infer<typeof chatMessage>;
+
+/** An agent's page of a chat. Nobody reads it while its member has no account, not even their `holder`. */
+export const memberChat = pageOf(chatMessage).extend({
+  hasAccount: z.boolean(),
+  holder: z.object({ id: z.string(), name: z.string() }).nullable(),
+});
+export type MemberChat = z.infer<typeof memberChat>;
 
 /** Agents name the member whose chat they mean. A member's chat is always their own. */
 export const chatTarget = z.object({ memberId: field.optional(field.recordId) });

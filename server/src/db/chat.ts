@@ -1,12 +1,15 @@
 import { channelOf } from '@dental/domain/rules/chat';
 import type { ChatMessage } from '@dental/domain/wire/chat';
 import { and, desc, eq, lt, ne, sql } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
 import { z } from 'zod';
 import type { Db } from './database';
 import { shownName } from './members';
 import { PAGE_LIMIT, readCursor, serialKey, textKey, toPage } from './paging';
+import { passwords, users } from './schema/auth';
 import { chatMessages, chats, inboxRank as rank } from './schema/chat';
 import { members } from './schema/members';
+import { holderOf } from './visibility';
 
 type Sender = ChatMessage['sender'];
 
@@ -29,6 +32,26 @@ export async function listMessages(db: Db, memberId: string, cursor: string | un
     .orderBy(desc(chatMessages.position))
     .limit(PAGE_LIMIT);
   return toPage(rows, (row) => row.position, toMessage);
+}
+
+/** Whether a member can sign in to read their chat, and who their holder is. */
+export async function findAddressee(db: Db, memberId: string) {
+  const holders = alias(members, 'holders');
+  const rows = await db
+    .select({
+      hasAccount: sql<boolean>`${passwords.id} is not null`,
+      holderId: holders.id,
+      name: shownName(holders),
+    })
+    .from(members)
+    .leftJoin(users, eq(users.cpf, members.cpf))
+    .leftJoin(passwords, eq(passwords.userId, users.id))
+    .leftJoin(holders, eq(holders.id, holderOf(members.id)))
+    .where(eq(members.id, memberId));
+  return rows.map(({ hasAccount, holderId, name }) => ({
+    hasAccount,
+    holder: holderId ? { id: holderId, name } : null,
+  }))[0];
 }
 
 export async function findMessage(db: Db, memberId: string, sender: Sender, id: string) {

@@ -1,4 +1,4 @@
-import { chatMessage, chatSummary } from '@dental/domain/wire/chat';
+import { chatMessage, chatSummary, memberChat } from '@dental/domain/wire/chat';
 import { idParams, pageOf, pageQuery } from '@dental/domain/wire/common';
 import type { Routes } from './http/api';
 import { staffOf, viewerOf } from './http/guard';
@@ -6,13 +6,17 @@ import { inboxPage, memberChatPage, ownChatPage } from '../services/chat';
 import { serveChat } from '../sockets/chat';
 
 export const chatRoutes: Routes = (api, context) => {
-  const messages = { querystring: pageQuery, response: { 200: pageOf(chatMessage) } };
-
   serveChat(context);
 
   api.get(
     '/chat/messages',
-    { schema: { summary: "The caller's chat, newest first", ...messages } },
+    {
+      schema: {
+        summary: "The caller's chat, newest first",
+        querystring: pageQuery,
+        response: { 200: pageOf(chatMessage) },
+      },
+    },
     (request) => ownChatPage(context, viewerOf(request), request.query.cursor),
   );
 
@@ -30,7 +34,14 @@ export const chatRoutes: Routes = (api, context) => {
 
   api.get(
     '/staff/chats/:id/messages',
-    { schema: { summary: "A member's chat, newest first", params: idParams, ...messages } },
+    {
+      schema: {
+        summary: "A member's chat, newest first",
+        params: idParams,
+        querystring: pageQuery,
+        response: { 200: memberChat },
+      },
+    },
     (request) => memberChatPage(context, staffOf(request), request.params.id, request.query.cursor),
   );
 };

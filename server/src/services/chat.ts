@@ -5,7 +5,7 @@ import type { z } from 'zod';
 import type { Caller, Staff } from '../platform/callers';
 import type { Context } from './context';
 import { recordAudit, recordLook } from '../db/audit';
-import { findMessage, insertMessage, listChats, listMessages, markChatRead } from '../db/chat';
+import { findAddressee, findMessage, insertMessage, listChats, listMessages, markChatRead } from '../db/chat';
 import { findMemberFile } from '../db/members';
 import { markRead, notifyMember } from '../db/notifications';
 import { ownUploads, uploaderOf } from '../db/uploads';
@@ -35,9 +35,9 @@ export async function inboxPage({ db, now }: Context, staff: Staff, cursor?: str
 }
 
 export async function memberChatPage({ db, now }: Context, staff: Staff, memberId: string, cursor?: string) {
-  found(await findMemberFile(db, EVERYONE, memberId));
+  const addressee = found(await findAddressee(db, memberId));
   await recordAudit(db, staff, now(), { action: 'chat.view', memberId });
-  return listMessages(db, memberId, cursor);
+  return { ...(await listMessages(db, memberId, cursor)), ...addressee };
 }
 
 export async function sendMessage(

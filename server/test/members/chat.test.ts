@@ -5,7 +5,7 @@ import { DEMO_LOGINS, DEMO_PASSWORD } from '../../src/demo/logins';
 import { connect, nextEvent } from '../access/visitors';
 import { startDemo } from './demoServer';
 
-const { url, holder, dependent } = await startDemo();
+const { url, holder, dependent, agent } = await startDemo();
 
 const socketOf = async (name) => connect({ url }, await signIn(url, DEMO_LOGINS[name].login, DEMO_PASSWORD));
 const textsOf = async (client) =>
@@ -36,6 +36,17 @@ test("an agent's reply notifies that member alone, until they read the chat", as
   phone.emit('read', {});
   await nextEvent(desk, 'read');
   expect(await unreadOf(dependent)).toBe(0);
+});
+
+test('an agent is told when nobody can read a chat, and who its holder is', async () => {
+  const chatOf = async (id) => (await agent.call(`GET /staff/chats/${id}/messages`)).body;
+  expect(await chatOf('theo')).toMatchObject({
+    hasAccount: false,
+    holder: { id: 'joao', name: expect.stringMatching(/^João/) },
+  });
+  expect(await chatOf('rafael')).toMatchObject({ hasAccount: true, holder: { id: 'marina' } });
+  expect(await chatOf('marina')).toMatchObject({ hasAccount: true, holder: null });
+  expect(await chatOf('nobody')).toMatchObject({ code: 'not_found' });
 });
 
 test('an oversized event ends its socket', async () => {

@@ -3,22 +3,22 @@ import { MAX_MESSAGE_LENGTH } from '@dental/domain/rules/limits';
 import clsx from 'clsx';
 import { Paperclip, SendHorizontal, X } from 'lucide-react';
 import { useRef } from 'react';
-import { FailureBanner } from '@/components/ui/Banner';
+import { Banner } from '@/components/ui/Banner';
 import { Button, IconButton } from '@/components/ui/Button';
 import { CONTROL_LOOK } from '@/components/ui/Field';
 import { useReply } from '@/hooks/useReply';
 import { CHAT_WORDS as WORDS } from '@/locales/chat';
 
-export function Composer({ memberId }: { memberId: string }) {
-  const { text, type, attachment, delivery, canSend, send } = useReply(memberId);
+export function Composer({ memberId, onSend }: { memberId: string; onSend: () => void }) {
+  const { text, type, file, fileProblem, attach, detach, canSend, send } = useReply(memberId, onSend);
   const picker = useRef<HTMLInputElement>(null);
   return (
     <div className="flex flex-col gap-8 border-t p-8">
-      <FailureBanner error={attachment.error ?? delivery.error} />
-      {attachment.data && (
+      {fileProblem && <Banner tone="alert">{fileProblem}</Banner>}
+      {file && (
         <p className="flex max-w-full items-center gap-8 self-start rounded-control border pl-12">
-          <span className="truncate">{attachment.data.name}</span>
-          <IconButton label={WORDS.remove} icon={X} onClick={attachment.reset} />
+          <span className="truncate">{file.name}</span>
+          <IconButton label={WORDS.remove} icon={X} onClick={detach} />
         </p>
       )}
       <div className="flex items-end justify-between gap-4 max-xs:flex-wrap">
@@ -28,16 +28,11 @@ export function Composer({ memberId }: { memberId: string }) {
           hidden
           accept={Object.values(MEDIA_TYPES).join()}
           onChange={({ target }) => {
-            if (target.files?.[0]) attachment.mutate(target.files[0]);
+            if (target.files?.[0]) attach(target.files[0]);
             target.value = '';
           }}
         />
-        <IconButton
-          label={WORDS.attach}
-          icon={Paperclip}
-          isBusy={attachment.isPending}
-          onClick={() => picker.current?.click()}
-        />
+        <IconButton label={WORDS.attach} icon={Paperclip} onClick={() => picker.current?.click()} />
         <textarea
           aria-label={WORDS.message}
           placeholder={WORDS.message}
@@ -53,14 +48,7 @@ export function Composer({ memberId }: { memberId: string }) {
             send();
           }}
         />
-        <Button
-          label={WORDS.send}
-          icon={SendHorizontal}
-          isLabelHidden
-          disabled={!canSend}
-          isBusy={delivery.isPending}
-          onClick={send}
-        />
+        <Button label={WORDS.send} icon={SendHorizontal} isLabelHidden disabled={!canSend} onClick={send} />
       </div>
     </div>
   );

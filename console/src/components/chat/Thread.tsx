@@ -1,7 +1,8 @@
 import { displayName } from '@dental/domain/rules/card';
-import { ChevronLeft, MessageCircle } from 'lucide-react';
+import { ArrowDown, ChevronLeft, MessageCircle } from 'lucide-react';
+import { useRef } from 'react';
 import { Link } from 'react-router';
-import { buttonLook } from '@/components/ui/Button';
+import { Button, buttonLook } from '@/components/ui/Button';
 import { Paged } from '@/components/ui/Paged';
 import { EmptyState } from '@/components/ui/States';
 import { useInbox, useThread } from '@/hooks/chat';
@@ -9,8 +10,9 @@ import { useMemberFile } from '@/hooks/members';
 import { CHAT_WORDS as WORDS } from '@/locales/chat';
 import { MEMBER_FILE_WORDS } from '@/locales/members';
 import { memberPath } from '@/utils/paths';
-import { Bubble } from './Bubble';
+import { Bubble, OutgoingBubble } from './Bubble';
 import { Composer } from './Composer';
+import { NoAccountWarning } from './NoAccountWarning';
 
 /** The member's file is read, and so audited, only when the inbox does not have their name. */
 function useMemberName(memberId: string) {
@@ -21,8 +23,21 @@ function useMemberName(memberId: string) {
 }
 
 export function Thread({ memberId }: { memberId: string }) {
-  const { pages, isTyping } = useThread(memberId);
+  const { pages, addressee, outgoing, isTyping, hasUnseen, noteScroll } = useThread(memberId);
+  const log = useRef<HTMLDivElement>(null);
+  const showNewest = () => log.current?.scrollTo({ top: 0 });
+  const hasReader = addressee?.hasAccount ?? true;
   const name = useMemberName(memberId);
+  const bubbles = (
+    <ol className="flex flex-col gap-8">
+      {pages.items.toReversed().map((message) => (
+        <Bubble key={message.id} message={message} hasReader={hasReader} />
+      ))}
+      {outgoing.map((message) => (
+        <OutgoingBubble key={message.id} memberId={memberId} message={message} />
+      ))}
+    </ol>
+  );
   return (
     <section aria-label={name} className="flex min-w-0 flex-1 flex-col">
       <div className="flex min-h-48 items-center gap-8 border-b pr-16 md:pl-16">
@@ -44,20 +59,32 @@ export function Thread({ memberId }: { memberId: string }) {
       </div>
       {/* A reversed column stays at its newest message with no script. */}
       <div
+        ref={log}
         role="log"
         aria-label={WORDS.messages}
         tabIndex={0}
         className="flex min-h-0 flex-1 flex-col-reverse gap-12 overflow-y-auto bg-recessed p-16 focus-visible:-outline-offset-2 [&>*]:shrink-0"
+        onScroll={({ currentTarget }) => noteScroll(-currentTarget.scrollTop)}
       >
-        <Paged pages={pages} empty={<EmptyState icon={MessageCircle} title={WORDS.noMessages} />}>
-          <ol className="flex flex-col gap-8">
-            {pages.items.toReversed().map((message) => (
-              <Bubble key={message.id} message={message} />
-            ))}
-          </ol>
+        <Paged
+          pages={pages}
+          empty={outgoing.length ? bubbles : <EmptyState icon={MessageCircle} title={WORDS.noMessages} />}
+        >
+          {bubbles}
         </Paged>
       </div>
-      <Composer memberId={memberId} />
+      <div role="status" className="relative">
+        {hasUnseen && (
+          <Button
+            label={WORDS.newMessage}
+            icon={ArrowDown}
+            className="absolute bottom-8 left-1/2 -translate-x-1/2"
+            onClick={showNewest}
+          />
+        )}
+      </div>
+      {addressee && !hasReader && <NoAccountWarning holder={addressee.holder} />}
+      <Composer memberId={memberId} onSend={showNewest} />
     </section>
   );
 }

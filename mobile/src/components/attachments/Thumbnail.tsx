@@ -4,22 +4,21 @@ import { Image } from 'expo-image';
 import FileText from 'lucide-react-native/icons/file-text';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { useState } from 'react';
-import { ActivityIndicator, Pressable } from 'react-native';
+import { Pressable } from 'react-native';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { Icon } from '@/components/ui/Icon';
+import { Spinner } from '@/components/ui/Spinner';
 import { Text } from '@/components/ui/Text';
 import { useImageUri } from '@/hooks/files';
 import { ATTACHMENT_WORDS } from '@/locales/attachments';
 import { COMMON_WORDS } from '@/locales/common';
 import { nameOf, openPdf, type StoredFile } from '@/services/files';
-import { usePalette } from '@/theme/palette';
 import { ImageViewer } from './ImageViewer';
 
 type ThumbnailProps = { file: StoredFile; label: string; size?: number };
 
 /** A file's small picture. A tap opens a photo in the viewer, and hands a PDF to the system. */
 export function Thumbnail({ file, label, size = 64 }: ThumbnailProps) {
-  const palette = usePalette();
   const image = useImageUri(file);
   const [isViewing, setIsViewing] = useState(false);
   const [isBroken, setIsBroken] = useState(false);
@@ -33,7 +32,7 @@ export function Thumbnail({ file, label, size = 64 }: ThumbnailProps) {
   });
 
   function picture() {
-    if (opening.isPending || image.isLoading) return <ActivityIndicator aria-hidden color={palette.brand} />;
+    if (opening.isPending || image.isLoading) return <Spinner />;
     if (isDocument) {
       return (
         <>

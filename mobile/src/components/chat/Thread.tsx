@@ -10,15 +10,18 @@ import { CHAT_WORDS as WORDS } from '@/locales/chat';
 import { PAGE_COLUMN } from '@/theme/layout';
 import { formatDay } from '@/utils/instants';
 import { MessageBubble } from './MessageBubble';
+import { OutgoingBubble } from './OutgoingBubble';
 
-type ThreadProps = Pick<ReturnType<typeof useThread>, 'history' | 'messages'> & {
+type ThreadProps = {
+  thread: ReturnType<typeof useThread>;
+  onScroll: (scrolledBack: number) => void;
   ref: Ref<FlatList<ChatMessage>>;
 };
 
-export function Thread({ history, messages, ref }: ThreadProps) {
+export function Thread({ thread: { history, messages, outgoing, resend }, onScroll, ref }: ThreadProps) {
   const today = useClock(formatDay);
 
-  if (messages.length === 0) {
+  if (messages.length === 0 && outgoing.length === 0) {
     return (
       <ScrollView tabIndex={0} contentContainerClassName="grow justify-center">
         <Loaded query={history}>
@@ -63,7 +66,15 @@ export function Thread({ history, messages, ref }: ThreadProps) {
       initialNumToRender={16}
       contentContainerClassName={`${PAGE_COLUMN} px-16 py-8`}
       keyboardShouldPersistTaps="handled"
+      onScroll={({ nativeEvent }) => onScroll(nativeEvent.contentOffset.y)}
       onEndReached={() => history.hasNextPage && !history.isFetching && history.fetchNextPage()}
+      ListHeaderComponent={
+        <View>
+          {outgoing.map((message) => (
+            <OutgoingBubble key={message.id} message={message} onResend={() => resend(message)} />
+          ))}
+        </View>
+      }
       ListFooterComponent={<View>{olderMessages()}</View>}
     />
   );

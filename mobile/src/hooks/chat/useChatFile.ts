@@ -1,21 +1,28 @@
-import { useMutation } from '@tanstack/react-query';
+import { useIsMutating, useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { pickFiles } from '@/device/pickers/pick';
 import type { FileSource } from '@/device/pickers/types';
-import { prepareFile, type ReadyFile } from '@/device/pickers/prepare';
+import { prepareFile } from '@/device/pickers/prepare';
 import { ATTACHMENT_WORDS } from '@/locales/attachments';
+import { keepChatFile, useUnsentChat } from '@/stores/chat';
+import { currentAccountId } from '@/stores/session';
+
+const PREPARING = { mutationKey: ['chatFile'] };
 
 /** The one file that goes with the next message. */
 export function useChatFile() {
-  const [file, setFile] = useState<ReadyFile | null>(null);
+  const file = useUnsentChat((unsent) => unsent.file);
+  const isPreparing = useIsMutating(PREPARING) > 0;
   const [problem, setProblem] = useState<string>();
   const [isChoosing, setIsChoosing] = useState(false);
 
   const preparing = useMutation({
+    ...PREPARING,
     mutationFn: prepareFile,
-    onSuccess(ready) {
+    onMutate: currentAccountId,
+    onSuccess(ready, _picked, pickedBy) {
       if (typeof ready === 'string') return setProblem(ATTACHMENT_WORDS.fault[ready]);
-      setFile(ready);
+      if (pickedBy === currentAccountId()) keepChatFile(ready);
       setIsChoosing(false);
     },
   });
@@ -33,6 +40,6 @@ export function useChatFile() {
     setIsChoosing(!isChoosing);
   }
 
-  const remove = () => setFile(null);
-  return { file, problem, isChoosing, isPreparing: preparing.isPending, toggleSources, pick, remove };
+  const remove = () => keepChatFile(null);
+  return { file, problem, isChoosing, isPreparing, toggleSources, pick, remove };
 }

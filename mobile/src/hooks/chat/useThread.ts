@@ -2,10 +2,11 @@ import type { ChatMessage } from '@dental/domain/wire/chat';
 import type { ChatSignal } from '@dental/domain/wire/socket';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useCallback, useEffect, useState } from 'react';
-import { AppState } from 'react-native';
 import { getMessages } from '@/api/chat';
 import { KEYS } from '@/api/keys';
+import { deliver, sendTyped } from '@/services/chat';
 import { socket } from '@/services/socket';
+import { dropOutgoing, useUnsentChat, type Outgoing } from '@/stores/chat';
 import { mergeThread } from '@/utils/thread';
 
 /** The open chat, newest first. Like every query, its history is read again whenever the socket connects. */
@@ -18,7 +19,7 @@ export function useThread() {
     // Nothing follows the chat once its screen closes, so a kept copy would miss messages.
     gcTime: 0,
   });
-  const { refetch, dataUpdatedAt } = history;
+  const { refetch } = history;
 
   // Apart from the query, where a reload already under way would overwrite them.
   const [arrivals, setArrivals] = useState<ChatMessage[]>([]);
@@ -37,11 +38,20 @@ export function useThread() {
   const loaded = history.data?.pages.flatMap(({ items }) => items) ?? [];
   const messages = mergeThread(loaded, arrivals, history.hasNextPage);
 
-  // Coming back to the foreground reloads the history, which runs this again.
-  const unreadId = messages.find(({ sender, read }) => sender === 'agent' && !read)?.id;
+  // The thread also confirms a message whose answer was lost.
+  const outgoing = useUnsentChat((unsent) => unsent.outgoing);
+  const isStored = ({ id }: Outgoing) => messages.some((message) => message.id === id);
+  const confirmedId = outgoing.find(isStored)?.id;
   useEffect(() => {
-    if (unreadId && socket.connected && AppState.currentState !== 'background') socket.emit('read');
-  }, [unreadId, dataUpdatedAt]);
+    if (confirmedId) dropOutgoing(confirmedId);
+  }, [confirmedId]);
 
-  return { history, messages, add };
+  const show = (stored?: ChatMessage) => stored && add(stored);
+  return {
+    history,
+    messages,
+    outgoing: outgoing.filter((message) => !isStored(message)),
+    send: () => void sendTyped().then(show),
+    resend: (message: Outgoing) => void deliver(message).then(show),
+  };
 }
