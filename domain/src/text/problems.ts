@@ -101,7 +101,7 @@ const PROBLEMS = {
     'Só um reembolso pode usar uma prévia, que deve estar aprovada, não paga e ser do mesmo beneficiário.',
     'Only a refund can use a prior request, which must be approved, unpaid and for the same beneficiary.',
   ],
-  'approved.aboveAsked': ['Aprove no máximo o valor solicitado.', 'Approve no more than the amount asked.'],
+  'approved.aboveAsked': ['Aprove no máximo o valor pedido.', 'Approve no more than the amount asked.'],
   'approved.lines': [
     'Informe um valor para cada linha. A soma deve ser o valor aprovado.',
     'Give an amount for each line. They must add up to the amount approved.',
