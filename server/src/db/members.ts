@@ -29,8 +29,8 @@ const selectFiles = (db: Db) =>
     .leftJoin(holders, eq(holders.id, members.holderId));
 
 function toFile({ member, holderName, contract, plan }: Awaited<ReturnType<typeof selectFiles>>[number]) {
-  const wirePlan: Plan = { ...plan, reimbursementCapBRL: reaisOrNull(plan.capCentavos) };
-  return { member: { ...member, holderName }, contract, plan: wirePlan };
+  const wirePlan: Plan = { reimbursementCapBRL: reaisOrNull(plan.capCentavos), ...plan };
+  return { member: { holderName, ...member }, contract, plan: wirePlan };
 }
 
 const selectFile = preparedInScope('member_file', (db, visible) =>

@@ -7,6 +7,7 @@ import type { Routes } from './http/api';
 import { languageFor } from './http/failures';
 import { asDownload, XLSX_TYPE } from './http/files';
 import { staffOf } from './http/guard';
+import { DOCUMENT_TURNS } from './http/turns';
 
 const batchParams = z.object({ number: z.coerce.number().pipe(z.int32()) });
 
@@ -37,7 +38,10 @@ export const batchRoutes: Routes = (api, context) => {
 
   api.get(
     '/staff/batches/:number/spreadsheet',
-    { config: { atOnce: 1 }, schema: { summary: "A batch's payments as an xlsx file", params: batchParams } },
+    {
+      config: DOCUMENT_TURNS,
+      schema: { summary: "A batch's payments as an xlsx file", params: batchParams },
+    },
     async (request, reply) => {
       const { number } = request.params;
       const { name, bytes } = await batchSpreadsheet(context, staffOf(request), number, languageFor(request));

@@ -5,6 +5,7 @@ import type { Routes } from './http/api';
 import { languageFor } from './http/failures';
 import { asDownload, XLSX_TYPE } from './http/files';
 import { staffOf, viewerOf } from './http/guard';
+import { DOCUMENT_TURNS } from './http/turns';
 
 const params = z.object({ year: z.coerce.number().int().min(2000).max(9999) });
 
@@ -12,7 +13,7 @@ export const taxStatementRoutes: Routes = (api, context) => {
   api.get(
     '/tax-statements/:year',
     {
-      config: { atOnce: 1 },
+      config: DOCUMENT_TURNS,
       schema: { summary: "The family's refunds of a year, as a PDF for income tax", params },
     },
     async (request, reply) => {
@@ -25,7 +26,7 @@ export const taxStatementRoutes: Routes = (api, context) => {
   api.get(
     '/staff/tax-statements/:year',
     {
-      config: { access: 'admin', atOnce: 1 },
+      config: { access: 'admin', ...DOCUMENT_TURNS },
       schema: { summary: "Everyone's refunds of a year, as an xlsx file", params },
     },
     async (request, reply) => {

@@ -1,8 +1,9 @@
 import { EARTH_RADIUS_KM, type Position } from '@dental/domain/rules/distance';
 import { SEARCH_RADIUS_KM } from '@dental/domain/rules/limits';
-import { and, inArray, isNotNull, sql, type SQL } from 'drizzle-orm';
+import { and, isNotNull, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
-import type { Db } from '../database';
+import { prepared, type Db } from '../database';
+import { asOneValue } from '../oneValue';
 import { PAGE_LIMIT, readCursor, textKey, toPage } from '../paging';
 import { providers } from '../schema/network';
 import { isActive, position, SHOWN, toProvider } from './providers';
@@ -13,7 +14,10 @@ const RADIUS_CHORD = 2 * Math.sin(SEARCH_RADIUS_KM / EARTH_RADIUS_KM / 2);
 /** A place with more providers than this in reach is crowded. */
 const CROWD = 500;
 
-const pointAt = ({ lat, lng }: Position) => sql`public.unit_vector(${lat}, ${lng})`;
+const NEAREST_KEY = z.tuple([z.number(), textKey]);
+
+const pointAt = ({ lat, lng }: Record<keyof Position, number | Placeholder>) =>
+  sql`public.unit_vector(${lat}, ${lng})`;
 const chordTo = (origin: Position) => sql<number>`(${position} <-> ${pointAt(origin)})`;
 
 const isInReach = (origin: Position) => sql`${chordTo(origin)} <= ${RADIUS_CHORD}`;
@@ -32,33 +36,42 @@ export async function isNear(db: Db, origin: Position) {
   return and(isCrowded ? undefined : isInBox, isInReach(origin));
 }
 
+function selectNearest(db: Db, filter: SQL | undefined, chord: SQL) {
+  // The index orders by distance alone. Taking the ties too lets the id order providers in one building.
+  const nearest = sql`(
+    select *, ${chord} as chord from ${providers} where ${and(isActive, isNotNull(position), filter)}
+    order by chord fetch first ${sql.raw(String(PAGE_LIMIT))} rows with ties
+  ) providers`;
+  // The radius comes last: the planner expects few providers within it, and would read a whole city's.
+  return db
+    .select({ provider: asOneValue(SHOWN), chord: sql<number>`chord` })
+    .from(nearest)
+    .where(sql`chord <= ${RADIUS_CHORD}`)
+    .orderBy(sql`chord`, providers.id)
+    .limit(PAGE_LIMIT);
+}
+
+/** What the network screen opens with. The subquery works the origin out once, and not for each provider. */
+const firstPageStatement = prepared((db) => {
+  const origin = pointAt({ lat: sql.placeholder('lat'), lng: sql.placeholder('lng') });
+  return selectNearest(db, undefined, sql`${position} <-> (select ${origin})`).prepare('nearest_providers');
+});
+
 export async function nearestFirst(
   db: Db,
   filter: SQL | undefined,
   origin: Position,
   cursor: string | undefined,
 ) {
-  const after = readCursor(cursor, z.tuple([z.number(), textKey]));
+  const after = readCursor(cursor, NEAREST_KEY);
   const chord = chordTo(origin);
   const remaining = and(
     filter,
-    isNotNull(position),
     after && sql`(${chord}, ${providers.id}) > (${after[0]}::float8, ${after[1]})`,
   );
-  // The index orders by distance alone. Taking the ties too lets the id order providers in one building.
-  const nearest = sql`(
-    select id from ${providers} where ${remaining} order by ${chord} fetch first (${PAGE_LIMIT}::int) rows with ties
-  )`;
-  // The radius comes last: the planner expects few providers within it, and would read a whole city's.
-  const rows = await db
-    .select({ ...SHOWN, chord })
-    .from(providers)
-    .where(and(inArray(providers.id, nearest), isInReach(origin)))
-    .orderBy(chord, providers.id)
-    .limit(PAGE_LIMIT);
   return toPage(
-    rows,
-    (row) => [row.chord, row.id],
-    (row) => toProvider(row, origin),
+    await (remaining ? selectNearest(db, remaining, chord) : firstPageStatement(db).execute(origin)),
+    (row) => [row.chord, row.provider.id],
+    (row) => toProvider(row.provider, origin),
   );
 }

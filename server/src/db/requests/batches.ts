@@ -3,6 +3,7 @@ import type { Batch, Payment } from '@dental/domain/wire/staffRequests';
 import { and, count, desc, eq, getTableColumns, inArray, isNull, lt, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { only, type Db } from '../database';
+import { asOneValue } from '../oneValue';
 import { PAGE_LIMIT, readCursor, serialKey, toPage } from '../paging';
 import { members } from '../schema/members';
 import { batches, payments } from '../schema/payments';
@@ -110,16 +111,16 @@ export async function markBatchPaid(tx: Db, number: number, paidAt: string) {
 /** Banks match legal names. */
 function paymentsOf(db: Db, number: number) {
   const payee = alias(members, 'payee');
+  const payment = asOneValue({
+    ...getTableColumns(payments),
+    protocol: requests.protocol,
+    version: requests.version,
+    beneficiary: members.name,
+    payee: payee.name,
+    payeeCpf: payee.cpf,
+  });
   return db
-    .select({
-      ...getTableColumns(payments),
-      amountBRL: inReais(sql`${payments.centavos}`),
-      protocol: requests.protocol,
-      version: requests.version,
-      beneficiary: members.name,
-      payee: payee.name,
-      payeeCpf: payee.cpf,
-    })
+    .select({ payment })
     .from(payments)
     .innerJoin(requests, eq(requests.id, payments.requestId))
     .innerJoin(members, eq(members.id, requests.memberId))
@@ -133,7 +134,7 @@ export async function listPayments(db: Db, number: number) {
   const all: Payment[] = [];
   for (;;) {
     const part = await paymentsOf(db, number).limit(ROWS_AT_ONCE).offset(all.length);
-    all.push(...part);
+    all.push(...part.map(({ payment }) => ({ amountBRL: toReais(payment.centavos), ...payment })));
     if (part.length < ROWS_AT_ONCE) return all;
   }
 }

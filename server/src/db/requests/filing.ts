@@ -1,7 +1,7 @@
 import type { ProcedureTerms } from '@dental/domain/rules/benefits';
 import { and, eq, sql, type Placeholder } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
-import { prepared, type Db } from '../database';
+import { prepared, unseenList, type Db } from '../database';
 import { shownName } from '../members';
 import { notifyingFamilies } from '../notifications';
 import { members } from '../schema/members';
@@ -15,9 +15,6 @@ import type { RequestRow } from './read';
 // Filing is the hottest write, so it is two statements: one reads all that the rules need, one writes all.
 
 const { placeholder } = sql;
-
-/** A planner that can see a list's length plans the statement anew on every call. */
-const unseenList = (name: string) => sql`(select ${placeholder(name)}::text[])::text[]`;
 
 const factsStatement = prepared((db) => {
   const filer = alias(members, 'filer');
@@ -136,8 +133,8 @@ const UNDECIDED = {
 
 /** Writes the request, its attachments and its notifications at once. Undefined when its id is taken. */
 export async function insertRequest(db: Db, request: FiledRequest, protocolPrefix: string) {
-  const [filed] = await insertStatement(db).execute({ ...request, protocolPrefix });
-  return filed && { row: { ...request, ...UNDECIDED, protocol: filed.protocol }, readers: filed.readers };
+  const [filed] = await insertStatement(db).execute({ protocolPrefix, ...request });
+  return filed && { row: { protocol: filed.protocol, ...request, ...UNDECIDED }, readers: filed.readers };
 }
 
 /** A copy of the contested request, undecided and still without its first event. False when its id is taken. */

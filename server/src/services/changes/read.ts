@@ -42,6 +42,10 @@ function stampAnswer<Subject extends KeptSubject>(
   return { stamp: stampOf(subject, memberId, data), data };
 }
 
+/** After an import, a plan's whole crowd asks for one list. A stamp names its content, so none here is ever stale. */
+const recentTables = new Map<string, Stamped>();
+const TABLE_KEPT_MS = 60_000;
+
 /** A long list that many members share is stamped by the database, and read only for a caller who lacks it. */
 async function stampTable<Subject extends KeptSubject>(
   subject: Subject,
@@ -51,8 +55,14 @@ async function stampTable<Subject extends KeptSubject>(
   const checksum = await table.checksum();
   const stamp = stampOf(subject, release.version, checksum);
   if (held.includes(stamp)) return { stamp };
-  const data = await table.list();
-  return checksum === (await table.checksum()) ? { stamp, data } : stampTable(subject, held, table);
+  const recent = recentTables.get(stamp);
+  if (recent) return recent;
+
+  const stamped = { stamp, data: await table.list() };
+  if (checksum !== (await table.checksum())) return stampTable(subject, held, table);
+  recentTables.set(stamp, stamped);
+  setTimeout(() => recentTables.delete(stamp), TABLE_KEPT_MS).unref();
+  return stamped;
 }
 
 async function wholeHistory(db: Db, viewer: string, memberId: string, cursor?: string): Promise<Treatment[]> {
