@@ -28,7 +28,9 @@ export function isSameCare(one: Care, other: Care) {
 }
 
 export const careOf = <Done extends Line>(visit: { lines?: Done[]; date: PlainDate; providerCro?: string }) =>
-  (visit.lines ?? []).map((line) => ({ ...line, date: visit.date, providerCro: visit.providerCro ?? '' }));
+  (visit.lines ?? []).map((line) =>
+    Object.assign({}, line, { date: visit.date, providerCro: visit.providerCro ?? '' }),
+  );
 
 /** Each item's first match among the others, none of them given twice. */
 function pairUp<Item, Other>(items: Item[], others: Other[], matches: (item: Item, other: Other) => boolean) {

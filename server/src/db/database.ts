@@ -27,9 +27,6 @@ export function prepared<Statement>(build: (db: Db) => Statement) {
   };
 }
 
-/** A prepared statement's list. A planner that can see its length plans the statement anew on every call. */
-export const unseenList = (name: string) => sql`(select ${sql.placeholder(name)}::text[])::text[]`;
-
 /** The row that a statement is certain to give. */
 export function only<Row>([row]: Row[]): Row {
   if (row === undefined) throw new Error('The statement gave no row');

@@ -3,7 +3,7 @@ import { toReais } from '@dental/domain/input/money';
 import { DROPPED_STATUSES } from '@dental/domain/rules/requestStatus';
 import { usageOf } from '@dental/domain/rules/sameCare';
 import type { Usage } from '@dental/domain/wire/coverage';
-import { sql } from 'drizzle-orm';
+import { sql, type SQLWrapper } from 'drizzle-orm';
 import { only, prepared, type Db } from './database';
 import { CASE_IDS, setOf, type StoredLine } from './schema/requests';
 import type { StoredProcedure } from './schema/treatments';
@@ -19,8 +19,8 @@ type Approval = {
 type Treated = { startedAt: string; procedures: StoredProcedure[] };
 type Uses = { approvals: Approval[] | null; treated: Treated[] | null };
 
-const memberId = sql.placeholder('memberId');
-const isApproval = sql`requests.member_id = ${memberId} and requests.approved_centavos > 0`;
+const isApprovalOf = (memberId: SQLWrapper) =>
+  sql`requests.member_id = ${memberId} and requests.approved_centavos > 0`;
 
 /** A denial frees a prior request, unless it was paid: then its refund was bound to be denied. */
 const refundOfPrior = sql`(
@@ -32,8 +32,8 @@ const refundOfPrior = sql`(
   order by refund.protocol limit 1
 )`;
 
-/** All that the member `memberId` has used, as columns, so that filing reads it with no statement more. */
-export const USE_COLUMNS = {
+/** All that a member has used, as columns, so that filing reads it with no statement more. */
+export const usesOf = (memberId: SQLWrapper) => ({
   approvals: sql<Uses['approvals']>`(
     select json_agg(json_build_object(
       'id', id, 'date', coalesce(service_date, approved_on), 'providerCro', provider_cro, 'lines', lines,
@@ -41,13 +41,13 @@ export const USE_COLUMNS = {
         'id', id, 'caseIds', ${CASE_IDS}, 'isPaid', payment_state is not null, 'refund', ${refundOfPrior}
       ) end
     ) order by coalesce(service_date, approved_on), protocol)
-    from requests where ${isApproval}
+    from requests where ${isApprovalOf(memberId)}
   )`,
   treated: sql<Uses['treated']>`(
     select json_agg(json_build_object('startedAt', started_at, 'procedures', procedures) order by started_at, id)
     from treatments where member_id = ${memberId} and status <> 'cancelled'
   )`,
-};
+});
 
 /** Approved requests first, in their order. A refund counts on its service date, a prior request on its approval. */
 export const toUsage = ({ approvals, treated }: Uses): Usage[] => [
@@ -55,7 +55,7 @@ export const toUsage = ({ approvals, treated }: Uses): Usage[] => [
     (approvals ?? []).map(({ date, providerCro, lines, prior }) => ({
       date,
       providerCro,
-      lines: lines.map((line) => ({ ...line, approvedBRL: toReais(line.approvedCentavos ?? 0) })),
+      lines: lines.map((line) => Object.assign(line, { approvedBRL: toReais(line.approvedCentavos ?? 0) })),
       prior: prior ?? undefined,
     })),
   ),
@@ -69,9 +69,9 @@ export const toUsage = ({ approvals, treated }: Uses): Usage[] => [
 const usesStatement = prepared((db) =>
   db
     .select({
-      ...USE_COLUMNS,
+      ...usesOf(sql.placeholder('memberId')),
       seenIds: sql<string[]>`array(
-        select id::text from requests where ${isApproval} and ${requestSeenBy(sql.placeholder('viewer'))}
+        select id::text from requests where ${isApprovalOf(sql.placeholder('memberId'))} and ${requestSeenBy(sql.placeholder('viewer'))}
       )`,
     })
     .from(sql`(select) nothing`)

@@ -6,6 +6,7 @@ import type { Routes } from './http/api';
 import { languageFor } from './http/failures';
 import { asDownload } from './http/files';
 import { viewerOf } from './http/guard';
+import { DOCUMENT_TURNS } from './http/turns';
 import { addDocuments, cancelRequest, changePayout, refuseIfAnswered } from '../services/requests/answering';
 import { fileRequest } from '../services/requests/filing';
 import { printRequest } from '../services/requests/printout';
@@ -121,7 +122,10 @@ export const requestRoutes: Routes = (api, context) => {
 
   api.get(
     '/requests/:id/pdf',
-    { config: { atOnce: 1 }, schema: { summary: 'A request and its decision as a PDF', params: uuidParams } },
+    {
+      config: DOCUMENT_TURNS,
+      schema: { summary: 'A request and its decision as a PDF', params: uuidParams },
+    },
     async (request, reply) => {
       const { name, bytes } = await printRequest(
         context,

@@ -1,46 +1,30 @@
-import { and, eq, gt, lt, not, sql } from 'drizzle-orm';
-import { gathered } from '../../platform/gathering';
-import { prepared, unseenList, type Db } from '../database';
+import { eq, lt, sql } from 'drizzle-orm';
+import type { Db } from '../database';
+import { asOneValue } from '../oneValue';
 import { accessCodes, attempts } from '../schema/access';
 import { authorizationCodes, clients, logins, tokens, users } from '../schema/auth';
 import { members } from '../schema/members';
+import { sharedRead } from '../sharedRead';
 
-function ownersStatement(db: Db) {
-  // The limit makes each token a look along the indexes, whatever the planner makes of the tables' sizes.
-  const owner = db
-    .select({
-      hash: tokens.token,
+const readOwner = sharedRead('token_owners', (asked) =>
+  asOneValue(
+    {
       id: users.id,
       name: users.name,
       role: users.role,
       cpf: users.cpf,
-      memberId: sql<string | null>`${members.id}`.as('member_id'),
+      memberId: sql<string | null>`${members.id}`,
       endedOn: members.endedOn,
-    })
-    .from(tokens)
-    .innerJoin(users, eq(users.id, tokens.userId))
-    .leftJoin(members, eq(members.cpf, users.cpf))
-    .where(
-      and(eq(tokens.token, sql`wanted`), gt(tokens.expiresAt, sql.placeholder('now')), not(users.disabled)),
-    )
-    .limit(1)
-    .as('owner');
-  return db
-    .select()
-    .from(sql`unnest(${unseenList('hashes')}) wanted`)
-    .crossJoinLateral(owner)
-    .prepare('token_owners');
-}
+    },
+    sql`from ${tokens}
+      join ${users} on ${users.id} = ${tokens.userId}
+      left join ${members} on ${members.cpf} = ${users.cpf}
+      where ${tokens.token} = ${asked.text('hash')} and ${tokens.expiresAt} > ${asked.text('now')}::timestamptz
+        and not ${users.disabled}`,
+  ),
+);
 
-const ownersReader = prepared((db) => {
-  const statement = ownersStatement(db);
-  return gathered((asks: { hash: string; now: Date }[]) =>
-    statement.execute({ hashes: asks.map(({ hash }) => hash), now: asks.at(-1)?.now }),
-  );
-});
-
-export const findTokenOwner = async (db: Db, hash: string, now: Date) =>
-  (await ownersReader(db)({ hash, now })).find(({ owner }) => owner.hash === hash)?.owner;
+export const findTokenOwner = (db: Db, hash: string, now: Date) => readOwner(db, { hash, now });
 
 export async function insertToken(db: Db, token: typeof tokens.$inferInsert) {
   await db.insert(tokens).values(token);

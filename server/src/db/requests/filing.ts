@@ -1,14 +1,16 @@
 import type { ProcedureTerms } from '@dental/domain/rules/benefits';
-import { and, eq, sql, type Placeholder } from 'drizzle-orm';
+import { sql, type Placeholder } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
-import { prepared, unseenList, type Db } from '../database';
+import { prepared, type Db } from '../database';
 import { shownName } from '../members';
 import { notifyingFamilies } from '../notifications';
+import { asOneValue } from '../oneValue';
 import { members } from '../schema/members';
 import { contracts, plans } from '../schema/plans';
 import { requests } from '../schema/requests';
+import { sharedRead } from '../sharedRead';
 import { memberUploader } from '../uploads';
-import { USE_COLUMNS } from '../usage';
+import { usesOf } from '../usage';
 import { holderOf, seenBy } from '../visibility';
 import type { RequestRow } from './read';
 
@@ -16,63 +18,57 @@ import type { RequestRow } from './read';
 
 const { placeholder } = sql;
 
-const factsStatement = prepared((db) => {
-  const filer = alias(members, 'filer');
-  return db
-    .select({
-      plan: {
+const readFacts = sharedRead('filing_facts', (asked) =>
+  asOneValue(
+    {
+      plan: asOneValue({
         name: plans.name,
         reimbursementCovered: plans.reimbursementCovered,
         capCentavos: plans.capCentavos,
-      },
-      contract: { status: contracts.status },
-      member: {
+      }),
+      contract: asOneValue({ status: contracts.status }),
+      member: asOneValue({
         validUntil: members.validUntil,
         coverageStart: members.coverageStart,
         endedOn: members.endedOn,
-      },
-      filerName: shownName(filer),
+      }),
+      filerName: shownName(alias(members, 'filer')),
       procedures: sql<ProcedureTerms[]>`(
         select coalesce(json_agg(json_build_object(
           'procedureCode', procedure_code, 'name', name, 'waitingDays', waiting_days, 'yearlyLimit', yearly_limit,
           'referenceValueBRL', reference_centavos / 100.0
         )), '[]')
         from coverage
-        where plan_id = ${plans.id} and active and reimbursable and procedure_code = any(${unseenList('codes')})
+        where plan_id = ${plans.id} and active and reimbursable and procedure_code = any(${asked.list('codes')})
       )`,
       ownUrls: sql<string[]>`array(
-        select (select url from uploads where url = wanted and uploader = ${placeholder('uploader')})
-        from unnest(${unseenList('urls')}) wanted
+        select (select url from uploads where url = wanted and uploader = ${asked.text('uploader')})
+        from unnest(${asked.list('urls')}) wanted
       )`,
-      ...USE_COLUMNS,
-    })
-    .from(members)
-    .innerJoin(contracts, eq(contracts.id, members.contractId))
-    .innerJoin(plans, eq(plans.id, contracts.planId))
-    .innerJoin(filer, eq(filer.id, placeholder('viewer')))
-    .where(
-      and(eq(members.id, placeholder('memberId')), seenBy(placeholder('viewer'), placeholder('memberId'))),
-    )
-    .prepare('filing_facts');
-});
+      ...usesOf(members.id),
+    },
+    sql`from members
+      join contracts on contracts.id = members.contract_id
+      join plans on plans.id = contracts.plan_id
+      join members filer on filer.id = ${asked.text('viewer')}
+      where members.id = ${asked.text('memberId')} and ${seenBy(asked.text('viewer'), asked.text('memberId'))}`,
+  ),
+);
 
 type Filing = { memberId: string; procedureCodes: string[]; attachmentUrls: string[] };
 
-export async function findFilingFacts(
+export const findFilingFacts = (
   db: Db,
   viewer: string,
   { memberId, procedureCodes, attachmentUrls }: Filing,
-) {
-  const uploader = memberUploader(viewer);
-  const rows = await factsStatement(db).execute({
+) =>
+  readFacts(db, {
     viewer,
-    uploader,
+    uploader: memberUploader(viewer),
     memberId,
     codes: procedureCodes,
     urls: attachmentUrls,
   });
-  return rows[0];
-}
 
 // prettier-ignore
 const FILED_COLUMNS = [

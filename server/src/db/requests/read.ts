@@ -6,6 +6,7 @@ import { and, desc, eq, getTableColumns, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { prepared, type Db } from '../database';
 import { reaisOrNull } from '../members';
+import { asOneValue } from '../oneValue';
 import { END_OF_TIME, instantKey, PAGE_LIMIT, readCursor, toPage } from '../paging';
 import { CASE_IDS, requests, setOf, type StoredLine } from '../schema/requests';
 import { EVERYONE, preparedInScope, requestInScope, requestListedUnder, type Scope } from '../visibility';
@@ -32,24 +33,25 @@ export type RequestRow = typeof requests.$inferSelect & {
 };
 
 const toLine = (line: StoredLine): RequestLine => ({
-  ...line,
   estimatedBRL: reaisOrNull(line.estimatedCentavos),
   approvedBRL: reaisOrNull(line.approvedCentavos),
+  ...line,
 });
 
 const NO_PAYOUT = { bank: null, pixKey: null, pixKeyType: null };
 
+// New fields come first: Node 20 takes several times as long to add them after a leading spread.
 export const toRequest = (
   row: Pick<RequestRow, keyof typeof SHOWN_COLUMNS>,
   scope: Scope,
 ): ReimbursementRequest => ({
-  ...row,
-  ...(scope === EVERYONE || scope === row.filedBy ? undefined : NO_PAYOUT),
-  lines: row.lines.map(toLine),
   amountBRL: toReais(row.amountCentavos),
   estimatedBRL: reaisOrNull(row.estimatedCentavos),
   approvedBRL: reaisOrNull(row.approvedCentavos),
   pendingDocuments: lastMove(row)?.pendingDocuments ?? [],
+  ...row,
+  ...(scope === EVERYONE || scope === row.filedBy ? undefined : NO_PAYOUT),
+  lines: row.lines.map(toLine),
   reanalyses: row.reanalyses ?? [],
 });
 
@@ -81,7 +83,7 @@ export async function lockRequest(tx: Db, scope: Scope, id: string) {
 
 const listStatement = prepared((db) =>
   db
-    .select(SHOWN_COLUMNS)
+    .select({ row: asOneValue(SHOWN_COLUMNS) })
     .from(requests)
     .where(
       and(
@@ -102,7 +104,7 @@ export async function listRequests(db: Db, viewer: string, memberId: string, cur
   const rows = await listStatement(db).execute({ viewer, memberId, createdAt, id });
   return toPage(
     rows,
-    (row) => [row.createdAt, row.id],
-    (row) => toRequest(row, viewer),
+    ({ row }) => [row.createdAt, row.id],
+    ({ row }) => toRequest(row, viewer),
   );
 }

@@ -63,14 +63,14 @@ async function fileNew(
   const facts = await checkedFacts(db, content.filedBy, request, today);
   const { plan, member, procedures } = facts;
   const limits = { capBRL: reaisOrNull(plan.capCentavos), coverageStart: member.coverageStart };
-  const claim = { ...content, amountBRL: request.amountBRL, date: content.serviceDate ?? today };
-  const benefits = { ...limits, coverageEnd: coverageEndOf(member), usage: toUsage(facts) };
+  const claim = { amountBRL: request.amountBRL, date: content.serviceDate ?? today, ...content };
+  const benefits = { coverageEnd: coverageEndOf(member), usage: toUsage(facts), ...limits };
   const estimated = estimate(claim, procedures, benefits);
   const filed: FiledRequest = {
+    id: request.id,
     ...content,
     ...keptEstimate(estimated),
-    id: request.id,
-    terms: { ...limits, planName: plan.name, procedures },
+    terms: { planName: plan.name, procedures, ...limits },
     status: 'submitted',
     history: [{ status: 'submitted', at, note: null, actor: 'member', actorName: facts.filerName }],
     dueDate: addDays(today, config.requestDeadlineDays),
