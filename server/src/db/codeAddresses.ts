@@ -22,6 +22,14 @@ async function noteUses(tx: Db, which: SQL, email: SQL, isTyped: SQL) {
 export const noteContactAddresses = (tx: Db, memberIds: string[]) =>
   noteUses(tx, isAmong(members.id, memberIds), sql`members.email`, sql`'email' = any(members.edited_fields)`);
 
+/** For what the insurer's file says of members who keep an e-mail of their own. */
+export async function noteUnsavedAddresses(tx: Db, rows: { id: string; email?: string | null }[]) {
+  if (!rows.length) return;
+  const byId = Object.fromEntries(rows.map(({ id, email }) => [id, email]));
+  const email = sql`(${JSON.stringify(byId)}::text::jsonb ->> members.id)`;
+  await noteUses(tx, isAmong(members.id, Object.keys(byId)), email, sql`false`);
+}
+
 /** From now on codes go to `email` whatever is imported, and nowhere when it is null. */
 export async function setCodeAddress(tx: Db, memberId: string, email: string | null) {
   await tx

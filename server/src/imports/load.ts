@@ -15,6 +15,8 @@ export type OnProgress = (progress: ImportProgress) => void;
 
 type ChangingRow = Row & { isNew: boolean };
 
+const needsSaving = (loader: Loader, change: Change) => isChange(change) || loader.leavesTrace?.(change);
+
 function tally(report: ImportReport, loader: Loader, change: Change, run: Run) {
   let isUpdate = false;
   for (const [name, fate] of fatesOf(loader, change, run)) {
@@ -65,7 +67,7 @@ export async function check(file: string, run: Run, onProgress: OnProgress) {
     const { place, values } = pair;
     const change = changeOf(loader, pair, run);
     tally(report, loader, change, run);
-    if (isChange(change))
+    if (needsSaving(loader, change))
       (loader.goesFirst?.(values) ? first : later).add({ place, values, isNew: !pair.stored });
     return change;
   }
@@ -102,9 +104,11 @@ export async function save(changing: Batches<ChangingRow>[], run: Run, onProgres
       );
       // Read again under a lock: a member or an agent may have changed the record since it was compared.
       const locked = pairUp(batch, await records.lockRecords(db, kind, storedIds));
-      const changes = locked.map((pair) => changeOf(loader, pair, run)).filter(isChange);
+      const changes = locked
+        .map((pair) => changeOf(loader, pair, run))
+        .filter((change) => needsSaving(loader, change));
       const created = changes.filter(({ stored }) => !stored).map((change) => change.changes);
-      const updated = changes.filter(({ stored }) => stored);
+      const updated = changes.filter((change) => change.stored && isChange(change));
       await records.insertRecords(db, kind, created);
       await records.updateRecords(db, kind, updated);
       for (const id of new Set(await loader.afterSave?.(changes, run))) affected.add(id);

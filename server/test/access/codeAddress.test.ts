@@ -134,6 +134,14 @@ describe('an imported address that a family shares', () => {
     expect(await whereCodesGo('joel-jr')).toEqual([at('junior')]);
   });
 
+  test("is known to be shared even when the file's address gives way to the holder's own edit", async () => {
+    await load({ kaio: { email: at('kaio') } });
+    await typeAddress(await signInAs(server, 'kaio'), 'kaio', at('kaio.novo'));
+    const email = at('kaio.trabalho');
+    await load({ kaio: { email }, 'kaio-jr': { holderId: 'kaio', email } });
+    expect(await whereCodesGo('kaio', 'kaio-jr')).toEqual([null, null]);
+  });
+
   test('is closed to siblings who share one that is not the holder’s', async () => {
     const child = { holderId: 'lia', email: at('filhos') };
     await load({ lia: {}, leo: child, luan: child });

@@ -41,6 +41,8 @@ export type Loader<Values = Fields, Record = Fields> = {
   columnOf?: { [field: string]: string };
   /** Rows that others refer to, and that must be saved before them. */
   goesFirst?(values: Values): boolean;
+  /** Whether a row that changes nothing must still reach `afterSave`. */
+  leavesTrace?(pair: Pair<Values, Record>): boolean;
   /** Adds to the report what only this kind has to say. */
   tally?(change: Change<Values, Record>, report: ImportReport): void;
   /** Runs on a batch that was just saved, and gives the ids that `announce` gets after the commit. */

@@ -5,9 +5,10 @@ import { formatCpf } from '@dental/domain/input/display';
 import { cardKey } from '@dental/domain/rules/card';
 import { hasEnded } from '@dental/domain/rules/leaving';
 import { MAX_ROWS_NAMED } from '@dental/domain/wire/imports';
-import { noteContactAddresses } from '../../db/codeAddresses';
+import { noteContactAddresses, noteUnsavedAddresses } from '../../db/codeAddresses';
 import { membersBy, type Stored } from '../../db/imports/records';
 import { memberRoom } from '../../platform/hub';
+import { isChange } from '../changes';
 import { ADDRESS_PARTS, settleAddress } from './address';
 import {
   checkHolders,
@@ -36,6 +37,10 @@ function lastDayOf(
   if (isActive === false) return hasLeft ? stored.endedOn : addDays(today, -1);
   return isActive && hasLeft ? null : endedOn;
 }
+
+/** The member's own e-mail stays, but the file's is theirs too, so whoever else has it shares it. */
+const hasUnsavedEmail = ({ values: { email }, stored }: MemberPair) =>
+  Boolean(email && stored?.editedFields.includes('email'));
 
 /** A CPF opens an account, and a card's QR code holds nothing but its number, so each is one person's. */
 function identityCheck(inFile: HolderContracts) {
@@ -100,7 +105,13 @@ export function memberLoader(): LoaderOf<'members'> {
       report.ended = (report.ended ?? 0) + 1;
       if (report.ending.length < MAX_ROWS_NAMED) report.ending.push({ id, name, endedOn });
     },
-    async afterSave(saved, { db }) {
+    leavesTrace: hasUnsavedEmail,
+    async afterSave(rows, { db }) {
+      await noteUnsavedAddresses(
+        db,
+        rows.filter(hasUnsavedEmail).map(({ values }) => values),
+      );
+      const saved = rows.filter(isChange);
       const readdressed = saved.filter(({ changes }) => 'email' in changes || 'holderId' in changes);
       await noteContactAddresses(db, valuesOf(readdressed, 'id'));
       // A dependent's card shows their holder's name.
