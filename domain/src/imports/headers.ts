@@ -91,6 +91,8 @@ export const HEADERS: { [Kind in ImportKind]: Record<ImportField<Kind>, Header> 
       'cancelado em',
       'cancelamento',
       'data de desligamento',
+      'data de inativação',
+      'data de saída',
       'end date',
     ],
     status: [
@@ -99,6 +101,8 @@ export const HEADERS: { [Kind in ImportKind]: Record<ImportField<Kind>, Header> 
       'situação do beneficiário',
       'status do beneficiário',
       'situação cadastral',
+      'situação do plano',
+      'situação no plano',
       'ativo',
       'active',
     ],

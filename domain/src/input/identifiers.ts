@@ -3,9 +3,7 @@ import { isValidCpf } from '@brazilian-utils/brazilian-utils/is-valid-cpf';
 import { digitsOf } from './display';
 import { asTyped, parser } from './pasted';
 
-export const parseCpf = parser((typed) =>
-  isValidCpf(typed.replace(/^CPF:? ?/i, '')) ? digitsOf(typed) : null,
-);
+export const parseCpf = parser((typed) => (isValidCpf(typed) ? digitsOf(typed) : null), /cpf(?:\/mf)?/);
 
 export const parseCnpj = parser((typed) => {
   const text = typed.toUpperCase().replace(/^CNPJ[: ]+/, '');
@@ -16,13 +14,16 @@ export const parseTaxId = (typed: string) => parseCpf(typed) ?? parseCnpj(typed)
 
 const PUNCTUATION = /[ ().-]/g;
 
-export const parseCep = parser((typed) => /^\d{8}$/.exec(typed.replace(PUNCTUATION, ''))?.[0]);
+export const parseCep = parser((typed) => /^(?!0+$)\d{8}$/.exec(typed.replace(PUNCTUATION, ''))?.[0], /cep/);
 
 // 55 is also an area code, so it is the country's only where the number is too long without it.
-const PHONE = /^(?:tel:)?(?:(?:\+|00)?55)??(?:0(?:xx|\d\d)??)?([1-9]{2}\d{8,9})$/i;
+const PHONE = /^(?:(?:\+|00)?55)??(?:0(?:xx|\d\d)??)?([1-9]{2})\/?(?!0+$)(\d{8,9})$/i;
 
 /** The area code and 8 or 9 digits. The country code, the trunk zero and a carrier's code are dropped. */
-export const parsePhone = parser((typed) => PHONE.exec(typed.replace(PUNCTUATION, ''))?.[1]);
+export const parsePhone = parser(
+  (typed) => PHONE.exec(typed.replace(PUNCTUATION, ''))?.slice(1).join(''),
+  /tel(?:efone)?|cel(?:ular)?|fone|whatsapp/,
+);
 
 const MAILBOX_WORD = /^[\w!#$%&'*+/=?^{|}~-]+$/;
 const MAIL_DOMAIN = /^(?:[a-z0-9]+(?:-+[a-z0-9]+)*\.)+[a-z]{2,}$/;

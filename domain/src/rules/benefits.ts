@@ -1,5 +1,5 @@
 import { addDays, type PlainDate } from '../input/dates';
-import { toCentavos } from '../input/money';
+import { sumOf, toCentavos, toReais } from '../input/money';
 import type { Coverage, Usage } from '../wire/coverage';
 
 /** All that decides what one beneficiary may still use. */
@@ -34,16 +34,27 @@ export function planYear(coverageStart: PlainDate | null, date: PlainDate) {
   return { from: anniversary(firstYear), to: addDays(anniversary(firstYear + 1), -1) };
 }
 
-function usageInYear({ coverageStart, usage }: Benefits, date: PlainDate) {
+function usageInYear({ coverageStart, usage }: Pick<Benefits, 'coverageStart' | 'usage'>, date: PlainDate) {
   const { from, to } = planYear(coverageStart, date);
   return usage.filter((use) => use.date >= from && use.date <= to);
+}
+
+const spentIn = (usage: Usage[]) => sumOf(usage.map(({ reimbursedBRL }) => toCentavos(reimbursedBRL)));
+
+/** One entry a plan year, which counts as the uses do and tells none's day, amount or dentist. */
+export function yearlyTotals(coverageStart: PlainDate | null, usage: Usage[]): Usage[] {
+  const firstDays = new Set(usage.map(({ date }) => planYear(coverageStart, date).from));
+  return [...firstDays].map((date) => {
+    const inYear = usageInYear({ coverageStart, usage }, date);
+    const procedureCodes = inYear.flatMap((use) => use.procedureCodes).sort();
+    return { date, procedureCodes, reimbursedBRL: toReais(spentIn(inYear)) };
+  });
 }
 
 /** Centavos left of the cap in the plan year of `date`; null when the plan has no cap. */
 export function capLeft(benefits: Benefits, date: PlainDate): number | null {
   if (benefits.capBRL === null) return null;
-  const spent = usageInYear(benefits, date).reduce((sum, use) => sum + toCentavos(use.reimbursedBRL), 0);
-  return Math.max(0, toCentavos(benefits.capBRL) - spent);
+  return Math.max(0, toCentavos(benefits.capBRL) - spentIn(usageInYear(benefits, date)));
 }
 
 export type ProcedureStanding = {

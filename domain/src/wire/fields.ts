@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { parseDate } from '../input/dates';
 import { parseCep, parseCpf, parseEmail, parsePhone, parseState } from '../input/identifiers';
 import { isWholeCentavos, parseMoney, toReais } from '../input/money';
+import { visibleText } from '../input/pasted';
 import { UPLOAD_NAME, UPLOADS_PATH } from '../rules/attachments';
 import { MAX_AMOUNT_BRL, MAX_ATTACHMENTS } from '../rules/limits';
 import type { ProblemKey } from '../text/problems';
@@ -31,7 +32,8 @@ export const text = (maxLength: number) =>
     .overwrite((typed) => typed.replace(UNSTORABLE, '').trim())
     .max(maxLength, problem('tooLong'));
 
-export const requiredText = (maxLength: number) => text(maxLength).min(1, problem('required'));
+export const requiredText = (maxLength: number) =>
+  text(maxLength).min(1, problem('required')).refine(visibleText, problem('required'));
 
 /** Absent, null and blank all mean "not given". */
 export const optional = <Schema extends z.ZodType>(schema: Schema) =>

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { parseCro, parseTaxId, parseTooth } from '../input/identifiers';
+import { parseCro, parseTaxId, parseTooth, splitTeeth } from '../input/identifiers';
 import { CAUSES } from '../rules/causes';
 import { MAX_MESSAGE_LENGTH, MAX_PROCEDURES } from '../rules/limits';
 import { EVENT_KINDS, PAYMENT_STATES, REQUEST_STATUSES, REQUEST_TYPES } from '../rules/requestStatus';
@@ -13,6 +13,13 @@ const MAX_TEETH = 52;
 
 const procedureCode = field.requiredText(20);
 const tooth = z.union([z.number(), z.string()]).transform(String).pipe(parsed(parseTooth, 'tooth.invalid'));
+
+/** Each item may be a list as it was typed, such as `16-26-36`. */
+const teeth = z.preprocess(
+  (given: (number | string)[]) =>
+    [given].flat().flatMap<unknown>((item) => (typeof item === 'string' ? splitTeeth(item) : [item])),
+  z.array(tooth).max(MAX_TEETH),
+);
 
 const proceduresOf = <Item extends z.ZodType>(item: Item) =>
   z
@@ -32,7 +39,7 @@ export const requestFields = {
   providerTaxId: optional(providerTaxId),
   lines: proceduresOf(z.object({ procedureCode, tooth: optional(tooth) })),
   procedureCodes: proceduresOf(procedureCode),
-  teeth: optional(z.array(tooth).max(MAX_TEETH)),
+  teeth: optional(teeth),
   serviceDate: optional(field.date),
   amountBRL: field.amountBRL,
   ...payoutFields,

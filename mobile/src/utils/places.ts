@@ -30,7 +30,7 @@ export const addressLines = (address: Address) =>
  */
 export function parsePlace(typed: string, home: City): Place | null {
   if (/\d/.test(typed)) {
-    const cep = parseCep(typed.replace(/cep:?/i, ''));
+    const cep = parseCep(typed);
     return cep ? { cep } : null;
   }
   const text = typed.replace(/[\s,/().–-]+$/, '').trim();

@@ -76,10 +76,13 @@ describe('text', () => {
     },
   );
 
-  test('two stray quotes that pair up are named', async () => {
-    const { rows } = await send('members', csvOf(...withNotes('"ver com o RH', '', 'tela de 15"', '')));
-    expect(rows).toMatchObject([fault(2, '', /swallowing/)]);
-  });
+  test.each([[['"ver com o RH', '']], [['"ver; com o RH']]])(
+    'two stray quotes that pair up after %j are named',
+    async (notes) => {
+      const { rows } = await send('members', csvOf(...withNotes(...notes, 'tela de 15"', '')));
+      expect(rows).toMatchObject([fault(2, '', /swallowing/)]);
+    },
+  );
 
   test('a file cut in its last row is refused', async () => {
     const contacts = { street: '"Rua Pelotas"', email: 'a@example.test', complement: '"casa 2"' };
@@ -269,6 +272,12 @@ describe('workbooks', () => {
       city: 'Recife',
       district: null,
     });
+  });
+
+  test.each(['00000;@', '00000;\\-0;;@', '##\\ 00000'])('the format %s keeps its zeros', async (format) => {
+    const one = person({ number: { style: 1, xml: '<v>7</v>' } });
+    await sendSheet({ rows: tableOf(one) }, { formats: [format] });
+    expect((await stored(one)).number).toBe('00007');
   });
 
   test.each([{ xml: '<f>I2</f>' }, { xml: '<f>I2</f><v/>' }, { type: 'str', xml: '<f t="shared" si="0"/>' }])(

@@ -113,3 +113,11 @@ test('the sweep clears only what is old and unattached', async () => {
   expect(await afterDays(29)).toEqual([200, 200]);
   expect(await afterDays(32)).toEqual([200, 404]);
 });
+
+test('fields are read as people type them, and a name that shows nothing is none', async () => {
+  const bank = { code: '104', branch: '2664-18', account: '013-00012345-6' };
+  const typed = { providerCro: 'CRO/SP n.º 12.345', teeth: ['16-26-36'], pixKey: undefined };
+  const { body } = await holder.file({ ...typed, bank: { ...bank, branch: 'Ag. 2664\u201318' } });
+  expect(body).toMatchObject({ providerCro: 'CRO-SP 12345', teeth: [16, 26, 36], bank });
+  expect((await holder.file({ providerName: '\u200b' })).body.fields).toHaveProperty('providerName');
+});

@@ -19,11 +19,15 @@ function isNoRecord({ cells, flaws }: Line, { titles, found }: HeadedTable) {
   );
 }
 
+/** With so many columns, no line of a cell's own text has a row's separators by chance. */
+const MANY_COLUMNS = 8;
+
 /** Two stray quotes may pair up, and make one cell of the rows between them. */
 function swallowsRows(cells: string[], separator: string, width: number) {
   if (!cells.some((cell) => /[\r\n]/.test(cell))) return false;
   const asInFile = cells.map((cell) => (/[\r\n]/.test(cell) ? cell : '')).join(separator);
-  return asInFile.split(/[\r\n]/).filter((line) => line.split(separator).length === width).length > 1;
+  const [first, ...later] = asInFile.split(/[\r\n]/).map((line) => line.split(separator).length === width);
+  return later.filter(Boolean).length > (first || width >= MANY_COLUMNS ? 0 : 1);
 }
 
 function shapeProblem({ cells }: Line, { text, titles }: HeadedTable): ImportProblem | undefined {

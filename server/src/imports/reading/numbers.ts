@@ -23,7 +23,9 @@ function inMask(digits: string, mask: string, places: number) {
 }
 
 /** Writes the numbers of cells in one format. Only dates and masks of zeros change what a number means. */
-export function numberWriter(format: string, dayZero: number) {
+export function numberWriter(code: string, dayZero: number) {
+  // The first section is for positive numbers, and a `#` adds no digit.
+  const format = code.replace(/;.*/, '').replace(/^#[^0]*/, '');
   const signs = format.replace(LITERAL, '');
   const isDate = /[dy]/i.test(signs);
   const isMask = /^0[0 ()./-]*0$/.test(signs) && !/^0+\.0+$/.test(format.replace(LITERAL, ' ').trim());
