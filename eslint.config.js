@@ -128,6 +128,21 @@ export default defineConfig([
       ],
     },
   },
+  {
+    files: ['mobile/src/**'],
+    ignores: ['mobile/src/components/ui/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          name: 'react-native',
+          importNames: ['ActivityIndicator', 'Pressable', 'Switch'],
+          message:
+            "Use the kit's, which a phone's screen reader can name and a double tap cannot press twice.",
+        },
+      ],
+    },
+  },
   { files: ['mobile/test/**'], languageOptions: { globals: globals.jest } },
   {
     // Playwright's fixtures call a function named `use`, and the server's settings are no Expo variables.
