@@ -23,13 +23,19 @@ function Line({ line, hasAmounts }: { line: RequestLine; hasAmounts: boolean }) 
       `${WORDS.amounts.estimated} ${formatReais(estimatedBRL)}`,
     approvedBRL !== null && `${WORDS.amounts.approved} ${formatReais(approvedBRL)}`,
   ].filter(Boolean);
+  const { title, official } = namesOf(line);
   const cause = causeOf(line);
   const isCut = approvedBRL !== null && approvedBRL < (estimatedBRL ?? 0);
   return (
     <View role="listitem" accessible className="gap-2 border-t border-line pt-12">
       <Text variant="label" className="font-semibold">
-        {[namesOf(line).title, tooth && PROCEDURE_WORDS.teeth([tooth])].filter(Boolean).join(' · ')}
+        {[title, tooth && PROCEDURE_WORDS.teeth([tooth])].filter(Boolean).join(' · ')}
       </Text>
+      {official && (
+        <Text variant="caption" tone="muted">
+          {official}
+        </Text>
+      )}
       {hasAmounts && amounts.length > 0 && <Text variant="note">{amounts.join(' · ')}</Text>}
       {hasAmounts && cause ? (
         <Text variant="note" tone={isCut ? 'warning' : 'muted'}>
