@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import ChatRoute from '@/app/(member)/chat';
 import { socket } from '@/services/socket';
@@ -28,7 +29,7 @@ const sendButton = () => screen.getByRole('button', { name: 'Send' });
 
 async function openChat() {
   socket.connected = true;
-  openScreens({ chat: ChatRoute }, () => onePage());
+  openScreens({ chat: ChatRoute, contact: () => null }, () => onePage());
   await screen.findByText('How can we help?');
 }
 
@@ -52,8 +53,10 @@ test('typed text outlasts a lost connection and the screen, but not the sign-in'
   expect(screen.getByText('No connection')).toBeOnTheScreen();
   expect(sendButton()).toBeDisabled();
 
-  screen.unmount();
-  await openChat();
+  act(() => router.replace('/contact'));
+  expect(screen.queryByLabelText('Message')).toBeNull();
+  act(() => router.replace('/chat'));
+  await screen.findByText('How can we help?');
   expect(screen.getByLabelText('Message')).toHaveDisplayValue('Oi');
   act(() => setSession({ status: 'signedOut' }));
   expect(screen.getByLabelText('Message')).toHaveDisplayValue('');
