@@ -22,7 +22,7 @@ export function takeCallsInTurns(api: Api) {
   api.addHook('onRoute', (route) => {
     const { method, handler, config } = route;
     if (!config?.atOnce && (method === 'GET' || method === 'HEAD')) return;
-    const inTurn = createTurns({ atOnce: config?.atOnce ?? WRITES_AT_ONCE });
+    const inCallersLine = createTurns({ atOnce: config?.atOnce ?? WRITES_AT_ONCE });
     const inAll = config?.atOnceInAll && pLimit(config.atOnceInAll);
     route.handler = function (request, reply) {
       if (!request.caller) return handler.call(this, request, reply);
@@ -30,7 +30,7 @@ export function takeCallsInTurns(api: Api) {
         if (request.socket.destroyed) throw connectionLost();
         return handler.call(this, request, reply);
       };
-      return inTurn(request.caller.id, inAll ? () => inAll(serve) : serve);
+      return inCallersLine(request.caller.id, inAll ? () => inAll(serve) : serve);
     };
   });
 }
