@@ -1,10 +1,12 @@
 import { dayOf } from '@dental/domain/input/dates';
 import { toReais } from '@dental/domain/input/money';
+import { yearlyTotals } from '@dental/domain/rules/benefits';
 import { DROPPED_STATUSES } from '@dental/domain/rules/requestStatus';
 import { usageOf } from '@dental/domain/rules/sameCare';
 import type { Usage } from '@dental/domain/wire/coverage';
-import { sql, type SQLWrapper } from 'drizzle-orm';
+import { eq, sql, type SQLWrapper } from 'drizzle-orm';
 import { only, prepared, type Db } from './database';
+import { members } from './schema/members';
 import { CASE_IDS, setOf, type StoredLine } from './schema/requests';
 import type { StoredProcedure } from './schema/treatments';
 import { requestSeenBy } from './visibility';
@@ -70,23 +72,23 @@ const usesStatement = prepared((db) =>
   db
     .select({
       ...usesOf(sql.placeholder('memberId')),
+      coverageStart: members.coverageStart,
       seenIds: sql<string[]>`array(
         select id::text from requests where ${isApprovalOf(sql.placeholder('memberId'))} and ${requestSeenBy(sql.placeholder('viewer'))}
       )`,
     })
-    .from(sql`(select) nothing`)
+    .from(members)
+    .where(eq(members.id, sql.placeholder('memberId')))
     .prepare('member_uses'),
 );
 
-/** A request that the viewer may not see still counts, but shows neither its dentist nor its teeth. */
+/** Requests that the viewer may not see still count, as a total for each plan year. */
 export async function listUsage(db: Db, viewer: string, memberId: string): Promise<Usage[]> {
-  const uses = only(await usesStatement(db).execute({ viewer, memberId }));
-  return toUsage(uses).map((use, at) => {
-    const { date, procedureCodes, reimbursedBRL } = use;
-    return uses.seenIds.includes(uses.approvals?.[at]?.id ?? '')
-      ? use
-      : { date, procedureCodes, reimbursedBRL };
-  });
+  const { seenIds, coverageStart, ...uses } = only(await usesStatement(db).execute({ viewer, memberId }));
+  const isHidden = (uses.approvals ?? []).map(({ id }) => !seenIds.includes(id));
+  const usage = toUsage(uses);
+  const hidden = usage.filter((_use, at) => isHidden[at]);
+  return [...usage.filter((_use, at) => !isHidden[at]), ...yearlyTotals(coverageStart, hidden)];
 }
 
 /** What a request is judged against. */

@@ -95,6 +95,20 @@ test('a request stays with its filer and its beneficiary, and a new holder inher
   expect(await sightOf(former, later)).toEqual([404, 404]);
 });
 
+test("a new holder learns what a dependent has used only as the year's total", async () => {
+  const [former, child, next] = await join({ lara: {}, malu: { holderId: 'lara' }, nina: {} });
+  const request = (await file(former, 'malu')).body;
+  await move(await move(request, 'in_review'), 'approved', { approvedBRL: 19.99 });
+  await load({ malu: { holderId: 'nina' } });
+
+  expect(await itemsAt(next, '/members/malu/usage')).toEqual([
+    { date: `${request.serviceDate.slice(0, 4)}-01-01`, procedureCodes: ['81000065'], reimbursedBRL: 19.99 },
+  ]);
+  expect(await itemsAt(child, '/members/malu/usage')).toMatchObject([
+    { date: request.serviceDate, providerCro: request.providerCro },
+  ]);
+});
+
 test('a family that ends together stays together, and claims earlier care but not later', async () => {
   const endedOn = daysAgo(10);
   await load({
