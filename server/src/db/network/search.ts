@@ -51,15 +51,15 @@ async function byName(
 export async function searchProviders(db: Db, query: ProviderQuery) {
   const { lat, lng, specialty, q, city, uf, cep, sort, cursor } = query;
   const origin = lat === undefined || lng === undefined ? undefined : { lat, lng };
-  const wanted = and(
-    isActive,
+  const narrowing = and(
     specialty ? sql`${searchSpecialties} @> array[public.fold(${specialty})]` : undefined,
     q ? holdsWords(searchName, q) : undefined,
     city ? isInCity(city) : undefined,
     uf && eq(providers.uf, uf),
     cep ? isInStateOf(cep) : undefined,
   );
-  if (sort !== 'name' && origin) return nearestFirst(db, wanted, origin, cursor);
+  if (sort !== 'name' && origin) return nearestFirst(db, narrowing, origin, cursor);
+  const wanted = and(isActive, narrowing);
   if (sort !== 'name' && cep) return closestCepFirst(db, wanted, cep, cursor);
   return byName(db, and(wanted, origin && (await isNear(db, origin))), origin, cursor);
 }

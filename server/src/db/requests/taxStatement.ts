@@ -1,5 +1,5 @@
 import { and, eq, sql } from 'drizzle-orm';
-import type { Db } from '../database';
+import { only, type Db } from '../database';
 import { members } from '../schema/members';
 import { payments } from '../schema/payments';
 import { requests } from '../schema/requests';
@@ -19,8 +19,9 @@ const registration = sql`regexp_replace(requests.provider_cro, ' [A-Z]*0*([0-9]+
 /**
  * For each person and dentist, in centavos: what was paid for the year's refunded care, and what was refunded in the
  * year, for that care and for earlier care. A reanalysis adds to the refund of the request that it contests.
+ * It gives the `YearTotal`s as text, as decoding everyone's here would hold up every other call.
  */
-export function listYearTotals(db: Db, scope: Scope, year: number) {
+export async function yearTotalsAsJson(db: Db, scope: Scope, year: number) {
   const paidIn = sql`extract(year from ${payments.settledAt} at time zone interval '-03:00')`;
   const refundId = sql`coalesce(${requests.reanalysisOf}, ${requests.id})`;
   const refunds = db
@@ -37,25 +38,28 @@ export function listYearTotals(db: Db, scope: Scope, year: number) {
   // A prior request that was paid has no service date.
   const isOfYear = sql`coalesce(extract(year from ${requests.serviceDate}), ${refunds.firstYear}) = ${year}`;
   const total = (centavos: unknown, which: unknown) =>
-    sql`coalesce(sum(${centavos}) filter (where ${which}), 0)`.mapWith(Number);
-  const providerName = sql<string>`max(${requests.providerName})`;
-  return db
+    sql`coalesce(sum(${centavos}) filter (where ${which}), 0)`;
+  const providerName = sql`max(${requests.providerName})`;
+  const totals = db
     .select({
       name: members.name,
       cpf: members.cpf,
-      providerName,
-      providerCro: sql<string>`string_agg(distinct ${requests.providerCro}, ', ')`,
-      providerTaxId: sql<string | null>`max(${providerTaxId})`,
-      paid: total(requests.amountCentavos, isOfYear),
-      refunded: total(refunds.inYear, isOfYear),
-      refundedForEarlier: total(refunds.inYear, sql`not ${isOfYear}`),
+      providerName: providerName.as('providerName'),
+      providerCro: sql`string_agg(distinct ${requests.providerCro}, ', ')`.as('providerCro'),
+      providerTaxId: sql`max(${providerTaxId})`.as('providerTaxId'),
+      paid: total(requests.amountCentavos, isOfYear).as('paid'),
+      refunded: total(refunds.inYear, isOfYear).as('refunded'),
+      refundedForEarlier: total(refunds.inYear, sql`not ${isOfYear}`).as('refundedForEarlier'),
     })
     .from(refunds)
     .innerJoin(requests, sql`${requests.id} = ${refunds.id}`)
     .innerJoin(members, eq(members.id, requests.memberId))
     .where(sql`${isOfYear} or ${refunds.inYear} > 0`)
     .groupBy(members.id, sql`coalesce(${providerTaxId}, ${registration})`)
-    .orderBy(members.searchName, members.id, providerName);
+    .orderBy(members.searchName, members.id, providerName)
+    .as('totals');
+  return only(await db.select({ json: sql<string>`coalesce(json_agg(totals), '[]')::text` }).from(totals))
+    .json;
 }
 
 /** Narrows a member's search by indexes, which the rule of who sees what cannot use. */
@@ -66,4 +70,5 @@ const ofFamily = (scope: Scope) =>
         union select member_id from requests where filed_by = ${scope} and filed_by <> member_id))`
     : undefined;
 
-export type YearTotal = Awaited<ReturnType<typeof listYearTotals>>[number];
+export type YearTotal = Record<'name' | 'cpf' | 'providerName' | 'providerCro', string> &
+  Record<'paid' | 'refunded' | 'refundedForEarlier', number> & { providerTaxId: string | null };

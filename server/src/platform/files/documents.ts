@@ -10,10 +10,12 @@ const inPdfWorker = defineWorker<typeof import('./pdf.worker')>('platform/files/
   megabytes: 600,
 });
 
-const inWorkbookWorker = defineWorker<typeof import('./workbook.worker')>('platform/files/workbook.worker', {
-  seconds: 120,
-  megabytes: 1000,
-});
+export const WORKBOOK_LIMITS = { seconds: 120, megabytes: 1000 };
+
+const inWorkbookWorker = defineWorker<typeof import('./workbook.worker')>(
+  'platform/files/workbook.worker',
+  WORKBOOK_LIMITS,
+);
 
 export const renderPdf = (caller: string, sheet: Sheet) => inPdfWorker(caller, 'drawPdf', sheet);
 

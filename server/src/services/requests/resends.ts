@@ -37,7 +37,7 @@ export function contentOf(viewer: string, request: NewRequest) {
   const lines = request.lines?.map(({ procedureCode, tooth = null }) => ({ procedureCode, tooth })) ?? paired;
   // Lines count only where they say more than the two lists, so either spelling of a request is its resend.
   const fingerprint = hashOf(isDeepStrictEqual(lines, paired) ? content : { ...content, lines });
-  return { ...content, lines, fingerprint };
+  return { fingerprint, lines, ...content };
 }
 
 /** The hash is of stored forms, and an earlier release may have stored the same text in another. */

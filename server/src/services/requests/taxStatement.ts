@@ -1,16 +1,20 @@
 import { formatCpf, formatTaxId } from '@dental/domain/input/display';
-import { formatMoney, toReais } from '@dental/domain/input/money';
+import { formatMoney } from '@dental/domain/input/money';
 import type { Language } from '@dental/domain/text/language';
 import { recordAudit } from '../../db/audit';
-import { listYearTotals, type YearTotal } from '../../db/requests/taxStatement';
+import { yearTotalsAsJson, type YearTotal } from '../../db/requests/taxStatement';
 import { EVERYONE } from '../../db/visibility';
 import type { Staff } from '../../platform/callers';
-import { renderPdf, renderWorkbook, type Section } from '../../platform/files/documents';
+import { renderPdf, WORKBOOK_LIMITS, type Section } from '../../platform/files/documents';
+import { defineWorker } from '../../platform/worker';
 import type { Context } from '../context';
 import { letterheadOf } from './letterhead';
 import { TAX_STATEMENT_WORDS } from './taxStatementText';
 
-const AMOUNTS = ['paid', 'refunded', 'refundedForEarlier'] as const;
+const inWorker = defineWorker<typeof import('./taxSpreadsheet.worker')>(
+  'services/requests/taxSpreadsheet.worker',
+  WORKBOOK_LIMITS,
+);
 
 function sectionOf(total: YearTotal, language: Language): Section {
   const words = TAX_STATEMENT_WORDS[language];
@@ -29,7 +33,7 @@ function sectionOf(total: YearTotal, language: Language): Section {
 /** The year's refunds of everyone whose requests the member sees. */
 export async function printTaxStatement(context: Context, viewer: string, year: number, language: Language) {
   const words = TAX_STATEMENT_WORDS[language];
-  const totals = await listYearTotals(context.db, viewer, year);
+  const totals: YearTotal[] = JSON.parse(await yearTotalsAsJson(context.db, viewer, year));
   const bytes = await renderPdf(viewer, {
     ...letterheadOf(context, words.title(year), language),
     title: words.title(year),
@@ -44,30 +48,11 @@ export async function printTaxStatement(context: Context, viewer: string, year: 
 
 /** The same rows, for every member. */
 export async function taxSpreadsheet(context: Context, staff: Staff, year: number, language: Language) {
-  const words = TAX_STATEMENT_WORDS[language];
   await recordAudit(context.db, staff, context.now(), {
     action: 'tax_statement.download',
     target: String(year),
   });
-  const totals = await context.database.runLong(async (db) => listYearTotals(db, EVERYONE, year));
-  const bytes = await renderWorkbook(staff.id, {
-    name: String(year),
-    columns: [
-      { title: words.beneficiary, width: 40 },
-      { title: 'CPF', width: 16 },
-      { title: words.dentist, width: 40 },
-      { title: 'CRO', width: 18 },
-      { title: words.taxId, width: 20 },
-      ...AMOUNTS.map((amount) => ({ title: words[amount], width: 26, numberFormat: '#,##0.00' })),
-    ],
-    rows: totals.map((total) => [
-      total.name,
-      formatCpf(total.cpf),
-      total.providerName,
-      total.providerCro,
-      total.providerTaxId && formatTaxId(total.providerTaxId),
-      ...AMOUNTS.map((amount) => toReais(total[amount])),
-    ]),
-  });
+  const json = await context.database.runLong((db) => yearTotalsAsJson(db, EVERYONE, year));
+  const bytes = await inWorker(staff.id, 'writeTotals', { json, year, language });
   return { name: `reembolsos-${year}.xlsx`, bytes };
 }
