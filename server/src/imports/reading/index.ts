@@ -5,7 +5,8 @@ import { Faults } from '../faults';
 import { tooHeavy } from '../refusals';
 import type { Row } from './rows.worker';
 
-// It goes away soon, so that its memory is free again while the rows are saved.
+const LARGE_FILE_ROWS = 10_000;
+
 const inReader = defineWorker<typeof import('./rows.worker')>('imports/reading/rows.worker', {
   seconds: 300,
   megabytes: 600,
@@ -23,5 +24,7 @@ export async function readFile(kind: ImportKind, file: string, onCount: (rowsRea
       onCount(rows.size);
     },
   ).catch((error) => Promise.reject(error instanceof OverLimit ? tooHeavy() : error));
+  // Its memory must be free again before the server's grows with the rows.
+  if (rows.size > LARGE_FILE_ROWS) await inReader.endProcesses();
   return { rows, faults: new Faults(kind, sheets, found), ignored };
 }

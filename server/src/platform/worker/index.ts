@@ -77,7 +77,7 @@ export function defineWorker<Tasks extends Record<keyof Tasks, Task>>(
     return outcome.result;
   }
 
-  return <Name extends keyof Tasks & string>(
+  const run = <Name extends keyof Tasks & string>(
     caller: string,
     task: Name,
     input: Parameters<Tasks[Name]>[0],
@@ -86,4 +86,6 @@ export function defineWorker<Tasks extends Record<keyof Tasks, Task>>(
     inCallersTurn(caller, () =>
       inFreeProcess(runJob, { file: workerFileOf(source), task, input }, onNews),
     ) as Promise<Awaited<ReturnType<Tasks[Name]>>>;
+
+  return Object.assign(run, { endProcesses: async () => pool?.recycleWorkers() });
 }
