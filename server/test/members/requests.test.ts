@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
+import { findFilingFacts } from '../../src/db/requests/filing';
 import { sweepUploads } from '../../src/services/uploads';
 import { newDentist, startDesk, statuses } from '../agents/desk';
 import { daysAgo } from './demoServer';
@@ -120,4 +121,21 @@ test('fields are read as people type them, and a name that shows nothing is none
   const { body } = await holder.file({ ...typed, bank: { ...bank, branch: 'Ag. 2664\u201318' } });
   expect(body).toMatchObject({ providerCro: 'CRO-SP 12345', teeth: [16, 26, 36], bank });
   expect((await holder.file({ providerName: '\u200b' })).body.fields).toHaveProperty('providerName');
+});
+
+test('calls that share a trip to the database each get their own answer, whatever another sends', async () => {
+  const planFor = async ([viewer, memberId]) =>
+    (await findFilingFacts(context.db, viewer, { memberId, procedureCodes: [], attachmentUrls: [] }))?.plan;
+  const asks = [
+    ['dani', 'dani'],
+    ['dani', 'marina'],
+    ['marina', '\0\ud800'],
+    ['marina', 'rafael'],
+  ];
+  expect(await Promise.all(asks.map(planFor))).toMatchObject([
+    { reimbursementCovered: false },
+    undefined,
+    undefined,
+    { reimbursementCovered: true },
+  ]);
 });
