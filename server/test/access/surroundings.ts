@@ -56,6 +56,8 @@ export async function startMailServer(port = 0) {
       done();
     },
   });
+  // A killed server drops its connection.
+  smtp.on('error', () => undefined);
   await once(smtp.listen(port, '127.0.0.1'), 'listening');
   return {
     url: `smtp://127.0.0.1:${smtp.server.address().port}`,

@@ -1,5 +1,5 @@
 import { setTimeout as pause } from 'node:timers/promises';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { claimData, seedOnce } from '../../src/cli/installation';
 import { readConfig } from '../../src/platform/config';
 import { openContext } from '../../src/services/context';
@@ -7,6 +7,7 @@ import { members } from '../../src/db/schema/members';
 import { demoMembers } from '../../src/demo/members';
 import { seedDemo } from '../../src/demo/seed';
 import { askPostgres } from '../access/install';
+import { startMailServer } from '../access/surroundings';
 import { clientOf, daysAgo } from '../members/demoServer';
 import { diceOf } from './dice';
 import { newLedger, persistent, playBeneficiary, PRIVATE, WORDS } from './people';
@@ -74,7 +75,10 @@ test(
     const { name, settings } = await lastingStorage();
     await inProcess(settings, seed);
     const database = isPostgres ? await startProxy(settings.DATABASE_URL) : undefined;
+    const smtp = await startMailServer();
+    onTestFinished(smtp.close);
     const server = await serverProcess({
+      SMTP_URL: smtp.url,
       ...settings,
       AGENT_LIMIT_BRL: '3500',
       ...(database && { DATABASE_URL: database.url }),
