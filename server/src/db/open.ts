@@ -27,6 +27,11 @@ export async function connectDatabase(place: Place, onError: OnError): Promise<D
 /** The database, migrated. */
 export async function openDatabase(place: Place, onError: OnError, migrationsFolder = MIGRATIONS_DIR) {
   const database = await connectDatabase(place, onError);
-  await database.migrate(migrationsFolder);
-  return database;
+  try {
+    await database.migrate(migrationsFolder);
+    return database;
+  } catch (error) {
+    await database.close();
+    throw error;
+  }
 }
