@@ -37,5 +37,8 @@ export async function startPgBouncer(databaseUrl) {
     child.stderr.on('data', (text) => (log += text).includes('process up') && resolve());
     child.on('close', () => reject(new Error(`PgBouncer did not start:\n${log}`)));
   }).finally(() => fs.rmSync(folder, { recursive: true }));
-  return { url: `postgres://${username}@127.0.0.1:${ownPort}${pathname}`, stop: () => void child.kill('SIGKILL') };
+  return {
+    url: `postgres://${username}@127.0.0.1:${ownPort}${pathname}`,
+    stop: () => void child.kill('SIGKILL'),
+  };
 }

@@ -13,10 +13,13 @@ function watchDisk({ DATA_DIR }) {
     fs.truncateSync(SYNC_LOG);
     return names.map((name) => name.replace('.unfinished', ''));
   }
-  return { watching: { SYNC_LOG, NODE_OPTIONS: `--import ${new URL('watchedDisk.mjs', import.meta.url)}` }, takeSynced };
+  return {
+    watching: { SYNC_LOG, NODE_OPTIONS: `--import ${new URL('watchedDisk.mjs', import.meta.url)}` },
+    takeSynced,
+  };
 }
 
-describe.skipIf(isPostgres).concurrent('the embedded database', { timeout: 240_000 }, () => {
+describe.skipIf(isPostgres).concurrent('the embedded database', () => {
   test('a commit is synced before its answer, and a failed sync ends the server', async (context) => {
     const { expect } = context;
     const storage = await demoStorage(context);
@@ -63,13 +66,17 @@ describe.skipIf(isPostgres).concurrent('the embedded database', { timeout: 240_0
   test('a restored folder is synced whole', async (context) => {
     const { settings } = await demoStorage(context);
     const { watching, takeSynced } = watchDisk(settings);
-    const [archive, DATA_DIR] = ['backup.tgz', 'restored'].map((name) => path.join(fs.realpathSync(settings.DATA_DIR), name));
+    const [archive, DATA_DIR] = ['backup.tgz', 'restored'].map((name) =>
+      path.join(fs.realpathSync(settings.DATA_DIR), name),
+    );
     await command(settings, 'backup', archive);
     await command({ DATA_DIR, ...watching }, 'restore', archive);
     const synced = new Set(takeSynced());
     const lasting = fs
       .readdirSync(DATA_DIR, { recursive: true })
-      .filter((name) => /^(files|database\/(base|global|pg_xact|PG_VERSION))/.test(name) && !name.endsWith('.init'))
+      .filter(
+        (name) => /^(files|database\/(base|global|pg_xact|PG_VERSION))/.test(name) && !name.endsWith('.init'),
+      )
       .map((name) => path.join(DATA_DIR, name))
       .filter((name) => fs.statSync(name).size);
     context.expect(lasting.length).toBeGreaterThan(500);

@@ -28,7 +28,12 @@ async function behindProxy(context) {
 }
 
 async function socketTo({ url }, token, { onTestFinished }) {
-  const socket = io(url, { auth: { token }, transports: ['websocket'], forceNew: true, reconnectionDelay: 50 });
+  const socket = io(url, {
+    auth: { token },
+    transports: ['websocket'],
+    forceNew: true,
+    reconnectionDelay: 50,
+  });
   onTestFinished(() => void socket.close());
   await nextEvent(socket, 'connect');
   return socket;
@@ -59,7 +64,9 @@ describe.concurrent('every wait has an end', () => {
     const [statuses, health] = await Promise.all([cards(), server.holder.call('GET /health')]);
     context.expect(new Set([...statuses, health.status])).toEqual(new Set([500]));
     line.freezesAt = () => false;
-    await context.expect.poll(async () => new Set(await cards()), { timeout: 30_000 }).toEqual(new Set([200]));
+    await context.expect
+      .poll(async () => new Set(await cards()), { timeout: 30_000 })
+      .toEqual(new Set([200]));
     context.expect((await server.holder.file()).status).toBe(201);
   });
 
@@ -82,15 +89,18 @@ describe.concurrent('every wait has an end', () => {
     context.expect((await server.holder.upload()).status).toBe(201);
   });
 
-  onPostgres('a frozen LISTEN link is replaced, and apps reconnect to read what they missed', async (context) => {
-    const { storage, line, server } = await behindProxy(context);
-    const desk = await socketTo(await runningDemo(storage, context), storage.tokens.agent, context);
-    const phone = await socketTo(server, storage.tokens.holder, context);
-    // Only the link that listens is sent the channel's name.
-    line.freezesAt = (chunk, way) => !line.frozen && way === 'reply' && chunk.includes('socket.io#');
-    await nextEvent(phone, 'connect');
-    context.expect(await chatReaches(phone, desk)).toBe(true);
-  });
+  onPostgres(
+    'a frozen LISTEN link is replaced, and apps reconnect to read what they missed',
+    async (context) => {
+      const { storage, line, server } = await behindProxy(context);
+      const desk = await socketTo(await runningDemo(storage, context), storage.tokens.agent, context);
+      const phone = await socketTo(server, storage.tokens.holder, context);
+      // Only the link that listens is sent the channel's name.
+      line.freezesAt = (chunk, way) => !line.frozen && way === 'reply' && chunk.includes('socket.io#');
+      await nextEvent(phone, 'connect');
+      context.expect(await chatReaches(phone, desk)).toBe(true);
+    },
+  );
 
   onPostgres("a lock on one member's row is that member's trouble alone", async (context) => {
     const storage = await demoStorage(context);
@@ -103,7 +113,9 @@ describe.concurrent('every wait has an end', () => {
     await outsider.query("begin; update members set name = name where id = 'marina'");
 
     let answered = 0;
-    const saves = Array.from({ length: 30 }, (_, number) => save({ number: `${number}-A` }).finally(() => answered++));
+    const saves = Array.from({ length: 30 }, (_, number) =>
+      save({ number: `${number}-A` }).finally(() => answered++),
+    );
     context.expect(await Promise.race(saves)).toMatchObject({ status: 503, body: { code: 'busy' } });
     context.expect([await cardOf(server, 'holder'), await cardOf(server, 'otherHolder')]).toEqual([200, 200]);
     context.expect((await server.dependent.call('PATCH /members/rafael', { number: '7' })).status).toBe(200);
@@ -124,7 +136,9 @@ describe.concurrent('every wait has an end', () => {
       await context.expect.poll(isFree, PATIENTLY).toBe(true);
     });
     await Promise.all([
-      context.expect(db.execute(sql`select pg_sleep(100)`)).rejects.toMatchObject({ cause: { code: '57014' } }),
+      context
+        .expect(db.execute(sql`select pg_sleep(100)`))
+        .rejects.toMatchObject({ cause: { code: '57014' } }),
       context.expect(idle).rejects.toThrow('rollback'),
     ]);
   });
@@ -166,7 +180,8 @@ describe.concurrent('every wait has an end', () => {
   test('uploads that are dropped or stall hold little, and leave nothing', async (context) => {
     const storage = await demoStorage(context);
     const server = await runningDemo(storage, context);
-    const held = () => fs.readdirSync(storage.settings.DATA_DIR).filter((name) => name.startsWith('scratch')).length;
+    const held = () =>
+      fs.readdirSync(storage.settings.DATA_DIR).filter((name) => name.startsWith('scratch')).length;
     async function beginUpload() {
       const socket = net.connect(new URL(server.url).port, '127.0.0.1').on('error', () => undefined);
       context.onTestFinished(() => void socket.destroy());

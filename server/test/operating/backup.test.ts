@@ -22,7 +22,8 @@ const nextProtocol = async ({ context }) =>
 const allMembers = ({ context }) => context.db.select().from(members).orderBy(members.id);
 
 /** Gives the file's name in the data folder. */
-const store = async ({ context }, bytes) => pathOf('files', (await saveUpload(context, 'member:holder', bytes)).url);
+const store = async ({ context }, bytes) =>
+  pathOf('files', (await saveUpload(context, 'member:holder', bytes)).url);
 
 test(
   'an embedded install comes back whole in either database, and again from there',
@@ -76,8 +77,12 @@ test('a file that is missing, cut or changed fails a backup and a restore, by na
   const at = (name) => path.join(settings.DATA_DIR, name);
   await command(settings, 'admin', 'add', 'ana@example.test', 'Ana');
   const server = await startLive(settings);
-  const photo = await sharp({ create: { width: 9, height: 9, channels: 3, background: 'teal' } }).jpeg().toBuffer();
-  const [missing, cut, changed] = await Promise.all([pdfOf(), pdfOf(), photo, photo].map((bytes) => store(server, bytes)));
+  const photo = await sharp({ create: { width: 9, height: 9, channels: 3, background: 'teal' } })
+    .jpeg()
+    .toBuffer();
+  const [missing, cut, changed] = await Promise.all(
+    [pdfOf(), pdfOf(), photo, photo].map((bytes) => store(server, bytes)),
+  );
   await server.close();
   fs.rmSync(at(missing));
   fs.truncateSync(at(cut), 100);
@@ -92,7 +97,9 @@ test('a file that is missing, cut or changed fails a backup and a restore, by na
   }
   await expectNamed(command(settings, 'backup', at('one.tgz')), 1);
   expect(fs.existsSync(at('one.tgz'))).toBe(false);
-  expect(await expectNamed(command(settings, 'backup', at('one.tgz'), '--skip-damaged-files'))).toContain(' 1 files');
+  expect(await expectNamed(command(settings, 'backup', at('one.tgz'), '--skip-damaged-files'))).toContain(
+    ' 1 files',
+  );
 
   // Version 0.1 packed the folder as it found it.
   const cwd = fs.mkdtempSync(at('unpacked'));
@@ -102,7 +109,9 @@ test('a file that is missing, cut or changed fails a backup and a restore, by na
   const other = await newInstall();
   await expectNamed(command(other, 'restore', at('two.tgz')), 1);
   expect(fs.readdirSync(other.DATA_DIR)).toEqual([]);
-  expect(await expectNamed(command(other, 'restore', at('two.tgz'), '--skip-damaged-files'))).toContain(' 1 files');
+  expect(await expectNamed(command(other, 'restore', at('two.tgz'), '--skip-damaged-files'))).toContain(
+    ' 1 files',
+  );
 
   fs.rmSync(at('files'), { recursive: true });
   await expect(command(settings, 'backup', at('three.tgz'))).rejects.toThrow('4 of 4 files');
@@ -143,5 +152,7 @@ test.runIf(isPostgres)('the sweep takes no file from under a running backup', as
   await sweepUploads(server.context);
   await pipe.close();
   expect((await backup).stdout).toContain(' 1 files');
-  await expect.poll(() => sweepUploads(server.context).then(() => fs.existsSync(at(second))), { timeout: 30_000 }).toBe(false);
+  await expect
+    .poll(() => sweepUploads(server.context).then(() => fs.existsSync(at(second))), { timeout: 30_000 })
+    .toBe(false);
 });

@@ -19,7 +19,9 @@ test.each([
   expect((await client.call(`GET ${list}?cursor=${cursor}`)).body.fields).toHaveProperty('cursor');
 });
 
-const builtSite = ['app', 'console'].find((site) => fs.existsSync(path.join(PACKAGE_DIR, 'dist', site, 'index.html')));
+const builtSite = ['app', 'console'].find((site) =>
+  fs.existsSync(path.join(PACKAGE_DIR, 'dist', site, 'index.html')),
+);
 
 test.runIf(builtSite).each([
   [{ range: 'bytes=99999999-' }, 416],
@@ -37,11 +39,15 @@ test('TRUSTED_PROXIES takes the ranges that a server can start with', () => {
   expect(read('10.0.0.1, 10.0.0.0/32, fd00::/128, loopback')).not.toThrow();
 });
 
-test.each(['203.0.113.7', '[2001:db8::7]'])('%s is one address, whatever port is forwarded', async (address) => {
-  const { settings, remove } = await makeStorage();
-  const server = await startLive({ ...settings, RATE_LIMIT_PER_MINUTE: '1' });
-  onTestFinished(() => server.close().then(remove));
-  const statusFor = async (forwarded) => (await fetch(`${server.url}/insurer`, { headers: { 'x-forwarded-for': forwarded } })).status;
-  for (let port = 5000; port < 5010; port++) expect(await statusFor(`${address}:${port}`)).toBe(200);
-  expect([await statusFor(`${address}:6000`), await statusFor('203.0.113.8:6000')]).toEqual([429, 200]);
-});
+test.each(['203.0.113.7', '[2001:db8::7]'])(
+  '%s is one address, whatever port is forwarded',
+  async (address) => {
+    const { settings, remove } = await makeStorage();
+    const server = await startLive({ ...settings, RATE_LIMIT_PER_MINUTE: '1' });
+    onTestFinished(() => server.close().then(remove));
+    const statusFor = async (forwarded) =>
+      (await fetch(`${server.url}/insurer`, { headers: { 'x-forwarded-for': forwarded } })).status;
+    for (let port = 5000; port < 5010; port++) expect(await statusFor(`${address}:${port}`)).toBe(200);
+    expect([await statusFor(`${address}:6000`), await statusFor('203.0.113.8:6000')]).toEqual([429, 200]);
+  },
+);

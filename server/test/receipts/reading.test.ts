@@ -58,7 +58,7 @@ test("a PDF's text gives every field, and is read once", async () => {
   expect((await read(holder, url)).amountBRL).toBe(1);
 });
 
-test('a scan that lies upside down in a PDF is read by OCR', { timeout: 120_000 }, async () => {
+test('a scan that lies upside down in a PDF is read by OCR', async () => {
   const scan = new PDFDocument({ size: 'A4' });
   scan.image(await photoOf(await invoicePdf(), 182), 0, 0, { fit: [595, 842] }).end();
   expect(await read(holder, await upload(holder, buffer(scan)))).toMatchObject(INVOICE_READING);
@@ -83,20 +83,16 @@ test.each([
   expect(receipt).toMatchObject({ faults: [{ kind, url }], disagreements: [] });
 });
 
-test(
-  'a blank page and a picture with no print give blanks, and do not defeat the reader',
-  { timeout: 120_000 },
-  async () => {
-    const warn = vi.spyOn(context.log, 'warn');
-    const shades = sharp(Buffer.from([90, 140, 190, 240]), { raw: { width: 2, height: 2, channels: 1 } });
-    for (const bytes of [pdfOf(), shades.png().toBuffer()]) {
-      const reading = await read(holder, await upload(holder, bytes));
-      expect(Object.values(reading).flat().filter(Boolean)).toEqual([]);
-    }
-    expect(warn).not.toHaveBeenCalled();
-    warn.mockRestore();
-  },
-);
+test('a blank page and a picture with no print give blanks, and do not defeat the reader', async () => {
+  const warn = vi.spyOn(context.log, 'warn');
+  const shades = sharp(Buffer.from([90, 140, 190, 240]), { raw: { width: 2, height: 2, channels: 1 } });
+  for (const bytes of [pdfOf(), shades.png().toBuffer()]) {
+    const reading = await read(holder, await upload(holder, bytes));
+    expect(Object.values(reading).flat().filter(Boolean)).toEqual([]);
+  }
+  expect(warn).not.toHaveBeenCalled();
+  warn.mockRestore();
+});
 
 test('the agent sees where a request and its receipt disagree, though the app never had it read', async () => {
   const url = await upload(holder, invoicePdf());
