@@ -119,6 +119,11 @@ describe('an invoice', () => {
     expect(letterhead('DENTE DE LEAO SERVIÇOS DE\nSAUDE LTDA')).toBeNull();
   });
 
+  test('is known by its town and its customer when its title is a picture', () => {
+    const untitled = INVOICE.replace(/NOTA FISCAL|NFS-e|DE SERVIÇOS/g, (words) => ' '.repeat(words.length));
+    expect(read(untitled)).toMatchObject({ providerTaxId: '11222333000181', amountCentavos: 160_000 });
+  });
+
   test('is not dated by the day when it was looked up', () => {
     expect(read(`${INVOICE}\n  Consulta realizada em 08/01/2027 às 18:39:29.`).serviceDate).toBe(
       '2027-01-05',
@@ -193,6 +198,20 @@ describe('a plain receipt', () => {
     });
   });
 
+  test.each([
+    ['Dente de Leão Ltda\nCNPJ 11.222.333/0001-81\nRECIBO\nDentista: Helena Lins', 'Dente de Leão Ltda'],
+    ['RECIBO\nDentista: Helena Lins\nCNPJ 11.222.333/0001-81', 'Helena Lins'],
+    ['TERMO DE QUITAÇÃO\nA empresa de CNPJ 11.222.333/0001-81 declara ter recebido', null],
+  ])("the issuer's name in %j is %s", (text, name) => {
+    expect(read(text).providerName).toBe(name);
+  });
+
+  test("may call itself a proof of payment, if it names a patient as a bank's does not", () => {
+    const slip = 'Comprovante de pagamento\nCNPJ 11.222.333/0001-81\nTotal: R$ 90,00';
+    expect(read(slip).providerTaxId).toBeNull();
+    expect(read(`${slip}\nPaciente: Rafael`).providerTaxId).toBe('11222333000181');
+  });
+
   test("never takes the payer's CPF for the dentist's", () => {
     const unsigned = RECEIPT.replace('CPF 000.000.106-69', '');
     expect(read(unsigned).providerTaxId).toBeNull();
@@ -207,6 +226,7 @@ describe('a plain receipt', () => {
     ['CRO 45678', null],
     ['CRO 45678 de São Paulo', null],
     ['CRM-SP 45678', null],
+    ['Solicitante: Ivo Reis CRO-SP 11111', null],
     ['CRO-SP 45678 e CRO-SP 11111', null],
   ])('the registration %s is %s', (printed, cro) => {
     expect(read(RECEIPT.replace('CRO/SP 45.678', printed)).providerCro).toBe(cro);
@@ -223,6 +243,7 @@ describe('a plain receipt', () => {
     ['Limpeza R$ 160,00\nFlúor R$ 80,00', null],
     ['Total: R$ 160,00\nRECIBO\nTotal: R$ 80,00', null],
     ['Total: 90,00 €', null],
+    ['TOTAL.......1.181,00\nTROCO..........19,00', 118_100],
   ])('the amount of %j is %s', (text, centavos) => {
     expect(read(`RECIBO\n${text}`).amountCentavos).toBe(centavos);
   });
@@ -233,6 +254,10 @@ describe('a plain receipt', () => {
     ['Nascimento\n22/11/2014', null],
     ['Sessões em 02/01/2027 e 04/01/2027', null],
     ['Data: 31/02/2027', null],
+    ['Pago em 5 jan. 2027', '2027-01-05'],
+    ['Próxima consulta: 15/01/2027', null],
+    ['Retorno agendado para 15/01/2027', null],
+    ['Conforme contrato de 02/09/2026.\nRio de Janeiro - RJ, 5 de janeiro de 2027', '2027-01-05'],
   ])('the day of %j is %s', (text, date) => {
     expect(read(`RECIBO\n${text}`).serviceDate).toBe(date);
   });
@@ -240,6 +265,8 @@ describe('a plain receipt', () => {
   test.each([
     ['Paciente: RAFAEL A. TELES', { memberId: 'rafael' }],
     ['Tratamento de Rafael Albuquerque Teles', { memberId: 'rafael', patientIds: [] }],
+    ['Pac.: Rafael A. Teles', { memberId: 'rafael' }],
+    ['Selante no menor Rafael', { memberId: 'rafael' }],
     ['Paciente: Rafael Souza', { memberId: null }],
     ['Paciente: Rafael, CPF 000.000.103-16', { memberId: null, strangerCpf: '00000010316' }],
     ['Paciente: Rafael\nPaciente: Marina', { memberId: null, patientIds: ['rafael', 'marina'] }],

@@ -1,8 +1,8 @@
 import { parseDate } from '../input/dates';
 import { parseMoney } from '../input/money';
-import { agreed, findAll, labelsOf, type Found, type Sheet } from './layout';
+import { agreed, findAll, labelsOf, type Found, type Sheet, type Span } from './layout';
 
-type Figure<Value> = { value: Value; labels: string[]; end: number };
+type Figure<Value> = Span & { value: Value; labels: string[] };
 
 /** Letters and digits alone, since PDFs and OCR both drop and add spaces. `R$` is often read as `RS`. */
 const squeezed = (label: string) => label.replace(/\bbrl|\br[$s5]\$?(?![a-z])|[^a-z0-9]/g, '');
@@ -20,7 +20,7 @@ function figuresOf<Value>(sheet: Sheet, pattern: RegExp, parse: (found: Found) =
     // Over a list of items, "Valor total" heads each item's price.
     const heading =
       above && !sheet.rows[above.row]?.some(({ plain }) => ITEM_COLUMN.test(plain)) ? above.plain : '';
-    return [{ value, labels: [before, heading].map(squeezed), end: found.end }];
+    return [{ value, labels: [before, heading].map(squeezed), start: found.start, end: found.end }];
   });
 }
 
@@ -38,7 +38,7 @@ const AMOUNT_SPELLINGS = [
   /(?<=r\$ ?)(?:\d{1,3}\.\d{3}|\d{1,6})(?= \(| reais|,? referente)/,
 ].map(({ source }) => source);
 const AMOUNT = new RegExp(
-  String.raw`(?<![\d.,/]|\d-|(?:€|us\$) ?)(?:${AMOUNT_SPELLINGS.join('|')})(?!\d|[.,/]\d| ?(?:%|€|eur|usd))`,
+  String.raw`(?<![\d,/]|(?<!\.)\.|\d-|(?:€|us\$) ?)(?:${AMOUNT_SPELLINGS.join('|')})(?!\d|[.,/]\d| ?(?:%|€|eur|usd))`,
   'g',
 );
 
@@ -71,9 +71,10 @@ export function amountOf(sheet: Sheet, isInvoice: boolean) {
 }
 
 const DATE =
-  /(?<![\d/.-])(?:\d{1,2}[/.-]\d{1,2}[/.-]20\d\d|\d\d\/\d\d\/\d\d(?![\d/])|20\d\d-\d\d-\d\d|\d{1,2}º?(?:\sde\s|\/)[a-z]{3,9}\.?(?:\sde\s|\/)20\d\d)/g;
+  /(?<![\d/.-])(?:\d{1,2}[/.-]\d{1,2}[/.-]20\d\d|\d\d\/\d\d\/\d\d(?![\d/])|20\d\d-\d\d-\d\d|\d{1,2}º?(?:\sde\s|[ /])[a-z]{3,9}\.?(?:\sde\s|[ /])20\d\d)/g;
 
-const NOT_OF_THE_CARE = /[dr]ps|venc|nasc|impress|validade|lei|decreto|cancel/;
+const NOT_OF_THE_CARE =
+  /[dr]ps|venc|nasc|impress|validade|lei|decreto|cancel|proxim[ao](?!d)|(?:^retorno(?:em)?|para)$/;
 const CARE_DAY =
   /(?:datad?[aeo]?s?(?:atendimento|servico|consulta|procedimento|prestacao|realizacao|execucao|sessao)s?(?:dos?servicos?)?|(?:realizad|atendid|prestad)[ao]s?(?:em|nodia)|atendimento(?:em|nodia)?|fatogerador)$/;
 const COMPETENCE_DAY = /competencia(?:danfse)?$/;
@@ -81,6 +82,12 @@ const PAYMENT_DAY = /(?:datad?[eo]?pagamento|pagoem|recebidoem)$/;
 const ISSUE_DAY = /(?:emissao|geracao)(?:da)?(?:nfs?e?|nota(?:fiscal)?|dorecibo)?$/;
 const ISSUED_ON = /emitid[ao]em$/;
 const ANY_DAY = /^data(?:e?hora|danota|dorecibo)?$/;
+
+/** A receipt in prose is dated at its signature: "Olinda - PE, 5 de janeiro de 2027". */
+const followsPlace = (sheet: Sheet, { start }: Span) =>
+  /^(?:(?:\p{Lu}\p{L}+|d[aeo]s?)[ /-]+){0,5}\p{Lu}\p{L}+, $/u.test(
+    sheet.printed.slice(sheet.cellAt(start).start, start),
+  );
 
 /** The day of the care where it is given, and otherwise the day of payment or issue. */
 export function dateOf(sheet: Sheet, isInvoice: boolean) {
@@ -106,7 +113,8 @@ export function dateOf(sheet: Sheet, isInvoice: boolean) {
       !NOT_OF_THE_CARE.test(labels[1] ?? '') &&
       (!isInvoice || /^[ -]+\d\d:\d\d/.test(sheet.plain.slice(end))),
   );
-  return agreed(unlabelled.map(({ value }) => value));
+  const signed = unlabelled.filter((date) => followsPlace(sheet, date));
+  return agreed((signed.length ? signed : unlabelled).map(({ value }) => value));
 }
 
 const SERIAL = /(?<![\w.,/:-])\d[\d.]{0,14}(?:[/-]\d{1,8})?(?![\w,/:-])/g;

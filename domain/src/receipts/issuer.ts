@@ -64,10 +64,14 @@ const CRO = new RegExp(
   'g',
 );
 
+/** The dentist who sent the patient did not give the care. */
+const REFERRER = /solicitante|requisitante|(?:solicitad|indicad|encaminhad)[ao] p|indicacao d/;
+
 /** A bare "registro" may be any council's, so it counts only on a dentist's receipt. */
 const crosOf = (sheet: Sheet, isDental: boolean) =>
   findAll(sheet, CRO)
     .filter((found) => isDental || !found.text.startsWith('registro'))
+    .filter(({ cell, start }) => !REFERRER.test(sheet.plain.slice(cell.start, start)))
     .map((found) => ({
       ...found,
       cro: parseCro(found.groups.registration?.replace(/sob o|[\s:()]/g, ' ') ?? ''),
@@ -78,8 +82,9 @@ const NAME_LABEL =
   /(?:nome ?(?:\/|ou) ?)?(?:razao(?: social)?|nome empresarial)(?: ?\/ ?nome)?(?: do prestador)? ?:?|\bnome(?: d[oa] \w+| completo)?(?: ?:|(?=[\t\n]))/g;
 const NAME_AFTER_ROLE =
   /(?:prestadora?(?: d[eo]s? servicos?)?|emitente|emitido por|recebedor|profissional|dentista|empresa) ?:|\beu,/g;
+const PRACTITIONER = /^(?:profissional|dentista|responsavel|dr)/;
 const NOT_A_NAME =
-  /[@:$]|\d{3}|^(?:rua|r\.|av\b|avenida|alameda|praca|rodovia|travessa|dados)|\b(?:recibo|nota fiscal|nfs|prefeitura|secretaria|inscricao|endereco|e-?mail|telefone|municipio|nome|razao|assinatura|cirurgia|cirurgiao|prestador|tomador|cpf|cnpj)\b|\b(?:d[aeo]s?|e|em)$/;
+  /[@:$]|\d{3}|^(?:rua|r\.|av\b|avenida|alameda|praca|rodovia|travessa|dados)|\b(?:recibo|quitacao|declaracao|comprovante|nota fiscal|nfs|prefeitura|secretaria|inscricao|endereco|e-?mail|telefone|municipio|nome|razao|assinatura|cirurgia|cirurgiao|prestador|tomador|cpf|cnpj)\b|\b(?:d[aeo]s?|e|em)$/;
 const NAME_END = /\s?[,|(]|[\s-]*\b(?:cpf|cnpj|cro|crm|crp|inscr|cirurgia|e-?mail|telefone)|$/;
 /** What marks a line as a name, the surest first. */
 const NAME_MARKS = [
@@ -161,10 +166,13 @@ export function issuerOf(sheet: Sheet, { roleWords, ids, familyCpfs, isInvoice, 
       (other) =>
         other.taxId !== id?.taxId && rowsApart(label, other) < (id ? rowsApart(label, id) : NEAR_ROWS),
     );
+  // A clinic's number does not go with the name of a dentist who works there.
+  const namesIssuer = (word?: RoleWord) =>
+    word?.role === 'issuer' && !(id?.text.includes('/') && id.under !== word && PRACTITIONER.test(word.text));
   const isIssuers = (label: Found) =>
     isInvoice
       ? label.start >= section.start && label.start < section.end && !isAnothers(label)
-      : roleWords.filter(({ start }) => start <= label.start).at(-1)?.role === 'issuer';
+      : namesIssuer(roleWords.filter(({ start }) => start <= label.start).at(-1));
   const [label] = [NAME_LABEL, NAME_AFTER_ROLE].flatMap((pattern) =>
     findAll(sheet, pattern).filter(isIssuers),
   );

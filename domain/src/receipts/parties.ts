@@ -5,7 +5,7 @@ const ROLE_WORDS = {
   issuer:
     /prestadora?\b|emitente|fornecedor|emitido por|recebedor|contratad[ao]\b|profissional|dentista|responsavel tecnic|\bdra?\b|\beu,/,
   patient:
-    /paciente|beneficiari[ao]|dependente|\b(?:[ms]eu|minha|sua|d?[ao])\s(?:filh[ao]|espos[ao]|menor)\b/,
+    /paciente|\bpac(?:te)?[.:]|beneficiari[ao]|dependente|\b(?:[ms]eu|minha|sua|[dn]?[ao])\s(?:filh[ao]|espos[ao]|menor)\b/,
   payer:
     /tomador|adquirente|destinatario|intermediario|contratante|cliente|pagador|pago por|responsavel(?! pel)|receb(?:i|emos|ido)(?:\s?\(emos\))?\sd[aeo]\b/,
   authority: /prefeitura|secretaria|\bmunicipio de/,

@@ -8,9 +8,14 @@ import { patientOf, type Relative } from './patient';
 /** What is known of whoever sent the file. */
 export type Sender = { family: Relative[]; plan: PlanProcedure[] };
 
-const INVOICE = /nfs-?e|danfe|nota\sfiscal[^]*tomador|tomador d[eo]s? servico/;
+const INVOICE = /nfs-?e|danfe|(?:nota\sfiscal|prefeitura|municipio de)[^]*tomador|tomador d[eo]s? servico/;
 const PROOF_OF_PAYMENT = /recibo|recebi|recebemos|nota\sfiscal|orcamento|receita saude/;
+const PAYMENT = /comprovante de pagamento|(?:valor|total) pago/;
 const DENTAL = /odont|\bdent(?:es?|al|ari[ao]s?|ista)\b|\bcro\b|bucal/;
+
+/** A bank's slip speaks of payment too, but names no patient. */
+const isReceipt = (text: string) =>
+  PROOF_OF_PAYMENT.test(text) || (PAYMENT.test(text) && text.includes('paciente'));
 
 // "NFS-e substituída" is also a label that valid invoices leave empty, so that word counts only as a stamp or a status.
 const VOID_STAMP = /cancelad|substituid/;
@@ -22,7 +27,7 @@ export function readReceipt(pages: PrintedPage[], { family, plan }: Sender) {
   const whole = sheetOf(pages);
   const isInvoice = INVOICE.test(whole.plain);
   // A report, an X-ray or a bank slip has names and dates too, but not the ones that a request needs.
-  const sheet = isInvoice || PROOF_OF_PAYMENT.test(whole.plain) ? whole : sheetOf([]);
+  const sheet = isInvoice || isReceipt(whole.plain) ? whole : sheetOf([]);
   const isDental = DENTAL.test(sheet.plain);
   const roleWords = roleWordsOf(sheet);
   const ids = printedIdsOf(sheet, roleWords);
