@@ -314,6 +314,25 @@ describe('a plain receipt', () => {
   });
 });
 
+test.each([
+  ['PREFEITURA DE VILA FICTÍCIA\nCNPJ 00.000.000/0001-91\nNOTA FISCAL AVULSA', { providerTaxId: null }],
+  ['RECIBO\nRecebido por: Helena Lins\nCPF 000.000.106-69', { providerTaxId: '00000010669' }],
+  ['RECIBO\nCRO/UF: 45678/SP', { providerCro: 'CRO-SP 45678' }],
+  [
+    'RECIBO\nVencimento    Pagamento\n02/01/2027    05/01/2027\nContrato de 03/08/2026',
+    { serviceDate: '2027-01-05' },
+  ],
+  ['Recebemos em 05/01/2027 o orçamento de 03/08/2026', { serviceDate: '2027-01-05' }],
+  [
+    'NFS-e\nEmissão (Horário de Brasília)\n05/01/2027 10:15\nVisto em 08/01/2027 09:00',
+    { serviceDate: '2027-01-05' },
+  ],
+  ['NFS-e\nValor Serviço: 360,00\nValor Serviço: 200,00\nValor Total: 560,00', { amountCentavos: 56000 }],
+  ['NFS-e\nValor Serviço: 360,00\nValor Serviço: 200,00\nValor Total: 500,00', { amountCentavos: null }],
+])('the labels of %j give %j', (text, expected) => {
+  expect(read(text)).toMatchObject(expected);
+});
+
 test('a paper that is no receipt gives blanks', () => {
   const report = read(
     'LAUDO RADIOGRÁFICO\nData: 05/01/2027\nDra. Helena Lins CRO-SP 45678 CPF 000.000.106-69',

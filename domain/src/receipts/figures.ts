@@ -59,12 +59,18 @@ function largestRepeated(amounts: Figure<number>[]) {
   return isRepeated && !bestLabelled(amounts, [REDUCTION]).some((value) => value < largest) ? largest : null;
 }
 
+/** Differing amounts under one label are the prices of items, if a total on the paper is their sum. */
+function printedSum(prices: number[], amounts: Figure<number>[]) {
+  const sum = prices.reduce((total, price) => total + price, 0);
+  return bestLabelled(amounts, [INVOICE_TOTAL, TOTAL]).includes(sum) ? sum : null;
+}
+
 /** The gross amount in centavos. */
 export function amountOf(sheet: Sheet, isInvoice: boolean) {
   const amounts = figuresOf(sheet, AMOUNT, ({ text }) => parseMoney(text));
   const labels = isInvoice ? [GROSS, INVOICE_TOTAL, TOTAL] : [PAID, INVOICE_TOTAL, TOTAL, GROSS, ANY_VALUE];
   const labelled = bestLabelled(amounts, labels);
-  if (labelled.length) return agreed(labelled);
+  if (labelled.length) return agreed(labelled) ?? (isInvoice ? printedSum(labelled, amounts) : null);
   if (isInvoice) return largestRepeated(amounts);
   const onlySum = agreed(findAll(sheet, /(?<=r\$\s?)[\d.,]*\d/g).map(({ text }) => parseMoney(text)));
   return amounts.find(({ value }) => value === onlySum)?.value ?? null;
@@ -78,8 +84,8 @@ const NOT_OF_THE_CARE =
 const CARE_DAY =
   /(?:datad?[aeo]?s?(?:atendimento|servico|consulta|procedimento|prestacao|realizacao|execucao|sessao)s?(?:dos?servicos?)?|(?:realizad|atendid|prestad)[ao]s?(?:em|nodia)|atendimento(?:em|nodia)?|fatogerador)$/;
 const COMPETENCE_DAY = /competencia(?:danfse)?$/;
-const PAYMENT_DAY = /(?:datad?[eo]?pagamento|pagoem|recebidoem)$/;
-const ISSUE_DAY = /(?:emissao|geracao)(?:da)?(?:nfs?e?|nota(?:fiscal)?|dorecibo)?$/;
+const PAYMENT_DAY = /(?:(?:^|datad?[eo]?)pagamento|(?:pago|receb(?:ido|i|eu|emos))em)$/;
+const ISSUE_DAY = /(?:emissao|geracao)(?:da)?(?:nfs?e?|nota(?:fiscal)?|dorecibo)?(?:horariode[a-z]+)?$/;
 const ISSUED_ON = /emitid[ao]em$/;
 const ANY_DAY = /^data(?:e?hora|danota|dorecibo)?$/;
 

@@ -16,6 +16,7 @@ const COUNCIL = /\b(?:cro|crm|crp|crn|crfa|crefito)/;
 
 const isCustomer = (word?: RoleWord) => word?.role === 'payer' || word?.role === 'patient';
 const rowsApart = (one: Found, other: Found) => Math.abs(one.cell.row - other.cell.row);
+const isTownHalls = (id: PrintedId) => id.under?.role === 'authority' && rowsApart(id, id.under) <= NEAR_ROWS;
 
 /** Where an invoice gives its issuer: from that heading, or from the top where it has none, to the customer's. */
 function issuerSection(sheet: Sheet, roleWords: RoleWord[], ids: PrintedId[]): Span {
@@ -29,8 +30,6 @@ function issuerSection(sheet: Sheet, roleWords: RoleWord[], ids: PrintedId[]): S
 }
 
 function invoiceIssuerId(sheet: Sheet, section: Span, ids: PrintedId[]) {
-  const isTownHalls = (id: PrintedId) =>
-    id.under?.role === 'authority' && rowsApart(id, id.under) <= NEAR_ROWS;
   const id = ids.find((each) => each.start >= section.start && !isTownHalls(each) && !isCustomer(each.under));
   if (!id || (id.under?.start ?? id.start) >= section.end) return undefined;
   // A second label means that the issuer's own number was illegible, and that this is the next party's.
@@ -52,6 +51,7 @@ function receiptIssuerId(sheet: Sheet, ids: PrintedId[], familyCpfs: string[]) {
   const customers = ids.filter(isCustomers);
   return ids.find(
     (id) =>
+      !isTownHalls(id) &&
       !customers.some((customer) => customer === id || (id.taxId && customer.taxId === id.taxId)) &&
       (id.under?.role === 'issuer' || id.taxId?.length !== CPF_LENGTH || isSigned(id)),
   );
@@ -59,7 +59,7 @@ function receiptIssuerId(sheet: Sheet, ids: PrintedId[], familyCpfs: string[]) {
 
 const CRO_NUMBER = String.raw`(?:n[o°º.]* ?|cd[ -]?)?(?:\d{1,3}\.\d{3}|\d{3,6})`;
 const CRO = new RegExp(
-  String.raw`(?:\bc\.?r\.?o|registro(?: profissional| no conselho)?)[\s:./(-]{0,3}` +
+  String.raw`(?:\bc\.?r\.?o(?:/uf)?|registro(?: profissional| no conselho)?)[\s:./(-]{0,3}` +
     String.raw`(?<registration>(?!n[or])[a-z]{2}[\s:.)/-]{0,3}(?:sob o )?${CRO_NUMBER}|${CRO_NUMBER}[ /(-]{1,3}[a-z]{2})(?!\w|[.,]\d)`,
   'g',
 );

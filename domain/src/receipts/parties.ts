@@ -3,7 +3,7 @@ import { findAll, labelsOf, type Found, type Sheet } from './layout';
 
 const ROLE_WORDS = {
   issuer:
-    /prestadora?\b|emitente|fornecedor|emitido por|recebedor|contratad[ao]\b|profissional|dentista|responsavel tecnic|\bdra?\b|\beu,/,
+    /prestadora?\b|emitente|fornecedor|(?:emitido|recebido) por|recebedor|contratad[ao]\b|profissional|dentista|responsavel tecnic|\bdra?\b|\beu,/,
   patient:
     /paciente|\bpac(?:te)?[.:]|beneficiari[ao]|dependente|\b(?:[ms]eu|minha|sua|[dn]?[ao])\s(?:filh[ao]|espos[ao]|menor)\b/,
   payer:
