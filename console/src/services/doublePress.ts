@@ -32,4 +32,7 @@ export function guardAgainstDoublePresses() {
 
   window.addEventListener('pointerdown', ({ timeStamp }) => (beganAt = timeStamp), { capture: true });
   window.addEventListener('click', judge, { capture: true });
+  // Two presses with typing between them are two.
+  for (const typing of ['keydown', 'beforeinput'])
+    window.addEventListener(typing, () => (last = undefined), { capture: true });
 }
