@@ -8,7 +8,7 @@ import { attemptMail, destinationOf } from './delivery';
 
 const LOOK_EVERY_MS = 2_000;
 
-/** Call with the change's transaction as the context's `db`, and call `sendDueMail` after it. */
+/** Call with the change's transaction as the context's `db`. It leaves at the next look. */
 export async function queueMail({ db, config, now }: Context, { to, ...words }: Mail, expiresAt?: string) {
   const sealed = await symmetricEncrypt({ key: config.secret, data: JSON.stringify(words) });
   await insertMails(db, [{ recipient: to, content: { sealed }, dueAt: now().toISOString(), expiresAt }]);
