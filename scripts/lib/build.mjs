@@ -7,14 +7,14 @@ import { fingerprintOf, makeIfStale } from './stale.mjs';
 
 const SHARED_SOURCES = ['domain/src', 'package-lock.json', 'tsconfig.base.json', 'scripts/lib/build.mjs'];
 
-/** The package's own libraries stay outside the bundle; `domain` and its libraries go in. */
+/** The package's own libraries stay outside the bundle; `domain` and the workspaces' libraries go in. */
 async function bundleServer(folder) {
   const esbuild = await import('esbuild');
   const { dependencies } = JSON.parse(await fs.readFile(inRoot('package.json'), 'utf8'));
   await fs.rm(folder, { recursive: true, force: true });
   await esbuild.build({
     absWorkingDir: inRoot(),
-    entryPoints: ['server/src/cli/main.ts', 'server/src/**/*.worker.ts'],
+    entryPoints: ['server/src/cli/main.ts', 'server/src/cli/listen.ts', 'server/src/**/*.worker.ts'],
     entryNames: '[name]',
     outdir: folder,
     bundle: true,
@@ -22,6 +22,8 @@ async function bundleServer(folder) {
     platform: 'node',
     format: 'esm',
     target: 'node20',
+    // For bundled CommonJS, which may require Node's own modules.
+    banner: { js: "const require = process.getBuiltinModule('module').createRequire(import.meta.url);" },
     external: Object.keys(dependencies),
   });
 }
