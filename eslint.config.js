@@ -55,9 +55,13 @@ export default defineConfig([
     'mobile/ios/',
     'mobile/android/',
   ]),
-  expo,
+  // tsc knows the globals, and the search for cycles would copy their list at every step.
+  expo.map(({ languageOptions: { globals: _globals, ...languageOptions } = {}, ...rest }) => ({
+    ...rest,
+    languageOptions,
+  })),
+  { files: ['**/*.{js,mjs}'], languageOptions: { globals: globals.node } },
   {
-    languageOptions: { globals: globals.node },
     settings: {
       // Else the search for cycles parses every library.
       'import/ignore': ['node_modules'],
@@ -106,7 +110,8 @@ export default defineConfig([
         {
           name: 'react-native',
           importNames: ['Pressable', 'ActivityIndicator', 'Switch', 'Animated'],
-          message: "Use the kit's.",
+          message:
+            "Use the kit's, which a phone's screen reader can name and a double tap cannot press twice.",
         },
         {
           name: 'react-native-reanimated',
@@ -128,22 +133,6 @@ export default defineConfig([
       ],
     },
   },
-  {
-    files: ['mobile/src/**'],
-    ignores: ['mobile/src/components/ui/**'],
-    rules: {
-      'no-restricted-imports': [
-        'error',
-        {
-          name: 'react-native',
-          importNames: ['ActivityIndicator', 'Pressable', 'Switch'],
-          message:
-            "Use the kit's, which a phone's screen reader can name and a double tap cannot press twice.",
-        },
-      ],
-    },
-  },
-  { files: ['mobile/test/**'], languageOptions: { globals: globals.jest } },
   {
     // Playwright's fixtures call a function named `use`, and the server's settings are no Expo variables.
     files: ['e2e/**', 'server/**', 'bench/**', 'scripts/**'],

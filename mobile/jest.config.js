@@ -1,3 +1,7 @@
+/** Large libraries that need nothing of Babel's presets here. Sucrase takes a twentieth of the time. */
+const PLAIN_LIBRARIES =
+  'expo-router|@gorhom|react-native-(?:reanimated|worklets|gesture-handler|screens|svg)';
+
 const project = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
@@ -7,6 +11,12 @@ const project = (platform) => ({
     '\\.css$': '<rootDir>/test/support/empty.ts',
     '^@/(.*)$': '<rootDir>/src/$1',
     '^lucide-react-native/icons/(.*)$': '<rootDir>/../node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+  },
+  transform: {
+    [`/node_modules/(?:${PLAIN_LIBRARIES})/.+\\.[jt]sx?$`]: [
+      '@sucrase/jest-plugin',
+      { jsxRuntime: 'automatic', production: true },
+    ],
   },
   transformIgnorePatterns: [
     '/node_modules/(?!(@?react-native|@?expo|@react-navigation|standard-navigation|@gorhom|nativewind|p-limit|yocto-queue))',

@@ -14,7 +14,8 @@ export class DemoServer {
   readonly url: string;
   /** All that it has printed. */
   output = '';
-  private process?: ChildProcess;
+  protected process?: ChildProcess;
+  private starting?: { resolve: () => void; reject: (error: Error) => void };
 
   constructor(
     readonly port: number,
@@ -35,21 +36,26 @@ export class DemoServer {
 
   /** `settings` are environment variables, for this run alone. */
   async start(settings: Record<string, string> = {}) {
-    if (this.process) return;
     const env = { PATH: process.env.PATH, PORT: String(this.port), DATA_DIR: this.dataDir, ...settings };
-    const child = spawn(process.execPath, [COMMAND, 'demo'], { env });
-    this.process = child;
-    await new Promise<void>((resolve, reject) => {
-      child.stderr.on('data', (text) => (this.output += text));
-      child.stdout.on('data', (text) => {
-        this.output += text;
-        if (String(text).includes('/console')) resolve();
-      });
-      child.on('close', () => {
-        this.process = undefined;
-        reject(new Error(`The server ended:\n${this.output}`));
-      });
+    if (this.launch(env)) await new Promise<void>((resolve, reject) => (this.starting = { resolve, reject }));
+  }
+
+  /** False if it serves already. */
+  protected launch(env: NodeJS.ProcessEnv) {
+    return !this.process && Boolean(this.follow(spawn(process.execPath, [COMMAND, 'demo'], { env })));
+  }
+
+  protected follow(child: ChildProcess) {
+    child.stderr?.on('data', (text) => (this.output += text));
+    child.stdout?.on('data', (text) => {
+      this.output += text;
+      if (String(text).includes('/console')) this.starting?.resolve();
     });
+    child.on('close', () => {
+      this.process = undefined;
+      this.starting?.reject(new Error(`The server ended:\n${this.output}`));
+    });
+    return (this.process = child);
   }
 
   async stop(signal: NodeJS.Signals = 'SIGTERM') {
@@ -66,7 +72,8 @@ export class DemoServer {
 
   /** Back to the demo's first state. Every sign-in ends. */
   async reset() {
-    await this.remove();
+    await this.stop();
+    await fs.rm(this.dataDir, { recursive: true, force: true });
     this.output = '';
     await fs.cp(SEEDED_DIR, this.dataDir, { recursive: true });
     await this.start();

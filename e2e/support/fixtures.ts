@@ -6,6 +6,7 @@ import { openApi, type ApiClient } from './api';
 import { DemoServer } from './demoServer';
 import { freePort } from '../../scripts/lib/freePort.mjs';
 import { signInToConsole } from './signIn';
+import { WarmDemoServer } from './warmDemoServer';
 
 export { expect } from '@playwright/test';
 export { openSignedIn } from './keptSignIns';
@@ -27,7 +28,8 @@ export const test = base.extend<Fixtures, Worker>({
     // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
     async ({}, use) => {
       const dataDir = await fs.mkdtemp(path.join(os.tmpdir(), 'dental-e2e-'));
-      const server = new DemoServer(await freePort(), dataDir);
+      const Server = process.env.E2E_COMMAND ? DemoServer : WarmDemoServer;
+      const server = new Server(await freePort(), dataDir);
       await use({ server });
       await server.remove();
     },

@@ -3,6 +3,7 @@ import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 import pg from 'pg';
+import { connectDatabase } from '../src/db/open';
 
 const POSTGRES_URL = process.env.TEST_DATABASE_URL;
 
@@ -34,14 +35,22 @@ export async function newStorage(original?) {
 }
 
 /** A maker of copies of a storage that `fill` fills once in each test process. A copy comes with what `fill` gave. */
-export function copiesOf(fill) {
+export function copiesOf(fill, makeOriginal = newStorage) {
   let template;
   return async () => {
-    template ??= newStorage().then(async (original) => ({ original, facts: await fill(original.settings) }));
+    template ??= makeOriginal().then(async (original) => ({
+      original,
+      facts: await fill(original.settings),
+    }));
     const { original, facts } = await template;
     return { ...(await newStorage(original)), ...facts };
   };
 }
+
+/** A database with no tables. An embedded one takes seconds to make. */
+export const blankStorage = copiesOf(async ({ DATA_DIR, DATABASE_URL }) =>
+  (await connectDatabase({ dataDir: DATA_DIR, databaseUrl: DATABASE_URL }, console.error)).close(),
+);
 
 /** The templates, and whatever a failed test left. */
 export const removeRunsStorage = () =>

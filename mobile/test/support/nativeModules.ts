@@ -1,3 +1,6 @@
+// Babel writes the platform in here, and the libraries that skip Babel read it from there.
+Object.assign(process.env, { EXPO_OS: process.env.EXPO_OS });
+
 // Stand-ins for native code, which no test machine can run.
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock(

@@ -49,11 +49,9 @@ function greet(address: string, mode: Mode) {
   );
 }
 
-/** Serves until the process is told to stop. */
-export async function runServer(mode: Mode) {
-  const config = readConfig(process.env, mode);
+export async function serveUntil(stopped: Promise<unknown>, settings: NodeJS.ProcessEnv, mode: Mode) {
+  const config = readConfig(settings, mode);
   checkFolder(config.dataDir, mode);
-  const stopped = stopSignal().then(() => setTimeout(giveUpStopping, STOP_WITHIN_MS).unref());
   const context = await openContext(config);
   try {
     await claimData(context);
@@ -74,6 +72,12 @@ export async function runServer(mode: Mode) {
   } finally {
     await context.close();
   }
+}
+
+/** Serves until the process is told to stop. */
+export async function runServer(mode: Mode) {
+  const stopped = stopSignal().then(() => setTimeout(giveUpStopping, STOP_WITHIN_MS).unref());
+  await serveUntil(stopped, process.env, mode);
   // Receipts may still wait for their worker. Each is read when it is next asked for.
   process.exit();
 }

@@ -5,7 +5,7 @@ import { noteContactAddresses } from '../../src/db/codeAddresses';
 import { members } from '../../src/db/schema/members';
 import { contracts, coverage, plans } from '../../src/db/schema/plans';
 import { createLog } from '../../src/platform/log';
-import { copiesOf } from '../storage';
+import { blankStorage, copiesOf } from '../storage';
 
 // These tests run `serve`, not the demo, so they bring their own few records.
 
@@ -37,7 +37,7 @@ export { askPostgres } from '../storage';
 export const makeStorage = copiesOf(async (settings) => {
   const context = await openContext(readConfig({ ...LIVE_SETTINGS, ...settings }, 'serve'));
   await context.close();
-});
+}, blankStorage);
 
 /** Its clock moves with `pass`, and `logged` holds its log. */
 export async function startLive(settings) {

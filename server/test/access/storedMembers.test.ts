@@ -5,7 +5,7 @@ import journal from '../../migrations/meta/_journal.json';
 import { migrationsUpTo } from '../../src/backup/read';
 import { openDatabase } from '../../src/db/open';
 import { readConfig } from '../../src/platform/config';
-import { newStorage } from '../storage';
+import { blankStorage } from '../storage';
 import { LIVE_SETTINGS, startLive } from './install';
 import { cpfOf, signInAs } from './people';
 import { signInNewStaff } from './visitors';
@@ -32,7 +32,7 @@ const REQUESTS = [
   ['shares', 'shares'],
 ].map(([memberId, filedBy]) => ({ id: randomUUID(), memberId, filedBy }));
 
-const { settings, remove } = await newStorage();
+const { settings, remove } = await blankStorage();
 const config = readConfig({ ...LIVE_SETTINGS, ...settings }, 'serve');
 const released = await migrationsUpTo({ migration: journal.entries[5].when }, config.dataDir);
 const { db, close } = await openDatabase(config, console.error, released);

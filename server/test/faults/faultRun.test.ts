@@ -1,11 +1,9 @@
 import { setTimeout as pause } from 'node:timers/promises';
 import { expect, onTestFinished, test } from 'vitest';
-import { claimData, seedOnce } from '../../src/cli/installation';
 import { readConfig } from '../../src/platform/config';
 import { openContext } from '../../src/services/context';
 import { members } from '../../src/db/schema/members';
 import { demoMembers } from '../../src/demo/members';
-import { seedDemo } from '../../src/demo/seed';
 import { askPostgres } from '../access/install';
 import { startMailServer } from '../access/surroundings';
 import { clientOf, daysAgo } from '../members/demoServer';
@@ -13,7 +11,7 @@ import { diceOf } from './dice';
 import { newLedger, persistent, playBeneficiary, PRIVATE, WORDS } from './people';
 import { checkFiles, checkLog, checkTables } from './promises';
 import { startProxy } from './proxy';
-import { isPostgres, lastingStorage, serverProcess } from './serverProcess';
+import { demoStorage, isPostgres, serverProcess } from './serverProcess';
 
 // docs/faults.md tells the method.
 const SEED = process.env.FAULT_SEED ?? '1';
@@ -30,10 +28,8 @@ async function inProcess(settings, work) {
   return work(context).finally(context.close);
 }
 
-/** The demo, and many more dependents, each with a cap of their own to reach. */
-async function seed(context) {
-  await claimData(context);
-  await seedOnce(context, seedDemo);
+/** Many more dependents, each with a cap of their own to reach. */
+async function addDependents(context) {
   const dependents = demoMembers(daysAgo(0))
     .filter(({ id }) => Object.values(HOLDERS).includes(id))
     .flatMap((holder) =>
@@ -72,8 +68,8 @@ test(
   `nothing is lost or doubled through ${KILLS} kills, seed ${SEED}`,
   { timeout: 300_000 + KILLS * 40_000 },
   async () => {
-    const { name, settings } = await lastingStorage();
-    await inProcess(settings, seed);
+    const { name, settings, tokens } = await demoStorage();
+    await inProcess(settings, addDependents);
     const database = isPostgres ? await startProxy(settings.DATABASE_URL) : undefined;
     const smtp = await startMailServer();
     onTestFinished(smtp.close);
@@ -87,9 +83,6 @@ test(
     await server.start();
 
     const ledger = newLedger();
-    const tokens = {};
-    for (const login of [...Object.keys(HOLDERS), 'agent', 'admin'])
-      tokens[login] = await server.tokenOf(login);
     const person = (login) => persistent(clientOf(network.url, tokens[login]), ledger);
     const state = { kills: 0, killsAtStart: 0, isOver: false };
 

@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { addDays, dayOf } from '@dental/domain/input/dates';
 import { afterAll } from 'vitest';
+import { claimData, seedOnce } from '../../src/cli/installation';
 import { signIn } from '../../src/cli/signIn';
 import { DEMO_LOGINS, DEMO_PASSWORD } from '../../src/demo/logins';
 import { seedDemo } from '../../src/demo/seed';
+import { makeStorage } from '../access/install';
 import { copiesOf } from '../storage';
 import { pdfOf } from '../platform/files';
 import { buildApp } from '../../src/app';
@@ -61,14 +63,16 @@ async function serveDemo(settings, prepare?) {
   return { context, url, close: () => api.close().then(context.close) };
 }
 
-const copyOfDemo = copiesOf(async (settings) => {
-  const { url, close } = await serveDemo(settings, seedDemo);
+/** What the demo command leaves, with a token for each login. */
+export const copyOfDemo = copiesOf(async (settings) => {
+  const seed = (context) => claimData(context).then(() => seedOnce(context, seedDemo));
+  const { url, close } = await serveDemo(settings, seed);
   const tokens = {};
   for (const [name, { login }] of Object.entries(DEMO_LOGINS))
     tokens[name] = await signIn(url, login, DEMO_PASSWORD);
   await close();
   return { tokens };
-});
+}, makeStorage);
 
 /** The real server on the demo's records, with a client for each demo login. */
 export async function startDemo(settings = {}) {

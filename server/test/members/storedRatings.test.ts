@@ -5,7 +5,7 @@ import { migrationsUpTo } from '../../src/backup/read';
 import { findProvider } from '../../src/db/network/providers';
 import { openDatabase } from '../../src/db/open';
 import { readConfig } from '../../src/platform/config';
-import { newStorage } from '../storage';
+import { blankStorage } from '../storage';
 
 const STORED_BY_0_1 = [
   sql`insert into plans (id, name, reimbursement_covered) values ('P', 'Pleno', true)`,
@@ -22,7 +22,7 @@ const STORED_BY_0_1 = [
 ];
 
 test('the upgrade takes the ratings of cancelled treatments out of the stored means', async () => {
-  const { settings, remove } = await newStorage();
+  const { settings, remove } = await blankStorage();
   const config = readConfig(settings, 'demo');
   const released = await migrationsUpTo({ migration: journal.entries[5].when }, config.dataDir);
   const old = await openDatabase(config, console.error, released);

@@ -12,8 +12,8 @@ export const command = (settings, ...args) =>
     env: { ...LIVE_SETTINGS, ...settings },
   });
 
-export async function newInstall({ isEmbedded = !process.env.TEST_DATABASE_URL } = {}) {
-  const { settings, remove } = await newStorage();
+export async function newInstall({ isEmbedded = !process.env.TEST_DATABASE_URL, from = newStorage } = {}) {
+  const { settings, remove } = await from();
   onTestFinished(remove);
   return isEmbedded ? { DATA_DIR: settings.DATA_DIR } : settings;
 }

@@ -11,6 +11,7 @@ import { payBatch } from '../../src/services/requests/batches';
 import { openDatabase } from '../../src/db/open';
 import { createMemberAccount } from '../../src/auth/accounts';
 import { CPFS, LIVE_SETTINGS, PASSWORD, startLive } from '../access/install';
+import { blankStorage } from '../storage';
 import { command, newInstall } from './commands';
 
 /** The `when` of 0001_schema, the first release's last migration. */
@@ -72,7 +73,7 @@ async function openFirstRelease(settings) {
 }
 
 test("the first release's database and its backup both open in this one", { timeout: 400_000 }, async () => {
-  const [upgraded, restored] = [await newInstall(), await newInstall()];
+  const [upgraded, restored] = [await newInstall({ from: blankStorage }), await newInstall()];
   const archive = path.join(upgraded.DATA_DIR, 'old.tgz');
   const { config, ...database } = await openFirstRelease(upgraded);
   for (const rows of FIRST_RELEASE_ROWS) await database.db.execute(sql.raw(rows));
@@ -111,7 +112,7 @@ test("the first release's database and its backup both open in this one", { time
 });
 
 test("a failed migration gives the database's own words", async () => {
-  const config = readConfig({ ...LIVE_SETTINGS, ...(await newInstall()) }, 'serve');
+  const config = readConfig({ ...LIVE_SETTINGS, ...(await newInstall({ from: blankStorage })) }, 'serve');
   const migrations = await migrationsUpTo(FIRST_RELEASE, config.dataDir);
   fs.writeFileSync(path.join(migrations, '0001_schema.sql'), 'select * from nowhere');
   expect(await openDatabase(config, () => undefined, migrations).catch(explain)).toBe(
