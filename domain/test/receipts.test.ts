@@ -18,16 +18,18 @@ const SENDER = {
 };
 
 /** Reads a page as typed here, column for column. A word that ends in ¿ is one that OCR doubts. */
-function read(text, stamps = '') {
+function read(text, stamps = '', isExact = false) {
   const words = text.split('\n').flatMap((line, row) =>
     [...line.matchAll(/\S+/g)].map(({ 0: word, index }) => ({
       text: word.replace('¿', ''),
-      isDoubtful: word.endsWith('¿'),
+      isDoubtful: isExact ? undefined : word.endsWith('¿'),
       ...{ left: index * 6, right: (index + word.length) * 6, top: row * 14, bottom: row * 14 + 10 },
     })),
   );
   return readReceipt([{ words, stamps }], SENDER);
 }
+
+const readPdf = (text) => read(text, '', true);
 
 const INVOICE = `
   PREFEITURA DE VILA FICTÍCIA            Número da Nota
@@ -124,6 +126,11 @@ describe('an invoice', () => {
     expect(read(untitled)).toMatchObject({ providerTaxId: '11222333000181', amountCentavos: 160_000 });
   });
 
+  test('gives its gross amount when it calls the customer a client', () => {
+    const text = 'Nota Fiscal de Serviço\nCliente: Marina\nValor bruto: 3.600,00\nLíquido a pagar: 3.420,00';
+    expect(readPdf(text).amountCentavos).toBe(360_000);
+  });
+
   test('is not dated by the day when it was looked up', () => {
     expect(read(`${INVOICE}\n  Consulta realizada em 08/01/2027 às 18:39:29.`).serviceDate).toBe(
       '2027-01-05',
@@ -212,6 +219,40 @@ describe('a plain receipt', () => {
     expect(read(`${slip}\nPaciente: Rafael`).providerTaxId).toBe('11222333000181');
   });
 
+  test.each([
+    'Testemunha: Ivo Reis, CPF 000.000.103-16',
+    'Processado por PagaFácil Instituição de Pagamento, CNPJ 11.222.333/0001-81',
+    'Para reembolso junto à Dental Exemplo Ltda, CNPJ 11.222.333/0001-81',
+    'Gráfica Exemplo Ltda - CNPJ 11.222.333/0001-81',
+    'Clínica solicitante: Odonto Exemplo, CNPJ 11.222.333/0001-81',
+  ])('was not issued by %j, even where the dentist gives no number', (line) => {
+    for (const text of [`${RECEIPT}\n\n\n\n  ${line}`, `  ${line}\n${RECEIPT}`]) {
+      expect(readPdf(text)).toMatchObject({
+        providerTaxId: '00000010669',
+        providerName: 'Helena Sampaio Lins',
+      });
+      expect(readPdf(text.replace('CPF 000.000.106-69', '')).providerTaxId).toBeNull();
+    }
+  });
+
+  test.each([
+    ['Recibo. Foi pago a Dente de Leão Ltda (CNPJ 11.222.333/0001-81).', 'Dente de Leão Ltda'],
+    ['RECIBO\n11.222.333/0001-81\nDENTE DE LEÃO LTDA - ME', 'DENTE DE LEÃO LTDA - ME'],
+    ['Recibo\nProfissional\n000.000.106-69 - HELENA LINS', 'HELENA LINS'],
+    [
+      'Recibo\nSão Paulo, 5 de janeiro de 2027\nHelena Lins · CPF 000.000.106-69 · CRO-SP 45678',
+      'Helena Lins',
+    ],
+    ['Instituto Planalto de         Recibo\nReabilitação Oral Ltda\nCNPJ 11.222.333/0001-81', null],
+  ])("with no label, the issuer's name in %j is %s", (text, name) => {
+    expect(readPdf(text).providerName).toBe(name);
+  });
+
+  test('has whole reais only where no comma can have been lost', () => {
+    const text = 'R E C I B O\nTotal pago: R$ 410';
+    expect([readPdf(text).amountCentavos, read(text).amountCentavos]).toEqual([41_000, null]);
+  });
+
   test("never takes the payer's CPF for the dentist's", () => {
     const unsigned = RECEIPT.replace('CPF 000.000.106-69', '');
     expect(read(unsigned).providerTaxId).toBeNull();
@@ -223,6 +264,8 @@ describe('a plain receipt', () => {
     ['CRO: 45678/SP', 'CRO-SP 45678'],
     ['CROSP nº 45.678', 'CRO-SP 45678'],
     ['C.R.O. SP-CD-45678', 'CRO-SP 45678'],
+    ['45678 CRO-SP', 'CRO-SP 45678'],
+    ['CRO: 45678   UF: SP', 'CRO-SP 45678'],
     ['CRO 45678', null],
     ['CRO 45678 de São Paulo', null],
     ['CRM-SP 45678', null],
@@ -243,6 +286,26 @@ describe('a plain receipt', () => {
     ['Limpeza R$ 160,00\nFlúor R$ 80,00', null],
     ['Total: R$ 160,00\nRECIBO\nTotal: R$ 80,00', null],
     ['Total: 90,00 €', null],
+    ['Recebi de Marina a quantia de mil, duzentos e cinco reais e dez centavos', 120_510],
+    ['R$ 350,00\nRecebi a importância de trezentos e\ncinquenta reais, mais nada. Brinde: R$ 20,00', 35_000],
+    [
+      'Do tratamento orçado em R$ 2.300,00, recebi, a título de\nentrada, R$ 500,00, restando R$ 1.800,00.',
+      50_000,
+    ],
+    ['Já haviam sido pagos R$ 1.200,00.\nRecebo agora R$ 400,00.', 40_000],
+    ['Recebi R$ 1.500,00.\nOs R$ 2.700,00 restantes serão pagos depois.', 150_000],
+    ['Duas coroas a R$ 840,00 cada, totalizando R$ 1.680,00', 168_000],
+    ['Recebemos R$ 805,00, sendo R$ 305,00 em dinheiro e R$ 500,00 no cartão', 80_500],
+    ['Total R$ 1.140,00\nPago em 6x de R$ 190,00', 114_000],
+    ['Total       180,00\nRecebido    200,00\nTroco        20,00', 18_000],
+    [
+      'Pago anteriormente   Recebido neste ato   Saldo a pagar\n900,00               875,00               1.750,00',
+      87_500,
+    ],
+    ['Restauração nos dentes anteriores: R$ 140,00', 14_000],
+    ['Quantia: R$ ___760,00___', 76_000],
+    ['Orçamento 1187, total de R$ 4.200,00\nSaldo em aberto: R$ 2.520,00', null],
+    ['Trib. aprox. R$ 41,70', null],
     ['TOTAL.......1.181,00\nTROCO..........19,00', 118_100],
   ])('the amount of %j is %s', (text, centavos) => {
     expect(read(`RECIBO\n${text}`).amountCentavos).toBe(centavos);
@@ -255,6 +318,14 @@ describe('a plain receipt', () => {
     ['Sessões em 02/01/2027 e 04/01/2027', null],
     ['Data: 31/02/2027', null],
     ['Pago em 5 jan. 2027', '2027-01-05'],
+    ['Data: __05__/__01__/__2027__', '2027-01-05'],
+    ['Dia    Mês    Ano\n05     01     2027', '2027-01-05'],
+    ['PAGO 05JAN2027', '2027-01-05'],
+    ['Niterói, aos cinco dias do mês de janeiro de dois mil e vinte e sete.', '2027-01-05'],
+    ['O resto será pago em 3 vezes, a primeira em 22/02/2027.\nBrasília-DF, 05/01/2027', '2027-01-05'],
+    ['Vence em      Baixa\n10/01/2027    05/01/2027\n10/02/2027    05/01/2027', '2027-01-05'],
+    ['Volta Redonda, 5 de janeiro de 2027', '2027-01-05'],
+    ['Bloco 50x2 - 02/2023', null],
     ['Próxima consulta: 15/01/2027', null],
     ['Retorno agendado para 15/01/2027', null],
     ['Conforme contrato de 02/09/2026.\nRio de Janeiro - RJ, 5 de janeiro de 2027', '2027-01-05'],
@@ -267,6 +338,7 @@ describe('a plain receipt', () => {
     ['Tratamento de Rafael Albuquerque Teles', { memberId: 'rafael', patientIds: [] }],
     ['Pac.: Rafael A. Teles', { memberId: 'rafael' }],
     ['Selante no menor Rafael', { memberId: 'rafael' }],
+    ['Limpeza do Rafael', { memberId: null }],
     ['Paciente: Rafael Souza', { memberId: null }],
     ['Paciente: Rafael, CPF 000.000.103-16', { memberId: null, strangerCpf: '00000010316' }],
     ['Paciente: Rafael\nPaciente: Marina', { memberId: null, patientIds: ['rafael', 'marina'] }],
@@ -342,14 +414,19 @@ test('a paper that is no receipt gives blanks', () => {
 
 test('with any words lost, the issuer and the amount are right or blank', () => {
   fc.assert(
-    fc.property(fc.constantFrom(INVOICE, RECEIPT), fc.array(fc.nat(100), { maxLength: 6 }), (text, lost) => {
-      let position = 0;
-      const damaged = read(
-        text.replace(/\S+/g, (word) => (lost.includes(position++) ? '~'.repeat(word.length) : word)),
-      );
-      const whole = read(text);
-      for (const field of ['providerTaxId', 'amountCentavos'])
-        expect([null, whole[field]]).toContain(damaged[field]);
-    }),
+    fc.property(
+      fc.constantFrom(INVOICE, RECEIPT),
+      fc.array(fc.nat(100), { maxLength: 6 }),
+      fc.constantFrom(read, readPdf),
+      (text, lost, readAs) => {
+        let position = 0;
+        const damaged = readAs(
+          text.replace(/\S+/g, (word) => (lost.includes(position++) ? '~'.repeat(word.length) : word)),
+        );
+        const whole = read(text);
+        for (const field of ['providerTaxId', 'amountCentavos'])
+          expect([null, whole[field]]).toContain(damaged[field]);
+      },
+    ),
   );
 });

@@ -149,6 +149,32 @@ test('the same receipt serves another person, with what is left of it; attached 
   await expect(shown(page, new RegExp(`${own.protocol}|${other.protocol}`))).toBeVisible();
 });
 
+test('a cancelled invoice, and another print of one that was filed, are warned of at the file', async ({
+  page,
+  apiAs,
+}) => {
+  const holder = await apiAs(LOGINS.holder);
+  const { member } = await familyOf(holder);
+  const date = daysFromToday(-6);
+  const filed = {
+    memberId: member.id,
+    providerCro: 'SP 45678',
+    providerTaxId: '11222333000181',
+    serviceDate: date,
+    amountBRL: 750,
+  };
+  await fileRequest(holder, 'Clínica da Segunda Via', filed);
+  await openSignedIn(page);
+  await form.startWithFiles(page, [await receiptFor(member, { services: ['Situação: Cancelada'] })]);
+  await expect(shown(page, 'Cancelled invoice')).toBeVisible();
+  await expect(field(page, 'Amount paid (R$)')).toHaveValue('');
+
+  await button(page, 'Remove recibo.pdf').click();
+  await form.attach(page, [await receiptFor(member, { date, services: ['85200158 Canal, dente 47'] })]);
+  await expect(shown(page, 'Seems already filed')).toBeVisible();
+  await expect(shown(page, /X-ray/).first()).toBeVisible();
+});
+
 test('where the receipt does not say which filling it was, one tap does', async ({ page, apiAs }) => {
   const holder = await apiAs(LOGINS.holder);
   const vague = { amount: '400,00', services: ['Limpeza', 'Restauração em resina, dente 27'] };

@@ -1,127 +1,87 @@
-import { parseDate } from '../input/dates';
-import { parseMoney } from '../input/money';
-import { agreed, findAll, labelsOf, type Found, type Sheet, type Span } from './layout';
+import { hasWords, labelsOf, sentenceAround } from './labels';
+import {
+  agreed,
+  cellAbove,
+  cellBelow,
+  cellBeside,
+  findAll,
+  type Cell,
+  type Found,
+  type Sheet,
+} from './layout';
 
-type Figure<Value> = Span & { value: Value; labels: string[] };
+export type Figure<Value> = Found & {
+  value: Value;
+  /** The words to its left, over its column, and to its right. */
+  before: string;
+  heading: string;
+  after: string;
+  /** The nearest of those to its left, and its heading, both squeezed. */
+  labels: string[];
+  /** Its heading is that of other figures too. */
+  isListed: boolean;
+};
 
 /** Letters and digits alone, since PDFs and OCR both drop and add spaces. `R$` is often read as `RS`. */
 const squeezed = (label: string) => label.replace(/\bbrl|\br[$s5]\$?(?![a-z])|[^a-z0-9]/g, '');
 
-const ITEM_COLUMN = /\b(?:qtde?|quant|unit|descri|discrimina)/;
+/** A narrow column breaks its heading in two: "Valor" over "Serviço". */
+function headingIn(sheet: Sheet, cell: Cell) {
+  const start = cellAbove(sheet, cell)?.plain ?? '';
+  return /^(?:valor|vlr?\.?|total|data)(?: total| e hora)?(?: d[aeo]s?)?$/.test(start)
+    ? `${start} ${cell.plain}`
+    : cell.plain;
+}
+
+const FOOT_OF_LIST = /total|liquido|desconto|base/;
+
+/** The heading of each figure that stands alone in its cell. Down a list, all have the first one's. */
+function headingsOf(sheet: Sheet, figures: (Found & ReturnType<typeof labelsOf>)[]) {
+  const bare = figures.flatMap(({ cell, before, above }) => (above ? { cell, before, above } : []));
+  const bareCells = new Set<Cell | undefined>(bare.map(({ cell }) => cell));
+  const headings = new Map<Cell | undefined, string>();
+  for (const { cell, before, above } of bare) {
+    // A label with a figure at its side heads nothing.
+    const own =
+      bareCells.has(cellBeside(sheet, above, 1)) &&
+      (sheet.rows[above.row]?.length === 2 || cell.row - above.row > 1)
+        ? ''
+        : headingIn(sheet, above);
+    const inherited = FOOT_OF_LIST.test(before) ? '' : headings.get(above);
+    headings.set(cell, bareCells.has(above) ? (inherited ?? '') : own);
+  }
+  return headings;
+}
 
 /** The figures of one kind, each with its labels. One that OCR doubts counts only if it is printed twice. */
-function figuresOf<Value>(sheet: Sheet, pattern: RegExp, parse: (found: Found) => Value | null) {
-  const all = findAll(sheet, pattern).map((found) => ({ found, value: parse(found) }));
+export function figuresOf<Value>(sheet: Sheet, pattern: RegExp, parse: (found: Found) => Value | null) {
+  const all = findAll(sheet, pattern).map((found) => ({
+    ...found,
+    ...labelsOf(sheet, found),
+    value: parse(found),
+  }));
   const counts = new Map<Value | null, number>();
   for (const { value } of all) counts.set(value, (counts.get(value) ?? 0) + 1);
-  return all.flatMap(({ found, value }): Figure<Value>[] => {
+  const headings = headingsOf(sheet, all);
+  return all.flatMap(({ value, above, ...found }): Figure<Value>[] => {
     if (!value || (sheet.isDoubtful(found) && counts.get(value) === 1)) return [];
-    const { before, above } = labelsOf(sheet, found);
-    // Over a list of items, "Valor total" heads each item's price.
-    const heading =
-      above && !sheet.rows[above.row]?.some(({ plain }) => ITEM_COLUMN.test(plain)) ? above.plain : '';
-    return [{ value, labels: [before, heading].map(squeezed), start: found.start, end: found.end }];
+    const { lead, rest: after } = sentenceAround(sheet, found);
+    const heading = headings.get(found.cell) ?? '';
+    const labels = [found.before, heading].map(squeezed);
+    const isListed = headings.has(above) || headings.has(cellBelow(sheet, found.cell));
+    const words = hasWords(lead) ? { before: lead, heading: '' } : { heading };
+    return [{ ...found, ...words, after, value, labels, isListed }];
   });
 }
 
+export const labelled = <Value>(figures: Figure<Value>[], label: RegExp) =>
+  figures.filter(({ labels }) => labels.some((text) => label.test(text)));
+
+export const valuesOf = <Value>(figures: { value: Value }[]) => figures.map(({ value }) => value);
+
 /** The values under the first of these labels that has any. */
-function bestLabelled<Value>(figures: Figure<Value>[], labels: RegExp[]) {
-  const under = (label: RegExp) => figures.filter((figure) => figure.labels.some((text) => label.test(text)));
-  return (labels.map(under).find((found) => found.length) ?? []).map(({ value }) => value);
-}
-
-const AMOUNT_SPELLINGS = [
-  /(?:\d\.\d{3}|\d{1,3})\.\d{3},\d\d/,
-  /\d{1,7},\d\d/,
-  /(?<=r\$ ?)(?:\d{1,3},\d{3}|\d{1,7})\.\d\d/,
-  // OCR drops commas, so whole reais count only in prose.
-  /(?<=r\$ ?)(?:\d{1,3}\.\d{3}|\d{1,6})(?= \(| reais|,? referente)/,
-].map(({ source }) => source);
-const AMOUNT = new RegExp(
-  String.raw`(?<![\d,/]|(?<!\.)\.|\d-|(?:€|us\$) ?)(?:${AMOUNT_SPELLINGS.join('|')})(?!\d|[.,/]\d| ?(?:%|€|eur|usd))`,
-  'g',
-);
-
-const GROSS =
-  /(?:valor|vlr?|total|preco)(?:total|bruto)?(?:d[aeo]s?)?(?:servicos?(?:prestados?)?|operacao(?:servico)?)$|(?:valor|total)bruto(?:da(?:nota(?:fiscal)?|nfs?e?))?$/;
-const INVOICE_TOTAL = /(?:valor|vlr?|tota[li1])(?:[a-z]{0,5}da)?(?:nota(?:fiscal)?|nfs?e?[a-z]{0,12})$/;
-const PAID =
-  /(?:(?:valor|total)(?:pago|recebido|dorecibo|dopagamento)(?:de)?|(?:importancia|quantia)(?:total|supra)?(?:de)?|ovalorde)$/;
-const TOTAL = /(?:^|valor|vlr?)total(?:geral|apagar|de)?$/;
-const ANY_VALUE = /(?:^valor|valorde|reais|^recibo)$/;
-
-const REDUCTION = /desc(?!ri)|deduc/;
-
-/** An invoice prints its gross amount again as the tax base, unless something was taken off it. */
-function largestRepeated(amounts: Figure<number>[]) {
-  const largest = Math.max(...amounts.map(({ value }) => value));
-  const isRepeated = amounts.filter(({ value }) => value === largest).length > 1;
-  return isRepeated && !bestLabelled(amounts, [REDUCTION]).some((value) => value < largest) ? largest : null;
-}
-
-/** Differing amounts under one label are the prices of items, if a total on the paper is their sum. */
-function printedSum(prices: number[], amounts: Figure<number>[]) {
-  const sum = prices.reduce((total, price) => total + price, 0);
-  return bestLabelled(amounts, [INVOICE_TOTAL, TOTAL]).includes(sum) ? sum : null;
-}
-
-/** The gross amount in centavos. */
-export function amountOf(sheet: Sheet, isInvoice: boolean) {
-  const amounts = figuresOf(sheet, AMOUNT, ({ text }) => parseMoney(text));
-  const labels = isInvoice ? [GROSS, INVOICE_TOTAL, TOTAL] : [PAID, INVOICE_TOTAL, TOTAL, GROSS, ANY_VALUE];
-  const labelled = bestLabelled(amounts, labels);
-  if (labelled.length) return agreed(labelled) ?? (isInvoice ? printedSum(labelled, amounts) : null);
-  if (isInvoice) return largestRepeated(amounts);
-  const onlySum = agreed(findAll(sheet, /(?<=r\$\s?)[\d.,]*\d/g).map(({ text }) => parseMoney(text)));
-  return amounts.find(({ value }) => value === onlySum)?.value ?? null;
-}
-
-const DATE =
-  /(?<![\d/.-])(?:\d{1,2}[/.-]\d{1,2}[/.-]20\d\d|\d\d\/\d\d\/\d\d(?![\d/])|20\d\d-\d\d-\d\d|\d{1,2}º?(?:\sde\s|[ /])[a-z]{3,9}\.?(?:\sde\s|[ /])20\d\d)/g;
-
-const NOT_OF_THE_CARE =
-  /[dr]ps|venc|nasc|impress|validade|lei|decreto|cancel|proxim[ao](?!d)|(?:^retorno(?:em)?|para)$/;
-const CARE_DAY =
-  /(?:datad?[aeo]?s?(?:atendimento|servico|consulta|procedimento|prestacao|realizacao|execucao|sessao)s?(?:dos?servicos?)?|(?:realizad|atendid|prestad)[ao]s?(?:em|nodia)|atendimento(?:em|nodia)?|fatogerador)$/;
-const COMPETENCE_DAY = /competencia(?:danfse)?$/;
-const PAYMENT_DAY = /(?:(?:^|datad?[eo]?)pagamento|(?:pago|receb(?:ido|i|eu|emos))em)$/;
-const ISSUE_DAY = /(?:emissao|geracao)(?:da)?(?:nfs?e?|nota(?:fiscal)?|dorecibo)?(?:horariode[a-z]+)?$/;
-const ISSUED_ON = /emitid[ao]em$/;
-const ANY_DAY = /^data(?:e?hora|danota|dorecibo)?$/;
-
-/** A receipt in prose is dated at its signature: "Olinda - PE, 5 de janeiro de 2027". */
-const followsPlace = (sheet: Sheet, { start }: Span) =>
-  /^(?:(?:\p{Lu}\p{L}+|d[aeo]s?)[ /-]+){0,5}\p{Lu}\p{L}+, $/u.test(
-    sheet.printed.slice(sheet.cellAt(start).start, start),
-  );
-
-/** The day of the care where it is given, and otherwise the day of payment or issue. */
-export function dateOf(sheet: Sheet, isInvoice: boolean) {
-  const dates = figuresOf(sheet, DATE, ({ text }) => parseDate(text.replace(/\s/g, ' '))).filter(
-    ({ value, labels, end }) =>
-      // A town's site stamps each look at an invoice: "Consulta realizada em 05/01/2027 às 10:15:00".
-      !(CARE_DAY.test(labels[0] ?? '') && /^ as \d\d:\d\d:/.test(sheet.plain.slice(end))) &&
-      !NOT_OF_THE_CARE.test(labels[0]?.slice(-32) ?? '') &&
-      // Many towns print the month of competence as its first day.
-      !(value.endsWith('-01') && labels.some((label) => COMPETENCE_DAY.test(label))),
-  );
-  const labelled = bestLabelled(dates, [
-    CARE_DAY,
-    isInvoice ? COMPETENCE_DAY : PAYMENT_DAY,
-    ISSUE_DAY,
-    ISSUED_ON,
-    ANY_DAY,
-  ]);
-  if (labelled.length) return agreed(labelled);
-  // Of an invoice's many dates, only that of its issue comes with an hour.
-  const unlabelled = dates.filter(
-    ({ labels, end }) =>
-      !NOT_OF_THE_CARE.test(labels[1] ?? '') &&
-      (!isInvoice || /^[ -]+\d\d:\d\d/.test(sheet.plain.slice(end))),
-  );
-  const signed = unlabelled.filter((date) => followsPlace(sheet, date));
-  return agreed((signed.length ? signed : unlabelled).map(({ value }) => value));
-}
+export const bestLabelled = <Value>(figures: Figure<Value>[], labels: RegExp[]) =>
+  valuesOf(labels.map((label) => labelled(figures, label)).find((found) => found.length) ?? []);
 
 const SERIAL = /(?<![\w.,/:-])\d[\d.]{0,14}(?:[/-]\d{1,8})?(?![\w,/:-])/g;
 const SERIAL_LABELS = [

@@ -2,7 +2,7 @@ import { isOneSlipApart } from '../procedures/terms';
 
 export type Box = { left: number; top: number; right: number; bottom: number };
 
-/** `isDoubtful` marks a word that OCR may have misread. */
+/** `isDoubtful` tells whether OCR may have misread it. A PDF's own words have none. */
 export type Word = Box & { text: string; isDoubtful?: boolean };
 
 /** `stamps` holds the letters that run across the page at an angle. */
@@ -22,6 +22,8 @@ export type Sheet = {
   rows: Cell[][];
   cellAt: (offset: number) => Cell;
   isDoubtful: (span: Span) => boolean;
+  /** A PDF's own text, from which no word or comma is missing. */
+  isExact: boolean;
 };
 
 export const heightOf = (box: Box) => box.bottom - box.top;
@@ -37,12 +39,19 @@ const MOST_WORDS_IN_CELL = 60;
 
 type Run = Box & { words: Word[]; last: Word };
 
+/** Accounts put `R$` at a box's left and its amount at the right. */
+const follows = (word: Word, { last, words }: Run) =>
+  areLevel(last, word) &&
+  (word.left - last.right < heightOf(last) * 0.9 || (words.length === 1 && /^[\d.]+,\d\d$/.test(word.text)));
+
 function runsOf(words: Word[]) {
   const runs: Run[] = [];
   let open: Run[] = [];
   for (const word of [...words].sort((one, other) => one.left - other.left)) {
-    open = open.filter(({ last }) => word.left - last.right < heightOf(last) * 0.9);
-    const run = open.find((each) => areLevel(each.last, word) && each.words.length < MOST_WORDS_IN_CELL);
+    open = open.filter(
+      ({ last }) => word.left - last.right < heightOf(last) * (last.text === 'R$' ? 20 : 0.9),
+    );
+    const run = open.find((each) => follows(word, each) && each.words.length < MOST_WORDS_IN_CELL);
     if (run) Object.assign(run, { right: word.right, last: word }).words.push(word);
     else {
       const started = { ...word, words: [word], last: word };
@@ -70,6 +79,9 @@ const LABEL_WORDS = 'valor total nota emissao servico prestador tomador recibo i
   ' ',
 );
 
+/** The dots that lead to a value, and the line on which it is typed. */
+const FILLER = /\.{3,}|…+|(?<=[^_])_+|^_+(?=[^_])/g;
+
 /** A doubtful word that is one letter away from a label is that label. */
 function textOf({ text, isDoubtful }: Word) {
   const label =
@@ -80,6 +92,8 @@ function textOf({ text, isDoubtful }: Word) {
       .normalize()
       .replace(/[\u00ad\u2010-\u2015\u2212\ufffe]/g, '-')
       .replace(/\p{C}/gu, '')
+      .replace(FILLER, ' ')
+      .trim()
   );
 }
 
@@ -109,6 +123,7 @@ export function sheetOf(pages: PrintedPage[]): Sheet {
     rows,
     cellAt: (offset) => cellsByOffset[offset]!,
     isDoubtful: ({ start, end }) => doubts.slice(start, end).includes(true),
+    isExact: pages.every(({ words }) => words.every(({ isDoubtful }) => isDoubtful === undefined)),
   };
 }
 
@@ -141,7 +156,7 @@ function cellsNear({ rows }: Sheet, cell: Cell, side: -1 | 1) {
   return [1, 2, 3].flatMap((step) => rows[cell.row + side * step] ?? []).filter(isNear);
 }
 
-const shareColumn = (one: Box, other: Box) => one.left < other.right && other.left < one.right;
+export const shareColumn = (one: Box, other: Box) => one.left < other.right && other.left < one.right;
 
 export const cellBelow = (sheet: Sheet, cell: Cell) =>
   cellsNear(sheet, cell, 1).find((other) => shareColumn(cell, other));
@@ -156,20 +171,9 @@ export function cellAbove(sheet: Sheet, cell: Cell) {
   );
 }
 
-const hasWords = (text: string) => /\b(?!brl)[a-z]{3}/.test(text);
-const LONGEST_LABEL = 60;
-
-/** What may name a value: the words that lead up to it or, where it stands alone, the cells to its left and above. */
-export function labelsOf(sheet: Sheet, { start, cell }: Found): { before: string; above?: Cell } {
-  const lead = sheet.plain.slice(Math.max(cell.start, start - LONGEST_LABEL), start);
-  if (hasWords(lead)) return { before: lead };
-  const above = cellAbove(sheet, cell);
-  const isProse = hasWords(sheet.plain.slice(start, Math.min(cell.end, start + LONGEST_LABEL)));
-  const previous = cellBeside(sheet, cell, -1) ?? (isProse ? above : undefined);
-  // What comes before another figure is that figure's label.
-  const label = previous?.plain.slice(-LONGEST_LABEL).replace(/.*\d/, '') ?? '';
-  return { before: `${label} ${lead}`, above };
-}
+/** One pattern out of several, so that a long one can be written a kind to a line. */
+export const anyOf = (patterns: RegExp[], flags = '') =>
+  new RegExp(patterns.map(({ source }) => source).join('|'), flags);
 
 /** The value that all agree on, or null. */
 export const agreed = <Value>(values: Value[]) => (new Set(values).size === 1 ? (values[0] ?? null) : null);

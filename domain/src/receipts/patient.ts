@@ -3,10 +3,19 @@ import { CPF_LENGTH, NEAR_ROWS, type PrintedId, type RoleWord } from './parties'
 
 export type Relative = { id: string; name: string; cpf: string };
 
-const namesIn = (text: string): string[] => plainOf(text).match(/\b(?!d[aeo]s?\b|e\b)[a-z]+/g) ?? [];
+const namesIn = (text: string): string[] =>
+  plainOf(text)
+    .replace(/(?<!\S)\S+@/g, '')
+    .match(/\b(?!d[aeo]s?\b|e\b)[a-z]+/g) ?? [];
+
+/** Those whose whole name a text holds. */
+export function relativesNamedIn(text: string, family: Relative[]) {
+  const names = ` ${namesIn(text).join(' ')} `;
+  return family.filter(({ name }) => names.includes(` ${namesIn(name).join(' ')} `));
+}
 
 /** The capitalised words that a text starts with, after any punctuation, label or form of address. */
-const LEADING_NAME = /^(?:[\s:,(-]|\(a\)|d[oa] (?:servi[çc]o|atendimento)|nome|sra?\b\.?)*/i;
+const LEADING_NAME = /^(?:[\s.:,(-]|\d{1,8} |\(a\)|d[oa] (?:servi[çc]o|atendimento)|nome|sra?\b\.?)*/i;
 const CAPITALISED = /^(?:(?!CPF|RG|CNPJ)\p{Lu}[\p{L}']*(?:(?<=\b\p{Lu})\.)?(?: d[aeo]s?)? ?)+/u;
 const LONGEST_NAME = 150;
 
@@ -33,7 +42,9 @@ export function patientOf(sheet: Sheet, roleWords: RoleWord[], ids: PrintedId[],
   const cpfUnder = (word: RoleWord) =>
     ids.find(({ under, cell }) => under === word && cell.row - word.cell.row <= NEAR_ROWS)?.taxId;
   const relativesUnder = (word: RoleWord) => {
-    const starts = [word.end, cellBelow(sheet, word.cell)?.start ?? word.end];
+    const below = cellBelow(sheet, word.cell)?.start ?? word.end;
+    const headsColumn = sheet.plain[word.end] === '\n' && sheet.plain[word.cell.start - 1] === '\t';
+    const starts = headsColumn ? [below] : [word.end, below];
     const named = starts.map((start) => relativesNamedAt(sheet, start, family)).find((found) => found.length);
     const numbered = family.filter(({ cpf }) => cpf === cpfUnder(word));
     // A child's name may come with a parent's CPF, but a namesake's CPF is nobody's in the family.
@@ -48,15 +59,14 @@ export function patientOf(sheet: Sheet, roleWords: RoleWord[], ids: PrintedId[],
     ? null
     : (patientWords.map(cpfUnder).find((id) => id?.length === CPF_LENGTH) ?? null);
 
-  const everyName = ` ${namesIn(sheet.plain).join(' ')} `;
-  const mentioned = idsOf(
-    family.filter(
-      ({ name, cpf }) =>
-        ids.some(({ taxId }) => taxId === cpf) || everyName.includes(` ${namesIn(name).join(' ')} `),
-    ),
-  );
+  const numbered = family.filter(({ cpf }) => ids.some(({ taxId }) => taxId === cpf));
+  const mentioned = idsOf([...numbered, ...relativesNamedIn(sheet.plain, family)]);
   const payers = idsOf(wordsFor('payer').flatMap(relativesUnder));
-  const presumed = mentioned.length > 1 ? mentioned.filter((id) => !payers.includes(id)) : mentioned;
-  const [memberId = null, another] = patientWords.length ? patientIds : presumed;
+  const besidesPayer = mentioned.filter((id) => !payers.includes(id));
+  const words = new Set(namesIn(sheet.plain));
+  const hinted = family.filter(({ id, name }) => mentioned.includes(id) || words.has(namesIn(name)[0] ?? ''));
+  const isPayersOwn = hinted.length === 1 && !patientWords.length;
+  const presumed = mentioned.length > 1 && !strangerCpf ? besidesPayer : isPayersOwn ? mentioned : [];
+  const [memberId = null, another] = patientIds.length ? patientIds : presumed;
   return { memberId: another ? null : memberId, patientIds, strangerCpf };
 }

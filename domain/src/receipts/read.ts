@@ -1,21 +1,31 @@
+import { grossAmountOf } from './amount';
+import { amountPaidOf } from './amountPaid';
 import { careOf, NO_CARE, type PlanProcedure } from './care';
-import { amountOf, dateOf, serialOf } from './figures';
-import { issuerOf } from './issuer';
-import { plainOf, sheetOf, type PrintedPage } from './layout';
-import { printedIdsOf, roleWordsOf } from './parties';
+import { crosOf } from './cro';
+import { dateOf } from './date';
+import { serialOf } from './figures';
+import { issuerIdOf, issuerSection } from './issuerId';
+import { issuerNameOf } from './issuerName';
+import { agreed, plainOf, sheetOf, type PrintedPage } from './layout';
+import { DENTAL, printedIdsOf, roleWordsOf } from './parties';
 import { patientOf, type Relative } from './patient';
 
 /** What is known of whoever sent the file. */
 export type Sender = { family: Relative[]; plan: PlanProcedure[] };
 
-const INVOICE = /nfs-?e|danfe|(?:nota\sfiscal|prefeitura|municipio de)[^]*tomador|tomador d[eo]s? servico/;
-const PROOF_OF_PAYMENT = /recibo|recebi|recebemos|nota\sfiscal|orcamento|receita saude/;
-const PAYMENT = /comprovante de pagamento|(?:valor|total) pago/;
-const DENTAL = /odont|\bdent(?:es?|al|ari[ao]s?|ista)\b|\bcro\b|bucal/;
+const INVOICE =
+  /nfs-?e|danfe|(?:nota\sfiscal|prefeitura|municipio de)[^]*(?:tomador|aliquota|base de calculo)|^(?:.*\n){0,5}nota fiscal|tomador d[eo]s? servico/;
+const PROOF_OF_PAYMENT =
+  /r ?e ?c ?i ?b ?o|recebi|recebemos|recebeu|quitacao|nota\sfiscal|orcamento|receita saude/;
+const PAYMENT =
+  /\b(?:comprovante|pagamento|pag[oa]s?|pagou|quitad[oa]s?|honorarios|recolheu)\b|\btotal\W+(?:r\$\W+)?[\d.]+,\d\d/;
+const CARE = /\bpac(?:iente)?\b|\bcro\b/;
+const BANK = /\b(?:banco|instituicao|agencia|transacao|ouvidoria)\b/;
 
-/** A bank's slip speaks of payment too, but names no patient. */
+/** A bank's slip speaks of payment too, and may name a clinic, but no patient or dentist. */
 const isReceipt = (text: string) =>
-  PROOF_OF_PAYMENT.test(text) || (PAYMENT.test(text) && text.includes('paciente'));
+  PROOF_OF_PAYMENT.test(text) ||
+  (PAYMENT.test(text) && (CARE.test(text) || (DENTAL.test(text) && !BANK.test(text))));
 
 // "NFS-e substituída" is also a label that valid invoices leave empty, so that word counts only as a stamp or a status.
 const VOID_STAMP = /cancelad|substituid/;
@@ -31,11 +41,16 @@ export function readReceipt(pages: PrintedPage[], { family, plan }: Sender) {
   const isDental = DENTAL.test(sheet.plain);
   const roleWords = roleWordsOf(sheet);
   const ids = printedIdsOf(sheet, roleWords);
+  const section = isInvoice ? issuerSection(sheet, roleWords, ids) : undefined;
+  const id = issuerIdOf(sheet, ids, family, section);
+  const cros = crosOf(sheet, isDental);
   return {
-    ...issuerOf(sheet, { roleWords, ids, familyCpfs: family.map(({ cpf }) => cpf), isInvoice, isDental }),
+    providerName: issuerNameOf(sheet, { roleWords, ids, family, id, section, cros }),
+    providerTaxId: id?.taxId ?? null,
+    providerCro: agreed(cros.map(({ cro, end }) => (sheet.isDoubtful({ start: end - 3, end }) ? null : cro))),
     serial: serialOf(sheet),
     serviceDate: dateOf(sheet, isInvoice),
-    amountCentavos: amountOf(sheet, isInvoice),
+    amountCentavos: isInvoice ? grossAmountOf(sheet) : amountPaidOf(sheet),
     ...patientOf(sheet, roleWords, ids, family),
     ...(isDental ? careOf(sheet, plan) : NO_CARE),
     isCancelled:

@@ -1,0 +1,76 @@
+import { parseMoney, sumOf } from '../input/money';
+import { bestLabelled, figuresOf, labelled, valuesOf, type Figure } from './figures';
+import { agreed, anyOf, cellAbove, type Sheet } from './layout';
+
+const SPELLINGS = [
+  /(?:\d\.\d{3}|\d{1,3})\.\d{3},\d\d/,
+  /(?<=r\$ ?)\d{1,2} \d{3},\d\d/,
+  /\d{1,7},\d\d/,
+  /(?<=(?:r\$|brl)\)?\s?|(?:valor|total)[a-z ]{0,20}:\s)(?:\d{1,3},\d{3}|\d{1,7})\.\d\d/,
+  /(?<=r\$\s?)(?:\d{1,3}\.\d{3}|\d{1,6})(?=\s\(|,?\s(?:referente|relativ|por |pel[ao]))/,
+  /(?:\d{1,3}\.\d{3}|\d{1,6})(?=\sreais)/,
+];
+/** OCR drops commas and digits, and so makes these of other numbers. */
+const LOOSE_SPELLINGS = [
+  /(?<=r\$[ \n]?)(?:\d{1,3}\.\d{3}|\d{2,6}(?:[.,]\d)?)(?!\s?[,.]\s?\d| \d)/,
+  /(?<=\t)[1-9]\d{1,4}\.\d\d(?=\n)/,
+];
+
+const amountIn = (spellings: RegExp[]) =>
+  new RegExp(
+    String.raw`(?=\d)(?<![\d,/]|\d[.-]|(?:€|us\$) ?)(?:${anyOf(spellings).source})(?!\d|[.,/]\d| ?(?:%|€|eur|usd|mm\b))`,
+    'g',
+  );
+const SCANNED_AMOUNT = amountIn(SPELLINGS);
+const EXACT_AMOUNT = amountIn([...SPELLINGS, ...LOOSE_SPELLINGS]);
+
+export const amountsOn = (sheet: Sheet) =>
+  figuresOf(sheet, sheet.isExact ? EXACT_AMOUNT : SCANNED_AMOUNT, ({ text }) => parseMoney(text));
+
+const GROSS = anyOf([
+  /(?:valor|vlr?|tot(?:al)?|preco|soma)(?:total|bruto)?(?:d[aeo]s?)?(?:serv(?:icos?)?(?:prestados?)?|operacao(?:servico)?)$/,
+  /(?:valor|vlr?|total|^)bruto(?:da(?:nota(?:fiscal)?|nfs?e?))?$/,
+]);
+const INVOICE_TOTAL = /(?:valor|vlr?|tota[li1])(?:[a-z]{0,5}da)?(?:nota(?:fiscal)?|nfs?e?[a-z]{0,12})$/;
+const TOTAL = /(?:^|valor|vlr?)total(?:geral|apagar|de)?$/;
+
+const ITEM_COLUMN = /\b(?:qtde?|quant|unit|descri|discrimina)/;
+const OF_ALL_ITEMS = /servicos|bruto|nota/;
+const REDUCTION = /desc(?!ri)|deduc|abatim/;
+const ANY_TOTAL =
+  /^(?!.*(?:liqu|iss|trib|imposto|contrato|tratamento|plano))(?:valor|vl|tot|preco)[a-z]{0,20}$/;
+const PRIZE = /premi|concorr|sorte/;
+
+/** With nothing taken off it, the gross amount is the largest, and is printed again as the tax base or called a total. */
+function largestOf(sheet: Sheet, amounts: Figure<number>[]) {
+  const largest = Math.max(...valuesOf(amounts.filter(({ before }) => !PRIZE.test(before))));
+  const places = amounts.filter(({ value }) => value === largest);
+  const isVouchedFor = places.length > 1 || (sheet.isExact && labelled(places, ANY_TOTAL).length > 0);
+  const isReduced = labelled(amounts, REDUCTION).some(({ value }) => value < largest);
+  return isVouchedFor && !isReduced ? largest : null;
+}
+
+/** An invoice's gross amount, in centavos. */
+export function grossAmountOf(sheet: Sheet) {
+  // Over a list of items, "Valor total" heads each item's price.
+  const isItem = (amount: Figure<number>) =>
+    !labelled([amount], OF_ALL_ITEMS).length &&
+    sheet.rows[cellAbove(sheet, amount.cell)?.row ?? -1]?.some(({ plain }) => ITEM_COLUMN.test(plain));
+  const all = amountsOn(sheet);
+  const itemHeadings = new Set(all.filter(isItem).map(({ heading }) => heading));
+  const amounts = all.map((each) =>
+    isItem(each) || (each.isListed && itemHeadings.has(each.heading))
+      ? { ...each, labels: each.labels.slice(0, 1) }
+      : each,
+  );
+  const gross = bestLabelled(amounts, [GROSS, INVOICE_TOTAL, TOTAL]);
+  if (!gross.length) return largestOf(sheet, amounts);
+  // Differing amounts under one label are the prices of items, with or without their sum.
+  const sum = sumOf(gross);
+  return (
+    agreed(gross) ??
+    valuesOf(amounts).find((value) => value === sum) ??
+    gross.find((value) => 2 * value === sum && value === Math.max(...valuesOf(amounts))) ??
+    null
+  );
+}
