@@ -11,7 +11,7 @@ const inScratch = (name) => path.join(scratch, name);
 
 npm(['pack', '--silent', '--pack-destination', scratch]);
 const [archive] = fs.readdirSync(scratch);
-const quiet = ['--no-audit', '--no-fund', '--loglevel=error'];
+const quiet = ['--prefer-offline', '--no-audit', '--no-fund', '--loglevel=error'];
 npm(['install', '--global', '--prefix', scratch, ...quiet, inScratch(archive)]);
 npm(['test', '-w', 'e2e', '--', 'mainJob.spec', 'reading.spec', '--output', inScratch('results')], {
   E2E_COMMAND: inScratch('bin/dental-member'),

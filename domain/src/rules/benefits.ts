@@ -24,19 +24,22 @@ export type ProcedureTerms = Pick<
   'procedureCode' | 'name' | 'waitingDays' | 'yearlyLimit' | 'referenceValueBRL'
 >;
 
+/** The calendar year in which the plan year of `date` began. */
+const firstYearOf = (coverageStart: PlainDate | null, date: PlainDate) =>
+  Number(date.slice(0, 4)) - Number(date.slice(5) < (coverageStart?.slice(5) ?? ''));
+
 /** The first and last day of the plan year that holds `date`; the calendar year where no start is known. */
 export function planYear(coverageStart: PlainDate | null, date: PlainDate) {
   const [month = 1, day = 1] = coverageStart?.split('-').slice(1).map(Number) ?? [];
   // 29 February rolls over to 1 March in other years.
   const anniversary = (year: number) => new Date(Date.UTC(year, month - 1, day)).toISOString().slice(0, 10);
-  const thisYear = Number(date.slice(0, 4));
-  const firstYear = anniversary(thisYear) <= date ? thisYear : thisYear - 1;
+  const firstYear = firstYearOf(coverageStart, date);
   return { from: anniversary(firstYear), to: addDays(anniversary(firstYear + 1), -1) };
 }
 
 function usageInYear({ coverageStart, usage }: Pick<Benefits, 'coverageStart' | 'usage'>, date: PlainDate) {
-  const { from, to } = planYear(coverageStart, date);
-  return usage.filter((use) => use.date >= from && use.date <= to);
+  const firstYear = firstYearOf(coverageStart, date);
+  return usage.filter((use) => firstYearOf(coverageStart, use.date) === firstYear);
 }
 
 const spentIn = (usage: Usage[]) => sumOf(usage.map(({ reimbursedBRL }) => toCentavos(reimbursedBRL)));

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { findFilingFacts } from '../../src/db/requests/filing';
+import { listRequests } from '../../src/db/requests/read';
 import { sweepUploads } from '../../src/services/uploads';
 import { newDentist, startDesk, statuses } from '../agents/desk';
 import { daysAgo } from './demoServer';
@@ -137,5 +138,24 @@ test('calls that share a trip to the database each get their own answer, whateve
     undefined,
     undefined,
     { reimbursementCovered: true },
+  ]);
+});
+
+test('lists that share a trip to the database each hold what their own viewer may see', async () => {
+  const asks = [
+    ['marina', 'marina'],
+    ['joao', 'marina'],
+    ['joao', 'joao'],
+    ['joao', '\0'],
+  ];
+  await desk.otherHolder.file({ memberId: 'joao' });
+  const pages = await Promise.all(
+    asks.map(([viewer, memberId]) => listRequests(context.db, viewer, memberId, undefined)),
+  );
+  expect(pages.map(({ items }) => [...new Set(items.map(({ memberId }) => memberId))])).toEqual([
+    ['marina'],
+    [],
+    ['joao'],
+    [],
   ]);
 });

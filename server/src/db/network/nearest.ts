@@ -2,8 +2,8 @@ import { EARTH_RADIUS_KM, type Position } from '@dental/domain/rules/distance';
 import { SEARCH_RADIUS_KM } from '@dental/domain/rules/limits';
 import { and, isNotNull, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
-import { prepared, type Db } from '../database';
-import { asOneValue } from '../oneValue';
+import { only, prepared, type Db } from '../database';
+import { asOneList } from '../oneValue';
 import { PAGE_LIMIT, readCursor, textKey, toPage } from '../paging';
 import { providers } from '../schema/network';
 import { isActive, position, SHOWN, toProvider } from './providers';
@@ -37,18 +37,17 @@ export async function isNear(db: Db, origin: Position) {
 }
 
 function selectNearest(db: Db, filter: SQL | undefined, chord: SQL) {
+  const limit = sql.raw(String(PAGE_LIMIT));
   // The index orders by distance alone. Taking the ties too lets the id order providers in one building.
   const nearest = sql`(
     select *, ${chord} as chord from ${providers} where ${and(isActive, isNotNull(position), filter)}
-    order by chord fetch first ${sql.raw(String(PAGE_LIMIT))} rows with ties
+    order by chord fetch first ${limit} rows with ties
   ) providers`;
   // The radius comes last: the planner expects few providers within it, and would read a whole city's.
+  const page = sql`from ${nearest} where chord <= ${RADIUS_CHORD} order by chord, ${providers.id} limit ${limit}`;
   return db
-    .select({ provider: asOneValue(SHOWN), chord: sql<number>`chord` })
-    .from(nearest)
-    .where(sql`chord <= ${RADIUS_CHORD}`)
-    .orderBy(sql`chord`, providers.id)
-    .limit(PAGE_LIMIT);
+    .select({ rows: asOneList({ ...SHOWN, chord: sql<number>`chord` }, page) })
+    .from(sql`(select) once`);
 }
 
 /** What the network screen opens with. The subquery works the origin out once, and not for each provider. */
@@ -70,8 +69,9 @@ export async function nearestFirst(
     after && sql`(${chord}, ${providers.id}) > (${after[0]}::float8, ${after[1]})`,
   );
   return toPage(
-    await (remaining ? selectNearest(db, remaining, chord) : firstPageStatement(db).execute(origin)),
-    (row) => [row.chord, row.provider.id],
-    (row) => toProvider(row.provider, origin),
+    only(await (remaining ? selectNearest(db, remaining, chord) : firstPageStatement(db).execute(origin)))
+      .rows,
+    (row) => [row.chord, row.id],
+    (row) => toProvider(row, origin),
   );
 }

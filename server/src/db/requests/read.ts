@@ -2,13 +2,14 @@ import { toReais } from '@dental/domain/input/money';
 import { lastMove } from '@dental/domain/rules/requestActions';
 import { DECIDED_STATUSES, DROPPED_STATUSES } from '@dental/domain/rules/requestStatus';
 import type { ReimbursementRequest, RequestLine } from '@dental/domain/wire/requests';
-import { and, desc, eq, getTableColumns, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import { z } from 'zod';
-import { prepared, type Db } from '../database';
+import type { Db } from '../database';
 import { reaisOrNull } from '../members';
-import { asOneValue } from '../oneValue';
+import { asOneList } from '../oneValue';
 import { END_OF_TIME, instantKey, PAGE_LIMIT, readCursor, toPage } from '../paging';
 import { CASE_IDS, requests, setOf, type StoredLine } from '../schema/requests';
+import { sharedRead } from '../sharedRead';
 import { EVERYONE, preparedInScope, requestInScope, requestListedUnder, type Scope } from '../visibility';
 
 const linkedRefundId = sql<string | null>`case when requests.type = 'prior' then (
@@ -81,30 +82,25 @@ export async function lockRequest(tx: Db, scope: Scope, id: string) {
   return findRequest(tx, scope, id);
 }
 
-const listStatement = prepared((db) =>
-  db
-    .select({ row: asOneValue(SHOWN_COLUMNS) })
-    .from(requests)
-    .where(
-      and(
-        requestListedUnder(placeholder('viewer'), placeholder('memberId')),
-        sql`(${requests.createdAt}, ${requests.id}) < (${placeholder('createdAt')}, ${placeholder('id')})`,
-      ),
-    )
-    .orderBy(desc(requests.createdAt), desc(requests.id))
-    .limit(PAGE_LIMIT)
-    .prepare('member_requests'),
+const readList = sharedRead('member_requests', ({ text }) =>
+  asOneList(
+    SHOWN_COLUMNS,
+    sql`from ${requests}
+      where ${requestListedUnder(text('viewer'), text('memberId'))}
+        and (requests.created_at, requests.id) < (${text('createdAt')}::timestamptz, ${text('id')}::uuid)
+      order by requests.created_at desc, requests.id desc limit ${sql.raw(String(PAGE_LIMIT))}`,
+  ),
 );
 
 const LIST_KEY = z.tuple([instantKey, z.guid()]);
-const LIST_START = [END_OF_TIME, 'ffffffff-ffff-ffff-ffff-ffffffffffff'];
+const LIST_START = [END_OF_TIME, 'ffffffff-ffff-ffff-ffff-ffffffffffff'] as const;
 
 export async function listRequests(db: Db, viewer: string, memberId: string, cursor: string | undefined) {
   const [createdAt, id] = readCursor(cursor, LIST_KEY) ?? LIST_START;
-  const rows = await listStatement(db).execute({ viewer, memberId, createdAt, id });
+  const rows = await readList(db, { viewer, memberId, createdAt, id });
   return toPage(
-    rows,
-    ({ row }) => [row.createdAt, row.id],
-    ({ row }) => toRequest(row, viewer),
+    rows ?? [],
+    (row) => [row.createdAt, row.id],
+    (row) => toRequest(row, viewer),
   );
 }
