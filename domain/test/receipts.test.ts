@@ -399,6 +399,15 @@ test.each([
     'NFS-e\nEmissão (Horário de Brasília)\n05/01/2027 10:15\nVisto em 08/01/2027 09:00',
     { serviceDate: '2027-01-05' },
   ],
+  [
+    'NFS-e\nValor Serviço\n190,00\nProfilaxia\n120,00\nValor Total: 310,00\nBase de Cálculo: 310,00',
+    { amountCentavos: 31000 },
+  ],
+  ['NFS-e\nServiços: 2.380,00\nDesconto: 238,00\nTotal a pagar: 2.142,00', { amountCentavos: 238000 }],
+  [
+    'Recebi R$ 760,00 de Ivo Reis,\nCPF 000.000.103-16, por Marina Albuquerque Teles',
+    { providerTaxId: null },
+  ],
   ['NFS-e\nValor Serviço: 360,00\nValor Serviço: 200,00\nValor Total: 560,00', { amountCentavos: 56000 }],
   ['NFS-e\nValor Serviço: 360,00\nValor Serviço: 200,00\nValor Total: 500,00', { amountCentavos: null }],
 ])('the labels of %j give %j', (text, expected) => {

@@ -37,17 +37,20 @@ const TOTAL = /(?:^|valor|vlr?)total(?:geral|apagar|de)?$/;
 const ITEM_COLUMN = /\b(?:qtde?|quant|unit|descri|discrimina)/;
 const OF_ALL_ITEMS = /servicos|bruto|nota/;
 const REDUCTION = /desc(?!ri)|deduc|abatim/;
+const TAX_BASE = /base(?:de)?calc(?:ulo)?(?:d?o?iss(?:qn)?)?$/;
 const ANY_TOTAL =
-  /^(?!.*(?:liqu|iss|trib|imposto|contrato|tratamento|plano))(?:valor|vl|tot|preco)[a-z]{0,20}$/;
+  /^(?!.*(?:liqu|iss|trib|imposto|contrato|tratamento|plano))(?:valor|vl|tot|preco|servico)[a-z]{0,20}$|novalorde$/;
 const PRIZE = /premi|concorr|sorte/;
 
-/** With nothing taken off it, the gross amount is the largest, and is printed again as the tax base or called a total. */
-function largestOf(sheet: Sheet, amounts: Figure<number>[]) {
+/** Unlabelled, the gross amount is the largest. It is printed twice or called a total, or a discount leads from it. */
+function largestOf(sheet: Sheet, amounts: Figure<number>[], reductions: number[]) {
   const largest = Math.max(...valuesOf(amounts.filter(({ before }) => !PRIZE.test(before))));
   const places = amounts.filter(({ value }) => value === largest);
-  const isVouchedFor = places.length > 1 || (sheet.isExact && labelled(places, ANY_TOTAL).length > 0);
-  const isReduced = labelled(amounts, REDUCTION).some(({ value }) => value < largest);
-  return isVouchedFor && !isReduced ? largest : null;
+  const taken = reductions.filter((value) => value < largest);
+  const isVouchedFor = taken.length
+    ? taken.some((value) => valuesOf(amounts).includes(largest - value))
+    : places.length > 1 || (sheet.isExact && labelled(places, ANY_TOTAL).length > 0);
+  return isVouchedFor ? largest : null;
 }
 
 /** An invoice's gross amount, in centavos. */
@@ -63,14 +66,18 @@ export function grossAmountOf(sheet: Sheet) {
       ? { ...each, labels: each.labels.slice(0, 1) }
       : each,
   );
+  const printed = valuesOf(amounts);
+  const reductions = valuesOf(labelled(amounts, REDUCTION));
   const gross = bestLabelled(amounts, [GROSS, INVOICE_TOTAL, TOTAL]);
-  if (!gross.length) return largestOf(sheet, amounts);
   // Differing amounts under one label are the prices of items, with or without their sum.
   const sum = sumOf(gross);
-  return (
+  const named =
     agreed(gross) ??
-    valuesOf(amounts).find((value) => value === sum) ??
-    gross.find((value) => 2 * value === sum && value === Math.max(...valuesOf(amounts))) ??
-    null
-  );
+    printed.find((value) => value === sum || (2 * value === sum && value === Math.max(...printed))) ??
+    null;
+  // One item's price is below the tax base, and a net total is a printed amount less a discount.
+  const isPartial = (value: number) =>
+    (agreed(valuesOf(labelled(amounts, TAX_BASE))) ?? 0) > value ||
+    (!labelled(amounts, GROSS).length && reductions.some((taken) => printed.includes(value + taken)));
+  return !gross.length || (named && isPartial(named)) ? largestOf(sheet, amounts, reductions) : named;
 }

@@ -18,7 +18,7 @@ const OTHER_SUM = anyOf([
   /unit\b|unitario:|tabela|referencia|normal|original|sub-?total|orcad|orcament|econom|bonus|subsidio/,
 ]);
 const WHOLE_TREATMENT =
-  /(?:total|valor|vlr?\.?)(?: \w+)? (?:d[oa] )?(?:tratamento|contrat|orcamento|plano)|\b(?:do|cujo valor) total|\bd[oe] (?:tratamento|plano|contrato) de\W*r\$/;
+  /(?:total|valor|vlr?\.?)(?: \w+)? (?:d[oa] )?(?:tratamento|contrat|orcamento|plano)|\b(?:do|cujo valor) total|^(?:valor )?total de r\$|\bd[oe] (?:tratamento|plano|contrato) de\W*r\$/;
 const ONE_INSTALMENT = /(?:\d ?x(?: de)?|(?:parcelas|vezes|prestacoes)(?: \w+)? de)\W*(?:r\$\W*)?$/;
 
 /** What the words before an amount call it. */

@@ -33,9 +33,9 @@ function dayIn({ text }: Found) {
 /** Words for a day that is not that of the care, the payment or the paper. */
 const OTHER_DAY = anyOf([
   /\bvenc(?!es)|valid[ao]|cancel|garantia|\bate\b|a partir/,
-  /prox(?!ima[dl])|retorn|volt[ae](?! redonda)|entrega|previs|\bpara\W*(?:o dia\W*)?$/,
+  /\bprox(?!ima[dl])|retorn|volt[ae](?! redonda)|entrega|previs|\bpara\W*(?:o dia\W*)?$/,
   /nasc|aniversario|\bdn\b|anterior|ultim[ao] (?!parc|prest)|conforme|\bja |abert[aou]|cadastr|contrat[oa](?!nte)|orcad|orcament|inici[oa]|\bdesde|fundad/,
-  /impress|\bleis?\b|decreto|normativa|portaria|revis|versao/,
+  /impress|\b(?:leis?|lc)\b|decreto|normativa|portaria|revis|versao/,
 ]);
 /** The provisional slip that an invoice replaces. */
 const SLIP = /[dr]ps\b/;
@@ -46,8 +46,8 @@ const CARE_DAY = anyOf([
 ]);
 const COMPETENCE_DAY = /competencia(?:danfse)?$/;
 const ISSUE_DAY = /(?:emissao|geracao)(?:da)?(?:nfs?e?|nota(?:fiscal)?|dorecibo)?(?:horariode[a-z]+)?$/;
-const ISSUED_ON = /(?:emitid|gerad)[ao](?:em|aos|nodia)?$/;
-const ANY_DAY = /^(?:locale)?(?:data|dt|em|quando)(?:e?hora|danota|dorecibo)?$/;
+const ISSUED_ON = /(?:emitid|gerad)[ao](?:em|aos|nodia)?$|autorizadaem$/;
+const ANY_DAY = /^\d*(?:locale)?(?:data|dt|dia|em|quando)(?:e?hora|danota|dorecibo|eassinatura)?$/;
 const PAYMENT =
   /\b(?:recebi|recebe[mu]|receb\b|pag[oa]s?\b|pagou|pagamento|pa?gto|quita[dc]|liquida[dc]|baixa|confirma)/;
 const WITH_HOUR = /^(?:[ ,-]|as)+\d\d[:h]\d\d/;

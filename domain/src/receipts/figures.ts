@@ -39,6 +39,7 @@ const FOOT_OF_LIST = /total|liquido|desconto|base/;
 function headingsOf(sheet: Sheet, figures: (Found & ReturnType<typeof labelsOf>)[]) {
   const bare = figures.flatMap(({ cell, before, above }) => (above ? { cell, before, above } : []));
   const bareCells = new Set<Cell | undefined>(bare.map(({ cell }) => cell));
+  const cells = new Set(figures.map(({ cell }) => cell));
   const headings = new Map<Cell | undefined, string>();
   for (const { cell, before, above } of bare) {
     // A label with a figure at its side heads nothing.
@@ -48,7 +49,7 @@ function headingsOf(sheet: Sheet, figures: (Found & ReturnType<typeof labelsOf>)
         ? ''
         : headingIn(sheet, above);
     const inherited = FOOT_OF_LIST.test(before) ? '' : headings.get(above);
-    headings.set(cell, bareCells.has(above) ? (inherited ?? '') : own);
+    headings.set(cell, cells.has(above) ? (inherited ?? '') : own);
   }
   return headings;
 }

@@ -19,23 +19,26 @@ const isTownHalls = (sheet: Sheet, id: PrintedId) =>
   rowsApart(id, id.under) <= NEAR_ROWS &&
   !LEGAL_FORM.test(sheet.plain.slice(id.under.end, id.start));
 
+/** The two words by which invoices themselves call their issuer. */
+const hasHeading = ({ plain }: Sheet, { start }: Span) => /^(?:prestador|emitente)/.test(plain.slice(start));
+
+function surestOf(words: RoleWord[]) {
+  const headings = words.filter(({ role }) => role === 'issuer');
+  return headings.find(({ text }) => !PRACTITIONER.test(text)) ?? headings[0];
+}
+
 /** Where an invoice gives its issuer: from that heading, or from the top where it has none, to the customer's. */
 export function issuerSection(sheet: Sheet, roleWords: RoleWord[], ids: PrintedId[]): Span {
   const hasPartyBefore = (place: number) => ids.some((id) => id.start < place && !isTownHalls(sheet, id));
   const customer = ids.find(({ under }) => isCustomer(under))?.under ?? roleWords.find(isCustomer);
   const end = customer?.start ?? sheet.plain.length;
   // A street may be named after a doctor.
-  const headingAbove = roleWords.find(
-    ({ role, text, start }) =>
-      role === 'issuer' && start < end && !(PRACTITIONER.test(text) && hasPartyBefore(start)),
+  const headingAbove = surestOf(
+    roleWords.filter(({ text, start }) => start < end && !(PRACTITIONER.test(text) && hasPartyBefore(start))),
   );
-  const headings = ids.flatMap(({ under }) => (under?.role === 'issuer' ? under : []));
-  const heading = headings.find(({ text }) => !PRACTITIONER.test(text)) ?? headings[0];
+  const heading = surestOf(ids.flatMap(({ under }) => under ?? []));
   const followsCustomer =
-    heading &&
-    heading.start > end &&
-    !hasPartyBefore(end) &&
-    (!headingAbove || /^(?:prestador|emitente)/.test(heading.text));
+    heading && heading.start > end && !hasPartyBefore(end) && (!headingAbove || hasHeading(sheet, heading));
   if (!followsCustomer) return { start: headingAbove?.start ?? 0, end };
   const next = roleWords.find((word) => isCustomer(word) && word.start > heading.start);
   return { start: heading.start, end: next?.start ?? sheet.plain.length };
@@ -62,11 +65,11 @@ const ACKNOWLEDGES = /^[^.]{0,30}\b(?:recebeu|declar[ao]|confirm[ao])/;
 
 // Those who neither gave the care nor paid for it.
 const OTHER_PERSON =
-  /testemunha|solicita|\bindica|(?:secretari|recepcionista|tesoureir|contador)(?![^]*\bdra?\b)/;
+  /testemunha|solicita|\bindica|(?:secretari|recepcionista|tesoureir|contador)(?![^]*\b(?:dra?|doutora?|dentista)\b)/;
 export const OTHER_COMPANY = anyOf([
-  /operadora|seguradora|convenio:(?! ?particular)|planos? (?:odonto|dental|de saude)|assistencia odonto/,
+  /operadora|seguradora|convenio:(?! ?particular)|\bplanos\b|plano (?:odonto|dental|de saude)|assistencia odonto/,
   /processad|intermedia|instituicao|\bbanco\b|pagamentos|administra|contab/,
-  /software|informatica|sistemas|tecnologia|desenvolvid|\bgrafica|internet|(?:gerado|feito|criado) (?:\w+ )?(?:por|com)\b/,
+  /software|informatica|sistemas|tecnologia|desenvolvid|\bgrafica|tipografia|internet|(?:gerado|feito|criado) (?:\w+ )?(?:por|com)\b/,
   /franqueadora|franchising|licenciad|terceiriz|locacao|coworking|solicita|\bindica|empregador|adquirente/,
 ]);
 
@@ -141,7 +144,7 @@ export function issuerIdOf(sheet: Sheet, ids: PrintedId[], family: Relative[], s
   const strangers = ids.filter((id) => !isFamilys(id) && !isTownHalls(sheet, id) && !isBystanders(id));
   if (section && isContested(sheet, section, strangers)) return undefined;
   // Under unknown headings, the issuer can be told from the customer only if that is a relative.
-  const canWeigh = !section || (section.start === 0 && sheet.isExact && ids.some(isFamilys));
+  const canWeigh = !section || (!hasHeading(sheet, section) && sheet.isExact && ids.some(isFamilys));
   return (
     (section && firstInSection(sheet, section, strangers)) ??
     (canWeigh ? likeliest(sheet, ids, strangers, family) : undefined)

@@ -39,7 +39,8 @@ type Clues = {
 
 const NAME_LABEL =
   /(?:nome ?(?:\/|ou) ?)?(?:razao(?: social)?|nome empresarial)(?: ?\/ ?nome)?(?: do prestador)? ?:?|\bnome(?: d[oa] \w+| completo)?(?: ?:|(?=[\t\n]))/g;
-const ROLE = 'prestadora?(?: d[eo]s? servicos?)?|emitente|emitido por|recebedora?|profissional|dentista';
+const ROLE =
+  'prestador(?:a|\\(a\\))?(?: d[eo]s? servicos?)?|emitente|emitido por|recebedora?|profissional|dentista';
 const ROLE_AS_LABEL = anyOf(
   [
     new RegExp(`(?:${ROLE}|credora?|executante|contribuinte|empresa) ?:`),
@@ -176,7 +177,10 @@ function unlabelledNames(sheet: Sheet, clues: Clues) {
     return id ? [joined, ...signed, letterhead] : [letterhead, ...signed];
   }
   const over = (mark: RegExp) => namesOver(sheet, id, false).filter((name) => mark.test(plainOf(name)));
-  return [joined, ...over(LEGAL_FORM), company, ...over(anyOf([DENTAL, CLINICS_NAME])), letterhead];
+  const legalNames = [joined, ...namesOver(sheet, id, false), company].filter((name) =>
+    LEGAL_FORM.test(plainOf(name ?? '')),
+  );
+  return [...legalNames, joined, ...over(anyOf([DENTAL, CLINICS_NAME])), letterhead];
 }
 
 export function issuerNameOf(sheet: Sheet, clues: Clues) {

@@ -9,7 +9,8 @@ export function labelsOf(sheet: Sheet, { start, cell }: Found): { before: string
   if (hasWords(lead)) return { before: lead };
   const above = cellAbove(sheet, cell);
   const isProse = hasWords(sheet.plain.slice(start, Math.min(cell.end, start + LONGEST_LABEL)));
-  const previous = cellBeside(sheet, cell, -1) ?? (isProse ? above : undefined);
+  const previous =
+    cellBeside(sheet, cell, -1) ?? (isProse && !above?.plain.endsWith('.') ? above : undefined);
   // What comes before another figure is that figure's label.
   const label = previous?.plain.slice(-LONGEST_LABEL).replace(/.*\d/, '') ?? '';
   return { before: `${label} ${lead}`, above };

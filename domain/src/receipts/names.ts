@@ -1,5 +1,14 @@
-import { FULL_LINE } from './labels';
-import { anyOf, cellAbove, cellBelow, heightOf, type Cell, type Sheet, type Span } from './layout';
+import { FULL_LINE, hasWords } from './labels';
+import {
+  anyOf,
+  cellAbove,
+  cellBelow,
+  cellBeside,
+  heightOf,
+  type Cell,
+  type Sheet,
+  type Span,
+} from './layout';
 import { LEGAL_FORM } from './parties';
 
 const NOT_A_NAME = anyOf([
@@ -14,7 +23,8 @@ const NAME_END = anyOf([
   /[\s-]*\b(?:cpf|cnpj|cro|crm|crp|inscr|cirurgiao?(?:\(a\))?.dent|e-?mail|telefone)/,
   /(?<=\b(?:ltda|eireli|s[/.][as]|me|epp)\.?) [/-] (?!me\b|epp\b)/,
 ]);
-const AROUND_NAME = /^(?:[\s:_-]+|Eu |[AO] (?=\p{Lu}\p{Ll}))| - \p{Ll}.*|[\s_-]+$/gu;
+const AROUND_NAME =
+  /^(?:[\s:_-]+|Eu |(?:Consultório|CONSULTÓRIO)(?: \p{L}+)? (?=D[Rr][Aa]?\.)|[AO] (?=\p{Lu}\p{Ll}))| - \p{Ll}.*|[\s_-]+$/gu;
 const LONGEST_NAME = 120;
 
 /** The name that a stretch of a cell starts with, if it is one and was read without doubt. */
@@ -36,7 +46,8 @@ const OTHER_LINE =
 /** A narrow column leaves a name's last word, or its legal form, on a line of its own. */
 export const isTailOf = (sheet: Sheet, line: Cell, next: Cell) =>
   /^[a-z .&']+$/.test(line.plain) &&
-  !LEGAL_FORM.test(line.plain) &&
+  !/ltda|eireli/.test(line.plain) &&
+  !hasWords(cellBeside(sheet, next, -1)?.plain ?? '') &&
   !NOT_A_NAME.test(`${line.plain} ${next.plain}`) &&
   Math.abs(heightOf(line) - heightOf(next)) < heightOf(line) / 20 &&
   (/^(?:[a-z]+ )?(?:ltda|eireli|s\/s)/.test(next.plain) ||

@@ -5,6 +5,7 @@ import sharp from 'sharp';
 import { expect, test, vi } from 'vitest';
 import { receiptReadings } from '../../src/db/schema/receipts';
 import { uploads } from '../../src/db/schema/uploads';
+import { pageOf } from '../../src/platform/files/text/pdfText';
 import { daysAgo, startDemo } from '../members/demoServer';
 import { pdfOf } from '../platform/files';
 import { INVOICE_READING, invoicePdf, photoOf } from './papers';
@@ -147,4 +148,17 @@ test('past the hourly limit a new reading is refused, and a stored one is still 
 
   expect((await otherHolder.call(`GET ${await upload(otherHolder, invoicePdf())}/reading`)).status).toBe(429);
   expect((await otherHolder.call(`GET ${url}/reading`)).status).toBe(200);
+});
+
+test('a ligature does not break its word', () => {
+  const edges = { f: [77.8, 81.1], i: [77.8, 82.2], s: [85.8, 91.6] };
+  const letters = Object.entries(edges).map(([text, [left, right]]) => ({
+    text,
+    left,
+    right,
+    top: 0,
+    bottom: 12.3,
+    degrees: 0,
+  }));
+  expect(pageOf(letters).words).toMatchObject([{ text: 'fis' }]);
 });

@@ -24,13 +24,18 @@ function continues(word: Word, letter: Word) {
 }
 
 /** The direction of most letters is the page's. Letters at another angle are a stamp across it. */
-function pageOf(letters: Letter[]): PrintedPage {
+export function pageOf(letters: Letter[]): PrintedPage {
   const directions = letters.filter(({ text }) => text.trim()).map(({ degrees }) => degrees);
   const direction = directions.sort((one, other) => one - other)[directions.length >> 1] ?? 0;
   const page: PrintedPage = { words: [], stamps: '' };
   let word: Word | undefined;
+  let previous: Word | undefined;
   for (const drawn of letters) {
     const letter = turned(drawn, direction);
+    // Each letter of a ligature, as in "fiscal", has its own width but the ligature's left edge.
+    if (word && letter.left === previous?.left && letter.top === previous.top)
+      letter.right += word.right - letter.left;
+    previous = letter;
     if (!drawn.text.trim()) word = undefined;
     else if (Math.abs(drawn.degrees - direction) % 360 > MAX_SLANT_DEGREES) page.stamps += drawn.text;
     else if (word && continues(word, letter))
