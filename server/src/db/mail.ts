@@ -1,5 +1,5 @@
 import type { MailState } from '@dental/domain/rules/mail';
-import { and, desc, eq, getTableColumns, isNotNull, lte, sql } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, isNotNull, lte, sql, type SQLWrapper } from 'drizzle-orm';
 import type { Db } from './database';
 import { mails } from './schema/mail';
 import { members } from './schema/members';
@@ -33,13 +33,14 @@ const selectMails = (db: Db) =>
 export type MailRow = Awaited<ReturnType<typeof selectMails>>[number];
 
 export const isWaiting = sql`${mails.state} = 'waiting'`;
-export const isReminder = sql`${mails.content} ->> 'news' = 'reminder'`;
+const reminds = (content: SQLWrapper) => sql`${content} ->> 'news' = 'reminder'`;
+export const isReminder = reminds(mails.content);
 
 /** A request's mails keep their order, so that a delayed "paid" never arrives after "returned". */
 const isNextOfItsRequest = sql`not exists (
   select from mails earlier
   where earlier.request_id = mails.request_id and earlier.id < mails.id and earlier.state = 'waiting'
-    and earlier.recipient is not distinct from mails.recipient and earlier.content ->> 'news' <> 'reminder'
+    and earlier.recipient is not distinct from mails.recipient and not ${reminds(sql`earlier.content`)}
 )`;
 
 /** A sign-in code never waits behind a batch's mails. */
