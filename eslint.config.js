@@ -73,7 +73,6 @@ export default defineConfig([
       },
     },
     rules: {
-      'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': ['error', { basePath: import.meta.dirname, zones }],
       // tsc checks imported names, and far faster.
       'import/namespace': 'off',
@@ -82,6 +81,8 @@ export default defineConfig([
       'import/no-named-as-default-member': 'off',
     },
   },
+  // Nothing imports a test, so none is in a cycle.
+  { ignores: ['**/*.{test,spec}.*'], rules: { 'import/no-cycle': ['error', { ignoreExternal: true }] } },
   {
     files: ['**/*.{ts,tsx}'],
     rules: {

@@ -4,7 +4,6 @@ import { findChromium } from '../scripts/lib/chromium.mjs';
 export default defineConfig({
   testDir: 'tests',
   globalSetup: './support/seedOnce.ts',
-  // A worker is a server and a browser, which together fill two cores.
   workers: 1,
   timeout: 180_000,
   expect: { timeout: 20_000 },
@@ -19,6 +18,7 @@ export default defineConfig({
     hasTouch: true,
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium() },
+    // No page lives long enough to repay optimizing its code.
+    launchOptions: { executablePath: findChromium(), args: ['--js-flags=--no-maglev --no-turbofan'] },
   },
 });

@@ -24,9 +24,18 @@ export const cardOf = (page: Page, person: { name: string; socialName: string | 
 
 export const storedText = (page: Page) => page.evaluate(() => JSON.stringify({ ...localStorage }));
 
+/** Holds the service worker back until `waitUntilStored`: keeping every screen's file takes as long as a start. */
+export const putOffKeepingFiles = (page: Page) =>
+  page.addInitScript(() => {
+    const register = navigator.serviceWorker.register.bind(navigator.serviceWorker);
+    const isWanted = new Promise((resolve) => addEventListener('keepfiles', resolve));
+    navigator.serviceWorker.register = (...given) => isWanted.then(() => register(...given));
+  });
+
 /** Waits until the build's files and the whole family's records are in the browser. */
 export async function waitUntilStored(page: Page, familySize: number) {
   await page.waitForFunction((size) => {
+    dispatchEvent(new Event('keepfiles'));
     const [card, glossary, plan, treatments] = ['card', 'glossary', 'plan', 'treatments'].map(
       (row) => JSON.parse(localStorage[`cache.${row}`] ?? 'null')?.clientState.queries.length ?? 0,
     );
@@ -44,10 +53,13 @@ export async function qrIn(picture: Uint8Array) {
     ?.data;
 }
 
-/** Looks again while a press's ripple or an entrance still tints the page. */
+/** Looks again while a press's ripple or an entrance still tints the page. Legacy mode spares a second page. */
 export async function expectAccessible(page: Page) {
   await expect(async () => {
-    const { violations } = await new AxeBuilder({ page }).analyze();
+    const { violations } = await new AxeBuilder({ page })
+      .setLegacyMode()
+      .options({ resultTypes: ['violations'] })
+      .analyze();
     const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
     expect(serious.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`))).toEqual([]);
   }).toPass({ timeout: 30_000 });

@@ -10,6 +10,7 @@ import {
   storedText,
   swipeLeft,
   tabTo,
+  waitUntilStored,
 } from '../support/app';
 import { expect, LOGINS, openSignedIn, test } from '../support/fixtures';
 import { importRows } from '../support/imports';
@@ -199,6 +200,7 @@ test.describe(() => {
     const lateEvening = `${formatDate(daysFromToday(0))} 23:30`;
     await page.clock.setFixedTime(`${daysFromToday(0)}T23:30:00-04:00`);
     await signInToTab(page, 'Card');
+    await waitUntilStored(page, 2);
     await context.setOffline(true);
     await expect(shown(page, `Last checked ${lateEvening}`)).toBeVisible();
     await expect(shown(page, `Offline – last updated ${lateEvening}`).last()).toBeVisible();

@@ -118,7 +118,9 @@ test('what bears on the money is in sight without scrolling', async ({ desk, hol
   await expect(field(desk, 'CPF or CNPJ')).toHaveAttribute('aria-invalid', 'true');
   await field(desk, 'CPF or CNPJ').fill('12.ABC.345/01DE-35');
   await confirm(desk, 'Save');
-  await approve(desk);
+  await expect(desk.getByRole('dialog')).toBeHidden();
+  // "Approve" lies under "Save", where a quick click would be half of a double one.
+  await button(desk, /^Approve/).press('Enter');
   await expectSaved(desk, 'Partly approved');
   expect(await stored(holder, request)).toMatchObject({ approvedBRL: 120, providerTaxId: '12ABC34501DE35' });
 });

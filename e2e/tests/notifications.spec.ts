@@ -39,6 +39,7 @@ test('acceptance check 5: pending_docs sends a push, which opens the request wit
   await expectAccessible(page);
 
   // The documents wait in the queue like a request, and return it to review.
+  await waitUntilStored(page, 2);
   await context.setOffline(true);
   await button(page, 'Add document').click();
   await form.attach(page, [await receiptPhoto('x-ray.jpg'), smallPdf('proof.pdf')]);

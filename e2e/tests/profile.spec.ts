@@ -1,4 +1,4 @@
-import { expectAccessible, openTab, shown } from '../support/app';
+import { expectAccessible, openTab, shown, waitUntilStored } from '../support/app';
 import { expect, LOGINS, test } from '../support/fixtures';
 import { familyOf } from '../support/refundApi';
 import { button, field } from '../support/refundForm';
@@ -76,6 +76,7 @@ test('a failed save keeps what was typed, and the saved city becomes the search'
   await signInToTab(page, 'Profile');
   await field(page, 'City').fill('Rio de Janeiro');
   await field(page, 'State').fill('rj');
+  await waitUntilStored(page, 2);
   await server.stop();
   await button(page, 'Save').click();
   await expect(shown(page, /^No connection to the server/)).toBeVisible();

@@ -10,7 +10,7 @@ const HALF = Math.ceil(CORES / 2);
 
 /** Each check's command, the longest first. `needsSites` waits for the app's and the console's builds. */
 const CHECKS = {
-  browser: { command: `npm test -w e2e -- --workers=${Math.ceil(CORES * 0.75)}`, needsSites: true },
+  browser: { command: `npm test -w e2e -- --workers=${CORES}`, needsSites: true },
   server: { command: `npm test -w server -- --maxWorkers=${HALF}` },
   postgres: { command: `node scripts/testOnPostgres.mjs --maxWorkers=${HALF}` },
   // Two runs of Metro would write over each other's styles.
@@ -27,10 +27,13 @@ const CHECKS = {
 
 export const CHECK_NAMES = Object.keys(CHECKS);
 
+/** The checks fill the cores already, so V8's helper threads only add work. */
+const env = { NODE_OPTIONS: '--v8-pool-size=1 --max-semi-space-size=64', ...process.env };
+
 /** Prints the command's output in one piece when it ends. Gives whether it passed. */
 async function attempt(name, command) {
   const startedAt = performance.now();
-  const child = spawn(command, { cwd: ROOT, shell: true, stdio: ['ignore', 'pipe', 'pipe'] });
+  const child = spawn(command, { cwd: ROOT, env, shell: true, stdio: ['ignore', 'pipe', 'pipe'] });
   const output = [];
   for (const stream of [child.stdout, child.stderr]) stream.on('data', (bytes) => output.push(bytes));
   const [code] = await once(child, 'close');

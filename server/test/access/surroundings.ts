@@ -47,7 +47,9 @@ export async function startMailServer(port = 0) {
       done(responseCode && Object.assign(new Error(`Not for ${address}`), { responseCode }));
     },
     async onData(message, { envelope }, done) {
-      const words = decodeQuotedPrintable(await text(message));
+      const whole = await text(message).catch(() => null);
+      if (whole === null) return;
+      const words = decodeQuotedPrintable(whole);
       texts.push(words);
       inbox.push({
         to: envelope.rcptTo[0].address,
@@ -56,7 +58,7 @@ export async function startMailServer(port = 0) {
       done();
     },
   });
-  // A killed server drops its connection.
+  // A killed server drops its connection, even within a message.
   smtp.on('error', () => undefined);
   await once(smtp.listen(port, '127.0.0.1'), 'listening');
   return {

@@ -3,9 +3,9 @@ import { once } from 'node:events';
 import fs from 'node:fs';
 import path from 'node:path';
 import { expect, onTestFinished } from 'vitest';
-import { PACKAGE_DIR } from '../../src/platform/paths';
 import { makeStorage } from '../access/install';
 import { clientOf, copyOfDemo } from '../members/demoServer';
+import { MAIN } from '../operating/commands';
 import { freePort } from '../../../scripts/lib/freePort.mjs';
 
 export const isPostgres = Boolean(process.env.TEST_DATABASE_URL);
@@ -34,7 +34,7 @@ export async function serverProcess(settings, test = { onTestFinished }) {
 
   /** Resolves once it listens, and rejects if it ends first. */
   function start() {
-    child = spawn(process.execPath, [path.join(PACKAGE_DIR, 'dist/server/main.js'), 'demo'], { env });
+    child = spawn(process.execPath, [...MAIN, 'demo'], { env });
     isListening = false;
     ended = once(child, 'close');
     for (const stream of [child.stdout, child.stderr]) stream.on('data', (text) => (output += text));

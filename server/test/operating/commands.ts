@@ -5,10 +5,11 @@ import { onTestFinished } from 'vitest';
 import { LIVE_SETTINGS } from '../access/install';
 import { newStorage } from '../storage';
 
-const MAIN = path.join(import.meta.dirname, '../../../dist/server/main.js');
+/** No test's process lives long enough to repay optimizing the embedded database's code. */
+export const MAIN = ['--liftoff-only', path.join(import.meta.dirname, '../../../dist/server/main.js')];
 
 export const command = (settings, ...args) =>
-  promisify(execFile)(process.execPath, [MAIN, ...args], {
+  promisify(execFile)(process.execPath, [...MAIN, ...args], {
     env: { ...LIVE_SETTINGS, ...settings },
   });
 
