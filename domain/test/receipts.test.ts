@@ -248,6 +248,12 @@ describe('a plain receipt', () => {
     expect(readPdf(text).providerName).toBe(name);
   });
 
+  test('was not issued by a company that its text only mentions', () => {
+    const text =
+      'Recibo\nRecebi R$ 430,00.\nA sedação foi acertada à parte com Sedare Ltda, CNPJ 11.222.333/0001-81.';
+    expect(readPdf(text).providerTaxId).toBeNull();
+  });
+
   test('has whole reais only where no comma can have been lost', () => {
     const text = 'R E C I B O\nTotal pago: R$ 410';
     expect([readPdf(text).amountCentavos, read(text).amountCentavos]).toEqual([41_000, null]);

@@ -1,66 +1,16 @@
+import { firstInSection, hasHeading, isContested, isTownHalls } from './issuerSection';
 import { sentenceAround } from './labels';
 import { anyOf, shareColumn, type Sheet, type Span } from './layout';
-import {
-  DENTAL,
-  isCompanys,
-  isCustomer,
-  LEGAL_FORM,
-  NEAR_ROWS,
-  PRACTITIONER,
-  rowsApart,
-  type PrintedId,
-  type RoleWord,
-} from './parties';
+import { DENTAL, isCompanys, isCustomer, NEAR_ROWS, rowsApart, type PrintedId } from './parties';
 import { relativesNamedIn, type Relative } from './patient';
 import { clearWinner, evidenceOf } from './weighing';
-
-const isTownHalls = (sheet: Sheet, id: PrintedId) =>
-  id.under?.role === 'authority' &&
-  rowsApart(id, id.under) <= NEAR_ROWS &&
-  !LEGAL_FORM.test(sheet.plain.slice(id.under.end, id.start));
-
-/** The two words by which invoices themselves call their issuer. */
-const hasHeading = ({ plain }: Sheet, { start }: Span) => /^(?:prestador|emitente)/.test(plain.slice(start));
-
-function surestOf(words: RoleWord[]) {
-  const headings = words.filter(({ role }) => role === 'issuer');
-  return headings.find(({ text }) => !PRACTITIONER.test(text)) ?? headings[0];
-}
-
-/** Where an invoice gives its issuer: from that heading, or from the top where it has none, to the customer's. */
-export function issuerSection(sheet: Sheet, roleWords: RoleWord[], ids: PrintedId[]): Span {
-  const hasPartyBefore = (place: number) => ids.some((id) => id.start < place && !isTownHalls(sheet, id));
-  const customer = ids.find(({ under }) => isCustomer(under))?.under ?? roleWords.find(isCustomer);
-  const end = customer?.start ?? sheet.plain.length;
-  // A street may be named after a doctor.
-  const headingAbove = surestOf(
-    roleWords.filter(({ text, start }) => start < end && !(PRACTITIONER.test(text) && hasPartyBefore(start))),
-  );
-  const heading = surestOf(ids.flatMap(({ under }) => under ?? []));
-  const followsCustomer =
-    heading && heading.start > end && !hasPartyBefore(end) && (!headingAbove || hasHeading(sheet, heading));
-  if (!followsCustomer) return { start: headingAbove?.start ?? 0, end };
-  const next = roleWords.find((word) => isCustomer(word) && word.start > heading.start);
-  return { start: heading.start, end: next?.start ?? sheet.plain.length };
-}
-
-/** Two companies stand above the customer, and no heading says which is the issuer. */
-const isContested = (sheet: Sheet, { start, end }: Span, ids: PrintedId[]) =>
-  start === 0 &&
-  end < sheet.plain.length &&
-  new Set(ids.filter((id) => id.start < end && isCompanys(id)).map(({ taxId }) => taxId)).size > 1;
-
-function firstInSection(sheet: Sheet, section: Span, ids: PrintedId[]) {
-  const id = ids.find((each) => each.start >= section.start && !isCustomer(each.under));
-  if (!id || (id.under?.start ?? id.start) >= section.end) return undefined;
-  // A second label means that the issuer's own number was illegible, and that this is the next party's.
-  const labelledRows = sheet.plain.slice(id.under?.start ?? section.start, id.start).match(/(?:cpf|cnpj).*/g);
-  return (labelledRows?.length ?? 0) > 1 ? undefined : id;
-}
 
 const COUNCIL = /\b(?:c\.?r\.?o|crm|crp|crn|crfa|crefito|conselho regional)/;
 const CLINIC = anyOf([DENTAL, /\boral\b|sorri|implant|bucomaxilo|radiolog/]);
 const IS_SPOKEN_OF = /\b(?:junto a|perante|apresentacao a|[dn]o (?:laboratorio|hospital))\b/;
+const PAYEE = /^(?:recebedor|emitente|quem recebeu)/;
+/** Insurers, banks and franchisors are such companies, and clinics seldom. */
+const CORPORATION = /\bs[./]a\b/;
 const ACKNOWLEDGES = /^[^.]{0,30}\b(?:recebeu|declar[ao]|confirm[ao])/;
 
 // Those who neither gave the care nor paid for it.
@@ -68,7 +18,7 @@ const OTHER_PERSON =
   /testemunha|solicita|\bindica|(?:secretari|recepcionista|tesoureir|contador)(?![^]*\b(?:dra?|doutora?|dentista)\b)/;
 export const OTHER_COMPANY = anyOf([
   /operadora|seguradora|convenio:(?! ?particular)|\bplanos\b|plano (?:odonto|dental|de saude)|assistencia odonto/,
-  /processad|intermedia|instituicao|\bbanco\b|pagamentos|administra|contab/,
+  /processad|plataforma|intermedia|instituicao|\bbanco\b|pagamentos|administra|contab/,
   /software|informatica|sistemas|tecnologia|desenvolvid|\bgrafica|tipografia|internet|(?:gerado|feito|criado) (?:\w+ )?(?:por|com)\b/,
   /franqueadora|franchising|licenciad|terceiriz|locacao|coworking|solicita|\bindica|empregador|adquirente/,
 ]);
@@ -76,6 +26,7 @@ export const OTHER_COMPANY = anyOf([
 /** More letters than this before a number are a sentence of its own, and fewer only its label. */
 const LONGEST_ID_LABEL = 25;
 const LETTERHEAD_ROWS = 5;
+const BODY = /\breais|recebi\b|paciente:/;
 
 /** A number's own words start where the number before it ends. */
 const ownStartOf = (id: PrintedId, ids: PrintedId[]) => ids[ids.indexOf(id) - 1]?.end ?? 0;
@@ -107,21 +58,22 @@ function likeliest(sheet: Sheet, ids: PrintedId[], strangers: PrintedId[], famil
     const ownWords = isInSentence ? ownLead : sheet.plain.slice(nearStart, id.start);
     const below = around.filter((other) => other.row >= cell.row && shareColumn(cell, other));
     const mayBeClinics = isCompanys(id) && !IS_SPOKEN_OF.test(ownWords);
-    const isInLetterhead = cell.row <= LETTERHEAD_ROWS && id === ids.find(isCompanys);
+    const isInLetterhead =
+      cell.row <= LETTERHEAD_ROWS &&
+      id === ids.find(isCompanys) &&
+      !BODY.test(sheet.plain.slice(0, id.start));
+    const isNearItsRole = under && rowsApart(id, under) <= NEAR_ROWS;
     return evidenceOf([
-      [mayBeClinics, 2],
+      [mayBeClinics && !isInSentence, 2],
       [mayBeClinics && (CLINIC.test(ownWords) || isInLetterhead), 7],
       [under?.role === 'issuer' || ACKNOWLEDGES.test(sentenceAround(sheet, id).rest), 3],
-      [
-        under && /^(?:recebedor|emitente|quem recebeu)/.test(under.text) && rowsApart(id, under) <= NEAR_ROWS,
-        5,
-      ],
+      [isNearItsRole && PAYEE.test(under.text), 5],
       [around.some(({ plain }) => COUNCIL.test(plain)), isCompanys(id) ? 1 : 3],
       [knowsCustomer && (cell.row <= NEAR_ROWS + 1 || !isInSentence), 2],
       [CLINIC.test(ownWords) || below.some(({ plain }) => CLINIC.test(plain)), 1],
-      [/\bs[./]a\b/.test(ownWords) || (isCompanys(id) && !mayBeClinics), -6],
+      [CORPORATION.test(ownWords) || (isCompanys(id) && !mayBeClinics), -6],
       [(isCompanys(id) ? OTHER_COMPANY : OTHER_PERSON).test(ownWords), -14],
-      [isCustomers(sheet, id, family), under && rowsApart(id, under) <= NEAR_ROWS ? -Infinity : -2],
+      [isCustomers(sheet, id, family), isNearItsRole ? -Infinity : -2],
     ]);
   }
 

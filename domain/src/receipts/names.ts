@@ -16,7 +16,7 @@ const NOT_A_NAME = anyOf([
   /^(?:rua|r\.|av\b|avenida|alameda|praca|rodovia|travessa|dados|discrimina|descricao)/,
   /\b(?:recibo|quitacao|declaracao|comprovante|nota fiscal|nfs|prefeitura|secretaria|municipio|operadora)\b/,
   /\b(?:inscricao|endereco|e-?mail|telefone|nome|razao|assinatura|conselho|chave|tax id|cpf|cnpj)\b/,
-  /\b(?:cirurgiao?.dentista|prestador|tomador|resp|responsavel|rt|recebi|recebemos|\w+[ai]d[ao] (?:por|pel[ao]))\b/,
+  /\b(?:cirurgiao?.dentista|prestador|tomador|contratante|optante|resp|responsavel|rt|recebi|recebemos|\w+[ai]d[ao] (?:por|pel[ao]))\b/,
 ]);
 const NAME_END = anyOf([
   /\s?[,|(·•]| - (?:\w*donti|\d)|$/,
@@ -24,7 +24,7 @@ const NAME_END = anyOf([
   /(?<=\b(?:ltda|eireli|s[/.][as]|me|epp)\.?) [/-] (?!me\b|epp\b)/,
 ]);
 const AROUND_NAME =
-  /^(?:[\s:_-]+|Eu |(?:Consultório|CONSULTÓRIO)(?: \p{L}+)? (?=D[Rr][Aa]?\.)|[AO] (?=\p{Lu}\p{Ll}))| - \p{Ll}.*|[\s_-]+$/gu;
+  /^(?:[\s:_-]+|E[Uu] |Ass\. |(?:Consultório|CONSULTÓRIO)(?: \p{L}+)? (?=D[Rr][Aa]?\.)|[AO] (?=\p{Lu}\p{Ll}))| - \p{Ll}.*|[\s_-]+$/gu;
 const LONGEST_NAME = 120;
 
 /** The name that a stretch of a cell starts with, if it is one and was read without doubt. */
@@ -41,7 +41,7 @@ export function nameIn(sheet: Sheet, { start, end }: Span) {
 
 /** An addressee, the place and day, or a specialty. */
 const OTHER_LINE =
-  /^a |^[^,]+, (?:aos |em )?\d|^(?:\w*dontia|odonto[lp]|cir\b|cirurgia|\w+ista\b|bucomaxilo|clinica geral)/;
+  /^a |^[^,]+, (?:aos |(?:em )?\d)|^(?:\w*dontia|odonto[lp]|cir\b|cirurgia|\w+ista\b|bucomaxilo|clinica geral)/;
 
 /** A narrow column leaves a name's last word, or its legal form, on a line of its own. */
 export const isTailOf = (sheet: Sheet, line: Cell, next: Cell) =>

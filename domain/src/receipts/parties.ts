@@ -1,14 +1,22 @@
 import { parseTaxId } from '../input/identifiers';
 import { labelsOf } from './labels';
-import { cellBelow, findAll, type Found, type Sheet } from './layout';
+import { anyOf, cellBelow, findAll, type Found, type Sheet } from './layout';
 
 const ROLE_WORDS = {
-  issuer:
-    /prestadora?\b|emitente|emissora?\b(?<!orgao emissor)|fornecedor|(?:emitid[ao]|recebido)(?: em [\d/]+)? por|recebedor|quem (?:recebeu|prestou)|credor|cedente|favorecid|contratad[ao]\b|profissional|executante|dentista|responsavel tecnic|\bdra?\b|\beu,|\bmeu cpf|nosso cnpj/,
-  patient:
-    /paciente|\bpac(?:te)?[.:]|beneficiari[ao]|dependente|(?:pessoa|crianca|foi) atendid[ao]|\b(?:[ms]eu|minha|sua|[dn]?[ao])\s(?:filh[ao]|espos[ao]|menor)\b/,
-  payer:
-    /tomador|adquirente|destinatario|intermediario|contratante|cliente|pagador|pagante|sacado|comprador|quem pagou|pag[oa]s? por|\bresp\b(?!.{0,2}tec)|responsavel(?! pel[ao] (?!pagamento))|receb(?:i|emos|ido)(?:\s?\(emos\))?(?:\sr\$\s?[\d.,]+(?:\s\([a-z,\s]+\))?)?\sd[aeo]\b/,
+  issuer: anyOf([
+    /prestadora?\b|emitente|emissora?\b(?<!orgao emissor)|fornecedor|contratad[ao]\b/,
+    /(?:emitid[ao]|recebido)(?: em [\d/]+)? por|recebedor|quem (?:recebeu|prestou)|credor|cedente|favorecid/,
+    /profissional|executante|dentista|responsavel tecnic|\bdra?\b|\beu,|\bmeu cpf|nosso cnpj/,
+  ]),
+  patient: anyOf([
+    /paciente|\bpac(?:te)?[.:]|beneficiari[ao]|dependente|(?:pessoa|crianca|foi) atendid[ao]/,
+    /\b(?:[ms]eu|minha|sua|[dn]?[ao])\s(?:filh[ao]|espos[ao]|menor)\b/,
+  ]),
+  payer: anyOf([
+    /tomador|adquirente|destinatario|intermediario|contratante|cliente|comprador/,
+    /pagador|pagante|sacado|quem pagou|pag[oa]s? por|\bresp\b(?!.{0,2}tec)|responsavel(?! pel[ao] (?!pagamento))/,
+    /receb(?:i|emos|ido)(?:\s?\(emos\))?(?:\sr\$\s?[\d.,]+(?:\s\([a-z,\s]+\))?)?\sd[aeo]\b/,
+  ]),
   authority: /prefeitura|secretaria\s(?:municipal|mun\b|especial|d[aeo]s?\b)|\bmunicipio de/,
 };
 type Role = keyof typeof ROLE_WORDS;
