@@ -1,4 +1,7 @@
 import 'expo-router/entry';
+import { loadSharedCodeOnDemand } from './src/device/sharedCode';
+
+loadSharedCodeOnDemand();
 
 // The web build fetches each screen when it is opened. Naming these keeps the way to the card in its first file.
 export { default as RootLayout } from './src/app/_layout';
