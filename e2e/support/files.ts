@@ -8,8 +8,8 @@ type PhotoOptions = { width?: number; height?: number; grain?: number; quality?:
 export async function receiptPhoto(name: string, options: PhotoOptions = {}): Promise<SentFile> {
   const { width = 300, height = 400, grain = 4, quality = 80 } = options;
   const lines = Array.from(
-    // The server reads each photo, in a time that grows with its words.
-    { length: Math.min(14, Math.ceil(height / 200)) },
+    // The server reads each photo, in a time that grows with its words, so a small one has none.
+    { length: Math.min(14, Math.floor(height / 500) * 2) },
     (_, line) =>
       `<text x="24" y="${48 + line * 24}" font-size="11">RECIBO FICTICIO ${randomInt(1e9)} ${line}</text>`,
   );
