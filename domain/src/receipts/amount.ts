@@ -60,9 +60,10 @@ export function grossAmountOf(sheet: Sheet) {
     !labelled([amount], OF_ALL_ITEMS).length &&
     sheet.rows[cellAbove(sheet, amount.cell)?.row ?? -1]?.some(({ plain }) => ITEM_COLUMN.test(plain));
   const all = amountsOn(sheet);
-  const itemHeadings = new Set(all.filter(isItem).map(({ heading }) => heading));
+  const items = all.filter(isItem);
+  const itemHeadings = new Set(items.map(({ heading }) => heading));
   const amounts = all.map((each) =>
-    isItem(each) || (each.isListed && itemHeadings.has(each.heading))
+    items.includes(each) || (each.isListed && itemHeadings.has(each.heading))
       ? { ...each, labels: each.labels.slice(0, 1) }
       : each,
   );

@@ -2,7 +2,7 @@ import { sumOf } from '../input/money';
 import { amountsOn } from './amount';
 import { figuresOf, labelled, valuesOf, type Figure } from './figures';
 import { hasWords } from './labels';
-import { anyOf, cellBeside, type Sheet } from './layout';
+import { anyKindOf, anyOf, cellBeside, type Sheet } from './layout';
 import { centavosSpelled, SPELLED_AMOUNT } from './spelled';
 import { clearWinner, evidenceOf } from './weighing';
 
@@ -34,7 +34,7 @@ const CUES = {
 const WEIGHTS = { other: -3, paid: 8, total: 4, value: 2 };
 
 const CUE_NAMES = Object.keys(CUES) as (keyof typeof CUES)[];
-const CUE = new RegExp(CUE_NAMES.map((name) => `(?<${name}>${CUES[name].source})`).join('|'), 'g');
+const CUE = anyKindOf(CUES);
 
 /** The strongest cue. Once another sum is spoken of, only a word of payment ends that. */
 function weightOfWords(words: string) {

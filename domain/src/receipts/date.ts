@@ -81,28 +81,22 @@ export function dateOf(sheet: Sheet, isInvoice: boolean) {
   const all = figuresOf(sheet, DATE, dayIn).filter((date) => !isOtherDay(date));
   const dates = all.filter((date) => !SLIP.test(leadOf(date)));
   const slips = all.filter((date) => SLIP.test(wordsFor(date)));
-  const possible = dates.filter((date) => !SLIP.test(wordsFor(date)) && !OTHER_DAY.test(wordsFor(date)));
+  const possible = dates.filter((date) => !slips.includes(date) && !OTHER_DAY.test(wordsFor(date)));
   const issuedOn = firstAgreed([
     ...[ISSUE_DAY, ISSUED_ON, ANY_DAY].map((label) => labelled(dates, label)),
     possible.filter((date) => followsPlace(sheet, date)),
   ]);
   const paidOn = possible.filter((date) => PAYMENT.test(wordsFor(date, 2 * REACH)));
   const happened = [labelled(dates, CARE_DAY), isInvoice ? labelled(dates, COMPETENCE_DAY) : paidOn];
+  // Of a printout's many dates, only that of its issue comes with an hour.
+  const timed = possible.filter(({ after }) => WITH_HOUR.test(after));
+  const atTheTop = possible.filter(({ cell, before }) => cell.row <= 1 && !isInvoice && !hasWords(before));
+  // OCR may have lost an invoice's own date, and the label of another.
+  const unlabelled = isInvoice && !sheet.isExact ? [] : [possible, slips, atTheTop];
   return (
     // A day after the paper's own is a plan, or a later look at it.
     firstAgreed(happened.map((days) => days.filter(({ value }) => !issuedOn || value <= issuedOn))) ??
     issuedOn ??
-    firstAgreed([
-      // Of a printout's many dates, only that of its issue comes with an hour.
-      possible.filter(({ after }) => WITH_HOUR.test(after)),
-      // OCR may have lost an invoice's own date, and the label of another.
-      ...(isInvoice && !sheet.isExact
-        ? []
-        : [
-            possible,
-            slips,
-            possible.filter(({ cell, before }) => cell.row <= 1 && !isInvoice && !hasWords(before)),
-          ]),
-    ])
+    firstAgreed([timed, ...unlabelled])
   );
 }

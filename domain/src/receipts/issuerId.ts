@@ -2,7 +2,7 @@ import { firstInSection, hasHeading, isContested, isTownHalls } from './issuerSe
 import { sentenceAround } from './labels';
 import { anyOf, shareColumn, type Sheet, type Span } from './layout';
 import { DENTAL, isCompanys, isCustomer, NEAR_ROWS, rowsApart, type PrintedId } from './parties';
-import { relativesNamedIn, type Relative } from './patient';
+import { relativesNamedIn, relativesOn, type Relative } from './patient';
 import { clearWinner, evidenceOf } from './weighing';
 
 const COUNCIL = /\b(?:c\.?r\.?o|crm|crp|crn|crfa|crefito|conselho regional)/;
@@ -45,8 +45,7 @@ function isCustomers(sheet: Sheet, id: PrintedId, family: Relative[]) {
 /** A plain receipt gives its issuer in the letterhead or at the signature, often with no word for it. */
 function likeliest(sheet: Sheet, ids: PrintedId[], strangers: PrintedId[], family: Relative[]) {
   const knowsCustomer =
-    family.some(({ cpf }) => ids.some(({ taxId }) => taxId === cpf)) ||
-    relativesNamedIn(sheet.plain, family).length > 0 ||
+    relativesOn(sheet, ids, family).length > 0 ||
     ids.some((id) => id.under && isCustomer(id.under) && rowsApart(id, id.under) <= 1);
 
   function evidenceAt(id: PrintedId) {

@@ -105,11 +105,15 @@ function nameJoinedTo(sheet: Sheet, id: Found) {
 
 const TITLE = /^dra?\b/;
 const CLINICS_NAME = /^(?:clinica|consultorio|instituto|centro (?:odonto|medico|clinico))/;
+const DENTAL_NAME = anyOf([DENTAL, CLINICS_NAME]);
 const LETTERHEAD_ROWS = 10;
+
+const markedAs = (mark: RegExp, names: (string | null | undefined)[]) =>
+  names.filter((name) => name && mark.test(plainOf(name)));
 
 /** The names over or before a number, as a letterhead or a signature has them, the likeliest first. */
 function namesOver(sheet: Sheet, { cell }: Found, isSignature: boolean) {
-  const namesWithin = (rows: number, isWanted: (name: string) => boolean) =>
+  const namesWithin = (rows: number) =>
     sheet.rows
       .slice(Math.max(0, cell.row - rows), cell.row + 1)
       .flat()
@@ -117,12 +121,10 @@ function namesOver(sheet: Sheet, { cell }: Found, isSignature: boolean) {
         (other) => other === cell || (shareColumn(cell, other) && !/\bc(?:pf|npj)\W+\d/.test(other.plain)),
       )
       .reverse()
-      .flatMap((other) => nameAlone(sheet, other) ?? [])
-      .filter(isWanted);
-  const unmarked = (rows: number) => namesWithin(rows, (name) => /^[\p{L} .'&]+$/u.test(name));
-  const marked = [LEGAL_FORM, TITLE, CLINICS_NAME].flatMap((mark) =>
-    namesWithin(LETTERHEAD_ROWS, (name) => mark.test(plainOf(name))),
-  );
+      .flatMap((other) => nameAlone(sheet, other) ?? []);
+  const unmarked = (rows: number) => namesWithin(rows).filter((name) => /^[\p{L} .'&]+$/u.test(name));
+  const letterhead = namesWithin(LETTERHEAD_ROWS);
+  const marked = [LEGAL_FORM, TITLE, CLINICS_NAME].flatMap((mark) => markedAs(mark, letterhead));
   const reach = sheet.isExact ? NEAR_ROWS : 1;
   return [...unmarked(isSignature ? reach : 0), ...marked, ...unmarked(reach)];
 }
@@ -169,18 +171,14 @@ function unlabelledNames(sheet: Sheet, clues: Clues) {
   const joined = id && nameJoinedTo(sheet, id);
   const company = isClinic && sheet.isExact ? companyOf(sheet, id, clues) : null;
   if (section) return [joined, ...(id ? namesOver(sheet, id, false) : []), company];
-  const letterhead = sheet.isExact
-    ? letterheadOf(sheet, id && !isClinic ? TITLE : anyOf([DENTAL, CLINICS_NAME]))
-    : null;
+  const letterhead = sheet.isExact ? letterheadOf(sheet, id && !isClinic ? TITLE : DENTAL_NAME) : null;
   if (!isClinic) {
     const signed = [id, ...cros].flatMap((number) => (number ? namesOver(sheet, number, true) : []));
     return id ? [joined, ...signed, letterhead] : [letterhead, ...signed];
   }
-  const over = (mark: RegExp) => namesOver(sheet, id, false).filter((name) => mark.test(plainOf(name)));
-  const legalNames = [joined, ...namesOver(sheet, id, false), company].filter((name) =>
-    LEGAL_FORM.test(plainOf(name ?? '')),
-  );
-  return [...legalNames, joined, ...over(anyOf([DENTAL, CLINICS_NAME])), letterhead];
+  const over = namesOver(sheet, id, false);
+  const legalNames = markedAs(LEGAL_FORM, [joined, ...over, company]);
+  return [...legalNames, joined, ...markedAs(DENTAL_NAME, over), letterhead];
 }
 
 export function issuerNameOf(sheet: Sheet, clues: Clues) {

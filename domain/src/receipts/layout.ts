@@ -37,19 +37,24 @@ const areLevel = (one: Box, other: Box) =>
 const MOST_COLUMNS = 30;
 const MOST_WORDS_IN_CELL = 60;
 
+// In heights of the print.
+const WORD_GAP = 0.9;
+const CURRENCY_GAP = 20;
+
 type Run = Box & { words: Word[]; last: Word };
 
 /** Accounts put `R$` at a box's left and its amount at the right. */
 const follows = (word: Word, { last, words }: Run) =>
   areLevel(last, word) &&
-  (word.left - last.right < heightOf(last) * 0.9 || (words.length === 1 && /^[\d.]+,\d\d$/.test(word.text)));
+  (word.left - last.right < heightOf(last) * WORD_GAP ||
+    (words.length === 1 && /^[\d.]+,\d\d$/.test(word.text)));
 
 function runsOf(words: Word[]) {
   const runs: Run[] = [];
   let open: Run[] = [];
   for (const word of [...words].sort((one, other) => one.left - other.left)) {
     open = open.filter(
-      ({ last }) => word.left - last.right < heightOf(last) * (last.text === 'R$' ? 20 : 0.9),
+      ({ last }) => word.left - last.right < heightOf(last) * (last.text === 'R$' ? CURRENCY_GAP : WORD_GAP),
     );
     const run = open.find((each) => follows(word, each) && each.words.length < MOST_WORDS_IN_CELL);
     if (run) Object.assign(run, { right: word.right, last: word }).words.push(word);
@@ -174,6 +179,13 @@ export function cellAbove(sheet: Sheet, cell: Cell) {
 /** One pattern out of several, so that a long one can be written a kind to a line. */
 export const anyOf = (patterns: RegExp[], flags = '') =>
   new RegExp(patterns.map(({ source }) => source).join('|'), flags);
+
+/** A global pattern whose matches tell their kind, by a group of its name. */
+export const anyKindOf = (kinds: Record<string, RegExp>) =>
+  anyOf(
+    Object.entries(kinds).map(([kind, { source }]) => new RegExp(`(?<${kind}>${source})`)),
+    'g',
+  );
 
 /** The value that all agree on, or null. */
 export const agreed = <Value>(values: Value[]) => (new Set(values).size === 1 ? (values[0] ?? null) : null);

@@ -1,6 +1,6 @@
 import { parseTaxId } from '../input/identifiers';
 import { labelsOf } from './labels';
-import { anyOf, cellBelow, findAll, type Found, type Sheet } from './layout';
+import { anyKindOf, anyOf, cellBelow, findAll, type Found, type Sheet } from './layout';
 
 const ROLE_WORDS = {
   issuer: anyOf([
@@ -22,7 +22,7 @@ const ROLE_WORDS = {
 type Role = keyof typeof ROLE_WORDS;
 
 const ROLES = Object.keys(ROLE_WORDS) as Role[];
-const ROLE_WORD = new RegExp(ROLES.map((role) => `(?<${role}>${ROLE_WORDS[role].source})`).join('|'), 'g');
+const ROLE_WORD = anyKindOf(ROLE_WORDS);
 
 /** A heading or phrase that says whose details follow. */
 export type RoleWord = Found & { role: Role };

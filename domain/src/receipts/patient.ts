@@ -14,6 +14,12 @@ export function relativesNamedIn(text: string, family: Relative[]) {
   return family.filter(({ name }) => names.includes(` ${namesIn(name).join(' ')} `));
 }
 
+/** Those whose CPF or whole name is printed. */
+export const relativesOn = (sheet: Sheet, ids: PrintedId[], family: Relative[]) => [
+  ...family.filter(({ cpf }) => ids.some(({ taxId }) => taxId === cpf)),
+  ...relativesNamedIn(sheet.plain, family),
+];
+
 /** The capitalised words that a text starts with, after any punctuation, label or form of address. */
 const LEADING_NAME = /^(?:[\s.:,(-]|\d{1,8} |\(a\)|d[oa] (?:servi[çc]o|atendimento)|nome|sra?\b\.?)*/i;
 const CAPITALISED = /^(?:(?!CPF|RG|CNPJ)\p{Lu}[\p{L}']*(?:(?<=\b\p{Lu})\.)?(?: d[aeo]s?)? ?)+/u;
@@ -59,8 +65,7 @@ export function patientOf(sheet: Sheet, roleWords: RoleWord[], ids: PrintedId[],
     ? null
     : (patientWords.map(cpfUnder).find((id) => id?.length === CPF_LENGTH) ?? null);
 
-  const numbered = family.filter(({ cpf }) => ids.some(({ taxId }) => taxId === cpf));
-  const mentioned = idsOf([...numbered, ...relativesNamedIn(sheet.plain, family)]);
+  const mentioned = idsOf(relativesOn(sheet, ids, family));
   const payers = idsOf(wordsFor('payer').flatMap(relativesUnder));
   const besidesPayer = mentioned.filter((id) => !payers.includes(id));
   const words = new Set(namesIn(sheet.plain));
