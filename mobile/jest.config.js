@@ -1,4 +1,4 @@
-/** Large libraries that need nothing of Babel's presets here. Sucrase takes a twentieth of the time. */
+/** Large libraries that need nothing of Babel's presets here, and that Sucrase transforms faster. */
 const PLAIN_LIBRARIES =
   'expo-router|@gorhom|react-native-(?:reanimated|worklets|gesture-handler|screens|svg)';
 

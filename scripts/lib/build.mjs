@@ -14,6 +14,7 @@ async function bundleServer(folder) {
   await fs.rm(folder, { recursive: true, force: true });
   await esbuild.build({
     absWorkingDir: inRoot(),
+    // The browser tests import `listen`, to start many servers in one process.
     entryPoints: ['server/src/cli/main.ts', 'server/src/cli/listen.ts', 'server/src/**/*.worker.ts'],
     entryNames: '[name]',
     outdir: folder,
