@@ -1,8 +1,8 @@
-import AxeBuilder from '@axe-core/playwright';
 import { OWN_ANSWER_HEADER } from '@dental/domain/rules/ownAnswers';
 import { expect, type Locator, type Page } from '@playwright/test';
 import jsQR from 'jsqr';
 import sharp from 'sharp';
+import { violationsOn } from './axe';
 
 export const OFFLINE_BANNER = /^Offline – last updated \d\d\/\d\d\/\d{4} \d\d:\d\d$/;
 
@@ -53,13 +53,10 @@ export async function qrIn(picture: Uint8Array) {
     ?.data;
 }
 
-/** Looks again while a press's ripple or an entrance still tints the page. Legacy mode spares a second page. */
+/** Looks again while a press's ripple or an entrance still tints the page. */
 export async function expectAccessible(page: Page) {
   await expect(async () => {
-    const { violations } = await new AxeBuilder({ page })
-      .setLegacyMode()
-      .options({ resultTypes: ['violations'] })
-      .analyze();
+    const violations = await violationsOn(page);
     const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
     expect(serious.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`))).toEqual([]);
   }).toPass({ timeout: 30_000 });

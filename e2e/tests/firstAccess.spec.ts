@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import { violationsOn } from '../support/axe';
 import { expect, LOGINS, signInToApp, test } from '../support/fixtures';
 import { openLoginPopup } from '../support/signIn';
 
@@ -80,7 +80,7 @@ for (const colorScheme of ['light', 'dark'] as const) {
     await page.emulateMedia({ colorScheme });
     await page.setViewportSize({ width: 320, height: 568 });
     async function check() {
-      expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
+      expect(await violationsOn(page)).toEqual([]);
       const width = await page.evaluate(() => {
         document.documentElement.style.fontSize = '200%';
         return document.documentElement.scrollWidth;
