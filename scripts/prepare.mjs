@@ -21,5 +21,5 @@ if (isPacking) {
   await install();
   await build();
 } else {
-  applyPatches();
+  await applyPatches();
 }

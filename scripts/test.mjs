@@ -1,20 +1,21 @@
-import { installChromium } from './lib/chromium.mjs';
+import { CHECKS } from './lib/checks.mjs';
 import { install } from './lib/install.mjs';
 
 const TESTS = ['domain', 'server', 'mobile', 'native', 'browser'];
+const ALL = Object.keys(CHECKS);
 
-await install();
-// It needs a library.
-const { CHECK_NAMES, runChecks } = await import('./lib/checks.mjs');
-
-const names = process.argv.slice(2).flatMap((name) => (name === 'all' ? CHECK_NAMES : name));
-const unknown = names.find((name) => !CHECK_NAMES.includes(name));
+const given = process.argv.slice(2).flatMap((name) => (name === 'all' ? ALL : name));
+const unknown = given.find((name) => !ALL.includes(name));
 if (unknown) {
-  console.error(`There is no check named "${unknown}". The checks are: ${CHECK_NAMES.join(', ')}, or all.`);
+  console.error(`There is no check named "${unknown}". The checks are: ${ALL.join(', ')}, or all.`);
   process.exit(2);
 }
+const names = ALL.filter((name) => (given.length ? given : TESTS).includes(name));
 
-installChromium();
-const failed = await runChecks(names.length ? names : TESTS);
+await install([...new Set(names.flatMap((name) => CHECKS[name].programs ?? []))]);
+// It needs a library.
+const { runChecks } = await import('./lib/runChecks.mjs');
+
+const failed = await runChecks(names);
 console.log(failed.length ? `Failed: ${failed.join(', ')}.` : 'Every check passed.');
 process.exitCode = failed.length ? 1 : 0;

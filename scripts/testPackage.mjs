@@ -9,11 +9,11 @@ const scratch = fs.mkdtempSync(path.join(os.tmpdir(), 'dental-package-'));
 process.on('exit', () => fs.rmSync(scratch, { recursive: true }));
 const inScratch = (name) => path.join(scratch, name);
 
-npm(['pack', '--silent', '--pack-destination', scratch]);
+await npm(['pack', '--silent', '--pack-destination', scratch]);
 const [archive] = fs.readdirSync(scratch);
 const quiet = ['--prefer-offline', '--no-audit', '--no-fund', '--loglevel=error'];
-npm(['install', '--global', '--prefix', scratch, ...quiet, inScratch(archive)]);
-npm(['test', '-w', 'e2e', '--', 'mainJob.spec', 'reading.spec', '--output', inScratch('results')], {
+await npm(['install', '--global', '--prefix', scratch, ...quiet, inScratch(archive)]);
+await npm(['test', '-w', 'e2e', '--', 'mainJob.spec', 'reading.spec', '--output', inScratch('results')], {
   E2E_COMMAND: inScratch('bin/dental-member'),
   E2E_SEEDED_DIR: inScratch('seeded'),
 });

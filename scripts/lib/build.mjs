@@ -39,7 +39,7 @@ async function precompress(file) {
 }
 
 const buildSite = (args, env) => async (folder) => {
-  npm(['run', '--silent', ...args], env);
+  await npm(['run', '--silent', ...args], env);
   const names = await fs.readdir(folder, { recursive: true });
   const texts = names.filter((name) => /\.(?:html|js|css|json|svg|ttf)$/.test(name));
   await Promise.all(texts.map((name) => precompress(path.join(folder, name))));

@@ -1,4 +1,4 @@
-import { canUseApt, findProgram, installByApt } from './programs.mjs';
+import { findProgram } from './programs.mjs';
 import { npm } from './run.mjs';
 
 /** The headless shell is the lightest. Undefined leaves Playwright to use its own copy. */
@@ -8,9 +8,11 @@ export const findChromium = () =>
     .map((name) => findProgram(name))
     .find(Boolean);
 
-export function installChromium() {
-  if (findChromium()) return;
-  console.log('Installing Chromium. To use a browser that you have, name it in CHROMIUM_PATH.');
-  if (canUseApt()) installByApt('chromium-headless-shell');
-  else npm(['exec', '--no', '--', 'playwright', 'install', 'chromium']);
-}
+export const CHROMIUM = {
+  name: 'chromium-headless-shell',
+  find: findChromium,
+  download() {
+    console.log('Installing Chromium. To use a browser that you have, name it in CHROMIUM_PATH.');
+    return npm(['exec', '--no', '--', 'playwright', 'install', 'chromium']);
+  },
+};

@@ -3,14 +3,13 @@ import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 import { freePort } from './freePort.mjs';
-import { canUseApt, findProgram, installByApt } from './programs.mjs';
+import { findProgram } from './programs.mjs';
 
-const findPgBouncer = () => findProgram('pgbouncer', ['/usr/sbin']);
+export const PGBOUNCER = { name: 'pgbouncer', find: () => findProgram('pgbouncer', ['/usr/sbin']) };
 
 /** A PgBouncer in session mode on loopback, in front of a database. Gives nothing where none is installed. */
 export async function startPgBouncer(databaseUrl) {
-  if (!findPgBouncer() && canUseApt()) installByApt('pgbouncer');
-  const program = findPgBouncer();
+  const program = PGBOUNCER.find();
   if (!program) return undefined;
 
   const { hostname, port, username, password, pathname } = new URL(databaseUrl);

@@ -3,7 +3,7 @@ import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 import { freePort } from './freePort.mjs';
-import { canUseApt, findProgram, installByApt } from './programs.mjs';
+import { findProgram } from './programs.mjs';
 
 /** Debian keeps each version's programs here, off the PATH. */
 const DEBIAN_HOME = '/usr/lib/postgresql';
@@ -16,6 +16,8 @@ function findPgCtl() {
   );
 }
 
+export const POSTGRES = { name: 'postgresql', find: findPgCtl };
+
 /** PostgreSQL refuses to run as root. */
 function unprivilegedUser() {
   const idOf = (flag) => Number(execFileSync('id', [flag, 'postgres']));
@@ -24,7 +26,6 @@ function unprivilegedUser() {
 
 /** A new PostgreSQL on loopback, removed when this process ends. Gives its URL, or nothing where none is installed. */
 export async function startScratchPostgres(settings) {
-  if (!findPgCtl() && canUseApt()) installByApt('postgresql');
   const program = findPgCtl();
   if (!program) return undefined;
 

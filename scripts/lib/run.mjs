@@ -1,4 +1,5 @@
-import { spawnSync } from 'node:child_process';
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
 import path from 'node:path';
 
 export const ROOT = path.resolve(import.meta.dirname, '../..');
@@ -6,15 +7,16 @@ export const ROOT = path.resolve(import.meta.dirname, '../..');
 export const inRoot = (...parts) => path.join(ROOT, ...parts);
 
 /** Runs a program in the project's root. Its failure ends this script with the same code. */
-export function run(program, args, env = {}) {
-  const { status, error } = spawnSync(program, args, {
+export async function run(program, args, env = {}) {
+  const child = spawn(program, args, {
     cwd: ROOT,
     stdio: 'inherit',
     env: { ...process.env, ...env },
     // On Windows npm is a batch file.
     shell: process.platform === 'win32',
   });
-  if (error) console.error(`Could not run ${program}: ${error.message}`);
+  child.on('error', (error) => console.error(`Could not run ${program}: ${error.message}`));
+  const [status] = await once(child, 'close').catch(() => []);
   if (status !== 0) process.exit(status ?? 1);
 }
 
