@@ -1,6 +1,6 @@
 import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
-import fs from 'node:fs/promises';
+import fs from 'node:fs';
 import { inRoot } from '../../scripts/lib/run.mjs';
 
 /** Demo data as first seeded. Copying it is far cheaper than seeding again. */
@@ -73,14 +73,14 @@ export class DemoServer {
   /** Back to the demo's first state. Every sign-in ends. */
   async reset() {
     await this.stop();
-    await fs.rm(this.dataDir, { recursive: true, force: true });
+    fs.rmSync(this.dataDir, { recursive: true, force: true });
     this.output = '';
-    await fs.cp(SEEDED_DIR, this.dataDir, { recursive: true });
+    fs.cpSync(SEEDED_DIR, this.dataDir, { recursive: true });
     await this.start();
   }
 
   async remove() {
     await this.stop('SIGKILL');
-    await fs.rm(this.dataDir, { recursive: true, force: true });
+    fs.rmSync(this.dataDir, { recursive: true, force: true });
   }
 }

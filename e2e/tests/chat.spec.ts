@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { io } from 'socket.io-client';
 import { expectAccessible, shown, waitUntilStored } from '../support/app';
 import { receiptPhoto } from '../support/files';
-import { test as base, expect, LOGINS, signInToApp } from '../support/fixtures';
+import { expect, LOGINS, openSignedIn, test as base } from '../support/fixtures';
 import { familyOf } from '../support/refundApi';
 import { attach, button, chooseFiles, field } from '../support/refundForm';
 import { signInToTile } from '../support/screens';
@@ -206,7 +206,7 @@ test('an attachment survives a failed upload, and a wrong kind is named', async 
 });
 
 test('a reply to a closed chat notifies, and a tap opens it', async ({ page, support }) => {
-  await signInToApp(page);
+  await openSignedIn(page);
   await waitUntilStored(page, 2);
   await support.say('Tenho uma novidade.');
   await page.getByRole('alert', { name: 'Notifications' }).getByRole('button').first().click();

@@ -4,7 +4,7 @@ import type { Treatment } from '@dental/domain/wire/treatments';
 import type { Page } from '@playwright/test';
 import type { ApiClient } from '../support/api';
 import { expectAccessible, OFFLINE_BANNER, shown, waitUntilStored } from '../support/app';
-import { expect, LOGINS, signInToApp, test } from '../support/fixtures';
+import { expect, LOGINS, openSignedIn, test } from '../support/fixtures';
 import { familyOf } from '../support/refundApi';
 import { button } from '../support/refundForm';
 import { heading, radio, searchBox, signInToTile } from '../support/screens';
@@ -26,7 +26,7 @@ test('the history filters by status, follows the beneficiary, and opens offline'
   server,
 }) => {
   const [own, dependents] = await historiesOf(await apiAs(LOGINS.holder));
-  await signInToApp(page);
+  await openSignedIn(page);
   await waitUntilStored(page, 2);
   await server.stop();
   await page.reload();
@@ -62,7 +62,7 @@ test("an agent's change notifies, opens the treatment, and lets the member rate"
   const [holder, agent] = await Promise.all([apiAs(LOGINS.holder), apiAs(LOGINS.agent)]);
   const [own] = await historiesOf(holder);
   const { id, providerName } = own.find(({ status }) => status === 'in_progress') as Treatment;
-  await signInToApp(page);
+  await openSignedIn(page);
   await waitUntilStored(page, 2);
   await agent.post(`/staff/treatments/${id}/status`, { status: 'completed', note: 'Alta em consulta' });
 
@@ -77,7 +77,7 @@ test("an agent's change notifies, opens the treatment, and lets the member rate"
 
 test("a link to the holder's treatment shows a dependent nothing", async ({ page, apiAs }) => {
   const [[treatment]] = await historiesOf(await apiAs(LOGINS.holder));
-  await signInToApp(page, LOGINS.dependent);
+  await openSignedIn(page, LOGINS.dependent);
   await page.goto(`/app/treatments/${treatment?.id}`);
   await expect(shown(page, 'Treatment not found')).toBeVisible();
 });

@@ -2,7 +2,7 @@ import type { Provider } from '@dental/domain/wire/network';
 import type { Treatment } from '@dental/domain/wire/treatments';
 import type { ApiClient } from '../support/api';
 import { expectAccessible, shown } from '../support/app';
-import { expect, LOGINS, signInToApp, test } from '../support/fixtures';
+import { expect, LOGINS, openSignedIn, test } from '../support/fixtures';
 import { familyOf } from '../support/refundApi';
 import { button, field } from '../support/refundForm';
 import { heading, radio, searchBox, signInToTab } from '../support/screens';
@@ -39,7 +39,7 @@ test('acceptance check 8: a rating edited from 4 stars to 2 counts once', async 
   const path = `/providers/${(await completedWith(api))[0]}`;
   const before = await api.get(path);
   const count = before.ratingCount + (before.myRating ? 0 : 1);
-  await signInToApp(page);
+  await openSignedIn(page);
   await page.goto(`/app${path}`);
 
   await button(page, 'Rate').click();
@@ -66,7 +66,7 @@ test('acceptance check 8: a rating edited from 4 stars to 2 counts once', async 
 
 test('a rating that fails to send keeps its comment, also after going back', async ({ page, apiAs }) => {
   const [providerId] = await completedWith(await apiAs(LOGINS.holder));
-  await signInToApp(page);
+  await openSignedIn(page);
   await page.goto(`/app/providers/${providerId}`);
   await button(page, 'Rate').click();
   await radio(page, '5 stars').click();
@@ -92,7 +92,7 @@ test("a parent reads why they cannot rate a child's dentist, and that a cancelle
     await page.goto(`/app/providers/${providerId}`);
     await expect(button(page, 'Rate')).toBeDisabled();
   }
-  await signInToApp(page, LOGINS.otherFamily);
+  await openSignedIn(page, LOGINS.otherFamily);
   await move('livia', 'completed');
   await expect(
     shown(page, /^The treatment completed here was for Lívia.* Only the patient can rate/),
